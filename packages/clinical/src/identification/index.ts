@@ -1,0 +1,3 @@
+export * from './band.ts';
+export * from './scan.ts';
+export * from './judge-scan.ts';

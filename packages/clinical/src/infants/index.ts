@@ -1,0 +1,2 @@
+export const infantFacts = {};
+export const infantSections = {};

@@ -1,0 +1,2 @@
+export const medicationFacts = {};
+export const medicationSections = {};

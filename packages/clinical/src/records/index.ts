@@ -1,0 +1,4 @@
+export * from './corrections.ts';
+export * from './fact.ts';
+export * from './judgement.ts';
+export * from './versions.ts';

@@ -1,0 +1,3 @@
+export * from './instant.ts';
+export * from './shift.ts';
+export * from './zone.ts';

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+export const FEED_PATH = '/api/feed';
+export const FEED_HEARTBEAT_MS = 20_000;
+
+/** The close code for a token that is not, or is no longer, good. */
+export const FEED_ACCESS_ENDED = 4401;
+
+/** The phone's first message. The token travels here because URLs end up in logs. */
+export const feedHelloSchema = z.object({ token: z.string().max(2048) });
+
+/**
+ * A hint names something that changed, and carries none of it: the phone reads it through the API,
+ * where access is checked. Its text is the phone's cache key, and covers the keys below it, so
+ * `threads` also refreshes `threads/…`.
+ */
+export type Hint = string;
+
+export const WORKING_SET: Hint = 'working-set';
+
+export function chartHint(patientId: string): Hint {
+  return `chart/${patientId}`;
+}
+
+export type FeedMessage = { type: 'ready' } | { type: 'heartbeat' } | { type: 'hints'; hints: Hint[] };
