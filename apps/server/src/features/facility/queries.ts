@@ -1,0 +1,43 @@
+import type { Facility, Unit } from '@bedside/clinical/facility';
+import type { Id } from '@bedside/clinical/fields';
+import type { Instant } from '@bedside/clinical/time';
+import type { Selectable } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { Tables } from '../../db/tables.ts';
+import { Problem } from '../../problem.ts';
+import { zoneAround } from './zone.ts';
+
+export function toFacility(row: Selectable<Tables['facilities']>, now: Instant): Facility {
+  const { id, code, name, licenseStatus, licenseExpires, shiftTimes, wardTimes } = row;
+  const zone = zoneAround(row.timeZone, now);
+  const hasHospitalLink = row.interfaceUrl !== null;
+  return { id, code, name, licenseStatus, licenseExpires, shiftTimes, wardTimes, zone, hasHospitalLink };
+}
+
+export async function loadFacility({ db, now }: Context, facilityId: Id): Promise<Facility> {
+  const row = await db
+    .selectFrom('facilities')
+    .selectAll()
+    .where('id', '=', facilityId)
+    .executeTakeFirstOrThrow();
+  return toFacility(row, now);
+}
+
+export async function facilityWithCode({ db, now }: Context, code: string): Promise<Facility> {
+  const row = await db
+    .selectFrom('facilities')
+    .selectAll()
+    .where('code', '=', code.toUpperCase())
+    .executeTakeFirst();
+  if (!row) throw new Problem('not-found', 'No facility has this code. Check it with your administrator.');
+  return toFacility(row, now);
+}
+
+export function listUnits({ db }: Context, facilityId: Id): Promise<Unit[]> {
+  return db
+    .selectFrom('units')
+    .select(['id', 'name'])
+    .where('facilityId', '=', facilityId)
+    .orderBy('name')
+    .execute();
+}

@@ -1,0 +1,94 @@
+import type { Id } from '@bedside/clinical/fields';
+import type { Patient } from '@bedside/clinical/patients';
+import type { ChartRecord, Delivery, FactKind } from '@bedside/clinical/records';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Context } from '../../context.ts';
+import { anyOf } from '../../db/any-of.ts';
+import type { Tables } from '../../db/tables.ts';
+
+const HISTORY_PAGE = 50;
+
+/** A record that has no outbox row ends its journey on this server. */
+const delivery = sql<Delivery>`json_build_object(
+  'hop', case when deliveries.record_id is null then 'server' else 'hospital' end,
+  'syncState', coalesce(deliveries.sync_state, 'sent'),
+  'cause', deliveries.cause)`.as('delivery');
+
+/** Records as charts show them. It checks no access. */
+export function selectRecords({
+  db,
+}: Context): SelectQueryBuilder<Tables, 'records' | 'users' | 'deliveries', ChartRecord> {
+  const rows = db
+    .selectFrom('records')
+    .innerJoin('users', 'users.id', 'records.userId')
+    .leftJoin('deliveries', 'deliveries.recordId', 'records.id')
+    .select([
+      'records.id',
+      'records.patientId',
+      'records.kind',
+      'records.body',
+      'band',
+      'correction',
+      'flags',
+    ])
+    .select([
+      'occurredAt',
+      'documentedAt',
+      'records.receivedAt',
+      'records.userId',
+      'displayName as userName',
+      delivery,
+    ]);
+  // The table's types do not pair each kind with its body.
+  return rows as unknown as ReturnType<typeof selectRecords>;
+}
+
+/** What phones hold for these patients, or only the given kinds. A record comes with all of its versions. */
+export function recordsInCharts(
+  ctx: Context,
+  patients: readonly Patient[],
+  ...kinds: FactKind[]
+): Promise<ChartRecord[]> {
+  const stayIds = patients.map(({ stayId }) => stayId);
+  const shown = ctx.db
+    .selectFrom('records')
+    .select('originalId')
+    .where('patientId', '=', anyOf(patients.map(({ id }) => id)))
+    .where('inChartUntil', '>', ctx.now)
+    .where((record) => record.or([record('endsWithStay', '=', false), record('stayId', '=', anyOf(stayIds))]))
+    .$if(kinds.length > 0, (all) => all.where('kind', 'in', kinds));
+  return selectRecords(ctx).where('originalId', 'in', shown).orderBy('records.version').execute();
+}
+
+/** Every version of a record, oldest first, given the id of any one of them. */
+export function versionsOf(ctx: Context, recordId: Id): Promise<ChartRecord[]> {
+  const original = ctx.db.selectFrom('records').select('originalId').where('id', '=', recordId);
+  return selectRecords(ctx).where('originalId', '=', original).orderBy('records.version').execute();
+}
+
+export async function pageOfHistory(
+  ctx: Context,
+  { patientId, kinds, after }: { patientId: Id; kinds: FactKind[]; after?: Id },
+): Promise<{ records: ChartRecord[]; next: Id | null }> {
+  const page = await ctx.db
+    .selectFrom('records')
+    .select('id')
+    .where('patientId', '=', patientId)
+    .where('kind', 'in', kinds)
+    .where('version', '=', 1)
+    // What was never in the chart, such as who viewed it, is not the chart's history.
+    .where('inChartUntil', 'is not', null)
+    .$if(after !== undefined, (all) =>
+      all.where(sql<boolean>`(occurred_at, id) < (select occurred_at, id from records where id = ${after})`),
+    )
+    .orderBy('occurredAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(HISTORY_PAGE + 1)
+    .execute();
+  const ids = page.slice(0, HISTORY_PAGE).map(({ id }) => id);
+  const records = await selectRecords(ctx)
+    .where('originalId', '=', anyOf(ids))
+    .orderBy('occurredAt', 'desc')
+    .execute();
+  return { records, next: page.length > HISTORY_PAGE ? (ids.at(-1) ?? null) : null };
+}

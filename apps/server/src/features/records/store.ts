@@ -1,0 +1,132 @@
+import type { Id } from '@bedside/clinical/fields';
+import type { Patient } from '@bedside/clinical/patients';
+import { policy } from '@bedside/clinical/policy';
+import type { Cause, ChartRecord, Delivery, Fact, Judgement } from '@bedside/clinical/records';
+import { addHours, type Instant } from '@bedside/clinical/time';
+import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
+import type { CallerContext } from '../../context.ts';
+import { hintChart } from '../../feed/audiences.ts';
+import { audit, type AuditEntry } from '../audit/audit.ts';
+import type { Submission } from './judge.ts';
+
+const FOR_EVER: Instant = '9999-01-01T00:00:00.000Z';
+
+function lifetime({ fact, rule }: Submission): { inChartUntil: Instant | null; endsWithStay: boolean } {
+  const inChart = rule.inChart?.(fact) ?? 'while-recent';
+  if (typeof inChart === 'object') return { inChartUntil: inChart.until, endsWithStay: false };
+  const until = {
+    never: null,
+    'while-recent': addHours(fact.documentedAt, policy.records.recentHours),
+    'for-the-stay': FOR_EVER,
+    always: FOR_EVER,
+  };
+  return { inChartUntil: until[inChart], endsWithStay: inChart === 'for-the-stay' };
+}
+
+/** Care that arrives late can belong to a stay before the current one. */
+async function stayAt({ db }: CallerContext, patient: Patient, at: Instant): Promise<Id> {
+  if (at >= patient.admittedAt) return patient.stayId;
+  const earlier = await db
+    .selectFrom('stays')
+    .select('id')
+    .where('patientId', '=', patient.id)
+    .where('admittedAt', '<=', at)
+    .orderBy('admittedAt', 'desc')
+    .executeTakeFirst();
+  return earlier?.id ?? patient.stayId;
+}
+
+async function lineage(
+  ctx: CallerContext,
+  { fact, patient }: Submission,
+): Promise<{ originalId: Id; version: number; stayId: Id | null }> {
+  if (!fact.correction) {
+    return {
+      originalId: fact.id,
+      version: 1,
+      stayId: patient && (await stayAt(ctx, patient, fact.documentedAt)),
+    };
+  }
+  const previous = await ctx.db
+    .selectFrom('records')
+    .select(['originalId', 'version', 'stayId'])
+    .where('id', '=', fact.correction.of)
+    .executeTakeFirstOrThrow();
+  return { ...previous, version: previous.version + 1 };
+}
+
+function auditEntry(fact: Fact, patient: Patient | null): AuditEntry {
+  return {
+    action: fact.correction ? 'correction' : fact.kind,
+    patientId: patient?.id,
+    unitId: patient?.unitId,
+    recordId: fact.id,
+    detail: { kind: fact.kind, documentedAt: fact.documentedAt, ...fact.correction },
+  };
+}
+
+/** Stores the record, its audit entry and its place in the hospital's outbox. */
+export async function storeRecord(
+  ctx: CallerContext,
+  submission: Submission,
+  { flags, overrides }: Required<Judgement>,
+): Promise<ChartRecord> {
+  const { fact, rule, patient, digest } = submission;
+  const { db, now: receivedAt, caller } = ctx;
+  const row = {
+    ...fact,
+    ...lifetime(submission),
+    ...(await lineage(ctx, submission)),
+    body: JSON.stringify(fact.body),
+    band: fact.band && JSON.stringify(fact.band),
+    correction: fact.correction && JSON.stringify(fact.correction),
+    flags: JSON.stringify(flags),
+    facilityId: caller.facility.id,
+    userId: caller.userId,
+    receivedAt,
+    digest,
+  };
+  await db.insertInto('records').values(row).execute();
+
+  const entry = auditEntry(fact, patient);
+  const own = rule.audit?.(fact);
+  await audit(ctx, {
+    ...entry,
+    at: fact.correction ? fact.documentedAt : fact.occurredAt,
+    outcome: overrides.length > 0 ? 'override' : 'ok',
+    ...own,
+    detail: { ...entry.detail, ...own?.detail, flags, overrides },
+  });
+
+  const goesToHospital = Boolean(patient?.externalId && rule.goesToHospital?.(fact));
+  if (goesToHospital)
+    await db.insertInto('deliveries').values({ recordId: fact.id, nextAttemptAt: receivedAt }).execute();
+  const delivery: Delivery = goesToHospital
+    ? { hop: 'hospital', syncState: 'pending', cause: null }
+    : { hop: 'server', syncState: 'sent', cause: null };
+
+  if (patient && row.inChartUntil) hintChart(ctx, patient);
+  if (patient && flags.length > 0) ctx.hint(`unit:${patient.unitId}`, RECORDS_FOR_REVIEW);
+  return { ...fact, userId: caller.userId, userName: caller.displayName, receivedAt, flags, delivery };
+}
+
+/** Keeps a refused fact out of the chart and for the charge nurse. A resend adds nothing. */
+export async function holdFact(
+  ctx: CallerContext,
+  { fact, patient, digest }: Submission,
+  refusals: Cause[],
+): Promise<void> {
+  const { userId, facility, unitIds } = ctx.caller;
+  const unitId = patient?.unitId ?? unitIds[0] ?? null;
+  const content = { fact: JSON.stringify(fact), refusals: JSON.stringify(refusals) };
+  const held = await ctx.db
+    .insertInto('heldFacts')
+    .values({ ...content, id: fact.id, digest, facilityId: facility.id, unitId, userId, receivedAt: ctx.now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!held) return;
+  const entry = auditEntry(fact, patient);
+  await audit(ctx, { ...entry, outcome: 'refused', detail: { ...entry.detail, refusals } });
+  if (unitId) ctx.hint(`unit:${unitId}`, RECORDS_FOR_REVIEW);
+}

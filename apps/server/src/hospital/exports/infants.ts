@@ -1,0 +1,3 @@
+import type { Exporters } from './exporter.ts';
+
+export const infantExporters: Exporters = {};

@@ -1,0 +1,53 @@
+import { problemStatus } from '@bedside/contract/problem';
+import type { FastifyInstance } from 'fastify';
+import pg from 'pg';
+import { z } from 'zod';
+import { outsideTransaction, type Services } from '../context.ts';
+import { audit } from '../features/audit/audit.ts';
+import { NotPermitted, Problem } from '../problem.ts';
+import { MAX_BODY_BYTES } from './limits.ts';
+
+const UNIQUE_VIOLATION = '23505';
+
+export function describeInvalid({ issues }: z.ZodError): string {
+  return issues
+    .slice(0, 3)
+    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
+    .join('; ');
+}
+
+/** Null for an error that is the server's own fault. */
+function toProblem(error: unknown): Problem | null {
+  if (error instanceof Problem) return error;
+  if (error instanceof z.ZodError) return new Problem('invalid', describeInvalid(error));
+  if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) {
+    return new Problem('conflict', 'That already exists. Refresh and try again.');
+  }
+  if (!(error instanceof Error && 'statusCode' in error)) return null;
+  if (error.statusCode === problemStatus['too-large']) {
+    return new Problem('too-large', `A request can hold at most ${MAX_BODY_BYTES / 1024} KB.`);
+  }
+  return Number(error.statusCode) < 500 ? new Problem('invalid', error.message) : null;
+}
+
+export function answerErrors(app: FastifyInstance, services: Services): void {
+  app.setNotFoundHandler(() => {
+    throw new Problem('not-found', 'There is nothing at this address.');
+  });
+
+  app.setErrorHandler(async (error, { caller, method, routeOptions }, reply) => {
+    const route = `${method} ${routeOptions.url ?? ''}`;
+    if (error instanceof NotPermitted && caller) {
+      await audit(
+        { ...outsideTransaction(services), caller },
+        { action: 'access', outcome: 'refused', patientId: error.patientId, detail: { route } },
+      );
+    }
+    const isOurReply = error instanceof Error && 'serialization' in error;
+    const known = isOurReply ? null : toProblem(error);
+    if (!known) services.log.error({ err: error, route }, 'request failed');
+    const { code, message } =
+      known ?? new Problem('server-error', 'The server could not do that. Try again.');
+    return reply.status(problemStatus[code]).send({ code, message });
+  });
+}

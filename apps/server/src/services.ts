@@ -1,0 +1,33 @@
+import type { Logger } from 'pino';
+import type { Clock, Services } from './context.ts';
+import { connectDatabase, migrate } from './db/database.ts';
+import { features } from './features/index.ts';
+import { HintBus } from './feed/hint-bus.ts';
+import { deriveSecrets } from './secrets.ts';
+
+export interface ServiceDeps {
+  databaseUrl: string;
+  /** Signs tokens and encrypts stored credentials. Every node has the same one. */
+  serverSecret: string;
+  publicUrl: string;
+  clock: Clock;
+  log: Logger;
+}
+
+export const systemClock: Clock = { now: () => new Date().toISOString() };
+
+/** Connects to the database and brings it up to date. */
+export async function openServices(deps: ServiceDeps, stopping: AbortSignal): Promise<Services> {
+  const { databaseUrl, publicUrl, clock, log } = deps;
+  const db = connectDatabase(databaseUrl, log);
+  const hints = new HintBus(db, databaseUrl, log);
+  await hints.listen();
+  await migrate(db);
+  const secrets = await deriveSecrets(deps.serverSecret);
+  return { db, hints, secrets, features, publicUrl, clock, log, stopping };
+}
+
+export async function closeServices({ hints, db }: Services): Promise<void> {
+  await hints.close();
+  await db.destroy();
+}
