@@ -1,0 +1,10 @@
+// Metro turns each of these files into an asset id.
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.wasm' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,3 @@
+import type { AppFeature } from '../../shell/feature';
+
+export const admin: AppFeature = {};

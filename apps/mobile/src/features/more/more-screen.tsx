@@ -1,0 +1,30 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { useFeatures } from '../../shell/feature';
+import { Menu } from '../../shell/menu';
+import { useRuntime } from '../../shell/runtime-context';
+import { useWorkingSet } from '../../sync/use-working-set';
+import { Button } from '../../ui/button';
+import { Body, Footer, Header, Screen } from '../../ui/screen';
+import { t } from './strings';
+
+export function MoreScreen(): ReactNode {
+  const { session } = useRuntime();
+  const { me, units, facility } = useWorkingSet();
+  const unitNames = units.filter(({ id }) => me.unitIds.includes(id)).map(({ name }) => name);
+  return (
+    <Screen>
+      <Header
+        isRoot
+        title={me.displayName}
+        subtitle={[t(`role.${me.role}`), ...unitNames, facility.name].join(' · ')}
+      />
+      <Body>
+        <Menu items={useFeatures().flatMap((feature) => feature.menu ?? [])} />
+      </Body>
+      <Footer>
+        <Button kind="secondary" icon={LogOut} label={t('signOut')} onPress={() => session.signOut()} />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { defineStrings } from '../../shell/define-strings';
+
+export const t = defineStrings('more', {
+  more: 'More',
+  'role.nurse': 'Nurse',
+  'role.charge': 'Charge nurse',
+  'role.admin': 'Administrator',
+  signOut: 'Sign out',
+});

@@ -1,0 +1,28 @@
+import { ageOn, type Patient, patientsWithSimilarNames } from '@bedside/clinical/patients';
+import type { Day } from '@bedside/clinical/time';
+import { useWorkingSet } from '../../sync/use-working-set';
+import { formatDay } from '../../ui/format';
+import { t } from './strings';
+
+function formatAge(birthDate: Day, today: Day): string {
+  const { days, months, years } = ageOn(today, birthDate);
+  if (years >= 2) return t('ageYears', { count: years });
+  return months >= 2 ? t('ageMonths', { count: months }) : t('ageDays', { count: days });
+}
+
+/** The two identifiers that go with a name: "7 Mar 1948 (78 y) · MRN 100231". */
+export function formatIdentifiers({ birthDate, mrn }: Patient, today: Day): string {
+  const born = birthDate
+    ? t('born', { date: formatDay(birthDate), age: formatAge(birthDate, today) })
+    : t('birthUnknown');
+  return `${born} · ${t('mrn', { mrn })}`;
+}
+
+const similarByCensus = new WeakMap<Patient[], Set<string>>();
+
+export function useHasSimilarName({ id }: Patient): boolean {
+  const { census } = useWorkingSet();
+  const similar = similarByCensus.get(census) ?? patientsWithSimilarNames(census);
+  similarByCensus.set(census, similar);
+  return similar.has(id);
+}

@@ -1,0 +1,58 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useOpen } from '../../shell/routes';
+import { toChartRecord } from '../../sync/queue-entry';
+import { useQueued } from '../../sync/use-queue';
+import { useWorkingSet } from '../../sync/use-working-set';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Footer, Header, List, Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { RecordCard, useRecordViews } from './record-card';
+import { t } from './strings';
+
+export function OutboxScreen(): ReactNode {
+  const { me, census } = useWorkingSet();
+  const viewOf = useRecordViews();
+  const unsent = useQueued(({ fact, receivedAt }) => receivedAt === null && !viewOf(fact.kind).isAuditOnly);
+  const own = unsent.filter(({ author }) => author.userId === me.id);
+  return (
+    <Screen>
+      <Header title={t('outbox')} />
+      <List
+        data={own.map(toChartRecord)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <RecordCard record={item} about={census.find(({ id }) => id === item.patientId)?.name} />
+        )}
+        ListEmptyComponent={<EmptyState icon={CloudCheck} title={t('allSent')} message={t('allSentHelp')} />}
+      />
+      {unsent.length > own.length && (
+        <Footer>
+          <Text variant="caption" color="muted">
+            {t('others', { count: unsent.length - own.length })}
+          </Text>
+        </Footer>
+      )}
+    </Screen>
+  );
+}
+
+export function FailedRecordsNotice(): ReactNode {
+  const [{ me }, open, viewOf] = [useWorkingSet(), useOpen(), useRecordViews()];
+  const failed = useQueued(
+    ({ fact, failure, author }) =>
+      failure !== null && author.userId === me.id && !viewOf(fact.kind).isAuditOnly,
+  );
+  if (failed.length === 0) return null;
+  return (
+    <View style={{ paddingBottom: space.s }}>
+      <Notice tone="caution" title={t('failed', { count: failed.length })}>
+        <Button label={t('review')} tone="caution" onPress={() => open({ name: 'Outbox' })} />
+      </Notice>
+    </View>
+  );
+}

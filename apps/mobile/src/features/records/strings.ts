@@ -1,0 +1,25 @@
+import { defineStrings } from '../../shell/define-strings';
+
+export const t = defineStrings('records', {
+  'server.pending': 'Pending',
+  'server.sent': 'Sent',
+  'server.failed': 'Failed: not in the chart',
+  'hospital.pending': 'Sent',
+  'hospital.sent': 'Sent · in the hospital record',
+  'hospital.failed': 'Failed: not in the hospital record',
+  retry: 'Retry',
+  unknownKind: 'A record that needs a newer app',
+  corrected: 'Corrected',
+  enteredInError: 'Entered in error',
+  showOlder: 'Show older',
+  outbox: 'Unsent records',
+  allSent: 'Everything has been sent',
+  allSentHelp: 'What you chart without Wi-Fi waits here, and goes by itself.',
+  others_one: '1 record by someone else also waits on this phone. It goes under their name.',
+  others_other: '{{count}} records by others also wait on this phone. They go under their names.',
+  failed_one: '1 record was not charted',
+  failed_other: '{{count}} records were not charted',
+  review: 'Review',
+  refusedToast: 'A record was not charted: {{cause}}',
+  caughtUp: 'Back online. Everything has been sent.',
+});

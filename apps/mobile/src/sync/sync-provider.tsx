@@ -1,0 +1,80 @@
+import type { Id } from '@bedside/clinical/fields';
+import { type Hint, WORKING_SET } from '@bedside/contract/feed';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { SWRConfig, type SWRConfiguration, useSWRConfig } from 'swr';
+import { onForeground, onNetworkChange } from '../platform/wake-events';
+import { useRuntime } from '../shell/runtime-context';
+import { openFeed } from './feed';
+import { ReadCache } from './read-cache';
+import { isRefusal } from './transport';
+
+const RETRY_MS = 5000;
+
+function covers(hint: Hint, key: unknown): boolean {
+  return typeof key === 'string' && (key === hint || key.startsWith(`${hint}/`));
+}
+
+/** Turns the feed's hints, and the network coming and going, into fresh reads. */
+function FeedReader(): null {
+  const { session } = useRuntime();
+  const { mutate } = useSWRConfig();
+  useEffect(() => {
+    // Only a request can tell whether the server is really gone, or really back.
+    const probe = (): void => void mutate(WORKING_SET);
+    const feed = openFeed(session, {
+      onReady: () => void mutate(() => true),
+      onHints: (hints) => void mutate((key) => hints.some((hint) => covers(hint, key))),
+      onLost: probe,
+    });
+    const stopWatching = onNetworkChange((isConnected) => {
+      if (!isConnected) return;
+      feed.wake();
+      probe();
+    });
+    return () => {
+      stopWatching();
+      feed.close();
+    };
+  }, [session, mutate]);
+  return null;
+}
+
+/** Gives one signed-in user their own cache and feed. */
+export function SyncProvider({ userId, children }: PropsWithChildren<{ userId: Id }>): ReactNode {
+  const { vault, transport } = useRuntime();
+  const [cache, setCache] = useState<ReadCache>();
+
+  useEffect(() => {
+    const restoring = ReadCache.restore(vault, userId);
+    void restoring.then(setCache);
+    return () => void restoring.then((restored) => restored.close());
+  }, [vault, userId]);
+
+  const config = useMemo(
+    () =>
+      cache && {
+        provider: () => cache,
+        initFocus: onForeground,
+        initReconnect: (revalidate: () => void) =>
+          transport.state.subscribe((state, before) => {
+            if (state.isOnline && !before.isOnline) revalidate();
+          }),
+        // Reads go on while offline or hidden: they are how the phone learns that the server is back.
+        isOnline: () => true,
+        isVisible: () => true,
+        onErrorRetry: ((error, _key, _config, revalidate, options) => {
+          if (!isRefusal(error)) setTimeout(() => void revalidate(options), RETRY_MS * (1 + Math.random()));
+        }) satisfies SWRConfiguration['onErrorRetry'],
+      },
+    [cache, transport],
+  );
+
+  return (
+    config && (
+      <SWRConfig value={config}>
+        <FeedReader />
+        {children}
+      </SWRConfig>
+    )
+  );
+}

@@ -1,0 +1,60 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, type RefCallback, useEffect, useState } from 'react';
+import {
+  type Control,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import { Question } from './sheet';
+import { t } from './strings';
+
+interface BoundField<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  onBlur: () => void;
+  error: string | undefined;
+  inputRef: RefCallback<unknown>;
+}
+
+interface BoundProps<Values extends FieldValues, Name extends FieldPath<Values>, Output> {
+  control: Control<Values, unknown, Output>;
+  name: Name;
+  children: (field: BoundField<FieldPathValue<Values, Name>>) => ReactNode;
+}
+
+/** Binds any of our inputs to one field of a react-hook-form form. */
+export function Bound<Values extends FieldValues, Name extends FieldPath<Values>, Output>({
+  control,
+  name,
+  children,
+}: BoundProps<Values, Name, Output>): ReactNode {
+  const {
+    field: { value, onChange, onBlur, ref: inputRef },
+    fieldState,
+  } = useController({ control, name });
+  return children({ value, onChange, onBlur, inputRef, error: fieldState.error?.message });
+}
+
+/** Asks before a screen with unsaved entries is left. Once `isDone`, it leaves without asking. */
+export function LeaveGuard({ isDirty, isDone }: { isDirty: boolean; isDone: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const [attempt, setAttempt] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty && !isDone, ({ data }) => setAttempt(data.action));
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
+  return (
+    attempt && (
+      <Question
+        title={t('discardTitle')}
+        message={t('discardMessage')}
+        confirmLabel={t('discard')}
+        cancelLabel={t('keepEditing')}
+        onConfirm={() => navigation.dispatch(attempt)}
+        onClose={() => setAttempt(null)}
+      />
+    )
+  );
+}

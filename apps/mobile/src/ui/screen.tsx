@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Row, Stack } from './layout';
+import { OfflineBanner } from './offline-banner';
+import { t } from './strings';
+import { Text } from './text';
+import { columnWidth, space, useTheme } from './theme';
+import { useAction } from './use-action';
+
+/** Holds a `Header`, a `Body` or `List`, and a `Footer`. A `wide` one uses all of a large display. */
+export function Screen({ wide, children }: PropsWithChildren<{ wide?: boolean }>): ReactNode {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  return (
+    // Android draws edge to edge, so there too the window keeps its size under the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: useTheme().colors.ground }]}
+    >
+      <View style={[styles.fill, insets]}>
+        <OfflineBanner />
+        <View style={[styles.fill, !wide && styles.column]}>{children}</View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function BackButton(): ReactNode {
+  const navigation = useNavigation();
+  return <IconButton kind="quiet" icon={ArrowLeft} label={t('back')} onPress={() => navigation.goBack()} />;
+}
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A home tab, which has nowhere to go back to. */
+  isRoot?: boolean;
+}
+
+/** Its children are its buttons. */
+export function Header({ title, subtitle, isRoot, children }: PropsWithChildren<HeaderProps>): ReactNode {
+  return (
+    <Row gap="xs" style={[styles.header, isRoot && styles.rootHeader]}>
+      {!isRoot && <BackButton />}
+      <Stack gap="none" grow>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {children}
+    </Row>
+  );
+}
+
+interface Refreshable {
+  /** Turns on pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function Body({ onRefresh, children }: PropsWithChildren<Refreshable>): ReactNode {
+  const { run, isRunning } = useAction(() => onRefresh?.());
+  return (
+    <ScrollView
+      // In a browser, what scrolls must be within reach of the keyboard.
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, styles.stacked]}
+      refreshControl={onRefresh && <RefreshControl refreshing={isRunning} onRefresh={run} />}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+function Gap(): ReactNode {
+  return <View style={styles.gap} />;
+}
+
+/** A `Body` for lists that can grow long: it draws only the rows in view. */
+export function List<Item>({
+  onRefresh,
+  ...props
+}: Omit<FlashListProps<Item>, 'onRefresh'> & Refreshable): ReactNode {
+  const { run, isRunning } = useAction(() => onRefresh?.());
+  return (
+    <FlashList
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={Gap}
+      // FlashList would otherwise keep a new first row, often the most urgent, above the top edge.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRunning}
+      onRefresh={onRefresh && run}
+      {...props}
+    />
+  );
+}
+
+/** The main action, under the thumb. */
+export function Footer({ children }: PropsWithChildren): ReactNode {
+  return <View style={[styles.footer, { borderColor: useTheme().colors.line }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: columnWidth, alignSelf: 'center' },
+  header: { minHeight: 60, paddingLeft: space.xs, paddingRight: space.m, paddingVertical: space.xs },
+  rootHeader: { paddingLeft: space.l, paddingTop: space.m },
+  content: { paddingHorizontal: space.m, paddingTop: space.s, paddingBottom: space.l },
+  stacked: { flexGrow: 1, gap: space.m },
+  gap: { height: space.s },
+  footer: { gap: space.s, paddingHorizontal: space.m, paddingVertical: space.s, borderTopWidth: 1 },
+});

@@ -1,0 +1,112 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { signal } from '../platform/signal';
+import type { ScanListener } from '../scanning/scan-router';
+import { useScanLayer } from '../scanning/use-scan';
+import { Button, IconButton } from './button';
+import { Row, Stack } from './layout';
+import { Overlay } from './overlay';
+import { t } from './strings';
+import { Text } from './text';
+import { columnWidth, radius, space, useTheme } from './theme';
+import { toast } from './toasts';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** While a sheet is open it alone hears scans. Without this it turns them away. */
+  onScan?: ScanListener;
+}
+
+function turnScanAway(): void {
+  signal('caution');
+  toast.warning(t('closeFirst'));
+}
+
+/** A dialog at the bottom of the screen, open while it is mounted. A stray touch outside does not close it. */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  onScan = turnScanAway,
+  children,
+}: PropsWithChildren<SheetProps>): ReactNode {
+  const { colors } = useTheme();
+  useScanLayer('dialog', onScan);
+  return (
+    <Overlay onBack={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <SafeAreaView
+          edges={['bottom']}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.sheet, { backgroundColor: colors.ground }]}
+        >
+          <Row style={styles.header}>
+            <Text variant="title" role="heading" grow>
+              {title}
+            </Text>
+            <IconButton kind="quiet" icon={X} label={t('close')} onPress={onClose} />
+          </Row>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? (
+            <Stack gap="s" style={styles.footer}>
+              {footer}
+            </Stack>
+          ) : null}
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+interface QuestionProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => unknown;
+  onClose: () => void;
+}
+
+/** Asks before something that cannot be undone. */
+export function Question({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onClose,
+}: QuestionProps): ReactNode {
+  const buttons = (
+    <>
+      <Button label={confirmLabel} onPress={onConfirm} />
+      <Button kind="secondary" label={cancelLabel ?? t('cancel')} onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={buttons}>
+      <Text>{message}</Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', paddingTop: 64 },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: columnWidth,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: { padding: space.s, paddingLeft: space.l },
+  content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.l },
+  footer: { paddingHorizontal: space.l, paddingBottom: space.m },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { type Ink, typeScale, useInk } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typeScale;
+  color?: Ink;
+  /** Takes the rest of a row. */
+  grow?: boolean;
+  center?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  grow,
+  center,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const ink = { color: useInk(color) };
+  return (
+    <NativeText
+      {...props}
+      style={[styles[variant], grow ? styles.grow : styles.wrap, center && styles.center, ink, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  wrap: { flexShrink: 1 },
+  grow: { flex: 1 },
+  center: { textAlign: 'center' },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { Toaster } from 'sonner-native';
+import { Icon } from './icon';
+import { toneIcons } from './notice';
+import { radius, space, typeScale, useTheme } from './theme';
+
+export { toast } from 'sonner-native';
+
+export function Toasts(): ReactNode {
+  const { colors } = useTheme();
+  const [success, warning, info] = [toneIcons.pass, toneIcons.caution, toneIcons.info].map((shape, index) => (
+    <Icon key={index} of={shape} color="onSolid" />
+  ));
+  return (
+    <Toaster
+      position="top-center"
+      duration={2500}
+      visibleToasts={1}
+      icons={{ success, warning, info, error: warning }}
+      toastOptions={{
+        style: { backgroundColor: colors.ink, borderRadius: radius.card, padding: space.m },
+        titleStyle: { ...typeScale.strong, fontWeight: 'normal', color: colors.onSolid },
+        descriptionStyle: { ...typeScale.caption, color: colors.onSolid },
+      }}
+    />
+  );
+}
