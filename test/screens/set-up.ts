@@ -1,0 +1,33 @@
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// React Native's `window` has no events, and SWR and msw both listen to it.
+Object.assign(window, { addEventListener: () => undefined, removeEventListener: () => undefined });
+
+// What follows stands in for native code, which jest cannot run.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(),
+  createAudioPlayer: jest.fn(() => ({ seekTo: jest.fn(), play: jest.fn() })),
+}));
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
+jest.mock('expo-camera', () => ({
+  CameraView: jest.fn(() => null),
+  useCameraPermissions: jest.fn(() => [{ granted: true }, jest.fn(), jest.fn()]),
+}));
+
+// The feed stays silent here. Browser tests cover it against the real server.
+jest.mock('partysocket/ws', () => jest.fn(() => ({ close: jest.fn(), reconnect: jest.fn() })));
+
+// sonner-native draws a Reanimated warning with every toast.
+jest.requireActual('react-native-reanimated').configureReanimatedLogger({ level: 2 });

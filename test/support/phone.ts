@@ -1,0 +1,81 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { FACILITY_CODE } from '../stand-ins/invented-facility.ts';
+
+/** One handheld, as its user sees it: screens beneath the top one, and whatever a sheet covers, do not count. */
+export async function holdPhone(page: Page) {
+  const devtools = await page.context().newCDPSession(page);
+  const inReach = page.locator(':not([inert] *)').filter({ visible: true });
+  const byRole = (role: Parameters<Page['getByRole']>[0], name?: string | RegExp) =>
+    page.getByRole(role, { name, exact: true }).and(inReach);
+
+  /** Keys carry their own timestamps, so a busy machine cannot slow a scanner down to a typist. */
+  const sendKeys = async (code: string, gapMs: number) => {
+    const keys = [...code, 'Enter'];
+    const start = Date.now() - keys.length * gapMs;
+    await Promise.all(
+      keys.map((key, index) => {
+        const special = {
+          Enter: { key, text: '\r', windowsVirtualKeyCode: 13 },
+          '\u001d': { key: ']', modifiers: 2 },
+        }[key];
+        const timestamp = (start + index * gapMs) / 1000;
+        return devtools.send('Input.dispatchKeyEvent', {
+          type: 'keyDown',
+          timestamp,
+          ...(special ?? { key, text: key }),
+        });
+      }),
+    );
+  };
+
+  const phone = {
+    page,
+    byRole,
+    button: (name: string | RegExp) => byRole('button', name),
+    field: (label: string | RegExp) =>
+      page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).and(inReach),
+    text: (words: string | RegExp) => page.getByText(words).and(inReach),
+    /** The full-screen red stop. */
+    stop: () => byRole('alertdialog'),
+
+    tap: (name: string | RegExp) => phone.button(name).click(),
+    choose: (name: string | RegExp) => byRole('radio', name).or(byRole('checkbox', name)).click(),
+    openTab: (name: string) => page.getByRole('tab', { name }).and(inReach).click(),
+    openChart: (patient: { name: string }) =>
+      page.getByRole('button', { name: patient.name }).and(inReach).click(),
+
+    /** With the built-in scanner. */
+    scan: (code: string) => sendKeys(code, 2),
+    /** As fast as a very good typist, and then Enter. */
+    typeOnKeyboard: (code: string) => sendKeys(code, 70),
+    setOffline: (isOffline: boolean) => page.context().setOffline(isOffline),
+
+    /** Presses a button that opens the identity provider, and answers its page. */
+    signOn: async (button: string, personName: string) => {
+      const opening = page.waitForEvent('popup');
+      await phone.tap(button);
+      await (await opening).getByRole('button', { name: personName }).click({ noWaitAfter: true });
+    },
+    signIn: async (personName: string, facilityCode = FACILITY_CODE) => {
+      await phone.field('Facility code').fill(facilityCode);
+      await phone.signOn('Single sign-on', personName);
+    },
+    signOut: async () => {
+      await phone.openTab('More');
+      await phone.tap('Sign out');
+    },
+
+    expectAccessible: async () => {
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+        .analyze();
+      const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+      expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`)).toEqual([]);
+    },
+  };
+  return phone;
+}
+
+export type Phone = Awaited<ReturnType<typeof holdPhone>>;
