@@ -1,1 +1,2 @@
+export * from './doses.ts';
 export * from './order.ts';

@@ -68,13 +68,16 @@ export const scheduleSchema = z.discriminatedUnion('kind', [
 ]);
 export type Schedule = z.infer<typeof scheduleSchema>;
 
-/** A stretch of an order with one dosing and one schedule. A taper has several, and most orders one. */
+/**
+ * A stretch of an order with one dosing and one schedule. Most orders have one. A taper has several in
+ * a row, and an order with a morning and an evening dose of different sizes has two side by side.
+ */
 export const phaseSchema = z.object({
   startsAt: instantSchema,
   /** No dose falls due after this. */
   endsAt: instantSchema.nullable(),
   /** The number of doses, where the order limits it. */
-  count: z.int().positive().nullable(),
+  count: z.int().min(1).max(10_000).nullable(),
   dosing: dosingSchema,
   schedule: scheduleSchema,
 });
@@ -113,6 +116,10 @@ export const medOrderSchema = orderContentSchema.extend({
   firstSeenAt: instantSchema,
   /** When this version took effect here. */
   changedAt: instantSchema,
+  /** When it was put on hold or stopped. Null while it is active. */
+  inactiveSince: instantSchema.nullable(),
+  /** Holds that have ended. No dose fell due during them. */
+  pauses: z.array(z.object({ from: instantSchema, to: instantSchema })),
   /** The hospital's id. Null for an order entered by hand. */
   externalId: z.string().nullable(),
 });

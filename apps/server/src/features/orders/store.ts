@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { type MedOrder, type OrderContent, orderContentSchema } from '@bedside/clinical/orders';
+import type { Patient } from '@bedside/clinical/patients';
+import { ORDER_REVIEWS } from '@bedside/contract/orders';
+import type { Context } from '../../context.ts';
+import { hintCareTeam, hintChart } from '../../feed/audiences.ts';
+import { lockPatient } from '../patients/queries.ts';
+import { findOrder, ordersOf } from './queries.ts';
+
+export interface OrderSource {
+  externalId: string;
+  /** Differs whenever the hospital has changed the order, apart from its status. */
+  digest: string;
+}
+
+function awaitsReview({ review, status }: OrderContent): boolean {
+  return review !== null && status !== 'discontinued';
+}
+
+async function writeVersion(ctx: Context, patient: Patient, order: MedOrder): Promise<MedOrder> {
+  const { id, patientId, externalId, firstSeenAt, version, changedAt, inactiveSince } = order;
+  const current = { version, awaitsReview: awaitsReview(order) };
+  await ctx.db
+    .insertInto('orders')
+    .values({ id, patientId, externalId, firstSeenAt, stayId: patient.stayId, ...current })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(current))
+    .execute();
+  const content = JSON.stringify(orderContentSchema.parse(order));
+  await ctx.db
+    .insertInto('orderVersions')
+    .values({ orderId: id, version, changedAt, inactiveSince, content, pauses: JSON.stringify(order.pauses) })
+    .execute();
+  hintChart(ctx, patient);
+  if (current.awaitsReview) hintCareTeam(ctx, patient, ORDER_REVIEWS);
+  return order;
+}
+
+function createOrder(
+  ctx: Context,
+  patient: Patient,
+  content: OrderContent,
+  identity: Pick<MedOrder, 'id' | 'externalId'>,
+): Promise<MedOrder> {
+  const inactiveSince = content.status === 'active' ? null : ctx.now;
+  const history = { version: 1, firstSeenAt: ctx.now, changedAt: ctx.now, inactiveSince, pauses: [] };
+  return writeVersion(ctx, patient, { ...content, ...identity, ...history, patientId: patient.id });
+}
+
+/** Adds a version, unless nothing differs. The patient must have been locked before the order was read. */
+export async function changeOrder(
+  ctx: Context,
+  patient: Patient,
+  order: MedOrder,
+  changes: Partial<OrderContent>,
+): Promise<MedOrder> {
+  const changed = { ...order, ...orderContentSchema.parse({ ...order, ...changes }) };
+  if (isDeepStrictEqual(changed, order)) return order;
+  if (changed.status !== 'active') changed.inactiveSince ??= ctx.now;
+  else if (order.inactiveSince !== null) {
+    changed.pauses = [...order.pauses, { from: order.inactiveSince, to: ctx.now }];
+    changed.inactiveSince = null;
+  }
+  if (awaitsReview(order)) hintCareTeam(ctx, patient, ORDER_REVIEWS);
+  return writeVersion(ctx, patient, { ...changed, version: order.version + 1, changedAt: ctx.now });
+}
+
+/**
+ * Stores an order from the hospital, however often it comes, or with no source a new one entered by
+ * hand. A charge nurse's review stands until the hospital changes the order, but never against its status.
+ */
+export async function saveOrder(
+  ctx: Context,
+  patient: Patient,
+  stated: OrderContent,
+  source: OrderSource | null,
+): Promise<MedOrder> {
+  await lockPatient(ctx, patient.id);
+  const content: OrderContent =
+    patient.dischargedAt === null ? stated : { ...stated, status: 'discontinued' };
+  if (source === null) return createOrder(ctx, patient, content, { id: randomUUID(), externalId: null });
+
+  const { externalId, digest } = source;
+  const known = await ctx.db
+    .selectFrom('orders')
+    .select(['id', 'sourceDigest', 'reviewedDigest'])
+    .where('stayId', '=', patient.stayId)
+    .where('externalId', '=', externalId)
+    .executeTakeFirst();
+  const before = known && (await findOrder(ctx, { patientId: patient.id, orderId: known.id }));
+  const changes = known?.reviewedDigest === digest ? { status: content.status } : content;
+  const order = await (before
+    ? changeOrder(ctx, patient, before, changes)
+    : createOrder(ctx, patient, content, { id: randomUUID(), externalId }));
+  if (known?.sourceDigest !== digest) {
+    const digests = { sourceDigest: digest, reviewedDigest: null };
+    await ctx.db.updateTable('orders').set(digests).where('id', '=', order.id).execute();
+  }
+  return order;
+}
+
+/** Discontinues the orders of the patient's stay that `hasEnded` picks. */
+export async function endOrders(
+  ctx: Context,
+  patient: Patient,
+  hasEnded: (order: MedOrder) => boolean,
+): Promise<void> {
+  await lockPatient(ctx, patient.id);
+  for (const order of (await ordersOf(ctx, [patient])).filter(hasEnded)) {
+    await changeOrder(ctx, patient, order, { status: 'discontinued' });
+  }
+}
+
+/** Only for after a complete read: ends the hospital's orders that it no longer lists. */
+export function endVanishedOrders(
+  ctx: Context,
+  patient: Patient,
+  listedExternalIds: string[],
+): Promise<void> {
+  const listed = new Set(listedExternalIds);
+  return endOrders(ctx, patient, ({ externalId }) => externalId !== null && !listed.has(externalId));
+}

@@ -1,0 +1,3 @@
+import type { Hint } from './feed.ts';
+
+export const ORDER_REVIEWS: Hint = 'order-reviews';
