@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import type { Check, Measure } from './check.ts';
+
+const checks = new Map<string, Check>([]);
+
+function isMet({ count, of, target }: Measure): boolean {
+  if (!target) return true;
+  return of > 0 && ('atLeast' in target ? count / of >= target.atLeast : count / of <= target.atMost);
+}
+
+function describe(measure: Measure): string {
+  const { source, name, count, of, target, notes = [] } = measure;
+  const share = of === 0 ? '' : ` (${((100 * count) / of).toFixed(1)}%)`;
+  const wanted = target && ('atLeast' in target ? `≥ ${target.atLeast * 100}%` : `≤ ${target.atMost * 100}%`);
+  const verdict = wanted ? `, target ${wanted}: ${isMet(measure) ? 'met' : 'MISSED'}` : '';
+  const lines = [`${source.padEnd(12)}${name}: ${count} of ${of}${share}${verdict}`, ...notes];
+  return lines.join(`\n${' '.repeat(16)}`);
+}
+
+const [folder, ...only] = process.argv.slice(2);
+if (!folder || !existsSync(folder) || only.some((name) => !checks.has(name))) {
+  console.error(`Usage: npm run test:outside -- FOLDER [${[...checks.keys()].join('|')}]...`);
+  process.exit(2);
+}
+
+for (const [name, check] of checks) {
+  if (only.length > 0 && !only.includes(name)) continue;
+  const measures = await check(folder);
+  console.log(`\n# ${name}\n${measures.map(describe).join('\n')}`);
+  if (!measures.every(isMet)) process.exitCode = 1;
+}
