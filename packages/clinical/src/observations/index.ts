@@ -1,1 +1,12 @@
-export const observationFacts = {};
+export * from './assessment-forms.ts';
+export * from './assessments.ts';
+export * from './facts.ts';
+export * from './findings.ts';
+export * from './fluids.ts';
+export * from './judge.ts';
+export * from './latest.ts';
+export * from './limits.ts';
+export * from './lines.ts';
+export * from './measures.ts';
+export * from './news2.ts';
+export * from './rounds.ts';
