@@ -15,7 +15,10 @@ for (const file of ['profiles-types', 'profiles-resources']) {
 indexSearchParameterBundle(readJson('fhir/r4/search-parameters.json'));
 
 const terminology = new Map<string, CodeSystem | ValueSet>(
-  readJson('fhir/r4/valuesets.json').entry.map(({ resource }: { resource: ValueSet }) => [resource.url, resource]),
+  readJson('fhir/r4/valuesets.json').entry.map(({ resource }: { resource: ValueSet }) => [
+    resource.url,
+    resource,
+  ]),
 );
 
 function flatten(concepts: CodeSystemConcept[]): string[] {

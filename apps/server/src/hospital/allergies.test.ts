@@ -14,9 +14,17 @@ test.for([
   ['no known allergy', [entry(coded('716186003'))], 'none-known'],
   ['no known drug allergy', [entry(coded('409137002'))], 'none-known'],
   ['NKDA as text', [entry({ text: 'NKDA' })], 'none-known'],
-  ['an inactive "none known"', [entry(coded('716186003'), { clinicalStatus: coded('inactive') })], 'not-assessed'],
+  [
+    'an inactive "none known"',
+    [entry(coded('716186003'), { clinicalStatus: coded('inactive') })],
+    'not-assessed',
+  ],
   ['a refuted allergy', [entry(penicillin, { verificationStatus: coded('refuted') })], 'not-assessed'],
-  ['one entered in error', [entry(penicillin, { verificationStatus: coded('entered-in-error') })], 'not-assessed'],
+  [
+    'one entered in error',
+    [entry(penicillin, { verificationStatus: coded('entered-in-error') })],
+    'not-assessed',
+  ],
   ['a resolved allergy', [entry(penicillin, { clinicalStatus: coded('resolved') })], 'not-assessed'],
   ['an inactive allergy', [entry(penicillin, { clinicalStatus: coded('inactive') })], 'listed'],
   ['"none known" beside an allergy', [entry(coded('716186003')), entry(penicillin)], 'listed'],
@@ -32,19 +40,23 @@ test('an allergy keeps the coded drug beside vaguer text, with its reactions', (
   ]);
 });
 
-test.for([entry(coded('7980')), entry('penicillin'), entry(undefined)])('%j is listed as unreadable', (unnamed) => {
-  expect(readAllergies([entry(coded('716186003')), unnamed])).toMatchObject({
-    allergyStatus: 'listed',
-    allergies: [{ substance: expect.stringContaining('Unreadable'), category: 'unknown' }],
-  });
-});
+test.for([entry(coded('7980')), entry('penicillin'), entry(undefined)])(
+  '%j is listed as unreadable',
+  (unnamed) => {
+    expect(readAllergies([entry(coded('716186003')), unnamed])).toMatchObject({
+      allergyStatus: 'listed',
+      allergies: [{ substance: expect.stringContaining('Unreadable'), category: 'unknown' }],
+    });
+  },
+);
 
 test('whatever the hospital sends gives allergies that phones accept', () => {
   const field = fc.oneof(fc.jsonValue(), fc.record({ text: fc.string({ maxLength: 400, size: 'max' }) }));
   const anything = fc.record({ code: field, reaction: field, category: field }, { requiredKeys: [] });
   fc.assert(
     fc.property(fc.array(anything), (entries) => {
-      for (const allergy of readAllergies(entries).allergies) expect(allergySchema.parse(allergy)).toEqual(allergy);
+      for (const allergy of readAllergies(entries).allergies)
+        expect(allergySchema.parse(allergy)).toEqual(allergy);
     }),
   );
 });

@@ -15,7 +15,9 @@ const SILENT_WORDS =
 
 const concept = z.object({
   text: z.string().trim().optional(),
-  coding: z.array(z.object({ code: z.string().optional(), display: z.string().trim().optional() })).default([]),
+  coding: z
+    .array(z.object({ code: z.string().optional(), display: z.string().trim().optional() }))
+    .default([]),
 });
 type Concept = z.infer<typeof concept>;
 
@@ -62,7 +64,9 @@ function categoryOf({ category }: Entry): Allergy['category'] {
 function toAllergies(entry: Entry): Allergy[] {
   const substance = substanceOf(entry);
   if (!substance) return [UNREADABLE];
-  const signs = entry.reaction.flatMap(({ manifestation }) => manifestation.flatMap((sign) => wordsOf(sign)[0] ?? []));
+  const signs = entry.reaction.flatMap(({ manifestation }) =>
+    manifestation.flatMap((sign) => wordsOf(sign)[0] ?? []),
+  );
   const reaction = [...new Set(signs)].join(', ').slice(0, MAX_TEXT).trim() || null;
   const allergy = { substance: substance.slice(0, MAX_TEXT).trim(), category: categoryOf(entry), reaction };
   // What was cut off may have named a drug.
