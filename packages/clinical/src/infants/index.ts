@@ -1,2 +1,2 @@
-export const infantFacts = {};
+export * from './facts.ts';
 export const infantSections = {};

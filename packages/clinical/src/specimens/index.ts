@@ -1,2 +1,3 @@
-export const specimenFacts = {};
-export const specimenSections = {};
+export * from './containers.ts';
+export * from './lab-order.ts';
+export * from './state.ts';

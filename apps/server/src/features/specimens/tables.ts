@@ -1,0 +1,13 @@
+import type { Id } from '@bedside/clinical/fields';
+import type { LabOrder, LabOrderState } from '@bedside/clinical/specimens';
+
+/** `tube` counts from 0, and tells apart the tubes of a request that has several. */
+export type StoredLabOrder = LabOrder & { patientId: Id; tube: number };
+
+declare module '../../db/tables.ts' {
+  interface Tables {
+    /** The columns beyond the order itself follow from its records. Only `writeLabOrders` sets them. */
+    labOrders: StoredLabOrder &
+      Pick<LabOrderState, 'labelBarcode' | 'status' | 'collectedAt'> & { collectedBy: Id | null };
+  }
+}
