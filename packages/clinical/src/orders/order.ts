@@ -24,6 +24,16 @@ export const routeSchema = z.enum([
   'transdermal',
   'rectal',
   'vaginal',
+  'oromucosal',
+  'intracatheter',
+  'intra-arterial',
+  'intra-articular',
+  'intraosseous',
+  'intraperitoneal',
+  'perineural',
+  'infiltration',
+  'irrigation',
+  'dialysis',
 ]);
 export type Route = z.infer<typeof routeSchema>;
 
