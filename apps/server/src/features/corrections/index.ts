@@ -1,3 +1,53 @@
+import type { Id } from '@bedside/clinical/fields';
+import type { Patient } from '@bedside/clinical/patients';
+import { type ChartRecord, type Fact, type Judgement, refused } from '@bedside/clinical/records';
+import { getRecordVersions } from '@bedside/contract/corrections';
+import { allow } from '../../access/policy.ts';
+import type { CallerContext, Context } from '../../context.ts';
 import type { ServerFeature } from '../../feature.ts';
+import { query } from '../../http/route.ts';
+import { Problem } from '../../problem.ts';
+import { selectRecords } from '../records/queries.ts';
 
-export const corrections: ServerFeature = {};
+const NOT_IN_CHART = "That record is not in this patient's chart.";
+
+/** Empty for another patient's record, and for one that no chart shows, such as a message. */
+function chartedVersions(ctx: Context, patientId: Id, recordId: Id): Promise<ChartRecord[]> {
+  const original = ctx.db
+    .selectFrom('records')
+    .select('originalId')
+    .where('id', '=', recordId)
+    .where('patientId', '=', patientId)
+    .where('inChartUntil', 'is not', null);
+  return selectRecords(ctx).where('originalId', '=', original).orderBy('records.version').execute();
+}
+
+async function judgeAddendum(
+  ctx: CallerContext,
+  { body }: Fact<'addendum'>,
+  patient: Patient,
+): Promise<Judgement> {
+  if (ctx.caller.role !== 'charge') return refused('not-permitted', 'Only a charge nurse adds an addendum.');
+  const versions = await chartedVersions(ctx, patient.id, body.recordId);
+  return versions.length > 0 ? {} : refused('unknown-record', NOT_IN_CHART);
+}
+
+export const corrections: ServerFeature = {
+  routes: [
+    query(getRecordVersions, allow.nurses, async (ctx, { patientId, recordId }) => {
+      const versions = await chartedVersions(ctx, patientId, recordId);
+      if (versions.length === 0) throw new Problem('not-found', NOT_IN_CHART);
+      return { versions };
+    }),
+  ],
+  facts: {
+    addendum: {
+      needs: 'patient',
+      judge: judgeAddendum,
+      judgeCorrection: judgeAddendum,
+      // However old a record is, it is never shown without its addenda.
+      inChart: () => 'always',
+      audit: ({ body }) => ({ detail: { about: body.recordId } }),
+    },
+  },
+};
