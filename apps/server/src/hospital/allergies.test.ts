@@ -1,5 +1,5 @@
 import { allergySchema } from '@bedside/clinical/patients';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readAllergies } from './allergies.ts';
 
