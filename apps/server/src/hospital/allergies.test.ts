@@ -53,7 +53,7 @@ test.for([entry(coded('7980')), entry('penicillin'), entry(undefined)])(
 test('whatever the hospital sends gives allergies that phones accept', () => {
   const field = fc.oneof(fc.jsonValue(), fc.record({ text: fc.string({ maxLength: 400, size: 'max' }) }));
   const anything = fc.record({ code: field, reaction: field, category: field }, { requiredKeys: [] });
-  fc.assert(
+  return fc.assert(
     fc.property(fc.array(anything), (entries) => {
       for (const allergy of readAllergies(entries).allergies)
         expect(allergySchema.parse(allergy)).toEqual(allergy);
