@@ -1,3 +1,32 @@
+import { actOnAlert, getAlert, getAlerts, getResolvedAlerts } from '@bedside/contract/alerts';
+import { allow, visibleScope } from '../../access/policy.ts';
 import type { ServerFeature } from '../../feature.ts';
+import { command, query } from '../../http/route.ts';
+import { NotPermitted } from '../../problem.ts';
+import { act } from './act.ts';
+import { escalateUnanswered } from './escalate.ts';
+import { followRecord, helpCallRule } from './from-records.ts';
+import { alertsIn, recentlyResolvedAlerts, unresolvedAlerts } from './queries.ts';
+import { alertOverdueRounds } from './rounds.ts';
+import { followStay } from './stays.ts';
 
-export const alerts: ServerFeature = {};
+export const alerts: ServerFeature = {
+  routes: [
+    query(getAlerts, allow.nurses, async (ctx) => ({
+      alerts: await unresolvedAlerts(ctx, await visibleScope(ctx)),
+    })),
+    query(getResolvedAlerts, allow.nurses, async (ctx) => ({
+      alerts: await recentlyResolvedAlerts(ctx, await visibleScope(ctx)),
+    })),
+    query(getAlert, allow.nurses, async (ctx, { alertId }) =>
+      alertsIn(ctx, await visibleScope(ctx))
+        .where('id', '=', alertId)
+        .executeTakeFirstOrThrow(() => new NotPermitted()),
+    ),
+    command(actOnAlert, allow.nurses, act),
+  ],
+  facts: { 'help-call': helpCallRule },
+  onRecord: followRecord,
+  onStayChange: followStay,
+  sweeps: [escalateUnanswered, alertOverdueRounds],
+};

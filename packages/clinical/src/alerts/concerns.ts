@@ -1,0 +1,59 @@
+import type { ChartRecord } from '../records/index.ts';
+import type { Instant } from '../time/index.ts';
+import { type Alert, comparePriorities, HELP_CALL, ROUNDING } from './alert.ts';
+
+/** A reason for an alert. It opens one, or joins the patient's unresolved alert of the same type. */
+export type Concern = Pick<
+  Alert,
+  'type' | 'priority' | 'severity' | 'words' | 'recordId' | 'observedAt' | 'reach' | 'calledBy'
+>;
+
+type Weighed = Pick<Concern, 'priority' | 'severity'>;
+
+export function isWorse(a: Weighed, b: Weighed): boolean {
+  return (comparePriorities(a.priority, b.priority) || a.severity - b.severity) > 0;
+}
+
+export function helpConcern({ id, body, occurredAt, userId, userName }: ChartRecord<'help-call'>): Concern {
+  return {
+    type: HELP_CALL,
+    priority: 'critical',
+    severity: 0,
+    words: body.note ? `${userName} needs help: ${body.note}` : `${userName} needs help`,
+    recordId: id,
+    observedAt: occurredAt,
+    reach: 'unit',
+    calledBy: userId,
+  };
+}
+
+export function flagConcerns({ id, flags, occurredAt }: ChartRecord): Concern[] {
+  return flags.map(({ code, message }) => ({
+    type: `flag:${code}`,
+    priority: 'high',
+    severity: 0,
+    words: message,
+    recordId: id,
+    observedAt: occurredAt,
+    reach: 'charge',
+    calledBy: null,
+  }));
+}
+
+export function roundingConcern(dueAt: Instant): Concern {
+  return {
+    type: ROUNDING,
+    priority: 'medium',
+    severity: 0,
+    words: 'Round overdue',
+    recordId: null,
+    observedAt: dueAt,
+    reach: 'nurse',
+    calledBy: null,
+  };
+}
+
+/** A second call for help, or a second double dose, is news. A second reading is news only if it is worse. */
+export function isNews(concern: Concern, alert: Weighed): boolean {
+  return concern.type === HELP_CALL || concern.type.startsWith('flag:') || isWorse(concern, alert);
+}
