@@ -6,7 +6,8 @@ import { type Endpoint, type InputOf, type OutputOf, toHttpRequest } from '@beds
 import { getChart } from '@bedside/contract/patients';
 import { submitFact } from '@bedside/contract/records';
 import { type Context, transact } from '@bedside/server/context';
-import { publishAssignment } from '@bedside/server/features/assignments/publish';
+import { loadPlans, lockAssignments } from '@bedside/server/features/assignments/plans';
+import { publishShift } from '@bedside/server/features/assignments/publish';
 import { loadFacility } from '@bedside/server/features/facility/queries';
 import { admitPatient } from '@bedside/server/features/patients/stays';
 import { startSession } from '@bedside/server/features/sign-in/sessions';
@@ -84,14 +85,20 @@ export async function startWard(overrides: Partial<ServerDeps> = {}) {
     return { call, record, chart: (patient: Patient) => call(getChart, { patientId: patient.id }) };
   };
 
-  const assign = (patient: Patient, who: Who) =>
+  /** Adds one assignment to this shift's published plan, with the unit's charge nurse on duty. */
+  const assign = ({ id: patientId, unitId }: Patient, who: Who) =>
     run(async (ctx) => {
-      const shift = shiftAt(ctx.now, await loadFacility(ctx, facility.id));
-      await publishAssignment(ctx, shift, {
-        unitId: patient.unitId,
-        patientId: patient.id,
-        userId: facility.userIds[who],
-      });
+      const shift = { unitId, ...shiftAt(ctx.now, await loadFacility(ctx, facility.id)) };
+      const userId = facility.userIds[who];
+      const chargeUserId = facility.userIds[unitId === facility.unitIds.maternity ? 'maternityCharge' : 'charge'];
+      await lockAssignments(ctx, unitId);
+      const { nurseIds = [], assignments = [] } = (await loadPlans(ctx, shift)).published ?? {};
+      const plan = {
+        chargeUserId,
+        nurseIds: [...new Set([...nurseIds, userId])],
+        assignments: [...assignments.filter((other) => other.patientId !== patientId), { patientId, userId }],
+      };
+      await publishShift(ctx, shift, plan, chargeUserId);
     });
 
   /** Admits a patient now, by hand, and assigns them for this shift unless `nurse` is null. */

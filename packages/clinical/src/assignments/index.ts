@@ -1,1 +1,4 @@
+export * from './plan.ts';
+export * from './responsibility.ts';
+
 export const assignmentFacts = {};

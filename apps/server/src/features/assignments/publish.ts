@@ -1,23 +1,41 @@
+import type { Plan } from '@bedside/clinical/assignments';
 import type { Id } from '@bedside/clinical/fields';
-import type { ShiftKey } from '@bedside/clinical/time';
+import { TEAM } from '@bedside/contract/assignments';
 import { WORKING_SET } from '@bedside/contract/feed';
 import type { Context } from '../../context.ts';
+import { anyOf } from '../../db/any-of.ts';
 import { ACCESS_CHANGED } from '../../feed/audiences.ts';
+import { addAssignments, keyOf, loadPlans, lockAssignments, replaceTeam, type UnitShift } from './plans.ts';
 
-export async function publishAssignment(
-  ctx: Context,
-  { shiftDate, shift }: ShiftKey,
-  assignment: { unitId: Id; patientId: Id; userId: Id },
-): Promise<void> {
+/** Tells nurses that they have gained or lost patients. */
+export function hintNurses(ctx: Context, userIds: Iterable<Id>): void {
+  for (const userId of new Set(userIds)) {
+    for (const hint of [ACCESS_CHANGED, WORKING_SET, TEAM]) ctx.hint(`user:${userId}`, hint);
+  }
+}
+
+function without(assignments: Plan['assignments'], others: Plan['assignments']): Plan['assignments'] {
+  const nurseOf = new Map(others.map(({ patientId, userId }) => [patientId, userId]));
+  return assignments.filter(({ patientId, userId }) => nurseOf.get(patientId) !== userId);
+}
+
+/** Makes a plan the one that nurses see, and returns its version. Unchanged assignments keep their handoff. */
+export async function publishShift(ctx: Context, unitShift: UnitShift, plan: Plan, by: Id): Promise<number> {
+  await lockAssignments(ctx, unitShift.unitId);
+  const before = (await loadPlans(ctx, unitShift)).published?.assignments ?? [];
+  const [lost, gained] = [without(before, plan.assignments), without(plan.assignments, before)];
+  const target = { ...keyOf(unitShift), published: true };
+
+  const version = await replaceTeam(ctx, target, plan, by);
   await ctx.db
-    .insertInto('assignments')
-    .values({ ...assignment, shiftDate, shift, published: true })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['unitId', 'shiftDate', 'shift', 'published', 'patientId'])
-        .doUpdateSet({ userId: assignment.userId }),
-    )
+    .updateTable('assignments')
+    .set({ endedAt: ctx.now })
+    .where((row) => row.and({ ...target, endedAt: null }))
+    .where('patientId', '=', anyOf(lost.map(({ patientId }) => patientId)))
     .execute();
-  ctx.hint(`user:${assignment.userId}`, ACCESS_CHANGED);
-  ctx.hint(`user:${assignment.userId}`, WORKING_SET);
+  await addAssignments(ctx, target, gained);
+
+  hintNurses(ctx, [...lost, ...gained].map(({ userId }) => userId));
+  ctx.hint(`unit:${unitShift.unitId}`, TEAM);
+  return version;
 }
