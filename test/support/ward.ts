@@ -90,7 +90,8 @@ export async function startWard(overrides: Partial<ServerDeps> = {}) {
     run(async (ctx) => {
       const shift = { unitId, ...shiftAt(ctx.now, await loadFacility(ctx, facility.id)) };
       const userId = facility.userIds[who];
-      const chargeUserId = facility.userIds[unitId === facility.unitIds.maternity ? 'maternityCharge' : 'charge'];
+      const chargeUserId =
+        facility.userIds[unitId === facility.unitIds.maternity ? 'maternityCharge' : 'charge'];
       await lockAssignments(ctx, unitId);
       const { nurseIds = [], assignments = [] } = (await loadPlans(ctx, shift)).published ?? {};
       const plan = {

@@ -33,6 +33,11 @@ export function shiftsInReach(now: Instant, calendar: ShiftCalendar): ShiftsInRe
   };
 }
 
+/** A nurse who had a patient after this time may still be finishing their charting. */
+export function handoffBefore(now: Instant): Instant {
+  return addMinutes(now, -teamPolicy.handoffMinutes);
+}
+
 /** A published assignment. `acceptedAt` is when its nurse accepted the handoff. */
 export interface Duty extends ShiftKey {
   userId: Id;
@@ -59,7 +64,9 @@ export function responsibleNurses(team: CareTeam, shifts: ShiftsInReach): Id[] {
   const incoming = dutyIn(shifts.coming);
   const holder = incoming?.acceptedAt ? incoming : dutyIn(shifts.current);
   const outgoing = holder?.acceptedAt ? undefined : dutyIn(shifts.ended);
-  const nurses = [holder, outgoing].flatMap((duty) => (duty ? (team.covers.get(duty.userId) ?? duty.userId) : []));
+  const nurses = [holder, outgoing].flatMap((duty) =>
+    duty ? (team.covers.get(duty.userId) ?? duty.userId) : [],
+  );
   const isAttended = holder !== undefined && nurses.some((id) => team.signedIn.has(id));
   return [...new Set(isAttended ? nurses : [...nurses, ...team.backUp])];
 }

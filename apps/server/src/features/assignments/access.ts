@@ -1,7 +1,6 @@
-import { shiftsInReach, type ShiftsInReach } from '@bedside/clinical/assignments';
+import { handoffBefore, shiftsInReach, type ShiftsInReach } from '@bedside/clinical/assignments';
 import type { Id } from '@bedside/clinical/fields';
-import { policy } from '@bedside/clinical/policy';
-import { addMinutes, type Instant } from '@bedside/clinical/time';
+import type { Instant } from '@bedside/clinical/time';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
 import type { Tables } from '../../db/tables.ts';
@@ -42,7 +41,7 @@ export async function assignedPatientIds(ctx: CallerContext): Promise<Id[]> {
 
 /** A nurse who loses a patient has as long to finish charting as one whose shift ends. */
 export async function wasAssigned(ctx: CallerContext, patientId: Id, at: Instant): Promise<boolean> {
-  const since = addMinutes(at, -policy.team.handoffMinutes);
+  const since = handoffBefore(at);
   const assignment = await publishedIn(ctx, shiftsInReach(at, ctx.caller.facility))
     .select('id')
     .where('patientId', '=', patientId)

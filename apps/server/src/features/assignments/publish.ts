@@ -35,7 +35,10 @@ export async function publishShift(ctx: Context, unitShift: UnitShift, plan: Pla
     .execute();
   await addAssignments(ctx, target, gained);
 
-  hintNurses(ctx, [...lost, ...gained].map(({ userId }) => userId));
+  hintNurses(
+    ctx,
+    [...lost, ...gained].map(({ userId }) => userId),
+  );
   ctx.hint(`unit:${unitShift.unitId}`, TEAM);
   return version;
 }

@@ -78,10 +78,16 @@ export async function responsibleForEach(ctx: Context, patients: readonly Bed[])
   const duties = await publishedIn(ctx, shifts)
     .innerJoin('users as nurse', 'nurse.id', 'assignments.userId')
     .leftJoin('breakCovers', (join) =>
-      join.onRef('breakCovers.userId', '=', 'nurse.id').on('state', '=', 'covering').on('endsAt', '>', ctx.now),
+      join
+        .onRef('breakCovers.userId', '=', 'nurse.id')
+        .on('state', '=', 'covering')
+        .on('endsAt', '>', ctx.now),
     )
     .leftJoin('users as cover', (join) =>
-      join.onRef('cover.id', '=', 'coverUserId').on('cover.active', '=', true).on('cover.role', '<>', 'admin'),
+      join
+        .onRef('cover.id', '=', 'coverUserId')
+        .on('cover.active', '=', true)
+        .on('cover.role', '<>', 'admin'),
     )
     .select(['patientId', 'assignments.userId', 'shiftDate', 'shift', 'assignments.acceptedAt', 'unitId'])
     .select(['cover.id as coverId', isSignedIn.as('isSignedIn')])
@@ -91,8 +97,12 @@ export async function responsibleForEach(ctx: Context, patients: readonly Bed[])
     .where('nurse.role', '<>', 'admin')
     .execute();
 
-  const covers = new Map(duties.flatMap(({ userId, coverId }) => (coverId ? [[userId, coverId] as const] : [])));
-  const signedIn = new Set(duties.filter((duty) => duty.isSignedIn).map((duty) => duty.coverId ?? duty.userId));
+  const covers = new Map(
+    duties.flatMap(({ userId, coverId }) => (coverId ? [[userId, coverId] as const] : [])),
+  );
+  const signedIn = new Set(
+    duties.filter((duty) => duty.isSignedIn).map((duty) => duty.coverId ?? duty.userId),
+  );
   const byBed = Map.groupBy(duties, ({ patientId, unitId }) => patientId + unitId);
   const responsible = new Map<Id, Id[]>();
   for (const [unitId, beds] of Map.groupBy(patients, (patient) => patient.unitId)) {
