@@ -70,6 +70,18 @@ export default defineConfig(
       ],
     },
   },
-  // Test runners read a fixture's needs from its first parameter, which may be `{}`.
-  { files: tests, rules: { 'no-empty-pattern': 'off' } },
+  {
+    files: tests,
+    rules: {
+      // Test runners read a fixture's needs from its first parameter, which may be `{}`.
+      'no-empty-pattern': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ExpressionStatement > CallExpression:matches([callee.object.name='fc'][callee.property.name='assert'], [callee.name='assert'][arguments.0.callee.name='property'])",
+          message: 'Await it, or the property cannot fail the test.',
+        },
+      ],
+    },
+  },
 );

@@ -11,6 +11,8 @@ const deviceClocks: DeviceClocks = { wallMs: () => Date.now(), monotonicMs: () =
 
 /** Below this, a gap between the two clocks is rounding and not sleep. */
 const JITTER_MS = 50;
+/** Beyond this, the wall clock was set back and not merely trimmed by the network. */
+const SET_BACK_MS = 5000;
 
 /**
  * The server's time, carried forward on the phone. Between replies it advances by whichever device clock
@@ -27,8 +29,8 @@ export class ServerClock {
   }
 
   /**
-   * False from a start until the server first answers, since the device's time may have been changed
-   * while the app was closed. No window, expiry or freshness check may pass until it is true.
+   * False after a start, or after the device's time was set back, until the server answers: either could
+   * hide time that has passed. No window, expiry or freshness check may pass until it is true.
    */
   get isVerified(): boolean {
     return this.#isVerified;
@@ -42,6 +44,7 @@ export class ServerClock {
     const reading = this.#reading(this.#last.nowMs);
     const wall = reading.wallMs - this.#last.wallMs;
     const monotonic = reading.monotonicMs - this.#last.monotonicMs;
+    if (wall < monotonic - SET_BACK_MS) this.#isVerified = false;
     reading.nowMs += wall > monotonic + JITTER_MS ? wall : monotonic;
     this.#last = reading;
     return toInstant(reading.nowMs);

@@ -1,0 +1,69 @@
+import { createServer } from 'node:http';
+import { getChart, getWorkingSet } from '@bedside/contract/patients';
+import { oauth } from '@bedside/contract/sign-in';
+import { expect, onTestFinished } from 'vitest';
+import { MemoryDisk, noCipher } from '../../../../test/stand-ins/memory-disk.ts';
+import { listen } from '../../../../test/support/ports.ts';
+import { test } from '../../../../test/support/server-test.ts';
+import { ReadCache } from './read-cache';
+import { ServerClock } from './server-clock';
+import { Session, SignedOut } from './session';
+import { Transport, Unreachable } from './transport';
+import { Vault } from './vault';
+
+async function signedInPhone(ward) {
+  const clock = new ServerClock(0);
+  clock.set(ward.clock.now());
+  const deps = { vault: new Vault(new MemoryDisk(), noCipher), transport: new Transport(clock), clock };
+  const signIn = { tokens: await ward.tokensOf('nurse'), refreshAt: '2399-01-01T00:00:00.000Z' };
+  return { ...deps, session: new Session(deps, { setup: { serverUrl: ward.url, facilityCode: 'ALDER' }, signIn }) };
+}
+
+test('when the reply to a token refresh is lost, the retry works and nobody is signed out', async ({ ward }) => {
+  const { session, transport } = await signedInPhone(ward);
+  const send = transport.send.bind(transport);
+  transport.send = async (request) => {
+    const reply = await send(request);
+    if (request.url !== oauth.tokenPath) return reply;
+    transport.send = send;
+    throw new Unreachable();
+  };
+  ward.clock.advanceMinutes(20);
+  await expect(session.call(getWorkingSet, {})).rejects.toThrow(Unreachable);
+  expect((await session.call(getWorkingSet, {})).me.displayName).toBe('Amara Okafor');
+});
+
+test('a sign-in lasts a shift and no longer', async ({ ward }) => {
+  const { session } = await signedInPhone(ward);
+  ward.clock.advanceMinutes(13 * 60 + 55);
+  await session.call(getWorkingSet, {});
+  ward.clock.advanceMinutes(6);
+  await expect(session.call(getWorkingSet, {})).rejects.toThrow(SignedOut);
+  expect(session.state.getState().signIn).toBeNull();
+});
+
+test('a refresh that answers after a sign-out signs nobody back in', async ({ ward }) => {
+  const { session, vault } = await signedInPhone(ward);
+  const refreshing = session.refresh();
+  await session.signOut();
+  await expect(refreshing).rejects.toThrow(SignedOut);
+  expect(await vault.get('sign-in')).toBeUndefined();
+});
+
+test('a chart leaves the cache once the server says that it may not be seen', async ({ ward }) => {
+  const { session, vault } = await signedInPhone(ward);
+  const error = await session.call(getChart, { patientId: (await ward.admit({ unit: 'maternity' })).id }).catch((refusal) => refusal);
+  const cache = new ReadCache(vault, 'amara');
+  cache.set('chart/kept', { data: 'chart', error: new Unreachable() });
+  cache.set('chart/gone', { data: 'chart' });
+  cache.set('chart/gone', { data: 'chart', error });
+  expect([...(await ReadCache.restore(vault, 'amara')).keys()]).toEqual(['chart/kept']);
+});
+
+test("a Wi-Fi sign-in page that answers 200 is not the server", async () => {
+  const portal = createServer((_, response) => response.end('{}'));
+  onTestFinished(() => portal.close().closeAllConnections());
+  const transport = new Transport(new ServerClock(0));
+  await expect(transport.send({ serverUrl: await listen(portal), method: 'GET', url: '/' })).rejects.toThrow(Unreachable);
+  expect(transport.state.getState().isOnline).toBe(false);
+});

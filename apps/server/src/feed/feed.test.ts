@@ -1,0 +1,49 @@
+import { chartHint, FEED_ACCESS_ENDED } from '@bedside/contract/feed';
+import { signOut } from '@bedside/contract/sign-in';
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { listenToFeed, test } from '../../../../test/support/server-test.ts';
+import { createServer } from '../server.ts';
+
+const feedOf = async (ward, who, url = ward.url) => listenToFeed(url, (await ward.tokensOf(who)).access_token);
+
+test("a hint crosses nodes, and reaches only the patient's unit", async ({ ward }) => {
+  const otherNode = await createServer(ward.deps);
+  const url = await otherNode.http.listen({ host: '127.0.0.1', port: 0 });
+  const feeds = await Promise.all(['colleague', 'maternityNurse', 'admin'].map((who) => feedOf(ward, who, url)));
+  const patient = await ward.admit();
+  await ward.run(async (ctx) => ctx.hint(`facility:${ward.facility.id}`, 'last'));
+
+  await expect.poll(() => feeds.every(({ hints }) => hints.includes('last'))).toBe(true);
+  expect(feeds.map(({ hints }) => hints.includes(chartHint(patient.id)))).toEqual([true, false, false]);
+  await otherNode.close();
+});
+
+test('work that rolls back hints at nothing', async ({ ward }) => {
+  const feed = await feedOf(ward, 'nurse');
+  const everyone = `facility:${ward.facility.id}` as const;
+  const failing = ward.run(async (ctx) => {
+    ctx.hint(everyone, 'rolled-back');
+    throw new Error('undone');
+  });
+  await expect(failing).rejects.toThrow('undone');
+  await ward.run(async (ctx) => ctx.hint(everyone, 'committed'));
+  await expect.poll(() => feed.hints).toContain('committed');
+  expect(feed.hints).not.toContain('rolled-back');
+});
+
+test('signing out closes the socket', async ({ ward }) => {
+  const feed = await feedOf(ward, 'nurse');
+  await ward.as('nurse').call(signOut, {});
+  await expect.poll(() => feed.closeCode).toBe(FEED_ACCESS_ENDED);
+});
+
+test('a node that lost its listening connection makes phones read again, and then carries on', async ({ ward }) => {
+  const before = await feedOf(ward, 'nurse');
+  await sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen hints'`.execute(ward.db);
+  await expect.poll(() => before.closeCode).toBe(1013);
+
+  const after = await feedOf(ward, 'nurse');
+  const patient = await ward.admit();
+  await expect.poll(() => after.hints).toContain(chartHint(patient.id));
+});
