@@ -86,8 +86,7 @@ test('a band scan ends after five idle minutes', async ({ ward, openPhone }) => 
   await phone.scan(patient.wristbandCode);
   await expect(phone.text('Band scanned')).toBeVisible();
 
-  ward.clock.advanceMinutes(6);
-  await ward.admit();
+  await phone.leaveIdle(6);
   await expect(phone.text('Band scanned')).toBeHidden();
 });
 

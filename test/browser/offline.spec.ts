@@ -63,16 +63,7 @@ test("the browser's storage holds nothing readable", async ({ ward, openPhone })
   await addAllergy(phone, 'Quillfeather');
   await expect(phone.text('Pending')).toBeVisible();
 
-  const stored = await phone.page.evaluate(async () => {
-    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const entries = await result(
-      (await result(indexedDB.open('bedside'))).transaction('entries').objectStore('entries').getAll(),
-    );
-    return (
-      entries.map(({ key, value }) => `${key} ${new TextDecoder().decode(value)}`).join() +
-      JSON.stringify(localStorage)
-    );
-  });
+  const stored = await phone.rawStorage();
   expect(stored).toMatch(/cache\/.*queue\//s);
   expect(stored).not.toMatch(/Quillfeather|access_token/);
 });

@@ -49,6 +49,13 @@ export async function holdPhone(page: Page) {
     scan: (code: string) => sendKeys(code, 2),
     /** As fast as a very good typist, and then Enter. */
     typeOnKeyboard: (code: string) => sendKeys(code, 70),
+    /** As if the phone had slept that long and had then been picked up. */
+    leaveIdle: (minutes: number) =>
+      page.evaluate((skippedMs) => {
+        const now = Date.now;
+        Date.now = () => now() + skippedMs;
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, minutes * 60_000),
     setOffline: (isOffline: boolean) => page.context().setOffline(isOffline),
 
     /** Presses a button that opens the identity provider, and answers its page. */
@@ -65,6 +72,18 @@ export async function holdPhone(page: Page) {
       await phone.openTab('More');
       await phone.tap('Sign out');
     },
+
+    /** What someone who opened the device could read. */
+    rawStorage: () => page.evaluate(async () => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const entries = await result(
+      (await result(indexedDB.open('bedside'))).transaction('entries').objectStore('entries').getAll(),
+    );
+    return (
+      entries.map(({ key, value }) => `${key} ${new TextDecoder().decode(value)}`).join() +
+      JSON.stringify(localStorage)
+    );
+  }),
 
     expectAccessible: async () => {
       const { violations } = await new AxeBuilder({ page })

@@ -9,6 +9,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { features } from './features';
 import { SignInScreen } from './features/sign-in/sign-in-screen';
+import { CrashBoundary } from './monitoring/crash-boundary';
+import { blockScreenCapture } from './platform/screen-capture';
 import { KeyboardScanner } from './scanning/keyboard-scanner';
 import { FeaturesContext } from './shell/feature';
 import { type AppDeps, restoreRuntime, type Runtime, startRuntime } from './shell/runtime';
@@ -38,7 +40,7 @@ function Running({ runtime }: { runtime: Runtime }): ReactNode {
         <View style={styles.fill} onStartShouldSetResponderCapture={noticeTouch}>
           {userId ? (
             <SyncProvider key={userId} userId={userId}>
-              <SignedInApp />
+              <CrashBoundary><SignedInApp /></CrashBoundary>
             </SyncProvider>
           ) : (
             <OverlayHost>
@@ -55,6 +57,7 @@ function Running({ runtime }: { runtime: Runtime }): ReactNode {
 export function createApp(deps: AppDeps): ComponentType {
   // In a browser, sign-in ends in a popup that loads the app again. That copy only hands the result back.
   if (maybeCompleteAuthSession().type === 'success') return () => null;
+  blockScreenCapture();
 
   return function App(): ReactNode {
     const { colors } = useTheme();

@@ -24,6 +24,8 @@ export interface Services {
   features: readonly ServerFeature[];
   /** The address at which phones reach this server. */
   publicUrl: string;
+  /** Where phones report crashes and traces, if anywhere. */
+  sentryDsn: string | null;
   /** Aborted when the server starts to shut down. */
   stopping: AbortSignal;
 }
@@ -45,6 +47,8 @@ export interface Caller {
   role: Role;
   unitIds: Id[];
   facility: Facility;
+  signedInAt: Instant;
+  signInEndsAt: Instant;
   /** Only an upload can come from a caller who is not `signed-in`. */
   standing: 'signed-in' | 'signed-out' | 'lost-phone' | 'deactivated';
 }

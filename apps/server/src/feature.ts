@@ -21,6 +21,8 @@ interface RuleAbout<Kind extends FactKind, Subject> {
   stored?: (ctx: CallerContext, record: ChartRecord<Kind>, patient: Subject) => Awaitable<void>;
   /** How long phones get the record with the chart. Without this it is for as long as it is recent. */
   inChart?: (fact: Fact<Kind>) => 'never' | 'while-recent' | 'for-the-stay' | 'always' | { until: Instant };
+  /** Administrators see no charts, and otherwise can send no facts. */
+  evenFromAdministrators?: true;
   goesToHospital?: (fact: Fact<Kind>) => boolean;
   /** Replaces the audit entry's usual action, which is the kind, and its outcome. */
   audit?: (fact: Fact<Kind>) => { action?: string; outcome?: 'mismatch'; detail?: Record<string, string> };

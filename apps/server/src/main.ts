@@ -1,16 +1,24 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { Problem } from './problem.ts';
 import { runProgram } from './run-program.ts';
 import { createServer } from './server.ts';
-import { readSettings } from './settings.ts';
+import { readListenerSettings, readSettings } from './settings.ts';
+
+const webRoot = path.join(import.meta.dirname, '../../mobile/dist');
 
 await runProgram(async () => {
-  const { host, port, ...deps } = readSettings();
-  const server = await createServer({
-    ...deps,
-    webRoot: path.join(import.meta.dirname, '../../mobile/dist'),
+  const settings = readSettings();
+  const { host, port, ...http } = readListenerSettings(settings.publicUrl);
+  if (!existsSync(webRoot)) throw new Problem('invalid', 'The web app is not built. Run `npm run build` first.');
+
+  const server = await createServer({ ...settings, ...http, webRoot });
+  await server.http.listen({ host, port }).catch((error: unknown) => {
+    throw new Problem('invalid', `Cannot listen on HOST ${host} and PORT ${port} (${String(error)}).`);
   });
-  await server.http.listen({ host, port });
   server.startSweeping();
-  deps.log.info({ host, port }, 'listening');
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void server.close().then(() => settings.log.info('stopped')));
+  }
+  settings.log.info({ host, port }, 'listening');
 });

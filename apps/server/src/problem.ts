@@ -1,5 +1,6 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { ProblemCode } from '@bedside/contract/problem';
+import type { z } from 'zod';
 
 /** An error for the person who asked. Its message is shown as it is, and is never logged. */
 export class Problem extends Error {
@@ -20,3 +21,11 @@ export class NotPermitted extends Problem {
     this.patientId = patientId;
   }
 }
+
+export function describeInvalid({ issues }: z.ZodError): string {
+  return issues
+    .slice(0, 3)
+    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
+    .join('; ');
+}
+

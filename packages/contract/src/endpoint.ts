@@ -31,18 +31,20 @@ export function pathFields({ path }: Endpoint): string[] {
 export interface HttpRequest {
   method: Endpoint['method'];
   url: string;
+  /** The path before anything was filled in: all that may be told to a log or a trace. */
+  route?: string;
   body?: string;
 }
 
 export function toHttpRequest<E extends Endpoint>(target: E, input: InputOf<E>): HttpRequest {
-  const { method } = target;
+  const { method, path: route } = target;
   const encode = (field: string): string => encodeURIComponent(String(input[field]));
   const url = target.path.replace(/:(\w+)/g, (_, field: string) => encode(field));
   const inPath = pathFields(target);
   const rest = Object.entries(input).filter(
     ([field, value]) => !inPath.includes(field) && value !== undefined,
   );
-  if (method === 'POST') return { method, url, body: JSON.stringify(Object.fromEntries(rest)) };
+  if (method === 'POST') return { method, route, url, body: JSON.stringify(Object.fromEntries(rest)) };
   const query = rest.map(([field]) => `${field}=${encode(field)}`).join('&');
-  return { method, url: query ? `${url}?${query}` : url };
+  return { method, route, url: query ? `${url}?${query}` : url };
 }

@@ -17,12 +17,14 @@ import {
   recordEnvelopeSchema,
 } from '@bedside/clinical/records';
 import { specimenFacts } from '@bedside/clinical/specimens';
+import { staffFacts } from '@bedside/clinical/staff';
 import { instantSchema } from '@bedside/clinical/time';
 import { z } from 'zod';
 import { endpoint, nothing } from './endpoint.ts';
 import type { Hint } from './feed.ts';
 
 const bodies: { [Kind in FactKind]: z.ZodType<FactBodies[Kind]> } = {
+  ...staffFacts,
   ...patientFacts,
   ...medicationFacts,
   ...specimenFacts,

@@ -1,4 +1,5 @@
 import { idSchema, text } from '@bedside/clinical/fields';
+import { plainCode } from '@bedside/clinical/identification';
 import { roleSchema } from '@bedside/clinical/staff';
 import { instantSchema } from '@bedside/clinical/time';
 import { z } from 'zod';
@@ -42,3 +43,26 @@ export const signOut = endpoint({
   input: nothing,
   output: nothing,
 });
+
+/** Plain HTTP is acceptable only where nothing leaves the machine. */
+export function isSafeAddress(url: string): boolean {
+  return /^https:\/\/|^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$)/i.test(url);
+}
+
+/** Where a phone belongs. */
+export interface Setup {
+  serverUrl: string;
+  facilityCode: string;
+}
+
+const SETUP_PREFIX = 'BEDSIDE-SETUP';
+
+/** What Admin shows as a QR code, for a new phone to scan. It holds no secret. */
+export function writeSetupCode({ serverUrl, facilityCode }: Setup): string {
+  return [SETUP_PREFIX, serverUrl, facilityCode].join(' ');
+}
+
+export function readSetupCode(code: string): Setup | null {
+  const [prefix, serverUrl, facilityCode] = plainCode(code).split(' ');
+  return prefix === SETUP_PREFIX && serverUrl && facilityCode ? { serverUrl, facilityCode } : null;
+}

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CrashBoundary } from '../monitoring/crash-boundary';
 import { useWorkingSet } from '../sync/use-working-set';
 import { Icon } from '../ui/icon';
 import { Count } from '../ui/pill';
@@ -60,7 +61,7 @@ function Scene({ children }: PropsWithChildren): ReactNode {
   const insets = { ...useSafeAreaInsets(), bottom: 0 };
   return (
     <SafeAreaInsetsContext value={insets}>
-      <View style={useIsFocused() ? styles.shown : styles.behind}>{children}</View>
+      <View style={useIsFocused() ? styles.shown : styles.behind}><CrashBoundary>{children}</CrashBoundary></View>
     </SafeAreaInsetsContext>
   );
 }

@@ -1,11 +1,13 @@
 import type { Id } from '@bedside/clinical/fields';
+import type { Setup } from '@bedside/contract/sign-in';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { Monitor } from '../monitoring/monitor';
 import { onForeground, onNetworkChange } from '../platform/wake-events';
 import { CameraSightings } from '../scanning/camera-sightings';
 import { ScanRouter, type ScanSource } from '../scanning/scan-router';
 import { Queue } from '../sync/queue';
 import { ServerClock } from '../sync/server-clock';
-import { Session, type Setup } from '../sync/session';
+import { Session } from '../sync/session';
 import { Transport } from '../sync/transport';
 import type { Vault } from '../sync/vault';
 import { Presence } from './presence';
@@ -32,6 +34,7 @@ export interface Runtime {
   session: Session;
   queue: Queue;
   presence: Presence;
+  monitor: Monitor;
   scans: ScanRouter;
   sightings: CameraSightings;
   camera: StoreApi<{ isOn: boolean }>;
@@ -43,8 +46,9 @@ export interface Runtime {
 export async function restoreRuntime({ openVault, newId, setup }: AppDeps): Promise<Runtime> {
   const vault = await openVault();
   const clock = new ServerClock((await vault.get<number>(CLOCK_OFFSET)) ?? 0);
-  const transport = new Transport(clock);
-  const presence = new Presence(clock);
+  const monitor = new Monitor();
+  const transport = new Transport(clock, monitor.trace);
+  const presence = await Presence.restore(vault);
   return {
     vault,
     clock,
@@ -52,6 +56,7 @@ export async function restoreRuntime({ openVault, newId, setup }: AppDeps): Prom
     session: await Session.restore({ vault, transport, clock }, setup),
     queue: await Queue.restore(vault, transport),
     presence,
+    monitor,
     scans: new ScanRouter(presence.touch),
     sightings: new CameraSightings(),
     camera: createStore<{ isOn: boolean }>(() => ({ isOn: false })),

@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, memo, type ReactNode } from 'react';
+import { CrashBoundary } from '../monitoring/crash-boundary';
+import { useMonitoring } from '../monitoring/use-monitoring';
 import { StopProvider } from '../scanning/stop';
 import { AssignedCharts } from '../sync/assigned-charts';
 import { useWorkingSetQuery, WorkingSetContext } from '../sync/use-working-set';
@@ -29,7 +31,7 @@ const Screens = memo(function Screens(): ReactNode {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <OverlayHost>
         <StopProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children, navigation }) => <CrashBoundary onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>{children}</CrashBoundary>}>
             <Stack.Screen name="Home" component={HomeTabs} />
             {screens.map(([name, component]) => (
               // A screen per patient, so that nothing typed for one can carry over to another.
@@ -49,13 +51,14 @@ const Screens = memo(function Screens(): ReactNode {
 });
 
 function Listeners(): ReactNode {
-  return useFeatures().map(({ Listener }, index) => Listener && <Listener key={index} />);
+  return useFeatures().map(({ Listener }, index) => Listener && <CrashBoundary key={index} isQuiet><Listener /></CrashBoundary>);
 }
 
 export function SignedInApp(): ReactNode {
   const { session } = useRuntime();
   const features = useFeatures();
   const workingSet = useWorkingSetQuery();
+  useMonitoring();
   if (!workingSet.data) {
     return (
       <Screen>

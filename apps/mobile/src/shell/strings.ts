@@ -1,6 +1,10 @@
 import { defineStrings } from './define-strings';
 
 export const t = defineStrings('shell', {
+  crashed: 'This screen ran into a fault',
+  crashedHelp: 'Everything that you saved is safe, and will still be sent.',
+  tryAgain: 'Try again',
+  goBack: 'Go back',
   signOut: 'Sign out',
   noStorage: "Bedside cannot open this device's storage",
   noStorageHelp:

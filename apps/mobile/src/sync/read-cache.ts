@@ -17,6 +17,8 @@ export class ReadCache implements Cache<unknown> {
     // A cache that cannot be read is only a cache: the server has all of it.
     const saved = await vault.read<unknown>(cache.#prefix).catch(() => []);
     for (const [key, data] of saved) cache.#states.set(key, { data });
+    // Whoever signs in at a locked phone replaces its last user without a sign-out.
+    vault.erase(PREFIX, (key) => key.startsWith(cache.#prefix)).catch(() => undefined);
     return cache;
   }
 

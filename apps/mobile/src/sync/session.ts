@@ -1,16 +1,10 @@
 import { addMinutes, type Instant } from '@bedside/clinical/time';
 import { type Endpoint, type InputOf, type OutputOf, toHttpRequest } from '@bedside/contract/endpoint';
-import { oauth, signOut, type TokenResponse, tokenResponseSchema } from '@bedside/contract/sign-in';
+import { oauth, type Setup, signOut, type TokenResponse, tokenResponseSchema } from '@bedside/contract/sign-in';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ServerClock } from './server-clock';
 import { isProblem, isRefusal, type Transport } from './transport';
 import type { Vault } from './vault';
-
-/** Where this phone belongs. It outlives every sign-in. */
-export interface Setup {
-  serverUrl: string;
-  facilityCode: string;
-}
 
 export interface SignIn {
   tokens: TokenResponse;
@@ -54,13 +48,15 @@ export class Session {
   }
 
   async start(grant: { code: string; code_verifier: string; redirect_uri: string }): Promise<void> {
-    await this.#keep(await this.#requestTokens({ grant_type: 'authorization_code', ...grant }));
+    const signIn = await this.#requestTokens({ grant_type: 'authorization_code', ...grant });
+    // From the lock screen, this takes the place of a sign-in that still stands.
+    this.#tellServerOfEnd();
+    await this.#keep(signIn);
   }
 
   /** Works offline too: the phone forgets its tokens whether or not the server hears of it. */
   async signOut(): Promise<void> {
-    const token = this.state.getState().signIn?.tokens.access_token;
-    this.#send(signOut, {}, token).catch(() => undefined);
+    this.#tellServerOfEnd();
     await this.#keep(null);
   }
 
@@ -90,6 +86,11 @@ export class Session {
       return this.#send(endpoint, input, await this.refresh());
     }
   };
+
+  #tellServerOfEnd(): void {
+    const token = this.state.getState().signIn?.tokens.access_token;
+    if (token) this.#send(signOut, {}, token).catch(() => undefined);
+  }
 
   #userId(): string | undefined {
     return this.state.getState().signIn?.tokens.user.id;

@@ -36,17 +36,24 @@ export interface Request extends HttpRequest {
   contentType?: string;
 }
 
+/** Starts timing a request, and returns how to stop. */
+export type Trace = (request: HttpRequest) => (() => void) | undefined;
+
 /** Every request to the facility server. Its replies set the clock and decide whether we are online. */
 export class Transport {
   readonly state = createStore(() => ({ isOnline: true }));
   readonly #clock: ServerClock;
+  readonly #trace: Trace | undefined;
 
-  constructor(clock: ServerClock) {
+  constructor(clock: ServerClock, trace?: Trace) {
     this.#clock = clock;
+    this.#trace = trace;
   }
 
   async send(request: Request): Promise<unknown> {
+    const endTrace = this.#trace?.(request);
     const reply = await this.#exchange(request).catch(() => null);
+    endTrace?.();
     this.state.setState({ isOnline: reply !== null });
     if (!reply) throw new Unreachable();
     if (reply.status >= 400) throw new ServerProblem(reply.status, reply.body);

@@ -49,9 +49,10 @@ export class Vault {
     });
   }
 
-  erase(prefix: string): Promise<void> {
+  erase(prefix: string, isKept: (key: string) => boolean = () => false): Promise<void> {
     return this.#inTurn(async () => {
-      await this.#disk.write((await this.#disk.read(prefix)).map(({ key }) => ({ key, value: null })));
+      const erased = (await this.#disk.read(prefix)).filter(({ key }) => !isKept(key));
+      await this.#disk.write(erased.map(({ key }) => ({ key, value: null })));
     });
   }
 

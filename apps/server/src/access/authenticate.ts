@@ -16,14 +16,14 @@ export async function loadCaller({ db, now }: Context, sessionId: Id): Promise<C
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('facilities', 'facilities.id', 'users.facilityId')
     .selectAll('facilities')
-    .select(['userId', 'expiresAt', 'endedAs', 'displayName', 'role', 'active', unitIdsOfUser])
+    .select(['userId', 'startedAt', 'expiresAt', 'endedAs', 'displayName', 'role', 'active', unitIdsOfUser])
     .where('sessions.id', '=', sessionId)
     .executeTakeFirst();
   if (!row) throw signedOut();
-  const { userId, displayName, role, unitIds } = row;
+  const { userId, displayName, role, unitIds, startedAt: signedInAt, expiresAt: signInEndsAt } = row;
   const session = row.endedAs ?? (now < row.expiresAt ? 'signed-in' : 'signed-out');
   const standing = row.active ? session : 'deactivated';
-  return { userId, sessionId, displayName, role, unitIds, standing, facility: toFacility(row, now) };
+  return { userId, sessionId, displayName, role, unitIds, signedInAt, signInEndsAt, standing, facility: toFacility(row, now) };
 }
 
 /** Says who holds a token. What they may do is for `policy.ts`. */

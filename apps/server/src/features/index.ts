@@ -15,6 +15,7 @@ import { labels } from './labels/index.ts';
 import { licence } from './licence/index.ts';
 import { medications } from './medications/index.ts';
 import { messages } from './messages/index.ts';
+import { monitoring } from './monitoring/index.ts';
 import { observations } from './observations/index.ts';
 import { orders } from './orders/index.ts';
 import { patients } from './patients/index.ts';
@@ -40,6 +41,7 @@ export const features: ServerFeature[] = [
   licence,
   medications,
   messages,
+  monitoring,
   observations,
   orders,
   patients,

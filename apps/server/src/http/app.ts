@@ -10,7 +10,9 @@ import { serveOAuth } from '../features/sign-in/oauth-routes.ts';
 import { serveFeed } from '../feed/sockets.ts';
 import { serveApi } from './api.ts';
 import { answerErrors } from './errors.ts';
+import { serveHealth } from './health.ts';
 import { limitRequests, MAX_BODY_BYTES } from './limits.ts';
+import { serveMetrics } from './metrics.ts';
 import { serveWebApp } from './web-app.ts';
 
 declare module 'fastify' {
@@ -24,6 +26,12 @@ export interface HttpSettings {
   webRoot?: string;
   /** Other origins from which the web app is served. */
   appOrigins?: string[];
+  /** PEM. Without it the server speaks plain HTTP. */
+  tls?: { cert: Buffer; key: Buffer };
+  /** The addresses of the proxy in front, whose forwarding headers are believed. */
+  trustedProxies?: string[];
+  /** What Prometheus must present. Without it no metrics are served. */
+  metricsToken?: string;
 }
 
 function requireAccessPolicies(app: FastifyInstance): void {
@@ -41,6 +49,7 @@ async function setHeaders(app: FastifyInstance, services: Services, appOrigins: 
       directives: {
         // The barcode decoder is WebAssembly.
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        connectSrc: ["'self'", ...(services.sentryDsn ? [new URL(services.sentryDsn).origin] : [])],
         mediaSrc: ["'self'", 'data:'],
         upgradeInsecureRequests: null,
       },
@@ -69,15 +78,17 @@ async function serveOpenApi(app: FastifyInstance): Promise<void> {
 }
 
 export async function createHttpApp(services: Services, settings: HttpSettings): Promise<FastifyInstance> {
-  const { webRoot, appOrigins = [] } = settings;
+  const { webRoot, appOrigins = [], tls = null, trustedProxies = false, metricsToken } = settings;
   // Fastify gets no logger: its own lines quote URLs and error messages.
-  const app = fastify({ bodyLimit: MAX_BODY_BYTES, requestTimeout: 30_000 });
+  const app: FastifyInstance = fastify({ https: tls, trustProxy: trustedProxies, bodyLimit: MAX_BODY_BYTES, requestTimeout: 30_000 });
   app.decorateRequest('caller', null);
   requireAccessPolicies(app);
   answerErrors(app, services);
   await setHeaders(app, services, appOrigins);
   await limitRequests(app);
   await serveOpenApi(app);
+  serveHealth(app, services);
+  if (metricsToken) serveMetrics(app, services, metricsToken);
   await serveFeed(app, services);
   await app.register((scope) => serveOAuth(scope, services, appOrigins));
   serveApi(app, services);

@@ -4,17 +4,10 @@ import pg from 'pg';
 import { z } from 'zod';
 import { outsideTransaction, type Services } from '../context.ts';
 import { audit } from '../features/audit/audit.ts';
-import { NotPermitted, Problem } from '../problem.ts';
+import { describeInvalid, NotPermitted, Problem } from '../problem.ts';
 import { MAX_BODY_BYTES } from './limits.ts';
 
 const UNIQUE_VIOLATION = '23505';
-
-export function describeInvalid({ issues }: z.ZodError): string {
-  return issues
-    .slice(0, 3)
-    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
-    .join('; ');
-}
 
 /** Null for an error that is the server's own fault. */
 function toProblem(error: unknown): Problem | null {

@@ -11,7 +11,7 @@ export const patientFacts = {
   identification: z.object({}),
   /** A near miss: a scan that the app stopped. */
   mismatch: z.object({
-    check: z.enum(['patient', 'drug', 'dose', 'allergy', 'witness', 'specimen', 'mother', 'milk', 'badge']),
+    check: z.enum(['patient', 'drug', 'dose', 'allergy', 'witness', 'specimen', 'mother', 'milk']),
     /** The rule's own name for what was wrong, such as `other-patient` or `expired`. */
     cause: text(60),
     scan: scanSchema,

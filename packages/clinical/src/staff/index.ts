@@ -30,3 +30,12 @@ export function badgeOwner(
   const digest = digestBadge(code, facilityId);
   return staff.find((member) => member.badgeDigest === digest);
 }
+
+export const staffFacts = {
+  /** A badge shown to a locked phone. Its code is never kept. */
+  unlock: z.object({ isOwnBadge: z.boolean() }),
+};
+
+declare module '../records/fact.ts' {
+  interface FactBodies extends BodiesOf<typeof staffFacts> {}
+}

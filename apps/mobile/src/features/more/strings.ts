@@ -5,5 +5,6 @@ export const t = defineStrings('more', {
   'role.nurse': 'Nurse',
   'role.charge': 'Charge nurse',
   'role.admin': 'Administrator',
+  lock: 'Lock',
   signOut: 'Sign out',
 });

@@ -1,4 +1,4 @@
-import { findFacility } from '@bedside/contract/sign-in';
+import { findFacility, isSafeAddress, readSetupCode } from '@bedside/contract/sign-in';
 import { zodResolver } from '@hookform/resolvers/zod';
 import ScanHeart from 'lucide-react-native/icons/scan-heart';
 import ShieldX from 'lucide-react-native/icons/shield-x';
@@ -7,6 +7,9 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
+import { signal } from '../../platform/signal';
+import { ScanPrompt } from '../../scanning/scan-prompt';
+import { useScanLayer } from '../../scanning/use-scan';
 import { useRuntime } from '../../shell/runtime-context';
 import { isProblem } from '../../sync/transport';
 import { Button } from '../../ui/button';
@@ -18,13 +21,16 @@ import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { radius, space, useTheme } from '../../ui/theme';
+import { toast } from '../../ui/toasts';
 import { signIn, type SignInFailure } from './sign-in';
 import { t } from './strings';
+
+const isPhone = Platform.OS !== 'web';
 
 const formSchema = z.object({
   serverUrl: z
     .url({ protocol: /^https?$/, error: t('serverInvalid') })
-    .transform((url) => url.replace(/\/+$/, '')),
+    .refine((url) => __DEV__ || isSafeAddress(url), t('serverNotHttps')).transform((url) => url.replace(/\/+$/, '')),
   facilityCode: findFacility.input.shape.code,
 });
 
@@ -46,10 +52,11 @@ function Brand(): ReactNode {
 
 export function SignInScreen(): ReactNode {
   const runtime = useRuntime();
+  const known = runtime.session.state.getState().setup;
   const [failure, setFailure] = useState<SignInFailure | null>(null);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, reset } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: runtime.session.state.getState().setup,
+    defaultValues: known,
   });
   const submit = handleSubmit(async (setup) => {
     try {
@@ -59,6 +66,14 @@ export function SignInScreen(): ReactNode {
       setFailure(null);
       setError('facilityCode', { message: error.message });
     }
+  });
+
+  useScanLayer('screen', ({ code }) => {
+    const setup = readSetupCode(code);
+    signal(setup ? 'pass' : 'caution');
+    if (!setup) toast.warning(t('notASetupCode'));
+    // A browser's server is the one that served it. A phone shows the address before anything is sent to it.
+    else reset(isPhone ? setup : { ...known, facilityCode: setup.facilityCode });
   });
 
   return failure ? (
@@ -79,7 +94,7 @@ export function SignInScreen(): ReactNode {
     <Screen>
       <Body>
         <Brand />
-        {Platform.OS !== 'web' && (
+        {isPhone && (
           <Bound control={control} name="serverUrl">
             {(field) => <TextField {...field} kind="url" label={t('server')} />}
           </Bound>
@@ -89,6 +104,7 @@ export function SignInScreen(): ReactNode {
         </Bound>
       </Body>
       <Footer>
+        {known.facilityCode === '' && <ScanPrompt prompt={t('scanSetup')} allowsTyping={false} />}
         <Button label={t('signIn')} onPress={submit} />
       </Footer>
     </Screen>

@@ -1,14 +1,13 @@
 import { toHttpRequest } from '@bedside/contract/endpoint';
-import { findFacility, oauth } from '@bedside/contract/sign-in';
+import { findFacility, oauth, type Setup } from '@bedside/contract/sign-in';
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import type { Runtime } from '../../shell/runtime';
-import type { Setup } from '../../sync/session';
 import { Unreachable } from '../../sync/transport';
 
 export type SignInFailure = 'unreachable' | 'provider-failed' | 'denied';
 
 async function authorize(
-  { session, transport }: Runtime,
+  { session, transport, presence }: Runtime,
   { serverUrl, facilityCode }: Setup,
 ): Promise<SignInFailure | null> {
   // Asked first, so that a dead server or a wrong code is told here and not on a browser's error page.
@@ -36,6 +35,7 @@ async function authorize(
       code_verifier: request.codeVerifier ?? '',
       redirect_uri: redirectUri,
     });
+    presence.unlock();
   }
   return null;
 }

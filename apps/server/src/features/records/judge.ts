@@ -22,14 +22,18 @@ export interface Submission {
   digest: string;
 }
 
-async function judgeSender(ctx: CallerContext, { fact, patient }: Submission): Promise<Judgement> {
-  const { standing, role } = ctx.caller;
+async function judgeSender(ctx: CallerContext, { fact, rule, patient }: Submission): Promise<Judgement> {
+  const { standing, role, signInEndsAt } = ctx.caller;
   if (standing === 'deactivated') return refused(standing, "The author's account has been deactivated.");
   if (standing === 'lost-phone')
     return refused(standing, 'It came from a phone that was signed out as lost.');
+  // An upload grant outlives its sign-in only to deliver what was charted during it.
+  if (fact.documentedAt > addMinutes(signInEndsAt, policy.records.clockSkewMinutes)) {
+    return refused('sign-in-ended', 'It is dated in the future, or after the sign-in had ended.');
+  }
   const isPermitted = patient
     ? await mayChartOn(ctx, patient, fact.occurredAt)
-    : fact.patientId === null && role !== 'admin';
+    : fact.patientId === null && (role !== 'admin' || rule.evenFromAdministrators);
   return isPermitted ? {} : refused('not-permitted', 'Not permitted');
 }
 
@@ -51,8 +55,10 @@ async function judgeContent(ctx: CallerContext, { fact, rule, patient }: Submiss
     return refused('unknown-record', 'The record that this corrects is not in the chart.');
   }
   if (!rule.judgeCorrection) return refused('not-correctable', 'This kind of record cannot be corrected.');
+  // A phone's own date could be made up to reopen an old record. When its user signed in could not.
+  const at = latest(fact.documentedAt, ctx.caller.signedInAt);
   return combineJudgements(
-    judgeCorrection(previous, versions, { userId: ctx.caller.userId, at: fact.documentedAt }),
+    judgeCorrection(previous, versions, { userId: ctx.caller.userId, at }),
     await rule.judgeCorrection(ctx, fact, patient, previous),
   );
 }

@@ -19,4 +19,12 @@ export const signIn: ServerFeature = {
       return {};
     }),
   ],
+  facts: {
+    unlock: {
+      needs: 'nothing',
+      evenFromAdministrators: true,
+      inChart: () => 'never',
+      audit: ({ body }) => (body.isOwnBadge ? {} : { outcome: 'mismatch' }),
+    },
+  },
 };

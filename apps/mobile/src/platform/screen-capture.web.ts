@@ -1,0 +1,2 @@
+/** A browser gives a page no way to. */
+export function blockScreenCapture(): void {}
