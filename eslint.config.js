@@ -78,7 +78,8 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
-          selector: "ExpressionStatement > CallExpression:matches([callee.object.name='fc'][callee.property.name='assert'], [callee.name='assert'][arguments.0.callee.name='property'])",
+          selector:
+            "ExpressionStatement > CallExpression:matches([callee.object.name='fc'][callee.property.name='assert'], [callee.name='assert'][arguments.0.callee.name='property'])",
           message: 'Await it, or the property cannot fail the test.',
         },
       ],

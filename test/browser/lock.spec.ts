@@ -7,12 +7,16 @@ async function startAnAllergy(phone, patient) {
   await phone.field('Allergic to').fill('Cod');
 }
 
-test('ten idle minutes hide the patient, and offline the badge brings back a half-filled form', async ({ ward, openPhone }) => {
+test('ten idle minutes hide the patient, and offline the badge brings back a half-filled form', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   const phone = await openPhone('nurse');
   await startAnAllergy(phone, patient);
   await phone.setOffline(true);
 
+  ward.clock.advanceMinutes(10);
   await phone.leaveIdle(10);
   await expect(phone.text('Scan your badge to unlock')).toBeVisible();
   expect(await phone.page.locator('body').innerText()).not.toContain(patient.name);
@@ -23,14 +27,20 @@ test('ten idle minutes hide the patient, and offline the badge brings back a hal
   await phone.scan(people.nurse.badge);
   await expect(phone.field('Allergic to')).toHaveValue('Cod');
   await phone.tap('Close');
+  await phone.tap('Back');
   await expect(phone.button('Scan band')).toBeVisible();
 });
 
-test('five wrong badges force a sign-in, and restarting the app changes nothing', async ({ ward, openPhone }) => {
+test('five wrong badges force a sign-in, and restarting the app changes nothing', async ({
+  ward,
+  openPhone,
+}) => {
   const phone = await openPhone('nurse');
+  ward.clock.advanceMinutes(10);
   await phone.leaveIdle(10);
   for (let count = 0; count < 5; count++) await phone.scan(people.colleague.badge);
-  const wrongBadges = async () => (await ward.auditTrail()).filter(({ action, outcome }) => action === 'unlock' && outcome === 'mismatch');
+  const wrongBadges = async () =>
+    (await ward.auditTrail()).filter(({ action, outcome }) => action === 'unlock' && outcome === 'mismatch');
   await expect.poll(wrongBadges).toHaveLength(5);
 
   await phone.page.reload();
@@ -40,15 +50,21 @@ test('five wrong badges force a sign-in, and restarting the app changes nothing'
   await expect(phone.text('My Patients')).toBeVisible();
 });
 
-test('someone else who signs in at a locked phone inherits no screen and no cache', async ({ ward, openPhone }) => {
+test('someone else who signs in at a locked phone inherits no screen and no cache', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   const phone = await openPhone('nurse');
   await startAnAllergy(phone, patient);
+  ward.clock.advanceMinutes(10);
   await phone.leaveIdle(10);
   await phone.signOn('Sign in', people.maternityNurse.name);
 
   await expect(phone.text('No patients assigned')).toBeVisible();
   expect(await phone.page.content()).not.toContain(patient.name);
   await expect.poll(phone.rawStorage).not.toContain(`cache/${ward.facility.userIds.nurse}`);
-  await expect.poll(ward.auditTrail).toContainEqual(expect.objectContaining({ action: 'sign-out', userId: ward.facility.userIds.nurse }));
+  await expect
+    .poll(ward.auditTrail)
+    .toContainEqual(expect.objectContaining({ action: 'sign-out', userId: ward.facility.userIds.nurse }));
 });

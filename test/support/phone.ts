@@ -74,16 +74,18 @@ export async function holdPhone(page: Page) {
     },
 
     /** What someone who opened the device could read. */
-    rawStorage: () => page.evaluate(async () => {
-    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const entries = await result(
-      (await result(indexedDB.open('bedside'))).transaction('entries').objectStore('entries').getAll(),
-    );
-    return (
-      entries.map(({ key, value }) => `${key} ${new TextDecoder().decode(value)}`).join() +
-      JSON.stringify(localStorage)
-    );
-  }),
+    rawStorage: () =>
+      page.evaluate(async () => {
+        const result = (request) =>
+          new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const entries = await result(
+          (await result(indexedDB.open('bedside'))).transaction('entries').objectStore('entries').getAll(),
+        );
+        return (
+          entries.map(({ key, value }) => `${key} ${new TextDecoder().decode(value)}`).join() +
+          JSON.stringify(localStorage)
+        );
+      }),
 
     expectAccessible: async () => {
       const { violations } = await new AxeBuilder({ page })

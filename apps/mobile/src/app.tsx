@@ -40,7 +40,9 @@ function Running({ runtime }: { runtime: Runtime }): ReactNode {
         <View style={styles.fill} onStartShouldSetResponderCapture={noticeTouch}>
           {userId ? (
             <SyncProvider key={userId} userId={userId}>
-              <CrashBoundary><SignedInApp /></CrashBoundary>
+              <CrashBoundary>
+                <SignedInApp />
+              </CrashBoundary>
             </SyncProvider>
           ) : (
             <OverlayHost>

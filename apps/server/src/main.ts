@@ -10,7 +10,8 @@ const webRoot = path.join(import.meta.dirname, '../../mobile/dist');
 await runProgram(async () => {
   const settings = readSettings();
   const { host, port, ...http } = readListenerSettings(settings.publicUrl);
-  if (!existsSync(webRoot)) throw new Problem('invalid', 'The web app is not built. Run `npm run build` first.');
+  if (!existsSync(webRoot))
+    throw new Problem('invalid', 'The web app is not built. Run `npm run build` first.');
 
   const server = await createServer({ ...settings, ...http, webRoot });
   await server.http.listen({ host, port }).catch((error: unknown) => {

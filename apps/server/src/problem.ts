@@ -28,4 +28,3 @@ export function describeInvalid({ issues }: z.ZodError): string {
     .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
     .join('; ');
 }
-

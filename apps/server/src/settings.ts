@@ -12,28 +12,42 @@ const secret = z.string(secretAdvice).min(32, secretAdvice);
 const publicUrlAdvice = 'set it to the https:// address, without a path, at which phones reach this server';
 
 const serviceSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'set it to postgres://USER:PASSWORD@HOST/DATABASE' }),
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'set it to postgres://USER:PASSWORD@HOST/DATABASE',
+  }),
   SERVER_SECRET: secret,
-  PUBLIC_URL: z.url({ error: publicUrlAdvice, abort: true }).refine((url) => isSafeAddress(url) && new URL(url).pathname === '/', publicUrlAdvice),
+  PUBLIC_URL: z
+    .url({ error: publicUrlAdvice, abort: true })
+    .refine((url) => isSafeAddress(url) && new URL(url).pathname === '/', publicUrlAdvice),
   SENTRY_DSN: z.url({ abort: true }).refine(isSafeAddress, 'it must start with https://').optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
 });
 
-const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'list IP addresses or CIDR ranges, with commas between');
+const proxyAddress = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'list IP addresses or CIDR ranges, with commas between',
+);
 
 const listenerSchema = z.object({
   HOST: z.string().optional(),
   PORT: z.coerce.number('set it to a port number').int().min(1).max(65_535).default(8080),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
-  TRUSTED_PROXIES: z.string().transform((list) => list.split(/\s*,\s*/)).pipe(z.array(proxyAddress)).optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(proxyAddress))
+    .optional(),
   METRICS_TOKEN: secret.optional(),
 });
 
 /** From the environment and, for what that leaves unset, from `.env`. An empty value is unset. */
 export function readEnvironment<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {
   if (existsSync('.env')) process.loadEnvFile();
-  const result = schema.safeParse(Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)));
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)),
+  );
   if (!result.success) throw new Problem('invalid', describeInvalid(result.error));
   return result.data;
 }
@@ -53,13 +67,17 @@ export function readSettings(): ServiceDeps {
 
 function readTls(certFile: string | undefined, keyFile: string | undefined): HttpSettings['tls'] {
   if (!certFile && !keyFile) return undefined;
-  if (!certFile || !keyFile) throw new Problem('invalid', 'Set both TLS_CERT_FILE and TLS_KEY_FILE, or neither.');
+  if (!certFile || !keyFile)
+    throw new Problem('invalid', 'Set both TLS_CERT_FILE and TLS_KEY_FILE, or neither.');
   try {
     const tls = { cert: readFileSync(certFile), key: readFileSync(keyFile) };
     createSecureContext(tls);
     return tls;
   } catch (error) {
-    throw new Problem('invalid', `TLS_CERT_FILE and TLS_KEY_FILE must be a PEM certificate and its key (${String(error)}).`);
+    throw new Problem(
+      'invalid',
+      `TLS_CERT_FILE and TLS_KEY_FILE must be a PEM certificate and its key (${String(error)}).`,
+    );
   }
 }
 
@@ -69,10 +87,16 @@ export function readListenerSettings(publicUrl: string): HttpSettings & { host: 
   const isEncrypted = Boolean(tls ?? env.TRUSTED_PROXIES);
   const host = env.HOST ?? (isEncrypted ? '0.0.0.0' : 'localhost');
   if (publicUrl.startsWith('https:') !== isEncrypted) {
-    throw new Problem('invalid', 'An https:// PUBLIC_URL goes with TLS_CERT_FILE and TLS_KEY_FILE, or with TRUSTED_PROXIES for a proxy that does TLS.');
+    throw new Problem(
+      'invalid',
+      'An https:// PUBLIC_URL goes with TLS_CERT_FILE and TLS_KEY_FILE, or with TRUSTED_PROXIES for a proxy that does TLS.',
+    );
   }
   if (!isEncrypted && !['localhost', '127.0.0.1', '::1'].includes(host)) {
-    throw new Problem('invalid', 'HOST: without TLS or TRUSTED_PROXIES the server listens only on localhost.');
+    throw new Problem(
+      'invalid',
+      'HOST: without TLS or TRUSTED_PROXIES the server listens only on localhost.',
+    );
   }
   return { host, port: env.PORT, tls, trustedProxies: env.TRUSTED_PROXIES, metricsToken: env.METRICS_TOKEN };
 }

@@ -32,19 +32,29 @@ function Crashed({ restart, onLeave }: CrashBoundaryProps & { restart: () => voi
       </Body>
       <Footer>
         <Button label={t('tryAgain')} onPress={restart} />
-        <Button kind="quiet" label={t(onLeave ? 'goBack' : 'signOut')} onPress={onLeave ?? (() => session.signOut())} />
+        <Button
+          kind="quiet"
+          label={t(onLeave ? 'goBack' : 'signOut')}
+          onPress={onLeave ?? (() => session.signOut())}
+        />
       </Footer>
     </Screen>
   );
 }
 
 /** Keeps a crash to one screen. The queue lives outside React, and forms on other screens stay as they are. */
-export function CrashBoundary({ onLeave, isQuiet, children }: PropsWithChildren<CrashBoundaryProps>): ReactNode {
+export function CrashBoundary({
+  onLeave,
+  isQuiet,
+  children,
+}: PropsWithChildren<CrashBoundaryProps>): ReactNode {
   const { monitor } = useRuntime();
   return (
     <ErrorBoundary
       onError={(error) => monitor.report(error)}
-      fallbackRender={({ resetErrorBoundary: restart }) => (isQuiet ? <RestartSoon restart={restart} /> : <Crashed restart={restart} onLeave={onLeave} />)}
+      fallbackRender={({ resetErrorBoundary: restart }) =>
+        isQuiet ? <RestartSoon restart={restart} /> : <Crashed restart={restart} onLeave={onLeave} />
+      }
     >
       {children}
     </ErrorBoundary>

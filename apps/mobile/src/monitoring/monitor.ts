@@ -18,5 +18,6 @@ export class Monitor {
     this.#reporter?.report(error);
   }
 
-  readonly trace: Trace = ({ method, route }) => (route ? this.#reporter?.startTrace(`${method} ${route}`) : undefined);
+  readonly trace: Trace = ({ method, route }) =>
+    route ? this.#reporter?.startTrace(`${method} ${route}`) : undefined;
 }

@@ -29,7 +29,7 @@ export function startSentry(dsn: string): Reporter {
   return {
     report: (error) => void Sentry.captureException(error),
     startTrace: (name) => {
-      const span = Sentry.startNewTrace(() => Sentry.startInactiveSpan({ name, op: 'http.client', forceTransaction: true }));
+      const span = Sentry.startInactiveSpan({ name, op: 'http.client', forceTransaction: true });
       return () => span.end();
     },
   };

@@ -16,7 +16,9 @@ describe('keystrokes', () => {
   });
 
   test("at any person's speed are not", async () => {
-    await fc.assert(fc.property(code, fc.integer({ min: 45, max: 2000 }), (text, gapMs) => read([...text], gapMs) === null));
+    await fc.assert(
+      fc.property(code, fc.integer({ min: 45, max: 2000 }), (text, gapMs) => read([...text], gapMs) === null),
+    );
   });
 
   test('that hold a paste are not', () => {
@@ -33,7 +35,13 @@ describe('keystrokes', () => {
 describe('the camera', () => {
   test('counts a code once while it stays in view, and again once it has left and come back', () => {
     const sightings = new CameraSightings();
-    expect([0, 1000, 2000, 3000, 9000].map((atMs) => sightings.isNew('pack', atMs))).toEqual([true, false, false, false, true]);
+    expect([0, 1000, 2000, 3000, 9000].map((atMs) => sightings.isNew('pack', atMs))).toEqual([
+      true,
+      false,
+      false,
+      false,
+      true,
+    ]);
   });
 
   test('does not read the band a second time when the drug step starts its own preview', () => {

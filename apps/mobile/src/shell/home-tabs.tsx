@@ -61,7 +61,9 @@ function Scene({ children }: PropsWithChildren): ReactNode {
   const insets = { ...useSafeAreaInsets(), bottom: 0 };
   return (
     <SafeAreaInsetsContext value={insets}>
-      <View style={useIsFocused() ? styles.shown : styles.behind}><CrashBoundary>{children}</CrashBoundary></View>
+      <View style={useIsFocused() ? styles.shown : styles.behind}>
+        <CrashBoundary>{children}</CrashBoundary>
+      </View>
     </SafeAreaInsetsContext>
   );
 }

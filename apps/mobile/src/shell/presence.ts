@@ -41,7 +41,11 @@ export class Presence {
     this.#vault = vault;
     this.#lastActiveAt = this.#savedActiveAt = lastActiveAt;
     const wasClockSetBack = minutesBetween(lastActiveAt, now) < -1;
-    this.state = createStore<Lock & { identified: Identified | null }>(() => ({ isLocked: isLocked || wasClockSetBack, wrongBadges, identified: null }));
+    this.state = createStore<Lock & { identified: Identified | null }>(() => ({
+      isLocked: isLocked || wasClockSetBack,
+      wrongBadges,
+      identified: null,
+    }));
     this.checkIdle();
   }
 

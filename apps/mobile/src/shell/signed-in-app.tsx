@@ -31,7 +31,14 @@ const Screens = memo(function Screens(): ReactNode {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <OverlayHost>
         <StopProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children, navigation }) => <CrashBoundary onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>{children}</CrashBoundary>}>
+          <Stack.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children, navigation }) => (
+              <CrashBoundary onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+                {children}
+              </CrashBoundary>
+            )}
+          >
             <Stack.Screen name="Home" component={HomeTabs} />
             {screens.map(([name, component]) => (
               // A screen per patient, so that nothing typed for one can carry over to another.
@@ -51,7 +58,14 @@ const Screens = memo(function Screens(): ReactNode {
 });
 
 function Listeners(): ReactNode {
-  return useFeatures().map(({ Listener }, index) => Listener && <CrashBoundary key={index} isQuiet><Listener /></CrashBoundary>);
+  return useFeatures().map(
+    ({ Listener }, index) =>
+      Listener && (
+        <CrashBoundary key={index} isQuiet>
+          <Listener />
+        </CrashBoundary>
+      ),
+  );
 }
 
 export function SignedInApp(): ReactNode {

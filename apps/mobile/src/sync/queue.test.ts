@@ -7,9 +7,15 @@ import { toChartRecord, withQueued } from './queue-entry';
 import { ServerProblem, Unreachable } from './transport';
 import { Vault } from './vault';
 
-const author = { userId: 'amara', userName: 'Amara Okafor', serverUrl: 'https://facility.test', uploadGrant: 'grant' };
+const author = {
+  userId: 'amara',
+  userName: 'Amara Okafor',
+  serverUrl: 'https://facility.test',
+  uploadGrant: 'grant',
+};
 const look = () => ({ fact: aFact('chart-view', {}) });
-const states = (queue) => queue.state.getState().entries.map((entry) => toChartRecord(entry).delivery.syncState);
+const states = (queue) =>
+  queue.state.getState().entries.map((entry) => toChartRecord(entry).delivery.syncState);
 
 /** `fault` says how a request for a fact fails, if it does. */
 function aPhone(fault = () => null) {
@@ -31,7 +37,10 @@ function aPhone(fault = () => null) {
 
 test('of three entries the server refuses the second: two are sent, and one failed with its reason and Retry', async () => {
   const three = [look(), look(), look()];
-  const phone = aPhone(({ id }) => id === three[1].fact.id && new ServerProblem(422, { code: 'refused', message: 'Not permitted' }));
+  const phone = aPhone(
+    ({ id }) =>
+      id === three[1].fact.id && new ServerProblem(422, { code: 'refused', message: 'Not permitted' }),
+  );
   const queue = await phone.start();
   await queue.add(three, author);
   await queue.flush();
@@ -73,18 +82,24 @@ test('only what the server has received is ever forgotten', async () => {
 
 test('through any outages and restarts, every fact arrives, in the order charted', () =>
   fc.assert(
-    fc.property(fc.array(fc.constantFrom('chart', 'chart', 'lose-wifi', 'find-wifi', 'restart'), { maxLength: 30, size: 'max' }), async (steps) => {
-      const phone = aPhone();
-      let queue = await phone.start();
-      const charted = [];
-      for (const step of [...steps, 'find-wifi']) {
-        if (step === 'chart') await queue.add([(charted[charted.length] = look())], author);
-        else if (step === 'restart') {
-          queue.stop();
-          queue = await phone.start();
-        } else phone.fault = () => step === 'lose-wifi' && new Unreachable();
-      }
-      await queue.flush();
-      expect([...new Set(phone.received)]).toEqual(charted.map(({ fact }) => fact.id));
-    }),
+    fc.property(
+      fc.array(fc.constantFrom('chart', 'chart', 'lose-wifi', 'find-wifi', 'restart'), {
+        maxLength: 30,
+        size: 'max',
+      }),
+      async (steps) => {
+        const phone = aPhone();
+        let queue = await phone.start();
+        const charted = [];
+        for (const step of [...steps, 'find-wifi']) {
+          if (step === 'chart') await queue.add([(charted[charted.length] = look())], author);
+          else if (step === 'restart') {
+            queue.stop();
+            queue = await phone.start();
+          } else phone.fault = () => step === 'lose-wifi' && new Unreachable();
+        }
+        await queue.flush();
+        expect([...new Set(phone.received)]).toEqual(charted.map(({ fact }) => fact.id));
+      },
+    ),
   ));

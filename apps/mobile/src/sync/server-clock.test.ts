@@ -6,7 +6,13 @@ import { ServerClock } from './server-clock';
 
 function aDevice() {
   const minutes = { wall: 123_456, monotonic: 0 };
-  return { minutes, clock: new ServerClock(0, { wallMs: () => minutes.wall * 60_000, monotonicMs: () => minutes.monotonic * 60_000 }) };
+  return {
+    minutes,
+    clock: new ServerClock(0, {
+      wallMs: () => minutes.wall * 60_000,
+      monotonicMs: () => minutes.monotonic * 60_000,
+    }),
+  };
 }
 
 test('the time is unverified until the server answers, and then ignores a wrong device clock', () => {
@@ -32,14 +38,17 @@ test('a device clock that is set back makes the time unverified, since it could 
 
 test('however the device clock is changed, no less time passes than really did', async () => {
   await fc.assert(
-    fc.property(fc.array(fc.record({ passed: fc.nat(30), changed: fc.integer({ min: -900, max: 900 }) })), (steps) => {
-      const { clock, minutes } = aDevice();
-      clock.set(NOW);
-      for (const { passed, changed } of steps) {
-        minutes.monotonic += passed;
-        minutes.wall += passed + changed;
-        expect(clock.now() >= addMinutes(NOW, minutes.monotonic)).toBe(true);
-      }
-    }),
+    fc.property(
+      fc.array(fc.record({ passed: fc.nat(30), changed: fc.integer({ min: -900, max: 900 }) })),
+      (steps) => {
+        const { clock, minutes } = aDevice();
+        clock.set(NOW);
+        for (const { passed, changed } of steps) {
+          minutes.monotonic += passed;
+          minutes.wall += passed + changed;
+          expect(clock.now() >= addMinutes(NOW, minutes.monotonic)).toBe(true);
+        }
+      },
+    ),
   );
 });

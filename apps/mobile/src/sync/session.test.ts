@@ -16,10 +16,15 @@ async function signedInPhone(ward) {
   clock.set(ward.clock.now());
   const deps = { vault: new Vault(new MemoryDisk(), noCipher), transport: new Transport(clock), clock };
   const signIn = { tokens: await ward.tokensOf('nurse'), refreshAt: '2399-01-01T00:00:00.000Z' };
-  return { ...deps, session: new Session(deps, { setup: { serverUrl: ward.url, facilityCode: 'ALDER' }, signIn }) };
+  return {
+    ...deps,
+    session: new Session(deps, { setup: { serverUrl: ward.url, facilityCode: 'ALDER' }, signIn }),
+  };
 }
 
-test('when the reply to a token refresh is lost, the retry works and nobody is signed out', async ({ ward }) => {
+test('when the reply to a token refresh is lost, the retry works and nobody is signed out', async ({
+  ward,
+}) => {
   const { session, transport } = await signedInPhone(ward);
   const send = transport.send.bind(transport);
   transport.send = async (request) => {
@@ -52,7 +57,9 @@ test('a refresh that answers after a sign-out signs nobody back in', async ({ wa
 
 test('a chart leaves the cache once the server says that it may not be seen', async ({ ward }) => {
   const { session, vault } = await signedInPhone(ward);
-  const error = await session.call(getChart, { patientId: (await ward.admit({ unit: 'maternity' })).id }).catch((refusal) => refusal);
+  const error = await session
+    .call(getChart, { patientId: (await ward.admit({ unit: 'maternity' })).id })
+    .catch((refusal) => refusal);
   const cache = new ReadCache(vault, 'amara');
   cache.set('chart/kept', { data: 'chart', error: new Unreachable() });
   cache.set('chart/gone', { data: 'chart' });
@@ -60,10 +67,12 @@ test('a chart leaves the cache once the server says that it may not be seen', as
   expect([...(await ReadCache.restore(vault, 'amara')).keys()]).toEqual(['chart/kept']);
 });
 
-test("a Wi-Fi sign-in page that answers 200 is not the server", async () => {
+test('a Wi-Fi sign-in page that answers 200 is not the server', async () => {
   const portal = createServer((_, response) => response.end('{}'));
   onTestFinished(() => portal.close().closeAllConnections());
   const transport = new Transport(new ServerClock(0));
-  await expect(transport.send({ serverUrl: await listen(portal), method: 'GET', url: '/' })).rejects.toThrow(Unreachable);
+  await expect(transport.send({ serverUrl: await listen(portal), method: 'GET', url: '/' })).rejects.toThrow(
+    Unreachable,
+  );
   expect(transport.state.getState().isOnline).toBe(false);
 });

@@ -1,6 +1,12 @@
 import { addMinutes, type Instant } from '@bedside/clinical/time';
 import { type Endpoint, type InputOf, type OutputOf, toHttpRequest } from '@bedside/contract/endpoint';
-import { oauth, type Setup, signOut, type TokenResponse, tokenResponseSchema } from '@bedside/contract/sign-in';
+import {
+  oauth,
+  type Setup,
+  signOut,
+  type TokenResponse,
+  tokenResponseSchema,
+} from '@bedside/contract/sign-in';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ServerClock } from './server-clock';
 import { isProblem, isRefusal, type Transport } from './transport';

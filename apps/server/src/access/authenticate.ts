@@ -23,7 +23,17 @@ export async function loadCaller({ db, now }: Context, sessionId: Id): Promise<C
   const { userId, displayName, role, unitIds, startedAt: signedInAt, expiresAt: signInEndsAt } = row;
   const session = row.endedAs ?? (now < row.expiresAt ? 'signed-in' : 'signed-out');
   const standing = row.active ? session : 'deactivated';
-  return { userId, sessionId, displayName, role, unitIds, signedInAt, signInEndsAt, standing, facility: toFacility(row, now) };
+  return {
+    userId,
+    sessionId,
+    displayName,
+    role,
+    unitIds,
+    signedInAt,
+    signInEndsAt,
+    standing,
+    facility: toFacility(row, now),
+  };
 }
 
 /** Says who holds a token. What they may do is for `policy.ts`. */

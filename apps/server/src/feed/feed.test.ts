@@ -5,12 +5,15 @@ import { expect } from 'vitest';
 import { listenToFeed, test } from '../../../../test/support/server-test.ts';
 import { createServer } from '../server.ts';
 
-const feedOf = async (ward, who, url = ward.url) => listenToFeed(url, (await ward.tokensOf(who)).access_token);
+const feedOf = async (ward, who, url = ward.url) =>
+  listenToFeed(url, (await ward.tokensOf(who)).access_token);
 
 test("a hint crosses nodes, and reaches only the patient's unit", async ({ ward }) => {
   const otherNode = await createServer(ward.deps);
   const url = await otherNode.http.listen({ host: '127.0.0.1', port: 0 });
-  const feeds = await Promise.all(['colleague', 'maternityNurse', 'admin'].map((who) => feedOf(ward, who, url)));
+  const feeds = await Promise.all(
+    ['colleague', 'maternityNurse', 'admin'].map((who) => feedOf(ward, who, url)),
+  );
   const patient = await ward.admit();
   await ward.run(async (ctx) => ctx.hint(`facility:${ward.facility.id}`, 'last'));
 
@@ -38,9 +41,13 @@ test('signing out closes the socket', async ({ ward }) => {
   await expect.poll(() => feed.closeCode).toBe(FEED_ACCESS_ENDED);
 });
 
-test('a node that lost its listening connection makes phones read again, and then carries on', async ({ ward }) => {
+test('a node that lost its listening connection makes phones read again, and then carries on', async ({
+  ward,
+}) => {
   const before = await feedOf(ward, 'nurse');
-  await sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen hints'`.execute(ward.db);
+  await sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen hints'`.execute(
+    ward.db,
+  );
   await expect.poll(() => before.closeCode).toBe(1013);
 
   const after = await feedOf(ward, 'nurse');

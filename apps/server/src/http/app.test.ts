@@ -11,12 +11,17 @@ test('a route with no access policy stops the server from starting', async ({ wa
 test('the OpenAPI document lists every route', async ({ ward }) => {
   const { paths } = await (await fetch(`${ward.url}/api/openapi.json`)).json();
   for (const { endpoint } of ward.server.services.features.flatMap(({ routes = [] }) => routes)) {
-    expect(paths[endpoint.path.replace(/:(\w+)/g, '{$1}')]?.[endpoint.method.toLowerCase()]?.summary).toBe(endpoint.summary);
+    expect(paths[endpoint.path.replace(/:(\w+)/g, '{$1}')]?.[endpoint.method.toLowerCase()]?.summary).toBe(
+      endpoint.summary,
+    );
   }
 });
 
 test('a bad body is refused with its cause', async ({ ward }) => {
-  const headers = { authorization: `Bearer ${(await ward.tokensOf('nurse')).upload_grant}`, 'content-type': 'application/json' };
+  const headers = {
+    authorization: `Bearer ${(await ward.tokensOf('nurse')).upload_grant}`,
+    'content-type': 'application/json',
+  };
   for (const [body, status, cause] of [
     ['{"fact":', 400, 'not valid JSON'],
     ['null', 400, 'fact'],
@@ -31,7 +36,10 @@ test('a bad body is refused with its cause', async ({ ward }) => {
 
 test("the log keeps an error's place and never its words", () => {
   const lines = [];
-  createLog('error', { write: (line) => lines.push(line) }).error({ err: new TypeError('Rosa Alvarez\n    at home') }, 'failed');
+  createLog('error', { write: (line) => lines.push(line) }).error(
+    { err: new TypeError('Rosa Alvarez\n    at home') },
+    'failed',
+  );
   expect(lines.join()).toMatch(/TypeError.*app\.test\.ts/);
   expect(lines.join()).not.toMatch(/Alvarez|at home/);
 });

@@ -80,7 +80,12 @@ async function serveOpenApi(app: FastifyInstance): Promise<void> {
 export async function createHttpApp(services: Services, settings: HttpSettings): Promise<FastifyInstance> {
   const { webRoot, appOrigins = [], tls = null, trustedProxies = false, metricsToken } = settings;
   // Fastify gets no logger: its own lines quote URLs and error messages.
-  const app: FastifyInstance = fastify({ https: tls, trustProxy: trustedProxies, bodyLimit: MAX_BODY_BYTES, requestTimeout: 30_000 });
+  const app: FastifyInstance = fastify({
+    https: tls,
+    trustProxy: trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30_000,
+  });
   app.decorateRequest('caller', null);
   requireAccessPolicies(app);
   answerErrors(app, services);

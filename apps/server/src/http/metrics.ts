@@ -20,7 +20,11 @@ export function serveMetrics(app: FastifyInstance, { db }: Services, token: stri
     labelNames: ['method', 'route', 'status'],
     registers,
   });
-  const sockets = new Gauge({ name: 'bedside_feed_sockets', help: 'Phones connected to this node.', registers });
+  const sockets = new Gauge({
+    name: 'bedside_feed_sockets',
+    help: 'Phones connected to this node.',
+    registers,
+  });
   const undelivered = new Gauge({
     name: 'bedside_undelivered_records',
     help: 'Records that the hospital does not have yet.',
@@ -33,18 +37,22 @@ export function serveMetrics(app: FastifyInstance, { db }: Services, token: stri
     done();
   });
 
-  app.get('/metrics', { config: { access: 'checks-its-own' }, schema: { hide: true } }, async ({ headers }, reply) => {
-    if (!isSameSecret(headers.authorization ?? '', `Bearer ${token}`)) throw new NotPermitted();
-    const backlog = await db
-      .selectFrom('deliveries')
-      .select(({ fn }) => ['syncState', fn.countAll<string>().as('count')])
-      .where('syncState', '<>', 'sent')
-      .groupBy('syncState')
-      .execute();
-    for (const state of ['pending', 'failed']) {
-      undelivered.set({ state }, Number(backlog.find(({ syncState }) => syncState === state)?.count ?? 0));
-    }
-    sockets.set(app.websocketServer.clients.size);
-    return reply.type(register.contentType).send(await register.metrics());
-  });
+  app.get(
+    '/metrics',
+    { config: { access: 'checks-its-own' }, schema: { hide: true } },
+    async ({ headers }, reply) => {
+      if (!isSameSecret(headers.authorization ?? '', `Bearer ${token}`)) throw new NotPermitted();
+      const backlog = await db
+        .selectFrom('deliveries')
+        .select(({ fn }) => ['syncState', fn.countAll<string>().as('count')])
+        .where('syncState', '<>', 'sent')
+        .groupBy('syncState')
+        .execute();
+      for (const state of ['pending', 'failed']) {
+        undelivered.set({ state }, Number(backlog.find(({ syncState }) => syncState === state)?.count ?? 0));
+      }
+      sockets.set(app.websocketServer.clients.size);
+      return reply.type(register.contentType).send(await register.metrics());
+    },
+  );
 }

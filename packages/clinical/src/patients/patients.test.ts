@@ -18,11 +18,16 @@ test("only a patient's own code matches, with or without a scanner's prefix", as
 
 test('a replaced band matches only for care given before it was replaced', () => {
   const patient = aPatient({ retiredBands: [{ code: 'OLD', retiredAt: NOW }] });
-  expect([checkBand('OLD', patient, addMinutes(NOW, -1)), checkBand('OLD', patient, NOW)]).toEqual(['match', 'retired']);
+  expect([checkBand('OLD', patient, addMinutes(NOW, -1)), checkBand('OLD', patient, NOW)]).toEqual([
+    'match',
+    'retired',
+  ]);
 });
 
 test('a birthday adds a year on the day, and age never goes down', async () => {
-  expect([ageOn('2027-03-06', '2011-03-07').years, ageOn('2027-03-07', '2011-03-07').years]).toEqual([15, 16]);
+  expect([ageOn('2027-03-06', '2011-03-07').years, ageOn('2027-03-07', '2011-03-07').years]).toEqual([
+    15, 16,
+  ]);
   await fc.assert(
     fc.property(fc.nat(1500), fc.nat(1500), (born, lived) => {
       const birthDate = addDays('2020-01-01', born);
@@ -44,5 +49,8 @@ test.for([
 
 test('an allergy added at the bedside ends "none known"', () => {
   const codeine = { substance: 'Codeine', category: 'medication', reaction: null } as const;
-  expect(allergyList(aPatient(), [aRecord('allergy', codeine)])).toEqual({ status: 'listed', allergies: [codeine] });
+  expect(allergyList(aPatient(), [aRecord('allergy', codeine)])).toEqual({
+    status: 'listed',
+    allergies: [codeine],
+  });
 });

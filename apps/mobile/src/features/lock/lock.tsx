@@ -30,7 +30,8 @@ function useBadgeUnlock(): void {
 
   const tryBadge = useEffectEvent(({ code }: Scan) => {
     void session.endIfExpired();
-    if (!session.state.getState().signIn || presence.state.getState().wrongBadges >= wrongBadgeLimit) return signal('caution');
+    if (!session.state.getState().signIn || presence.state.getState().wrongBadges >= wrongBadgeLimit)
+      return signal('caution');
     const isOwnBadge = badgeOwner(code, [me], facility.id) !== undefined;
     audit({ kind: 'unlock', patientId: null, body: { isOwnBadge } });
     signal(isOwnBadge ? 'pass' : 'caution');
@@ -43,7 +44,9 @@ function useBadgeUnlock(): void {
     let stopListening: (() => void) | undefined;
     const follow = (): void => {
       stopListening?.();
-      stopListening = presence.state.getState().isLocked ? scans.listen('lock', (scan) => tryBadge(scan)) : undefined;
+      stopListening = presence.state.getState().isLocked
+        ? scans.listen('lock', (scan) => tryBadge(scan))
+        : undefined;
     };
     follow();
     const stopFollowing = presence.state.subscribe(follow);
@@ -74,7 +77,11 @@ function LockScreen(): ReactNode {
         <EmptyState icon={LockKeyhole} title={t('locked')} message={t('inUseBy', { name })} />
         {triesLeft <= 0 && <Notice tone="caution" title={t('tooMany')} message={t('mustSignIn')} />}
         {triesLeft > 0 && triesLeft < wrongBadgeLimit && (
-          <Notice tone="caution" title={t('wrongBadge', { name })} message={t('triesLeft', { count: triesLeft })} />
+          <Notice
+            tone="caution"
+            title={t('wrongBadge', { name })}
+            message={t('triesLeft', { count: triesLeft })}
+          />
         )}
       </Body>
       <Footer>

@@ -25,7 +25,22 @@ export function MoreScreen(): ReactNode {
         <Menu items={useFeatures().flatMap((feature) => feature.menu ?? [])} />
       </Body>
       <Footer>
-        <Row><Button grow kind="secondary" icon={LockKeyhole} label={t('lock')} onPress={() => presence.lock()} /><Button grow kind="secondary" icon={LogOut} label={t('signOut')} onPress={() => session.signOut()} /></Row>
+        <Row>
+          <Button
+            grow
+            kind="secondary"
+            icon={LockKeyhole}
+            label={t('lock')}
+            onPress={() => presence.lock()}
+          />
+          <Button
+            grow
+            kind="secondary"
+            icon={LogOut}
+            label={t('signOut')}
+            onPress={() => session.signOut()}
+          />
+        </Row>
       </Footer>
     </Screen>
   );

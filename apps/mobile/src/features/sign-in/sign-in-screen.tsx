@@ -30,7 +30,8 @@ const isPhone = Platform.OS !== 'web';
 const formSchema = z.object({
   serverUrl: z
     .url({ protocol: /^https?$/, error: t('serverInvalid') })
-    .refine((url) => __DEV__ || isSafeAddress(url), t('serverNotHttps')).transform((url) => url.replace(/\/+$/, '')),
+    .refine((url) => __DEV__ || isSafeAddress(url), t('serverNotHttps'))
+    .transform((url) => url.replace(/\/+$/, '')),
   facilityCode: findFacility.input.shape.code,
 });
 

@@ -10,7 +10,17 @@ const shiftTimes = { day: '07:00', night: '19:00' };
 
 /** A zone, and an instant within two days of one of its clock changes. */
 const nearAChange = fc
-  .tuple(fc.constantFrom('America/New_York', 'Europe/London', 'Australia/Lord_Howe', 'America/Santiago', 'Asia/Kathmandu'), fc.nat(5), fc.integer({ min: -192, max: 192 }))
+  .tuple(
+    fc.constantFrom(
+      'America/New_York',
+      'Europe/London',
+      'Australia/Lord_Howe',
+      'America/Santiago',
+      'Asia/Kathmandu',
+    ),
+    fc.nat(5),
+    fc.integer({ min: -192, max: 192 }),
+  )
   .map(([name, change, quarters]) => {
     const zone = zoneAround(name, NOW);
     return { zone, instant: toInstant(Date.parse(zone.changes[change]?.at ?? NOW) + quarters * 900_000) };
@@ -45,7 +55,11 @@ test('a skipped hour moves forward, and a repeated hour is its first occurrence'
 
 test('a night shift keeps its date past midnight, and is 13 hours long when the clocks go back', () => {
   const shift = shiftAt('2027-11-07T04:10:00.000Z', { zone: newYork, shiftTimes });
-  expect([shift.shiftDate, shift.shift, minutesBetween(shift.startsAt, shift.endsAt) / 60]).toEqual(['2027-11-06', 'night', 13]);
+  expect([shift.shiftDate, shift.shift, minutesBetween(shift.startsAt, shift.endsAt) / 60]).toEqual([
+    '2027-11-06',
+    'night',
+    13,
+  ]);
 });
 
 test('a name that is no zone is refused', () => {

@@ -4,5 +4,9 @@ import type { ServerFeature } from '../../feature.ts';
 import { query } from '../../http/route.ts';
 
 export const monitoring: ServerFeature = {
-  routes: [query(getMonitoring, evenUnlicensed(allow.staff), ({ services }) => Promise.resolve({ sentryDsn: services.sentryDsn }))],
+  routes: [
+    query(getMonitoring, evenUnlicensed(allow.staff), ({ services }) =>
+      Promise.resolve({ sentryDsn: services.sentryDsn }),
+    ),
+  ],
 };
