@@ -1,4 +1,6 @@
 import { medicationPolicy } from './medications.ts';
+import { specimenPolicy } from './specimens.ts';
+import { teamPolicy } from './team.ts';
 import { vitalsPolicy } from './vitals.ts';
 
 /**
@@ -31,6 +33,8 @@ export const policy = {
   },
   medications: medicationPolicy,
   vitals: vitalsPolicy,
+  team: teamPolicy,
+  specimens: specimenPolicy,
   rounding: { everyMinutes: 60, overdueMinutes: 15 },
   alerts: {
     escalateMinutes: 5,
