@@ -1,1 +1,3 @@
+export * from './label.ts';
+export * from './layout.ts';
 export * from './own-code.ts';
