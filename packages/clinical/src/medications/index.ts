@@ -1,2 +1,9 @@
-export const medicationFacts = {};
-export const medicationSections = {};
+export * from './chart.ts';
+export * from './contents.ts';
+export * from './facts.ts';
+export * from './findings.ts';
+export * from './follow-ups.ts';
+export * from './freshness.ts';
+export * from './given.ts';
+export * from './pack-arithmetic.ts';
+export * from './timetable.ts';

@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../../feature.ts';
+import { loadSections } from './sections.ts';
 
-export const medications: ServerFeature = {};
+export const medications: ServerFeature = { chartSections: loadSections };

@@ -1,0 +1,51 @@
+import { contentsOf, type DoseElsewhere } from '@bedside/clinical/medications';
+import type { Patient } from '@bedside/clinical/patients';
+import { policy } from '@bedside/clinical/policy';
+import { addHours } from '@bedside/clinical/time';
+import type { Context } from '../../context.ts';
+import { hintChart } from '../../feed/audiences.ts';
+import { ordersOf } from '../orders/queries.ts';
+
+/** A dose as the hospital's record states it. `drugName` is empty where it names none. */
+export interface StatedDose extends Omit<DoseElsewhere, 'orderId' | 'contents'> {
+  orderExternalId: string | null;
+}
+
+async function readDoses(ctx: Context, patient: Patient, stated: StatedDose[]): Promise<DoseElsewhere[]> {
+  const orders = await ordersOf(ctx, [patient]);
+  return stated.map(({ orderExternalId, ...dose }) => {
+    const order = orders.find(({ externalId }) => externalId !== null && externalId === orderExternalId);
+    const contents = order ? contentsOf(order.drug, dose.amount) : [];
+    return {
+      ...dose,
+      contents,
+      orderId: order?.id ?? null,
+      drugName: dose.drugName || (order?.drugName ?? ''),
+    };
+  });
+}
+
+/** Replaces the patient's list, so it takes every recent dose that was not charted here. Save orders first. */
+export async function saveDosesGivenElsewhere(
+  ctx: Context,
+  patient: Patient,
+  stated: StatedDose[],
+): Promise<void> {
+  const since = addHours(ctx.now, -policy.records.recentHours);
+  const recent = stated
+    .filter(({ givenAt }) => givenAt > since)
+    .sort((a, b) => a.externalId.localeCompare(b.externalId));
+  const doses = JSON.stringify(recent.length > 0 ? await readDoses(ctx, patient, recent) : []);
+  const changed = await ctx.db
+    .insertInto('dosesElsewhere')
+    .values({ patientId: patient.id, doses })
+    .onConflict((conflict) =>
+      conflict
+        .column('patientId')
+        .doUpdateSet({ doses })
+        .whereRef('dosesElsewhere.doses', '<>', 'excluded.doses'),
+    )
+    .returning('patientId')
+    .executeTakeFirst();
+  if (changed) hintChart(ctx, patient);
+}
