@@ -45,8 +45,13 @@ export const infantFacts = {
     chilledAt: instantSchema.nullable(),
     thawedAt: instantSchema.nullable(),
   }),
-  /** `note` is the fortifier, or the reason for a discard. */
-  'milk-event': z.object({ ...container, action: milkActionSchema, note: reasonSchema.nullable() }),
+  /** `note` is the fortifier, or the reason for a discard. Only a discard needs no scan of the label. */
+  'milk-event': z.object({
+    ...container,
+    action: milkActionSchema,
+    label: scanSchema.nullable(),
+    note: reasonSchema.nullable(),
+  }),
   /** A new container: split from one source, or pooled from several. */
   'milk-transfer': z.object({
     ...container,

@@ -1,2 +1,6 @@
+export * from './check-milk.ts';
 export * from './facts.ts';
-export const infantSections = {};
+export * from './family.ts';
+export * from './judge.ts';
+export * from './milk-life.ts';
+export * from './milk-stock.ts';

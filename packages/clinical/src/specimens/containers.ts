@@ -65,3 +65,7 @@ export function placeInDraw(container: string | null, method: DrawMethod): numbe
   const place = order.indexOf(containerKind(container));
   return place === -1 ? order.length : place;
 }
+
+export function holdsBlood(container: string): boolean {
+  return drawOrders.venous.includes(containerKind(container));
+}

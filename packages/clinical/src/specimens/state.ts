@@ -38,5 +38,6 @@ export function labOrderState(order: LabOrder, records: readonly ChartRecord[]):
   const isCollected = collectedAt !== null || requestState === 'completed';
   const status = isCollected ? 'collected' : requestState === 'cancelled' ? 'cancelled' : 'ordered';
   const labels = [labelBarcode, ours];
-  return { ...order, status, draw, labelBarcode, labels, retiredLabels, collection, collectedAt };
+  const dueAt = redraws.at(-1)?.occurredAt ?? order.dueAt;
+  return { ...order, dueAt, status, draw, labelBarcode, labels, retiredLabels, collection, collectedAt };
 }

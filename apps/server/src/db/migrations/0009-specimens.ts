@@ -16,6 +16,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       request_state text not null check (request_state in ('active', 'on-hold', 'cancelled', 'completed')),
       request_state_since timestamptz not null,
       hospital_collected_at timestamptz,
+      cancelled_by uuid references users,
       version integer not null,
       label_barcode text not null,
       status text not null check (status in ('ordered', 'collected', 'cancelled')),

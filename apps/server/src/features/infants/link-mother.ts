@@ -7,7 +7,7 @@ import { auditAs, type AuditEntry } from '../audit/audit.ts';
 import { loadPatient, selectPatients } from '../patients/queries.ts';
 import { updatePatient } from '../patients/stays.ts';
 
-async function link(
+export async function link(
   ctx: Context,
   actor: { facilityId: Id; userId: Id | null },
   { infant, mother }: { infant: Patient; mother: Patient },

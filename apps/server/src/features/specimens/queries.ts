@@ -7,11 +7,16 @@ import { addHours } from '@bedside/clinical/time';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import type { Tables } from '../../db/tables.ts';
 import { hintChart } from '../../feed/audiences.ts';
 import { selectRecords } from '../records/queries.ts';
 import type { StoredLabOrder } from './tables.ts';
 
-export function findLabOrder({ db }: Context, patientId: Id, id: Id): Promise<StoredLabOrder | undefined> {
+export function findLabOrder(
+  { db }: Context,
+  patientId: Id,
+  id: Id,
+): Promise<Tables['labOrders'] | undefined> {
   return db
     .selectFrom('labOrders')
     .selectAll()
@@ -20,7 +25,7 @@ export function findLabOrder({ db }: Context, patientId: Id, id: Id): Promise<St
 }
 
 /** A collected order leaves the chart no later than its collection does, or it would look open again. */
-export function labOrdersInCharts({ db, now }: Context, patients: Patient[]): Promise<StoredLabOrder[]> {
+export function labOrdersInCharts({ db, now }: Context, patients: Patient[]): Promise<Tables['labOrders'][]> {
   const recently = addHours(now, -policy.records.recentHours);
   return db
     .selectFrom('labOrders')

@@ -9,7 +9,7 @@ import type { StoredLabOrder } from './tables.ts';
 
 export interface HospitalLabOrder extends Omit<
   StoredLabOrder,
-  'id' | 'patientId' | 'dueAt' | 'requestStateSince' | 'version'
+  'id' | 'patientId' | 'dueAt' | 'requestStateSince' | 'cancelledBy' | 'version'
 > {
   externalId: string;
   /** Null where the hospital gives no time. The order is then due from when it is first seen. */
@@ -47,10 +47,22 @@ export async function saveLabOrders(ctx: Context, patient: Patient, read: Hospit
 
   const changed = [...listed].flatMap(([key, order]) => {
     const known = stored.get(key);
+    // What was cancelled here during downtime must not come back while the hospital catches up.
+    if (known?.cancelledBy) return [];
     const dueAt = order.dueAt ?? known?.dueAt ?? now;
     if (known) return revise(known, { ...order, dueAt }, now);
     const requestStateSince = earliest(dueAt, now);
-    return [{ ...order, id: randomUUID(), patientId: patient.id, dueAt, requestStateSince, version: 1 }];
+    return [
+      {
+        ...order,
+        id: randomUUID(),
+        patientId: patient.id,
+        dueAt,
+        requestStateSince,
+        cancelledBy: null,
+        version: 1,
+      },
+    ];
   });
   const vanished = rows
     .filter((order) => !listed.has(keyOf(order)) && order.requestState !== 'completed')

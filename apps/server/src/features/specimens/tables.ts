@@ -1,8 +1,13 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { LabOrder, LabOrderState } from '@bedside/clinical/specimens';
 
-/** `tube` counts from 0, and tells apart the tubes of a request that has several. */
-export type StoredLabOrder = LabOrder & { patientId: Id; tube: number };
+export interface StoredLabOrder extends LabOrder {
+  patientId: Id;
+  /** Counts from 0, and tells apart the tubes of a request that has several. */
+  tube: number;
+  /** The charge nurse who cancelled it by hand. */
+  cancelledBy: Id | null;
+}
 
 declare module '../../db/tables.ts' {
   interface Tables {
