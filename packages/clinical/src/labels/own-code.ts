@@ -1,7 +1,7 @@
 import type { Id } from '../fields/index.ts';
 import { plainCode } from '../identification/index.ts';
 
-const prefixes = { milk: 'BM', specimen: 'SP' };
+const prefixes = { band: 'PT', milk: 'BM', specimen: 'SP' };
 type CodedThing = keyof typeof prefixes;
 
 /** A code that a phone can make without a network: the last 48 random bits of the thing's id. */
