@@ -25,7 +25,7 @@ const copy = mkdtempSync(path.join(root, '.prebuild-'));
 try {
   for (const file of ['app.json', 'package.json', 'assets'])
     cpSync(`${root}/apps/mobile/${file}`, `${copy}/${file}`, { recursive: true });
-  execFileSync('npx', ['expo', 'prebuild', copy, '--no-install'], { cwd: root, stdio: 'pipe' });
+  execFileSync('npx', ['expo', 'prebuild', '--no-install'], { cwd: copy, stdio: 'pipe', encoding: 'utf8' });
 
   const libraries = Object.keys(JSON.parse(read(`${copy}/package.json`)).dependencies);
   const manifests = read(
