@@ -7,6 +7,8 @@ const STAND_IN =
   /^\/?(\.\.\/)*(test|dev|bench)\/|\.test\.tsx?$|node_modules\/(msw|@msw|oidc-provider|@medplum|bwip-js|fast-check)/;
 const PRODUCT_FILE = /^\/?apps\/mobile\/src\/sync\/queue\.ts$/;
 
+const sourcesOf = ({ sources, sections }) => sources ?? sections.flatMap(({ map }) => sourcesOf(map));
+
 const output = mkdtempSync(path.join(tmpdir(), 'bedside-bundles-'));
 try {
   execFileSync(
@@ -29,7 +31,7 @@ try {
 
   for (const platform of ['android', 'ios', 'web']) {
     const maps = globSync(`${output}/_expo/static/js/${platform}/*.map`);
-    const sources: string[] = maps.flatMap((map) => JSON.parse(readFileSync(map, 'utf8')).sources);
+    const sources: string[] = maps.flatMap((map) => sourcesOf(JSON.parse(readFileSync(map, 'utf8'))));
     // Were the paths written another way, the search for stand-ins could not fail.
     if (!sources.some((source) => PRODUCT_FILE.test(source)))
       throw new Error(`The ${platform} source map does not list the app's files.`);
