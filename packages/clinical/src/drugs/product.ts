@@ -11,6 +11,8 @@ const ingredientSchema = z.object({
   name: text(100),
   /** Where the source states one: "tartrate". */
   salt: text(60).nullable(),
+  /** A preparation that never stands in for the plain drug: "liposomal", "decanoate", "flush". */
+  variant: text(60).optional(),
   strength: strengthSchema.nullable(),
 });
 export type Ingredient = z.infer<typeof ingredientSchema>;
@@ -19,6 +21,10 @@ export type Ingredient = z.infer<typeof ingredientSchema>;
 export const drugSchema = z.object({
   /** Empty where the name could not be resolved. */
   ingredients: z.array(ingredientSchema).max(30),
+  /** The fluid that the ingredients are mixed in, where the source names one. */
+  diluents: z.array(ingredientSchema).max(30).optional(),
+  /** Of a combination that is dosed by its total: piperacillin-tazobactam 4.5 g. */
+  totalStrength: strengthSchema.optional(),
   /** False where the name holds more than the ingredients found, which an allergy check must not pass. */
   isFullyResolved: z.boolean(),
   form: text(60).nullable(),
@@ -33,9 +39,14 @@ export type Drug = z.infer<typeof drugSchema>;
 export const productSchema = drugSchema.extend({
   id: idSchema,
   name: text(300),
-  /** Normalised. */
+  /** As `normalisedCodes` gives them. */
   barcodes: z.array(text(100)),
   /** Null leaves it to the ingredient table. */
   highAlert: z.boolean().nullable(),
 });
 export type Product = z.infer<typeof productSchema>;
+
+/** The strength that a dose by weight or units counts in. Most combinations have none: they are dosed in tablets or mL. */
+export function doseStrength({ ingredients, totalStrength }: Drug): Strength | null {
+  return totalStrength ?? (ingredients.length === 1 ? (ingredients[0]?.strength ?? null) : null);
+}

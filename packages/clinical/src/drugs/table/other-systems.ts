@@ -1,0 +1,71 @@
+export const otherSystems = `
+# insulins
+insulin; insulin regular: regular insulin, insulin human regular, regular human insulin, humulin r, novolin r
+insulin nph: nph, nph insulin, insulin isophane, isophane insulin, insulin human nph, humulin n, novolin n
+insulin lispro: lispro, lispro insulin, humalog, admelog; insulin aspart: aspart, aspart insulin, novolog, novorapid; insulin glulisine: glulisine, apidra
+insulin glargine: glargine, glargine insulin, lantus, basaglar, semglee; insulin detemir: detemir, detemir insulin, levemir; insulin degludec: degludec, tresiba
+insulin lispro protamine: lispro protamine; insulin aspart protamine: aspart protamine
+# sulfonylureas
+glipiZIDE: glucotrol; glyBURIDE: diabeta, micronase, glibenclamide; glimepiride: amaryl; gliclazide
+# gliptins
+SITagliptin: januvia; linagliptin: tradjenta; sAXagliptin: onglyza; alogliptin
+# gliflozins
+empagliflozin: jardiance; dapagliflozin: farxiga; canagliflozin: invokana
+# GLP-1 agonists
+semaglutide: ozempic; liraglutide: victoza; dulaglutide: trulicity; exenatide: byetta
+# corticosteroids
+predniSONE: deltasone; prednisoLONE: orapred, pred forte; methylPREDNISolone: medrol; dexAMETHasone: decadron; hydrocortisone: cortef; cortisone
+betamethasone: celestone; triamcinolone: kenalog; fludrocortisone: florinef; budesonide: pulmicort; fluticasone: flovent; mometasone
+beclomethasone: qvar; clobetasol; fluocinonide; fluocinolone; desonide; loteprednol; fluorometholone
+# thionamides
+methIMAzole: tapazole; propylthiouracil: ptu
+# bisphosphonates
+alendronate: fosamax; pamidronate: aredia; zoledronic acid: zometa, reclast; risedronate; ibandronate
+# proton pump inhibitors
+pantoprazole: protonix; omeprazole: prilosec; esomeprazole: nexium; lansoprazole: prevacid; RABEprazole: aciphex; dexlansoprazole: dexilant
+# H2 blockers
+famotidine: pepcid; raNITIdine; cimetidine: tagamet; nizatidine
+# setrons
+ondansetron: zofran; granisetron: kytril; palonosetron: aloxi; dolasetron: anzemet
+# beta agonists
+albuterol: salbutamol, ventolin, proventil, proair, accuneb; levalbuterol: xopenex; salmeterol: serevent; formoterol: perforomist; arformoterol: brovana; vilanterol; olodaterol; terbutaline: brethine
+# atropine-like drugs
+atropine; ipratropium: atrovent; tiotropium: spiriva; scopolamine: hyoscine, transderm scop; hyoscyamine: levsin; belladonna; homatropine
+# iodinated contrast
+iohexol: omnipaque; iopamidol: isovue; iodixanol: visipaque; ioversol: optiray; iopromide: ultravist; diatrizoate: gastrografin, gastroview
+# gadolinium contrast
+gadobutrol: gadavist; gadoterate: dotarem; gadobenate: multihance; gadoteridol: prohance; gadopentetate: magnevist; gadodiamide: omniscan
+# platinum compounds
+CISplatin; CARBOplatin; oxaliplatin
+# taxanes
+PACLitaxel: taxol; DOCEtaxel: taxotere
+# anthracyclines
+DOXOrubicin: adriamycin; DAUNOrubicin; IDArubicin; epiRUBicin
+# vinca alkaloids
+vinCRIStine; vinBLAStine; vinorelbine
+#
+metFORMIN: glucophage; pioglitazone: actos; rosiglitazone; repaglinide: prandin; nateglinide; acarbose; glucagon: glucagen; diazoxide
+levothyroxine: synthroid, levoxyl, levothroid, thyroxine; liothyronine: cytomel; thyroid: armour thyroid; desmopressin: ddavp; octreotide: sandostatin; cosyntropin: cortrosyn
+calcitonin: miacalcin, calcitonin salmon; cinacalcet: sensipar; denosumab; raloxifene: evista; estradiol; conjugated estrogens: premarin, estrogens conjugated; ethinyl estradiol
+progesterone; medroxyPROGESTERone: provera; megestrol: megace; norethindrone; levonorgestrel; etonogestrel; testosterone
+oxytocin: pitocin; miSOPROStol: cytotec; miFEPRIStone; methylergonovine: methergine; carboprost: hemabate; dinoprostone: cervidil; poractant alfa: curosurf; beractant: survanta; calfactant
+metoclopramide: reglan; aprepitant; fosaprepitant; droNABinol: marinol; meclizine: antivert; dimenhyDRINATE: dramamine; trimethobenzamide: tigan
+docusate: colace, dss; senna: sennosides, sennoside, senokot; bisacodyl: dulcolax; polyethylene glycol: polyethylene glycol 3350, peg 3350, miralax, glycolax, macrogol
+lactulose: enulose, chronulac; psyllium: metamucil; methylcellulose: citrucel; polycarbophil; glycerin: glycerol; mineral oil; sorbitol; lubiprostone; linaclotide: linzess; alvimopan: entereg
+loperamide: imodium; diphenoxylate; simethicone: mylicon, simeth, gas x; sucralfate: carafate; dicyclomine: bentyl; glycopyrrolate: robinul; ursodiol: actigall
+pancrelipase: creon, zenpep, pancreaze, viokace, lipase protease amylase; lactobacillus: lactobacillus acidophilus, acidophilus, culturelle, floranex, lactinex; saccharomyces boulardii: florastor
+diphenhydrAMINE: benadryl; hydrOXYzine: atarax, vistaril; loratadine: claritin; cetirizine: zyrtec; levocetirizine; fexofenadine: allegra; chlorpheniramine; pheniramine; cyproheptadine; doxylamine; azelastine
+montelukast: singulair; zafirlukast; theophylline; aminophylline; roflumilast; umeclidinium: incruse; cromolyn; racepinephrine: racemic epinephrine; dornase alfa: pulmozyme
+guaiFENesin: robitussin; dextromethorphan; benzonatate: tessalon; acetylcysteine: mucomyst, acetadote, n acetylcysteine; pseudoephedrine: sudafed; oxymetazoline: afrin
+tamsulosin: flomax; alfuzosin; finasteride: proscar; dutasteride: avodart; oxyBUTYnin: ditropan; tolterodine: detrol; solifenacin: vesicare; trospium; mirabegron: myrbetriq; bethanechol; phenazopyridine: pyridium
+allopurinol: zyloprim; febuxostat: uloric; colchicine: colcrys; probenecid; rasburicase: elitek
+tacrolimus: prograf; cycloSPORINE: sandimmune, restasis, ciclosporin; sirolimus: rapamune; everolimus; mycophenolate: mycophenolic acid; azaTHIOprine: imuran; leflunomide; basiliximab; antithymocyte globulin: thymoglobulin
+methotrexate; cycloPHOSphamide: cytoxan; ifosfamide; mesna; cytarabine; fluorouracil: 5 fu; capecitabine: xeloda; gemcitabine; fludarabine; azaCITIDine; decitabine; PEMEtrexed
+etoposide; irinotecan; bleomycin; bendamustine; busulfan; melphalan; temozolomide; hydroxyUREA: hydrea; bortezomib: velcade; lenalidomide; imatinib: gleevec; ibrutinib; venetoclax; tretinoin
+riTUXimab: rituxan; inFLIXimab: remicade; adalimumab: humira; tocilizumab: actemra; trastuzumab; bevacizumab; pembrolizumab; nivolumab; alemtuzumab; brentuximab vedotin; etanercept
+tamoxifen; anastrozole: arimidex; letrozole: femara; exemestane; bicalutamide: casodex; leuprolide: lupron; leucovorin: folinic acid
+latanoprost: xalatan; bimatoprost: lumigan; travoprost: travatan; brimonidine: alphagan; pilocarpine; tropicamide; cyclopentolate; naphazoline; olopatadine; ketotifen; fluorescein
+artificial tears: artificial tear, ocular lubricant; carboxymethylcellulose; hypromellose; polyvinyl alcohol; povidone; propylene glycol
+petrolatum: white petrolatum, aquaphor, vaseline; lanolin; zinc oxide; calamine; dimethicone; ammonium lactate; urea; collagenase: santyl; papain; witch hazel: tucks; carbamide peroxide: debrox; selenium sulfide
+activated charcoal: charcoal, charcoal activated; fomepizole; methylene blue; pralidoxime; deferoxamine; hyaluronidase; sodium thiosulfate; barium sulfate; perflutren: definity; tuberculin: ppd, tubersol, tuberculin protein
+`;
