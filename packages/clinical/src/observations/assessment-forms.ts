@@ -15,11 +15,13 @@ export interface AssessmentForm {
   title: string;
   questions: Question[];
   /** What a total means, from the lowest total up. A form without bands is not scored. */
-  bands?: { from: number; label: string; isConcern: boolean }[];
+  bands?: { from: number; label: string }[];
 }
 
 /** In a form that is charted by exception, the answer that needs no comment. */
 export const WITHIN_LIMITS = 'within-limits';
+/** An exception that the note has to describe. */
+export const OTHER_FINDING = 'other';
 
 function scored(id: string, label: string, choices: Record<string, [string, number?]>): Question {
   return {
@@ -34,7 +36,7 @@ function scored(id: string, label: string, choices: Record<string, [string, numb
 }
 
 function system(id: string, label: string, exceptions: Record<string, string>): Question {
-  const choices = { [WITHIN_LIMITS]: 'Within limits', ...exceptions, other: 'Other' };
+  const choices = { [WITHIN_LIMITS]: 'Within limits', ...exceptions, [OTHER_FINDING]: 'Other' };
   return {
     id,
     label,
@@ -95,9 +97,9 @@ const morse: AssessmentForm = {
     scored('mental', 'Mental status', { aware: ['Knows own limits', 0], forgets: ['Forgets limits', 15] }),
   ],
   bands: [
-    { from: 0, label: 'Low risk', isConcern: false },
-    { from: 25, label: 'Moderate risk', isConcern: true },
-    { from: 45, label: 'High risk', isConcern: true },
+    { from: 0, label: 'Low risk' },
+    { from: 25, label: 'Moderate risk' },
+    { from: 45, label: 'High risk' },
   ],
 };
 
@@ -130,10 +132,10 @@ const glasgow: AssessmentForm = {
     }),
   ],
   bands: [
-    { from: 3, label: 'Severe impairment', isConcern: true },
-    { from: 9, label: 'Moderate impairment', isConcern: true },
-    { from: 13, label: 'Mild impairment', isConcern: true },
-    { from: 15, label: 'Fully conscious', isConcern: false },
+    { from: 3, label: 'Severe impairment' },
+    { from: 9, label: 'Moderate impairment' },
+    { from: 13, label: 'Mild impairment' },
+    { from: 15, label: 'Fully conscious' },
   ],
 };
 

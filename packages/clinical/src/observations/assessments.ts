@@ -6,6 +6,7 @@ import {
   assessmentForms,
   type Choice,
   type Question,
+WITHIN_LIMITS,
 } from './assessment-forms.ts';
 
 export interface FilledForm {
@@ -42,7 +43,7 @@ export type Assessment = z.infer<typeof assessmentSchema>;
 export interface AssessmentScore {
   total: number;
   label: string;
-  isConcern: boolean;
+  
 }
 
 /** Null unless every question has points: the sum of some of them would read as a real score. */
@@ -52,5 +53,20 @@ export function scoreAssessment(filled: FilledForm): AssessmentScore | null {
   if (points.length < questions.length) return null;
   const total = points.reduce((sum, each) => sum + each, 0);
   const band = bands?.findLast(({ from }) => total >= from);
-  return band ? { total, label: band.label, isConcern: band.isConcern } : null;
+  return band ? { total, label: band.label } : null;
+}
+
+/** All of a scored form's answers, and only the exceptions of a form that is charted by exception. */
+export function notableAnswers(filled: FilledForm): ReturnType<typeof answersOf> {
+  return answersOf(filled).filter(({ choice }) => choice.id !== WITHIN_LIMITS);
+}
+
+/** "45, high risk", "2 exceptions". */
+export function writeResult(filled: FilledForm): string {
+  if (assessmentForms[filled.form].bands) {
+    const score = scoreAssessment(filled);
+    return score ? `${score.total}, ${score.label.toLowerCase()}` : 'No total';
+  }
+  const { length } = notableAnswers(filled);
+  return length === 0 ? 'All within limits' : `${length} ${length === 1 ? 'exception' : 'exceptions'}`;
 }

@@ -1,6 +1,7 @@
+import Big from 'big.js';
+import { feedingVolumeMl } from '../infants/index.ts';
 import { type ChartRecord, currentRecords, type FactBodies } from '../records/index.ts';
 import type { Instant } from '../time/index.ts';
-import { roundTo } from './measures.ts';
 
 export const intakeRouteNames: Record<FactBodies['intake']['route'], string> = {
   oral: 'Oral',
@@ -19,6 +20,9 @@ export const outputRouteNames: Record<FactBodies['output']['route'], string> = {
   other: 'Other',
 };
 
+/** A baby's measured feedings are its intake. */
+type FluidKind = 'intake' | 'feeding' | 'output';
+
 export interface FluidTotals {
   intakeMl: number;
   outputMl: number;
@@ -30,16 +34,10 @@ export function fluidTotals(
   records: readonly ChartRecord[],
   { startsAt, endsAt }: { startsAt: Instant; endsAt?: Instant },
 ): FluidTotals {
-  const total = (entries: ChartRecord<'intake' | 'output'>[]): number => {
-    const inPeriod = entries.filter(
-      ({ occurredAt }) => occurredAt >= startsAt && (!endsAt || occurredAt < endsAt),
-    );
-    return roundTo(
-      inPeriod.reduce((sum, { body }) => sum + body.volumeMl, 0),
-      2,
-    );
-  };
-  const intakeMl = total(currentRecords(records, 'intake'));
-  const outputMl = total(currentRecords(records, 'output'));
-  return { intakeMl, outputMl, balanceMl: roundTo(intakeMl - outputMl, 2) };
+  const total = (...kinds: FluidKind[]): Big =>
+    currentRecords(records, ...kinds)
+      .filter(({ occurredAt }) => occurredAt >= startsAt && (!endsAt || occurredAt < endsAt))
+      .reduce((sum, { kind, body }) => sum.plus(kind === 'feeding' ? (feedingVolumeMl(body) ?? 0) : body.volumeMl), new Big(0));
+  const [intake, output] = [total('intake', 'feeding'), total('output')];
+  return { intakeMl: intake.toNumber(), outputMl: output.toNumber(), balanceMl: intake.minus(output).toNumber() };
 }

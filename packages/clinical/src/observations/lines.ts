@@ -1,5 +1,6 @@
+import { allVersions } from '../corrections/index.ts';
 import type { Id } from '../fields/index.ts';
-import { type ChartRecord, currentRecords, earlierVersions } from '../records/index.ts';
+import { type ChartRecord, currentRecords } from '../records/index.ts';
 import { DAY_MS, type Instant } from '../time/index.ts';
 import type { Device, Procedure } from './facts.ts';
 
@@ -24,20 +25,23 @@ export interface Line {
   daysInPlace: number;
 }
 
+/** The line that a record placed, given the id of any version of that record. */
+export function lineOf(placementId: Id, records: readonly ChartRecord[], now: Instant): Line | undefined {
+  const [newest] = allVersions(placementId, records);
+  if (newest?.kind !== 'procedure' || newest.body.action !== 'placed') return undefined;
+  const { id, body, occurredAt } = newest;
+  const daysInPlace = Math.max(0, Math.floor((Date.parse(now) - Date.parse(occurredAt)) / DAY_MS));
+  return { placementId: id, device: body.device, site: body.site, placedAt: occurredAt, daysInPlace };
+}
+
 /** Oldest first. */
 export function linesInPlace(records: readonly ChartRecord[], now: Instant): Line[] {
   const procedures = currentRecords(records, 'procedure');
-  const removed = new Set(
-    procedures.flatMap(({ body }) => (body.action === 'removed' ? body.placementId : [])),
+  // A removal names the version that the nurse saw, which may have been corrected since.
+  const removed = procedures.flatMap(({ body }) =>
+    body.action === 'removed' ? (lineOf(body.placementId, records, now)?.placementId ?? []) : [],
   );
-  return procedures.flatMap((record) => {
-    const { id, body, occurredAt } = record;
-    if (body.action !== 'placed') return [];
-    // A removal names the version that the nurse saw, which may have been corrected since.
-    if ([record, ...earlierVersions(record, records)].some((version) => removed.has(version.id))) return [];
-    const daysInPlace = Math.max(0, Math.floor((Date.parse(now) - Date.parse(occurredAt)) / DAY_MS));
-    return [{ placementId: id, device: body.device, site: body.site, placedAt: occurredAt, daysInPlace }];
-  });
+  return procedures.flatMap(({ id }) => (removed.includes(id) ? [] : (lineOf(id, records, now) ?? [])));
 }
 
 export function writeProcedure(procedure: Procedure): string {

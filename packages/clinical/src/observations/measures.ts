@@ -15,6 +15,7 @@ interface MeasureDefinition {
   possible: Range;
 }
 
+/** In the order in which a set is entered. */
 export const measures = {
   heartRate: { name: 'Pulse', unit: '/min', decimals: 0, possible: [0, 400] },
   systolic: { name: 'Systolic', unit: 'mmHg', decimals: 0, possible: [0, 370] },
@@ -22,10 +23,10 @@ export const measures = {
   respiratoryRate: { name: 'Respirations', unit: '/min', decimals: 0, possible: [0, 150] },
   spo2: { name: 'SpO2', unit: '%', decimals: 0, possible: [0, 100] },
   temperature: { name: 'Temperature', unit: '°C', decimals: 1, possible: [13, 47] },
+  oxygenFlow: { name: 'Oxygen flow', unit: 'L/min', decimals: 2, possible: [0.01, 80] },
   pain: { name: 'Pain', unit: '/10', decimals: 0, possible: [0, 10] },
   glucose: { name: 'Glucose', unit: 'mg/dL', decimals: 0, possible: [0, 2000] },
   weight: { name: 'Weight', unit: 'kg', decimals: 3, possible: [0.2, 650] },
-  oxygenFlow: { name: 'Oxygen flow', unit: 'L/min', decimals: 2, possible: [0.01, 80] },
 } as const satisfies Record<string, MeasureDefinition>;
 export type Measure = keyof typeof measures;
 export const measureNames = Object.keys(measures) as Measure[];
@@ -43,10 +44,17 @@ export function measureSchema(measure: Measure): z.ZodNumber {
     .refine((value) => roundTo(value, decimals) === value, `At most ${decimals} decimal places`);
 }
 
+/** Values without their unit: "37.0", or "120/80" for two. Empty where there are none. */
+export function writeDigits(values: Partial<Record<Measure, number>>, ...shown: Measure[]): string {
+  return shown
+    .flatMap((measure) => (measure === 'temperature' ? values[measure]?.toFixed(1) : values[measure]?.toString()) ?? [])
+    .join('/');
+}
+
 /** "85%", "72/min", "37.0 °C". */
 export function writeMeasure(measure: Measure, value: number): string {
   const { unit } = measures[measure];
-  const digits = measure === 'temperature' ? value.toFixed(1) : String(value);
+  const digits = writeDigits({ [measure]: value }, measure);
   return /^[%/]/.test(unit) ? digits + unit : `${digits} ${unit}`;
 }
 

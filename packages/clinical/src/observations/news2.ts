@@ -1,3 +1,4 @@
+import { policy } from '../policy/index.ts';
 import type { Vitals } from './facts.ts';
 import type { VitalLimits } from './limits.ts';
 
@@ -69,6 +70,14 @@ export function news2(vitals: Vitals, limits: Pick<VitalLimits, 'group' | 'presc
     total: known.reduce((sum, points) => sum + points, 0),
     isComplete: known.length === news2Parts.length,
   };
+}
+
+/** The clinical risk. `single` is one sign at three points. An incomplete score is never `low`. */
+export function news2Risk({ parts, total, isComplete }: News2): 'low' | 'single' | 'medium' | 'high' | null {
+  if (total >= policy.vitals.news2.critical) return 'high';
+  if (total >= policy.vitals.news2.high) return 'medium';
+  if (Object.values(parts).includes(3)) return 'single';
+  return isComplete ? 'low' : null;
 }
 
 export function writeNews2({ total, isComplete }: News2): string {
