@@ -13,7 +13,8 @@ export function ReasonField({
   label,
   hint,
   error,
-}: InputProps<string> & { reasons: string[] }): ReactNode {
+  otherLabel = t('otherReason'),
+}: InputProps<string> & { reasons: string[]; otherLabel?: string }): ReactNode {
   const other = t('other');
   const [hasChosenOther, setChosenOther] = useState(false);
   const isOther = hasChosenOther || (value !== '' && !reasons.includes(value));
@@ -34,7 +35,7 @@ export function ReasonField({
       />
       {isOther && (
         <TextField
-          label={t('otherReason')}
+          label={otherLabel}
           value={value}
           onChange={onChange}
           error={error}

@@ -6,7 +6,7 @@ import {
   assessmentForms,
   type Choice,
   type Question,
-WITHIN_LIMITS,
+  WITHIN_LIMITS,
 } from './assessment-forms.ts';
 
 export interface FilledForm {
@@ -43,7 +43,6 @@ export type Assessment = z.infer<typeof assessmentSchema>;
 export interface AssessmentScore {
   total: number;
   label: string;
-  
 }
 
 /** Null unless every question has points: the sum of some of them would read as a real score. */

@@ -37,7 +37,14 @@ export function fluidTotals(
   const total = (...kinds: FluidKind[]): Big =>
     currentRecords(records, ...kinds)
       .filter(({ occurredAt }) => occurredAt >= startsAt && (!endsAt || occurredAt < endsAt))
-      .reduce((sum, { kind, body }) => sum.plus(kind === 'feeding' ? (feedingVolumeMl(body) ?? 0) : body.volumeMl), new Big(0));
+      .reduce(
+        (sum, { kind, body }) => sum.plus(kind === 'feeding' ? (feedingVolumeMl(body) ?? 0) : body.volumeMl),
+        new Big(0),
+      );
   const [intake, output] = [total('intake', 'feeding'), total('output')];
-  return { intakeMl: intake.toNumber(), outputMl: output.toNumber(), balanceMl: intake.minus(output).toNumber() };
+  return {
+    intakeMl: intake.toNumber(),
+    outputMl: output.toNumber(),
+    balanceMl: intake.minus(output).toNumber(),
+  };
 }

@@ -31,6 +31,8 @@ export function latestVitals(records: readonly ChartRecord[]): ChartRecord<'vita
   );
 }
 
+export const oxygenNames = { air: 'Room air', oxygen: 'On oxygen' };
+
 /** A set in words, such as `['Pulse 72/min', 'BP 120/80 mmHg']`. */
 export function writeVitals(vitals: Vitals): string[] {
   const { systolic, diastolic, oxygen, consciousness } = vitals;
@@ -45,7 +47,7 @@ export function writeVitals(vitals: Vitals): string[] {
       : write('systolic'),
     write('respiratoryRate'),
     write('spo2'),
-    write('oxygenFlow') ?? (oxygen && { air: 'Room air', oxygen: 'On oxygen' }[oxygen]),
+    write('oxygenFlow') ?? (oxygen && oxygenNames[oxygen]),
     write('temperature'),
     consciousness && consciousnessLevels[consciousness].words,
     write('pain'),

@@ -47,7 +47,10 @@ export function measureSchema(measure: Measure): z.ZodNumber {
 /** Values without their unit: "37.0", or "120/80" for two. Empty where there are none. */
 export function writeDigits(values: Partial<Record<Measure, number>>, ...shown: Measure[]): string {
   return shown
-    .flatMap((measure) => (measure === 'temperature' ? values[measure]?.toFixed(1) : values[measure]?.toString()) ?? [])
+    .flatMap(
+      (measure) =>
+        (measure === 'temperature' ? values[measure]?.toFixed(1) : values[measure]?.toString()) ?? [],
+    )
     .join('/');
 }
 

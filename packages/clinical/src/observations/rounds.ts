@@ -7,17 +7,36 @@ import type { PatientRecords } from './limits.ts';
 export const roundTopics = ['pain', 'position', 'potty', 'possessions'] as const;
 type RoundTopic = (typeof roundTopics)[number];
 
-export const roundQuestions: { [Topic in RoundTopic]: { name: string; answers: Record<Rounding[Topic], string> } } = {
+export const roundQuestions: {
+  [Topic in RoundTopic]: { name: string; answers: Record<Rounding[Topic], string> };
+} = {
   pain: { name: 'Pain', answers: { comfortable: 'No pain', asleep: 'Asleep', 'in-pain': 'In pain' } },
   position: {
     name: 'Position',
-    answers: { comfortable: 'No turn needed', left: 'Turned left', right: 'Turned right', back: 'On back', chair: 'In chair' },
+    answers: {
+      comfortable: 'No turn needed',
+      left: 'Turned left',
+      right: 'Turned right',
+      back: 'On back',
+      chair: 'In chair',
+    },
   },
-  potty: { name: 'Potty', answers: { 'not-needed': 'No toileting needed', assisted: 'Toileted', changed: 'Pad changed' } },
-  possessions: { name: 'Possessions', answers: { 'in-reach': 'Items in reach', 'moved-closer': 'Items moved closer' } },
+  potty: {
+    name: 'Potty',
+    answers: { 'not-needed': 'No toileting needed', assisted: 'Toileted', changed: 'Pad changed' },
+  },
+  possessions: {
+    name: 'Possessions',
+    answers: { 'in-reach': 'Items in reach', 'moved-closer': 'Items moved closer' },
+  },
 };
 
-export const ROUTINE_ROUND: Rounding = { pain: 'comfortable', position: 'comfortable', potty: 'not-needed', possessions: 'in-reach' };
+export const ROUTINE_ROUND: Rounding = {
+  pain: 'comfortable',
+  position: 'comfortable',
+  potty: 'not-needed',
+  possessions: 'in-reach',
+};
 
 export function roundAnswer<Topic extends RoundTopic>(round: Rounding, topic: Topic): string {
   return roundQuestions[topic].answers[round[topic]];

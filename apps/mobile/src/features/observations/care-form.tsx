@@ -70,7 +70,14 @@ interface FrameProps extends PromptsProps {
   timeError?: string;
 }
 
-export function CareForm({ entry, isDirty, onSave, aboveSave, timeError, children }: PropsWithChildren<FrameProps>): ReactNode {
+export function CareForm({
+  entry,
+  isDirty,
+  onSave,
+  aboveSave,
+  timeError,
+  children,
+}: PropsWithChildren<FrameProps>): ReactNode {
   return (
     <>
       <Body>

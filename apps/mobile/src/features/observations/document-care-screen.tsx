@@ -33,11 +33,13 @@ const titles: Record<CareFormName, string> = {
 
 function Form({ chart, form, corrects, placementId }: Routes['DocumentCare'] & { chart: Chart }): ReactNode {
   const now = useNow();
-const gone = <EmptyState icon={FileLock} title={t('gone')} />;
+  const gone = <EmptyState icon={FileLock} title={t('gone')} />;
   const corrected = chart.records.find(({ id }) => id === corrects);
   // Without its original, a correction would be saved as a second record.
   if (corrects && !corrected) return gone;
-  const original = <Kind extends FactKind>(...kinds: Kind[]): Extract<ChartRecord, { kind: Kind }> | undefined =>
+  const original = <Kind extends FactKind>(
+    ...kinds: Kind[]
+  ): Extract<ChartRecord, { kind: Kind }> | undefined =>
     corrected && isKind(corrected, ...kinds) ? corrected : undefined;
 
   switch (form) {
@@ -69,7 +71,9 @@ const gone = <EmptyState icon={FileLock} title={t('gone')} />;
 export function DocumentCareScreen({ route: { params } }: ScreenProps<'DocumentCare'>): ReactNode {
   return (
     <PatientScreen patientId={params.patientId} title={titles[params.form]}>
-      {(chart) => <Form key={[params.form, params.corrects, params.placementId].join()} chart={chart} {...params} />}
+      {(chart) => (
+        <Form key={[params.form, params.corrects, params.placementId].join()} chart={chart} {...params} />
+      )}
     </PatientScreen>
   );
 }

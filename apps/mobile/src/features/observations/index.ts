@@ -24,7 +24,9 @@ export const observations: AppFeature = {
     if (round.state !== 'due') return [];
     const { dueAt, alertAt: overdueAt } = round;
     const destination = documentCare(chart, 'rounding');
-    return [{ key: `round/${chart.patient.id}`, kind: 'round', title: t('round'), dueAt, overdueAt, destination }];
+    return [
+      { key: `round/${chart.patient.id}`, kind: 'round', title: t('round'), dueAt, overdueAt, destination },
+    ];
   },
   records: recordViews,
   Listener: NotNotifiedWatch,

@@ -38,14 +38,20 @@ function correctIn(form: CareFormName): (record: ChartRecord, chart: Chart) => D
 function describeFluid({ kind, body }: ChartRecord<'intake' | 'output'>): Description {
   return {
     title: t('fluidRecord', { direction: t(kind), volume: writeDecimal(body.volumeMl) }),
-    detail: listed(kind === 'intake' ? intakeRouteNames[body.route] : outputRouteNames[body.route], body.note),
+    detail: listed(
+      kind === 'intake' ? intakeRouteNames[body.route] : outputRouteNames[body.route],
+      body.note,
+    ),
   };
 }
 
 function describeAssessment(body: Assessment): Description {
   if (body.form === 'note') return { title: t('assessmentNote'), detail: body.note };
   const answers = notableAnswers(body).map(({ question, choice }) => `${question.label}: ${choice.label}`);
-  return { title: `${assessmentForms[body.form].title}: ${writeResult(body)}`, detail: listed(...answers, body.note) };
+  return {
+    title: `${assessmentForms[body.form].title}: ${writeResult(body)}`,
+    detail: listed(...answers, body.note),
+  };
 }
 
 function describeLimits({ limits, spo2Scale, prescriber }: PrescribedLimits): Description {
@@ -84,11 +90,16 @@ export const recordViews: AppFeature['records'] = {
       detail: listed(body.action !== 'performed' && body.site, body.note),
     }),
     correct: ({ id, body }, chart) =>
-      documentCare(chart, body.action, { corrects: id, placementId: body.action === 'removed' ? body.placementId : undefined }),
+      documentCare(chart, body.action, {
+        corrects: id,
+        placementId: body.action === 'removed' ? body.placementId : undefined,
+      }),
   },
   'prescribed-limits': { describe: ({ body }) => describeLimits(body), correct: correctIn('limits') },
   whereabouts: {
-    describe: ({ body }) => ({ title: body.state === 'back' ? t('backOnUnit') : t('offUnitAt', { place: body.place }) }),
+    describe: ({ body }) => ({
+      title: body.state === 'back' ? t('backOnUnit') : t('offUnitAt', { place: body.place }),
+    }),
     correct: 'in-error-only',
   },
 };

@@ -49,19 +49,26 @@ const questionsFormSchema = z
   });
 
 /** Draws any of the forms that are defined as data. */
-export function QuestionsForm({ form, ...props }: CareFormProps<'assessment'> & { form: AssessmentFormId }): ReactNode {
+export function QuestionsForm({
+  form,
+  ...props
+}: CareFormProps<'assessment'> & { form: AssessmentFormId }): ReactNode {
   const { title, questions, bands } = assessmentForms[form];
   const entry = useCareEntry(props);
   const before = props.original?.body;
   const blank = Object.fromEntries(questions.map(({ id }) => [id, '']));
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(questionsFormSchema),
-    defaultValues: { answers: before && before.form !== 'note' ? before.answers : blank, note: before?.note ?? '' },
+    defaultValues: {
+      answers: before && before.form !== 'note' ? before.answers : blank,
+      note: before?.note ?? '',
+    },
   });
   const answers = useWatch({ control, name: 'answers' });
   const unanswered = questions.filter(({ id }) => !answers[id]);
   const passTheRest = (): void => {
-    for (const { id } of unanswered) setValue(`answers.${id}`, WITHIN_LIMITS, { shouldDirty: true, shouldValidate: true });
+    for (const { id } of unanswered)
+      setValue(`answers.${id}`, WITHIN_LIMITS, { shouldDirty: true, shouldValidate: true });
   };
   const save = handleSubmit(
     (filled) => entry.save({ kind: 'assessment', body: { form, ...filled } }, t('saved', { what: title })),
@@ -77,7 +84,9 @@ export function QuestionsForm({ form, ...props }: CareFormProps<'assessment'> & 
       />
     ) : (
       <Text variant="strong" center role="status">
-        {unanswered.length > 0 ? t('unanswered', { count: unanswered.length }) : writeResult({ form, answers })}
+        {unanswered.length > 0
+          ? t('unanswered', { count: unanswered.length })
+          : writeResult({ form, answers })}
       </Text>
     );
   return (

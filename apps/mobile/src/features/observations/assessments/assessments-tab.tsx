@@ -1,4 +1,9 @@
-import { type AssessmentFormId, assessmentFormIds, assessmentForms, writeResult } from '@bedside/clinical/observations';
+import {
+  type AssessmentFormId,
+  assessmentFormIds,
+  assessmentForms,
+  writeResult,
+} from '@bedside/clinical/observations';
 import { policy } from '@bedside/clinical/policy';
 import { currentRecords } from '@bedside/clinical/records';
 import type { Chart } from '@bedside/contract/patients';
@@ -29,7 +34,13 @@ export function AssessmentsTab({ chart }: { chart: Chart }): ReactNode {
       <Body>
         <Stack gap="s">
           {assessmentFormIds.map((form) => (
-            <LinkCard key={form} icon={Plus} title={assessmentForms[form].title} detail={lastResult(form)} onPress={() => open(documentCare(chart, form))} />
+            <LinkCard
+              key={form}
+              icon={Plus}
+              title={assessmentForms[form].title}
+              detail={lastResult(form)}
+              onPress={() => open(documentCare(chart, form))}
+            />
           ))}
         </Stack>
         <RecordList chart={chart} kinds={['assessment']} />

@@ -31,7 +31,14 @@ export function FluidBalance({ chart }: { chart: Chart }): ReactNode {
         <Stack gap="s" role="table" aria-label={t('balance')}>
           <Row role="row">
             {[t('ml'), t('in'), t('out'), t('balance')].map((heading, index) => (
-              <Text key={heading} role="columnheader" variant="label" color="muted" grow style={index > 0 ? styles.number : styles.name}>
+              <Text
+                key={heading}
+                role="columnheader"
+                variant="label"
+                color="muted"
+                grow
+                style={index > 0 ? styles.number : styles.name}
+              >
                 {heading}
               </Text>
             ))}

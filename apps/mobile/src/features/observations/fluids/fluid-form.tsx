@@ -36,8 +36,17 @@ const usualVolumes = ['30', '60', '120', '240', '500'].map((value) => ({ value, 
 export function FluidForm(props: CareFormProps<'intake' | 'output'>): ReactNode {
   const { original } = props;
   const entry = useCareEntry(props);
-  const body = { route: 'oral', note: '', ...original?.body, volumeMl: String(original?.body.volumeMl ?? '') };
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const body = {
+    route: 'oral',
+    note: '',
+    ...original?.body,
+    volumeMl: String(original?.body.volumeMl ?? ''),
+  };
+  const { control, formState, handleSubmit, setValue } = useForm<
+    Fields,
+    unknown,
+    z.output<typeof formSchema>
+  >({
     resolver: zodResolver(formSchema),
     defaultValues: { kind: original?.kind ?? 'intake', body } as Fields,
   });
@@ -53,13 +62,20 @@ export function FluidForm(props: CareFormProps<'intake' | 'output'>): ReactNode 
       {/* A record keeps its kind, so an intake that was really an output is withdrawn and charted anew. */}
       {!original && <Segmented label={t('direction')} options={directions} value={kind} onChange={turn} />}
       <Bound control={control} name="body.route">
-        {(field) => <ChoiceField<Fields['body']['route']> {...field} label={t('route')} options={routes[kind]} />}
+        {(field) => (
+          <ChoiceField<Fields['body']['route']> {...field} label={t('route')} options={routes[kind]} />
+        )}
       </Bound>
       <Bound control={control} name="body.volumeMl">
         {(field) => (
           <>
             <TextField {...field} kind="decimal" label={t('volume')} unit={t('ml')} />
-            <Segmented label={t('usualVolumes')} options={usualVolumes} value={field.value} onChange={field.onChange} />
+            <Segmented
+              label={t('usualVolumes')}
+              options={usualVolumes}
+              value={field.value}
+              onChange={field.onChange}
+            />
           </>
         )}
       </Bound>

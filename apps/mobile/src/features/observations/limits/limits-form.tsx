@@ -39,7 +39,9 @@ function toFields(limits: PrescribedLimits['limits'] = {}): Fields['limits'] {
     low: String(limits[measure]?.low ?? ''),
     high: String(limits[measure]?.high ?? ''),
   });
-  return Object.fromEntries(limitedMeasureSchema.options.map((measure) => [measure, typed(measure)])) as Fields['limits'];
+  return Object.fromEntries(
+    limitedMeasureSchema.options.map((measure) => [measure, typed(measure)]),
+  ) as Fields['limits'];
 }
 
 export function LimitsForm(props: CareFormProps<'prescribed-limits'>): ReactNode {
@@ -81,7 +83,13 @@ export function LimitsForm(props: CareFormProps<'prescribed-limits'>): ReactNode
           {ends.map((end) => (
             <Bound key={end} control={control} name={`limits.${measure}.${end}`}>
               {(field) => (
-                <TextField {...field} grow kind="decimal" label={t(end, { name: measures[measure].name })} unit={measures[measure].unit} />
+                <TextField
+                  {...field}
+                  grow
+                  kind="decimal"
+                  label={t(end, { name: measures[measure].name })}
+                  unit={measures[measure].unit}
+                />
               )}
             </Bound>
           ))}

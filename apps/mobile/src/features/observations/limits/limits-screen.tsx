@@ -1,4 +1,10 @@
-import { limitedMeasureSchema, limitsFor, measures, UNLIMITED, type VitalLimits } from '@bedside/clinical/observations';
+import {
+  limitedMeasureSchema,
+  limitsFor,
+  measures,
+  UNLIMITED,
+  type VitalLimits,
+} from '@bedside/clinical/observations';
 import type { Chart } from '@bedside/contract/patients';
 import type { ReactNode } from 'react';
 import { type ScreenProps, useOpen } from '../../../shell/routes';

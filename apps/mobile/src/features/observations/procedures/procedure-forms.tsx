@@ -17,10 +17,10 @@ const procedureFormSchema = z.object({ action: z.literal('performed'), name: tex
 
 export function ProcedureForm(props: CareFormProps<'procedure'>): ReactNode {
   const entry = useCareEntry(props);
-  const before = props.original?.body;
+  const before = props.original?.body.action === 'performed' ? props.original.body : undefined;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(procedureFormSchema),
-    defaultValues: { name: '', ...before, action: 'performed', note: before?.note ?? '' },
+    defaultValues: { action: 'performed', name: before?.name ?? '', note: before?.note ?? '' },
   });
   const saved = t('saved', { what: t('procedure') });
   const save = handleSubmit((body) => entry.save({ kind: 'procedure', body }, saved), warnOfInvalid);
@@ -28,7 +28,12 @@ export function ProcedureForm(props: CareFormProps<'procedure'>): ReactNode {
     <CareForm entry={entry} isDirty={formState.isDirty} onSave={save}>
       <Bound control={control} name="name">
         {(field) => (
-          <ReasonField {...field} label={t('procedure')} otherLabel={t('otherProcedure')} reasons={t('procedures').split('|')} />
+          <ReasonField
+            {...field}
+            label={t('procedure')}
+            otherLabel={t('otherProcedure')}
+            reasons={t('procedures').split('|')}
+          />
         )}
       </Bound>
       <Bound control={control} name="note">
@@ -47,10 +52,15 @@ const placementFormSchema = z.object({
 
 export function PlacementForm(props: CareFormProps<'procedure'>): ReactNode {
   const entry = useCareEntry(props);
-  const before = props.original?.body;
+  const before = props.original?.body.action === 'placed' ? props.original.body : undefined;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(placementFormSchema),
-    defaultValues: { site: '', ...before, action: 'placed', note: before?.note ?? '' },
+    defaultValues: {
+      action: 'placed',
+      device: before?.device,
+      site: before?.site ?? '',
+      note: before?.note ?? '',
+    },
   });
   const saved = t('saved', { what: t('placement') });
   const save = handleSubmit((body) => entry.save({ kind: 'procedure', body }, saved), warnOfInvalid);
@@ -80,7 +90,10 @@ export function RemovalForm({ line, ...props }: CareFormProps<'procedure'> & { l
   });
   const save = handleSubmit(({ note }) => {
     const body = { action: 'removed' as const, placementId, device, site, note };
-    return entry.save({ kind: 'procedure', body, dependsOn: [placementId] }, t('saved', { what: t('removal') }));
+    return entry.save(
+      { kind: 'procedure', body, dependsOn: [placementId] },
+      t('saved', { what: t('removal') }),
+    );
   });
   const timeError = entry.at && entry.at < placedAt ? t('beforePlacement') : undefined;
   return (

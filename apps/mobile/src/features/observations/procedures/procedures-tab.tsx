@@ -42,7 +42,12 @@ export function ProceduresTab({ chart }: { chart: Chart }): ReactNode {
       </Body>
       <Footer>
         <Row>
-          <Button grow kind="secondary" label={t('placeLine')} onPress={() => open(documentCare(chart, 'placed'))} />
+          <Button
+            grow
+            kind="secondary"
+            label={t('placeLine')}
+            onPress={() => open(documentCare(chart, 'placed'))}
+          />
           <Button grow label={t('addProcedure')} onPress={() => open(documentCare(chart, 'performed'))} />
         </Row>
       </Footer>

@@ -21,13 +21,20 @@ export function RoundForm(props: CareFormProps<'rounding'>): ReactNode {
     resolver: zodResolver(roundFormSchema),
     defaultValues: { ...ROUTINE_ROUND, ...props.original?.body, note: props.original?.body.note ?? '' },
   });
-  const save = handleSubmit((body) => entry.save({ kind: 'rounding', body }, t('roundCharted')), warnOfInvalid);
+  const save = handleSubmit(
+    (body) => entry.save({ kind: 'rounding', body }, t('roundCharted')),
+    warnOfInvalid,
+  );
   return (
     <CareForm entry={entry} isDirty={formState.isDirty} onSave={save}>
       {roundTopics.map((topic) => (
         <Bound key={topic} control={control} name={topic}>
           {(field) => (
-            <ChoiceField {...field} label={roundQuestions[topic].name} options={optionsOf<typeof field.value>(roundQuestions[topic].answers)} />
+            <ChoiceField
+              {...field}
+              label={roundQuestions[topic].name}
+              options={optionsOf<typeof field.value>(roundQuestions[topic].answers)}
+            />
           )}
         </Bound>
       ))}
@@ -52,7 +59,14 @@ export function OffUnitForm(props: CareFormProps<'whereabouts'>): ReactNode {
   return (
     <CareForm entry={entry} isDirty={formState.isDirty} onSave={save}>
       <Bound control={control} name="place">
-        {(field) => <ReasonField {...field} label={t('place')} otherLabel={t('otherPlace')} reasons={t('places').split('|')} />}
+        {(field) => (
+          <ReasonField
+            {...field}
+            label={t('place')}
+            otherLabel={t('otherPlace')}
+            reasons={t('places').split('|')}
+          />
+        )}
       </Bound>
     </CareForm>
   );

@@ -24,7 +24,14 @@ function RoundStatus({ round }: { round: NextRound }): ReactNode {
   if (round.state === 'discharged') return <Notice tone="neutral" title={t('roundsEnded')} />;
   if (round.state === 'off-unit') {
     const paused = t('roundsPaused', { when: when(round.since) });
-    return <Notice tone="neutral" icon={DoorOpen} title={t('offUnitAt', { place: round.place })} message={paused} />;
+    return (
+      <Notice
+        tone="neutral"
+        icon={DoorOpen}
+        title={t('offUnitAt', { place: round.place })}
+        message={paused}
+      />
+    );
   }
   const minutesLeft = minutesBetween(now, round.dueAt);
   const standing = Math.abs(minutesLeft) < 1 ? 'roundDueNow' : minutesLeft > 0 ? 'roundDue' : 'roundLate';
@@ -67,14 +74,26 @@ export function RoundingTab({ chart }: { chart: Chart }): ReactNode {
         <RoundStatus round={round} />
         {round.state === 'due' && (
           <Row>
-            <Button grow kind="secondary" label={t('detailedRound')} onPress={() => open(documentCare(chart, 'rounding'))} />
-            <Button grow kind="secondary" label={t('offUnit')} onPress={() => open(documentCare(chart, 'off-unit'))} />
+            <Button
+              grow
+              kind="secondary"
+              label={t('detailedRound')}
+              onPress={() => open(documentCare(chart, 'rounding'))}
+            />
+            <Button
+              grow
+              kind="secondary"
+              label={t('offUnit')}
+              onPress={() => open(documentCare(chart, 'off-unit'))}
+            />
           </Row>
         )}
         {round.state === 'off-unit' && (
           <Button
             label={t('backOnUnit')}
-            onPress={() => record({ kind: 'whereabouts', patientId: chart.patient.id, body: { state: 'back' } })}
+            onPress={() =>
+              record({ kind: 'whereabouts', patientId: chart.patient.id, body: { state: 'back' } })
+            }
           />
         )}
         <RecordList chart={chart} kinds={['rounding', 'whereabouts']} />

@@ -45,7 +45,10 @@ export function cellsOf(vitals: Vitals, limits: VitalLimits): Record<FlowsheetRo
     systolic: cell('systolic', 'diastolic'),
     respiratoryRate: cell('respiratoryRate'),
     spo2: cell('spo2'),
-    oxygen: oxygen && { text: oxygenFlow ? t('cell.flow', { flow: oxygenFlow }) : t(`cell.${oxygen}`), isAlerting: false },
+    oxygen: oxygen && {
+      text: oxygenFlow ? t('cell.flow', { flow: oxygenFlow }) : t(`cell.${oxygen}`),
+      isAlerting: false,
+    },
     temperature: cell('temperature'),
     consciousness: consciousness && {
       text: t(`acvpu.${consciousness}`).charAt(0),

@@ -59,7 +59,11 @@ function Column({ record, cells, rows, onPress }: ColumnProps): ReactNode {
     return cell ? `${t(`row.${row}`)} ${cell.text}${cell.isAlerting ? ` ${t('outsideLimits')}` : ''}` : [];
   });
   return (
-    <Tappable aria-label={[times.when(record.occurredAt), ...spoken].join(', ')} onPress={onPress} style={styles.column}>
+    <Tappable
+      aria-label={[times.when(record.occurredAt), ...spoken].join(', ')}
+      onPress={onPress}
+      style={styles.column}
+    >
       <Line isHeading>
         <Text variant="caption" color="muted" center>
           {times.day(day)}
@@ -110,10 +114,14 @@ export function Flowsheet({ chart }: { chart: Chart }): ReactNode {
               record={record}
               cells={cells}
               rows={rows}
-              onPress={() => open({ name: 'Record', params: { patientId: chart.patient.id, recordId: record.id } })}
+              onPress={() =>
+                open({ name: 'Record', params: { patientId: chart.patient.id, recordId: record.id } })
+              }
             />
           ))}
-          {(sets.length > shownCount || loadOlder) && <Button kind="quiet" label={t('older')} onPress={showOlder} />}
+          {(sets.length > shownCount || loadOlder) && (
+            <Button kind="quiet" label={t('older')} onPress={showOlder} />
+          )}
         </ScrollView>
       </Row>
     </Card>

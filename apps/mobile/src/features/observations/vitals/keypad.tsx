@@ -22,7 +22,11 @@ interface KeyProps {
 function Key({ label, onPress, color, children }: PropsWithChildren<KeyProps>): ReactNode {
   const { surface } = useTheme().colors;
   return (
-    <Tappable aria-label={label} onPress={onPress} style={[styles.key, { backgroundColor: color ?? surface }]}>
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.key, { backgroundColor: color ?? surface }]}
+    >
       {children}
     </Tappable>
   );

@@ -35,7 +35,11 @@ export function MeasureTile(props: MeasureTileProps): ReactNode {
       accessible={false}
       tabIndex={-1}
       onPress={onActivate}
-      style={[styles.tile, isActive && styles.active, { backgroundColor, borderColor, outlineColor: borderColor }]}
+      style={[
+        styles.tile,
+        isActive && styles.active,
+        { backgroundColor, borderColor, outlineColor: borderColor },
+      ]}
     >
       <Text variant="label" color={isActive ? 'action' : 'muted'} aria-hidden>
         {name}
@@ -69,7 +73,13 @@ export function MeasureTile(props: MeasureTileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, paddingHorizontal: space.s, paddingVertical: 3, borderWidth: 1, borderRadius: radius.field },
+  tile: {
+    flex: 1,
+    paddingHorizontal: space.s,
+    paddingVertical: 3,
+    borderWidth: 1,
+    borderRadius: radius.field,
+  },
   active: { outlineWidth: 2, outlineStyle: 'solid' },
   input: {
     flex: 1,

@@ -1,4 +1,11 @@
-import { latestVitals, limitsFor, news2, news2Parts, news2Risk, writeNews2 } from '@bedside/clinical/observations';
+import {
+  latestVitals,
+  limitsFor,
+  news2,
+  news2Parts,
+  news2Risk,
+  writeNews2,
+} from '@bedside/clinical/observations';
 import type { Chart } from '@bedside/contract/patients';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -31,7 +38,13 @@ export function News2Card({ chart }: { chart: Chart }): ReactNode {
           const points = score.parts[part];
           const name = t(`row.${part}`);
           return (
-            <Stack key={part} gap="none" accessible role="img" aria-label={t('news2Part', { name, points: points ?? t('notMeasured') })}>
+            <Stack
+              key={part}
+              gap="none"
+              accessible
+              role="img"
+              aria-label={t('news2Part', { name, points: points ?? t('notMeasured') })}
+            >
               <Text variant="heading" center color={points === null ? 'muted' : pointInks[points]}>
                 {points ?? '?'}
               </Text>

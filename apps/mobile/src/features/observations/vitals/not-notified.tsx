@@ -37,7 +37,9 @@ function useUnheard({ fact, failure }: QueueEntry, chart: Chart | undefined): st
     return () => clearTimeout(timer);
   }, []);
   if (!chart || (isOnline && !hasWaited && !failure)) return '';
-  return urgentFindings(fact, chart, facility.zone).map(({ words }) => words).join(' · ');
+  return urgentFindings(fact, chart, facility.zone)
+    .map(({ words }) => words)
+    .join(' · ');
 }
 
 function Interruption({ entry }: { entry: QueueEntry }): ReactNode {
@@ -48,7 +50,11 @@ function Interruption({ entry }: { entry: QueueEntry }): ReactNode {
   const dismiss = (): void => setDismissed(true);
   const { name, room } = chart.patient;
   return (
-    <Sheet title={t('notNotified')} onClose={dismiss} footer={<Button label={t('understood')} onPress={dismiss} />}>
+    <Sheet
+      title={t('notNotified')}
+      onClose={dismiss}
+      footer={<Button label={t('understood')} onPress={dismiss} />}
+    >
       <Notice tone="urgent" title={unheard} message={t('who', { name, room })} />
       <Text>{t('notNotifiedHelp')}</Text>
     </Sheet>
@@ -70,7 +76,7 @@ function Reminder({ entry, chart }: { entry: QueueEntry; chart: Chart }): ReactN
 
 /** Stays in the chart until the server has the reading. */
 export function NotNotifiedNotices({ chart }: { chart: Chart }): ReactNode {
-  return useQueued((entry) => isUnsentSet(entry) && entry.fact.patientId === chart.patient.id).map((entry) => (
-    <Reminder key={entry.fact.id} entry={entry} chart={chart} />
-  ));
+  return useQueued((entry) => isUnsentSet(entry) && entry.fact.patientId === chart.patient.id).map(
+    (entry) => <Reminder key={entry.fact.id} entry={entry} chart={chart} />,
+  );
 }

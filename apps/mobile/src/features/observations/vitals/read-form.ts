@@ -56,7 +56,10 @@ export function readFields(
   fields: VitalsFields,
   limits: VitalLimits,
 ): { vitals: Vitals; errors: Partial<Record<Measure, FieldError>> } {
-  const vitals: Vitals = { oxygen: fields.oxygen ?? undefined, consciousness: fields.consciousness ?? undefined };
+  const vitals: Vitals = {
+    oxygen: fields.oxygen ?? undefined,
+    consciousness: fields.consciousness ?? undefined,
+  };
   const errors: Partial<Record<Measure, FieldError>> = {};
   for (const measure of measureNames) {
     if (measure === 'oxygenFlow' && fields.oxygen !== 'oxygen') continue;
@@ -68,7 +71,8 @@ export function readFields(
     vitals.temperature = toCelsius(vitals.temperature);
   }
   for (const found of entryProblems(vitals, limits)) {
-    const isConfirmed = found.problem === 'out-of-range' && fields.confirmed[found.measure] === vitals[found.measure];
+    const isConfirmed =
+      found.problem === 'out-of-range' && fields.confirmed[found.measure] === vitals[found.measure];
     if (isConfirmed) vitals.confirmedReal = true;
     else errors[found.measure] ??= explainProblem(found, fields);
   }

@@ -34,8 +34,12 @@ export function TrendPlot({ label, series, band, from, to, ticks }: TrendPlotPro
   const [least, most] = [Math.min(...values), Math.max(...values)];
   const slack = (most - least) * 0.1 || 1;
   const y = (value: number): number =>
-    Math.min(bottom, Math.max(top, bottom - ((value - least + slack) / (most - least + 2 * slack)) * (bottom - top)));
-  const x = (at: Instant): number => left + (minutesBetween(from, at) / minutesBetween(from, to)) * (right - left);
+    Math.min(
+      bottom,
+      Math.max(top, bottom - ((value - least + slack) / (most - least + 2 * slack)) * (bottom - top)),
+    );
+  const x = (at: Instant): number =>
+    left + (minutesBetween(from, at) / minutesBetween(from, to)) * (right - left);
   const labelled = [...bandEnds, least, most].filter((value, index, all) =>
     all.slice(0, index).every((other) => Math.abs(y(other) - y(value)) >= LABEL_HEIGHT),
   );
@@ -51,7 +55,14 @@ export function TrendPlot({ label, series, band, from, to, ticks }: TrendPlotPro
     >
       <Svg width={width} height={HEIGHT}>
         {band && (
-          <Rect x={left} y={y(band[1])} width={right - left} height={y(band[0]) - y(band[1])} rx={4} fill={tones.pass.soft} />
+          <Rect
+            x={left}
+            y={y(band[1])}
+            width={right - left}
+            height={y(band[0]) - y(band[1])}
+            rx={4}
+            fill={tones.pass.soft}
+          />
         )}
         {labelled.map((value) => (
           <Text key={value} {...type} x={left - 6} y={y(value) + 4} textAnchor="end">
@@ -77,7 +88,13 @@ export function TrendPlot({ label, series, band, from, to, ticks }: TrendPlotPro
           />
         ))}
         {series.flat().map(({ at, value, isAlerting }, index) => (
-          <Circle key={index} cx={x(at)} cy={y(value)} r={isAlerting ? 6 : 3} fill={isAlerting ? tones.urgent.ink : colors.action} />
+          <Circle
+            key={index}
+            cx={x(at)}
+            cy={y(value)}
+            r={isAlerting ? 6 : 3}
+            fill={isAlerting ? tones.urgent.ink : colors.action}
+          />
         ))}
       </Svg>
     </View>

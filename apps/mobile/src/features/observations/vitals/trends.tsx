@@ -16,7 +16,10 @@ import { t } from '../strings';
 import { type Point, TrendPlot } from './trend-plot';
 
 const TICKS = 4;
-const periods = [4, 12, 24, policy.records.recentHours].map((hours) => ({ value: hours, label: t('hours', { hours }) }));
+const periods = [4, 12, 24, policy.records.recentHours].map((hours) => ({
+  value: hours,
+  label: t('hours', { hours }),
+}));
 
 /** The first measure of a plot is the one whose band is shaded. */
 const plots: [Measure, ...Measure[]][] = [
@@ -100,7 +103,9 @@ export function Trends({ chart }: { chart: Chart }): ReactNode {
   return (
     <>
       <Segmented label={t('period')} options={periods} value={hours} onChange={setHours} />
-      {sets.length === 0 && <EmptyState icon={ChartLine} title={t('noTrend', { hours })} message={t('noVitalsHelp')} />}
+      {sets.length === 0 && (
+        <EmptyState icon={ChartLine} title={t('noTrend', { hours })} message={t('noVitalsHelp')} />
+      )}
       {plots.map((plotted) => (
         <Trend key={plotted[0]} chart={chart} sets={sets} plotted={plotted} hours={hours} />
       ))}

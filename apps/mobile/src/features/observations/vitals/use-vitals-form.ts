@@ -19,8 +19,6 @@ import { type CareEntry, type CareFormProps, warnOfInvalid } from '../care-form'
 import { t } from '../strings';
 import { readFields, toFields, type VitalsFields, vitalsResolver } from './read-form';
 
-
-
 export interface VitalsFormState {
   control: Control<VitalsFields, unknown, Vitals>;
   fields: VitalsFields;
@@ -37,7 +35,10 @@ export interface VitalsFormState {
   save: () => Promise<unknown>;
 }
 
-export function useVitalsForm({ chart, original }: CareFormProps<'vitals'>, entry: CareEntry): VitalsFormState {
+export function useVitalsForm(
+  { chart, original }: CareFormProps<'vitals'>,
+  entry: CareEntry,
+): VitalsFormState {
   const [{ now, zone }, callForHelp] = [useTimes(), useCallForHelp()];
   const [active, setActive] = useState<Measure>('heartRate');
   const limits = limitsFor(chart, entry.at ?? now, zone);
@@ -88,5 +89,18 @@ export function useVitalsForm({ chart, original }: CareFormProps<'vitals'>, entr
   }, warnOfInvalid);
 
   const { errors, isDirty } = formState;
-  return { control, fields, errors, isDirty, active, activate, next, edit, check, wouldAlert, confirmAsReal, save };
+  return {
+    control,
+    fields,
+    errors,
+    isDirty,
+    active,
+    activate,
+    next,
+    edit,
+    check,
+    wouldAlert,
+    confirmAsReal,
+    save,
+  };
 }

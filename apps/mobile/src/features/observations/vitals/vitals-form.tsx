@@ -1,4 +1,10 @@
-import { consciousnessLevels, consciousnessSchema, type Measure, measures } from '@bedside/clinical/observations';
+import {
+  consciousnessLevels,
+  consciousnessSchema,
+  type Measure,
+  measures,
+  oxygenNames,
+} from '@bedside/clinical/observations';
 import Siren from 'lucide-react-native/icons/siren';
 import { Fragment, type ReactNode } from 'react';
 import { Button } from '../../../ui/button';
@@ -9,6 +15,7 @@ import { Segmented } from '../../../ui/segmented';
 import { Text } from '../../../ui/text';
 import { TimeField } from '../../../ui/time-field';
 import { type CareFormProps, CarePrompts, useCareEntry } from '../care-form';
+import { optionsOf } from '../fields';
 import { t } from '../strings';
 import { Keypad } from './keypad';
 import { MeasureTile } from './measure-tile';
@@ -18,7 +25,7 @@ import { useVitalsForm, type VitalsFormState } from './use-vitals-form';
 const LONGEST_NUMBER = 7;
 
 const temperatureUnits = (['°C', '°F'] as const).map((value) => ({ value, label: value }));
-const oxygenOptions = (['air', 'oxygen'] as const).map((value) => ({ value, label: t(`oxygen.${value}`) }));
+const oxygenOptions = optionsOf(oxygenNames);
 const consciousnessOptions = consciousnessSchema.options.map((value) => ({
   value,
   label: t(`acvpu.${value}`),
@@ -56,7 +63,13 @@ function TileRow({ form, row }: { form: VitalsFormState; row: Measure[] }): Reac
                 {t('fieldProblem', { name: measures[measure].name, problem: error.message ?? '' })}
               </Text>
               {error.type === CAN_BE_REAL && (
-                <Button kind="secondary" tone="urgent" icon={Siren} label={t('readingIsReal')} onPress={() => form.confirmAsReal(measure)} />
+                <Button
+                  kind="secondary"
+                  tone="urgent"
+                  icon={Siren}
+                  label={t('readingIsReal')}
+                  onPress={() => form.confirmAsReal(measure)}
+                />
               )}
             </Fragment>
           )
@@ -133,7 +146,9 @@ export function VitalsForm(props: CareFormProps<'vitals'>): ReactNode {
       </Body>
       <Footer>
         <Keypad
-          onType={(character) => form.edit(form.active, (text) => (text + character).slice(0, LONGEST_NUMBER))}
+          onType={(character) =>
+            form.edit(form.active, (text) => (text + character).slice(0, LONGEST_NUMBER))
+          }
           onDelete={() => form.edit(form.active, (text) => text.slice(0, -1))}
           onNext={form.next}
           onSave={form.save}
