@@ -20,7 +20,7 @@ export function ProcedureForm(props: CareFormProps<'procedure'>): ReactNode {
   const before = props.original?.body.action === 'performed' ? props.original.body : undefined;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(procedureFormSchema),
-    defaultValues: { action: 'performed', name: before?.name ?? '', note: before?.note ?? '' },
+    defaultValues: { action: 'performed' as const, name: before?.name ?? '', note: before?.note ?? '' },
   });
   const saved = t('saved', { what: t('procedure') });
   const save = handleSubmit((body) => entry.save({ kind: 'procedure', body }, saved), warnOfInvalid);
@@ -53,10 +53,14 @@ const placementFormSchema = z.object({
 export function PlacementForm(props: CareFormProps<'procedure'>): ReactNode {
   const entry = useCareEntry(props);
   const before = props.original?.body.action === 'placed' ? props.original.body : undefined;
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm<
+    z.input<typeof placementFormSchema>,
+    unknown,
+    z.output<typeof placementFormSchema>
+  >({
     resolver: zodResolver(placementFormSchema),
     defaultValues: {
-      action: 'placed',
+      action: 'placed' as const,
       device: before?.device,
       site: before?.site ?? '',
       note: before?.note ?? '',
