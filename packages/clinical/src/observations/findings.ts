@@ -32,13 +32,16 @@ export const consciousnessLevels: Record<Consciousness, { words: string; priorit
   unresponsive: { words: 'Unresponsive', priority: 'critical' },
 };
 
-/** A saturation inside its limits can still earn three NEWS2 points: 90–91%, or too much oxygen on scale 2. */
-function spo2ScorePriority(vitals: Vitals, limits: VitalLimits): FindingPriority | null {
-  if (news2(vitals, limits)?.parts.spo2 !== 3) return null;
-  const { low, high } = limits.prescribed?.limits.spo2 ?? {};
-  if (limits.prescribed?.spo2Scale !== 2) return low === undefined ? 'medium' : null;
-  const isAboveTarget = (vitals.spo2 ?? 0) > policy.vitals.scale2Spo2;
-  return isAboveTarget && high === undefined ? 'high' : null;
+/** On scale 2 too much oxygen earns three NEWS2 points, unless a prescription sets its own ceiling. */
+function isOverOxygenated(spo2: number, vitals: Vitals, limits: VitalLimits): boolean {
+  const { prescribed } = limits;
+  if (prescribed?.spo2Scale !== 2 || prescribed.limits.spo2?.high !== undefined) return false;
+  return spo2 > policy.vitals.scale2Spo2 && news2(vitals, limits)?.parts.spo2 === 3;
+}
+
+function isBorderline(spo2: number, { group, prescribed }: VitalLimits): boolean {
+  const isUsualFloor = group === 'adult' && prescribed?.limits.spo2?.low === undefined;
+  return isUsualFloor && isWithin(spo2, policy.vitals.adult.borderlineSpo2);
 }
 
 /** How urgent one value of a reading is. Null where it is missing or within the patient's limits. */
@@ -47,8 +50,9 @@ export function priorityOf(measure: Measure, vitals: Vitals, limits: VitalLimits
   if (value === undefined) return null;
   if (!isWithin(value, limits.entry[measure] ?? UNLIMITED)) return 'critical';
   if (isWithin(value, limits.normal[measure] ?? UNLIMITED)) {
-    return measure === 'spo2' ? spo2ScorePriority(vitals, limits) : null;
+    return measure === 'spo2' && isOverOxygenated(value, vitals, limits) ? 'high' : null;
   }
+  if (measure === 'spo2' && isBorderline(value, limits)) return 'medium';
   return isWithin(value, limits.safe[measure] ?? UNLIMITED) ? 'high' : 'critical';
 }
 

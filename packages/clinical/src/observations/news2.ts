@@ -51,9 +51,13 @@ function spo2Points({ spo2, oxygen }: Vitals, scale: 1 | 2): number | null {
   return points.air === points.oxygen ? points.air : null;
 }
 
-/** Null for children and new mothers, for whom the score was not made. */
+export function hasNews2Part(vitals: Vitals): boolean {
+  return news2Parts.some((part) => vitals[part] !== undefined);
+}
+
+/** Null for children and new mothers, for whom it was not made, and for a set with none of its parts. */
 export function news2(vitals: Vitals, limits: Pick<VitalLimits, 'group' | 'prescribed'>): News2 | null {
-  if (limits.group !== 'adult') return null;
+  if (limits.group !== 'adult' || !hasNews2Part(vitals)) return null;
   const { oxygen, consciousness } = vitals;
   const parts = {
     respiratoryRate: pointsFor(vitals.respiratoryRate, steps.respiratoryRate),

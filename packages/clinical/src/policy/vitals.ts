@@ -23,9 +23,11 @@ export const vitalsPolicy = {
     normal: { spo2: [90, ANY], temperature: [35.1, 39], /** † */ glucose: [70, 400] },
     safe: { spo2: [80, ANY], glucose: [54, ANY] },
   },
-  /** Respirations and systolic pressure leave `normal` where NEWS2 gives them three points. */
+  /** Respirations, systolic pressure and SpO2 leave `normal` where NEWS2 gives them three points. */
   adult: {
-    normal: { heartRate: [50, 120], respiratoryRate: [9, 24], systolic: [91, 219] },
+    normal: { heartRate: [50, 120], respiratoryRate: [9, 24], systolic: [91, 219], spo2: [92, ANY] },
+    /** Outside `normal`, but only a medium alert. */
+    borderlineSpo2: [90, 91],
     safe: { heartRate: [40, 150], respiratoryRate: [9, 35], systolic: [80, ANY] },
   },
   mother: {

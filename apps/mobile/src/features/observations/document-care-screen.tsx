@@ -70,7 +70,10 @@ function Form({ chart, form, corrects, placementId }: Routes['DocumentCare'] & {
 
 export function DocumentCareScreen({ route: { params } }: ScreenProps<'DocumentCare'>): ReactNode {
   return (
-    <PatientScreen patientId={params.patientId} title={titles[params.form]}>
+    <PatientScreen
+      patientId={params.patientId}
+      title={params.corrects ? t('correcting') : titles[params.form]}
+    >
       {(chart) => (
         <Form key={[params.form, params.corrects, params.placementId].join()} chart={chart} {...params} />
       )}

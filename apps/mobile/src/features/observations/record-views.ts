@@ -47,7 +47,7 @@ function describeFluid({ kind, body }: ChartRecord<'intake' | 'output'>): Descri
 
 function describeAssessment(body: Assessment): Description {
   if (body.form === 'note') return { title: t('assessmentNote'), detail: body.note };
-  const answers = notableAnswers(body).map(({ question, choice }) => `${question.label}: ${choice.label}`);
+  const answers = notableAnswers(body).map(({ question, words }) => `${question.label}: ${words}`);
   return {
     title: `${assessmentForms[body.form].title}: ${writeResult(body)}`,
     detail: listed(...answers, body.note),

@@ -62,10 +62,11 @@ interface RecordCardProps {
   record: ChartRecord;
   /** Whose record it is, in a list that spans patients. */
   about?: string;
+  addenda?: ChartRecord<'addendum'>[];
 }
 
 /** Any kind of record: what, when, by whom and how far delivered. Pressing one in the chart opens it. */
-export function RecordCard({ record, about }: RecordCardProps): ReactNode {
+export function RecordCard({ record, about, addenda }: RecordCardProps): ReactNode {
   const [open, times] = [useOpen(), useTimes()];
   const { id, patientId, correction, delivery } = record;
   const { title, detail } = useRecordViews()(record.kind).describe(record);
@@ -104,6 +105,11 @@ export function RecordCard({ record, about }: RecordCardProps): ReactNode {
           ))}
         </Row>
       )}
+      {addenda?.map((addendum) => (
+        <Text key={addendum.id} variant="label" color="caution">
+          {t('addendum', { name: addendum.userName, note: addendum.body.note })}
+        </Text>
+      ))}
       <DeliveryState record={record} />
     </Card>
   );

@@ -1,3 +1,4 @@
+import { addendaTo } from '@bedside/clinical/corrections';
 import { type FactKind, latestVersions } from '@bedside/clinical/records';
 import type { Chart } from '@bedside/contract/patients';
 import { type ReactNode, useState } from 'react';
@@ -40,7 +41,7 @@ export function RecordList({ chart, kinds, isWholeInChart }: RecordListProps): R
   return (
     <Stack gap="s">
       {[...refused.map(toChartRecord), ...charted.slice(0, shownCount)].map((record) => (
-        <RecordCard key={record.id} record={record} />
+        <RecordCard key={record.id} record={record} addenda={addendaTo(record.id, records)} />
       ))}
       {(hasHidden || (loadOlder && !isWholeInChart)) && (
         <Button kind="quiet" label={t('showOlder')} onPress={showOlder} />

@@ -11,6 +11,7 @@ export const t = defineStrings('records', {
   unknownKind: 'A record that needs a newer app',
   corrected: 'Corrected',
   enteredInError: 'Entered in error',
+  addendum: 'Addendum by {{name}}: {{note}}',
   showOlder: 'Show older',
   outbox: 'Unsent records',
   allSent: 'Everything has been sent',

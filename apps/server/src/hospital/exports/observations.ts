@@ -45,9 +45,9 @@ function assessed(body: Assessment): Partial<Observation> & Pick<Observation, 'c
   const codes = assessmentCodes[body.form];
   const answered = {
     code: loinc(title, codes?.total),
-    component: answersOf(body).map(({ question, choice }) => ({
+    component: answersOf(body).map(({ question, words }) => ({
       code: loinc(question.label, codes?.[question.id]),
-      valueCodeableConcept: { text: choice.label },
+      valueCodeableConcept: { text: words },
     })),
   };
   if (!bands) return { ...answered, valueString: writeResult(body) };

@@ -1,6 +1,5 @@
 import { noteSchema } from '@bedside/clinical/fields';
 import {
-  answersOf,
   type AssessmentFormId,
   assessmentForms,
   OTHER_FINDING,
@@ -20,6 +19,7 @@ import { TextField } from '../../../ui/text-field';
 import { CareForm, type CareFormProps, useCareEntry, warnOfInvalid } from '../care-form';
 import { optionalNote } from '../fields';
 import { t } from '../strings';
+import { QuestionField } from './question-field';
 
 const noteFormSchema = z.object({ note: noteSchema });
 
@@ -42,11 +42,14 @@ export function NoteForm(props: CareFormProps<'assessment'>): ReactNode {
 }
 
 const questionsFormSchema = z
-  .object({ answers: z.record(z.string(), z.string().min(1, t('chooseOne'))), note: optionalNote })
-  .refine(({ answers, note }) => note !== undefined || !Object.values(answers).includes(OTHER_FINDING), {
-    path: ['note'],
-    message: t('describeOther'),
-  });
+  .object({ answers: z.record(z.string(), z.array(z.string()).min(1, t('chooseOne'))), note: optionalNote })
+  .refine(
+    ({ answers, note }) => note !== undefined || !Object.values(answers).flat().includes(OTHER_FINDING),
+    {
+      path: ['note'],
+      message: t('describeOther'),
+    },
+  );
 
 /** Draws any of the forms that are defined as data. */
 export function QuestionsForm({
@@ -56,7 +59,7 @@ export function QuestionsForm({
   const { title, questions, bands } = assessmentForms[form];
   const entry = useCareEntry(props);
   const before = props.original?.body;
-  const blank = Object.fromEntries(questions.map(({ id }) => [id, '']));
+  const blank = Object.fromEntries<string[]>(questions.map(({ id }) => [id, []]));
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(questionsFormSchema),
     defaultValues: {
@@ -65,10 +68,10 @@ export function QuestionsForm({
     },
   });
   const answers = useWatch({ control, name: 'answers' });
-  const unanswered = questions.filter(({ id }) => !answers[id]);
+  const unanswered = questions.filter(({ id }) => !answers[id]?.length);
   const passTheRest = (): void => {
     for (const { id } of unanswered)
-      setValue(`answers.${id}`, WITHIN_LIMITS, { shouldDirty: true, shouldValidate: true });
+      setValue(`answers.${id}`, [WITHIN_LIMITS], { shouldDirty: true, shouldValidate: true });
   };
   const save = handleSubmit(
     (filled) => entry.save({ kind: 'assessment', body: { form, ...filled } }, t('saved', { what: title })),
@@ -79,7 +82,7 @@ export function QuestionsForm({
       <Button
         kind="secondary"
         icon={CheckCheck}
-        label={t(answersOf({ form, answers }).length > 0 ? 'restWithinLimits' : 'allWithinLimits')}
+        label={t(unanswered.length < questions.length ? 'restWithinLimits' : 'allWithinLimits')}
         onPress={passTheRest}
       />
     ) : (
@@ -91,17 +94,11 @@ export function QuestionsForm({
     );
   return (
     <CareForm entry={entry} isDirty={formState.isDirty} onSave={save} aboveSave={aboveSave}>
-      {questions.map(({ id, label, choices }) => {
-        const options = choices.map(({ id: value, label: words, points }) => ({
-          value,
-          label: points === undefined ? words : t('withPoints', { label: words, points }),
-        }));
-        return (
-          <Bound key={id} control={control} name={`answers.${id}`}>
-            {(field) => <ChoiceField {...field} label={label} options={options} />}
-          </Bound>
-        );
-      })}
+      {questions.map((question) => (
+        <Bound key={question.id} control={control} name={`answers.${question.id}`}>
+          {(field) => <QuestionField {...field} question={question} isScored={bands !== undefined} />}
+        </Bound>
+      ))}
       <Bound control={control} name="note">
         {(field) => <TextField {...field} kind="note" label={t('optionalNote')} />}
       </Bound>

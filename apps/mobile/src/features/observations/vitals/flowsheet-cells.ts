@@ -39,7 +39,7 @@ export function cellsOf(vitals: Vitals, limits: VitalLimits): Record<FlowsheetRo
     return text ? { text, isAlerting } : undefined;
   };
   const score = news2(vitals, limits);
-  const isScored = score && Object.values(score.parts).some((points) => points !== null);
+
   return {
     heartRate: cell('heartRate'),
     systolic: cell('systolic', 'diastolic'),
@@ -54,7 +54,7 @@ export function cellsOf(vitals: Vitals, limits: VitalLimits): Record<FlowsheetRo
       text: t(`acvpu.${consciousness}`).charAt(0),
       isAlerting: consciousnessLevels[consciousness].priority !== undefined,
     },
-    news2: isScored
+    news2: score
       ? {
           text: score.isComplete ? String(score.total) : t('incomplete'),
           isAlerting: ['medium', 'high'].includes(news2Risk(score) ?? ''),

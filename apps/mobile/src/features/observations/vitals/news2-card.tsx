@@ -1,11 +1,12 @@
 import {
-  latestVitals,
+  hasNews2Part,
   limitsFor,
   news2,
   news2Parts,
   news2Risk,
   writeNews2,
 } from '@bedside/clinical/observations';
+import { currentRecords } from '@bedside/clinical/records';
 import type { Chart } from '@bedside/contract/patients';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -23,14 +24,19 @@ const pointInks: Ink[] = ['ink', 'caution', 'caution', 'urgent'];
 /** The score of the latest set, with the points that each sign gave. */
 export function News2Card({ chart }: { chart: Chart }): ReactNode {
   const { zone, when } = useTimes();
-  const latest = latestVitals(chart.records);
+  const latest = currentRecords(chart.records, 'vitals').findLast(({ body }) => hasNews2Part(body));
   const score = latest && news2(latest.body, limitsFor(chart, latest.occurredAt, zone));
   if (!score) return null;
   const risk = news2Risk(score);
   return (
     <Card role="region" aria-label={t('row.news2')}>
       <Row wrap style={styles.spread}>
-        <Text variant="heading">{writeNews2(score)}</Text>
+        <Text variant="heading">
+          {writeNews2(score)}{' '}
+          <Text variant="caption" color="muted">
+            · {when(latest.occurredAt)}
+          </Text>
+        </Text>
         {risk && <Pill tone={riskTones[risk]} solid={risk === 'high'} label={t(`news2.${risk}`)} />}
       </Row>
       <Row wrap gap="xs" style={styles.spread}>
@@ -56,7 +62,7 @@ export function News2Card({ chart }: { chart: Chart }): ReactNode {
         })}
       </Row>
       <Text variant="caption" color="muted">
-        {t('news2Credit', { when: when(latest.occurredAt) })}
+        {t('news2Credit')}
       </Text>
     </Card>
   );

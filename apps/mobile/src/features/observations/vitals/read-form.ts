@@ -62,7 +62,6 @@ export function readFields(
   };
   const errors: Partial<Record<Measure, FieldError>> = {};
   for (const measure of measureNames) {
-    if (measure === 'oxygenFlow' && fields.oxygen !== 'oxygen') continue;
     const { data, error } = typedNumber(measures[measure].decimals).safeParse(fields[measure]);
     if (error) errors[measure] = { type: 'unreadable', message: error.issues[0]?.message };
     vitals[measure] = data;

@@ -84,6 +84,7 @@ export function TrendPlot({ label, series, band, from, to, ticks }: TrendPlotPro
             fill="none"
             stroke={colors.action}
             strokeWidth={2}
+            strokeDasharray={index > 0 ? [4, 4] : undefined}
             strokeLinejoin="round"
           />
         ))}

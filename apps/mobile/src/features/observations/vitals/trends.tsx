@@ -71,7 +71,7 @@ function Trend({ chart, sets, plotted, hours }: TrendProps): ReactNode {
           <Text variant="strong">{title}</Text>
           {band && (
             <Text variant="caption" color="muted">
-              {t('band', { range: writeRange(band) })}
+              {t(main === 'systolic' ? 'systolicBand' : 'band', { range: writeRange(band) })}
             </Text>
           )}
         </Stack>

@@ -19,9 +19,8 @@ import { type CareEntry, type CareFormProps, warnOfInvalid } from '../care-form'
 import { t } from '../strings';
 import { readFields, toFields, type VitalsFields, vitalsResolver } from './read-form';
 
-export interface VitalsFormState {
+export interface VitalsFormState extends Pick<VitalsFields, 'oxygen' | 'temperatureUnit'> {
   control: Control<VitalsFields, unknown, Vitals>;
-  fields: VitalsFields;
   errors: FieldErrors<VitalsFields>;
   isDirty: boolean;
   /** The field that the keypad types into. */
@@ -29,7 +28,8 @@ export interface VitalsFormState {
   activate: (measure: Measure) => void;
   next: () => void;
   edit: (measure: Measure, change: (text: string) => string) => void;
-  check: (measure: Measure) => void;
+  toggleOxygen: (tapped: VitalsFields['oxygen']) => void;
+  setTemperatureUnit: (unit: VitalsFields['temperatureUnit']) => void;
   wouldAlert: (measure: Measure) => boolean;
   confirmAsReal: (measure: Measure) => Promise<void>;
   save: () => Promise<unknown>;
@@ -45,6 +45,7 @@ export function useVitalsForm(
   const form = useForm({ defaultValues: toFields(original?.body), resolver: vitalsResolver(limits) });
   const { control, formState } = form;
   const fields = useWatch({ control, compute: (all: VitalsFields) => all });
+  const { oxygen, temperatureUnit } = fields;
   const reading = readFields(fields, limits);
 
   // A number is judged when the nurse leaves it: half of "120" would otherwise be refused as it is typed.
@@ -58,13 +59,24 @@ export function useVitalsForm(
   };
 
   const next = (): void => {
-    const order = measureNames.filter((measure) => measure !== 'oxygenFlow' || fields.oxygen === 'oxygen');
+    const order = measureNames.filter((measure) => measure !== 'oxygenFlow' || oxygen === 'oxygen');
     activate(order[order.indexOf(active) + 1] ?? 'heartRate');
   };
 
   const edit: VitalsFormState['edit'] = (measure, change) => {
     form.setValue(measure, change(form.getValues(measure)), { shouldDirty: true });
     form.clearErrors(measure);
+    if (form.getValues('oxygenFlow')) form.setValue('oxygen', 'oxygen');
+  };
+
+  const toggleOxygen: VitalsFormState['toggleOxygen'] = (tapped) => {
+    form.setValue('oxygen', tapped === oxygen ? null : tapped, { shouldDirty: true });
+    edit('oxygenFlow', () => '');
+  };
+
+  const setTemperatureUnit: VitalsFormState['setTemperatureUnit'] = (unit) => {
+    form.setValue('temperatureUnit', unit);
+    check('temperature');
   };
 
   const wouldAlert = (measure: Measure): boolean =>
@@ -91,14 +103,16 @@ export function useVitalsForm(
   const { errors, isDirty } = formState;
   return {
     control,
-    fields,
+    oxygen,
+    temperatureUnit,
     errors,
     isDirty,
     active,
     activate,
     next,
     edit,
-    check,
+    toggleOxygen,
+    setTemperatureUnit,
     wouldAlert,
     confirmAsReal,
     save,

@@ -6,16 +6,16 @@ import {
   oxygenNames,
 } from '@bedside/clinical/observations';
 import Siren from 'lucide-react-native/icons/siren';
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button } from '../../../ui/button';
 import { Bound } from '../../../ui/form';
 import { Row, Stack } from '../../../ui/layout';
 import { Body, Footer } from '../../../ui/screen';
 import { Segmented } from '../../../ui/segmented';
+import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { TimeField } from '../../../ui/time-field';
 import { type CareFormProps, CarePrompts, useCareEntry } from '../care-form';
-import { optionsOf } from '../fields';
 import { t } from '../strings';
 import { Keypad } from './keypad';
 import { MeasureTile } from './measure-tile';
@@ -25,12 +25,60 @@ import { useVitalsForm, type VitalsFormState } from './use-vitals-form';
 const LONGEST_NUMBER = 7;
 
 const temperatureUnits = (['°C', '°F'] as const).map((value) => ({ value, label: value }));
-const oxygenOptions = optionsOf(oxygenNames);
+const oxygenOptions = [
+  { value: 'air', label: t('cell.air'), spokenLabel: oxygenNames.air },
+  { value: 'oxygen', label: t('oxygen'), spokenLabel: oxygenNames.oxygen },
+] as const;
 const consciousnessOptions = consciousnessSchema.options.map((value) => ({
   value,
   label: t(`acvpu.${value}`),
   spokenLabel: consciousnessLevels[value].words,
 }));
+
+interface PartProps {
+  form: VitalsFormState;
+  measure: Measure;
+}
+
+function Tile({ form, measure }: PartProps): ReactNode {
+  return (
+    <Bound control={form.control} name={measure}>
+      {(field) => (
+        <MeasureTile
+          {...field}
+          measure={measure}
+          unit={measure === 'temperature' ? form.temperatureUnit : measures[measure].unit}
+          isActive={measure === form.active}
+          wouldAlert={form.wouldAlert(measure)}
+          onChange={(text) => form.edit(measure, () => text)}
+          onActivate={() => form.activate(measure)}
+          onNext={form.next}
+        />
+      )}
+    </Bound>
+  );
+}
+
+function Message({ form, measure }: PartProps): ReactNode {
+  const error = form.errors[measure];
+  if (!error?.message) return null;
+  return (
+    <>
+      <Text variant="label" color="stop" role="alert">
+        {t('fieldProblem', { name: measures[measure].name, problem: error.message })}
+      </Text>
+      {error.type === CAN_BE_REAL && (
+        <Button
+          kind="secondary"
+          tone="urgent"
+          icon={Siren}
+          label={t('readingIsReal')}
+          onPress={() => form.confirmAsReal(measure)}
+        />
+      )}
+    </>
+  );
+}
 
 /** Tiles side by side, with their messages right under them. */
 function TileRow({ form, row }: { form: VitalsFormState; row: Measure[] }): ReactNode {
@@ -38,85 +86,37 @@ function TileRow({ form, row }: { form: VitalsFormState; row: Measure[] }): Reac
     <Stack gap="xs">
       <Row top>
         {row.map((measure) => (
-          <Bound key={measure} control={form.control} name={measure}>
-            {(field) => (
-              <MeasureTile
-                {...field}
-                measure={measure}
-                unit={measure === 'temperature' ? form.fields.temperatureUnit : measures[measure].unit}
-                isActive={measure === form.active}
-                wouldAlert={form.wouldAlert(measure)}
-                onChange={(text) => form.edit(measure, () => text)}
-                onActivate={() => form.activate(measure)}
-                onNext={form.next}
-              />
-            )}
-          </Bound>
+          <Tile key={measure} form={form} measure={measure} />
         ))}
       </Row>
-      {row.map((measure) => {
-        const error = form.errors[measure];
-        return (
-          error && (
-            <Fragment key={measure}>
-              <Text variant="label" color="stop" role="alert">
-                {t('fieldProblem', { name: measures[measure].name, problem: error.message ?? '' })}
-              </Text>
-              {error.type === CAN_BE_REAL && (
-                <Button
-                  kind="secondary"
-                  tone="urgent"
-                  icon={Siren}
-                  label={t('readingIsReal')}
-                  onPress={() => form.confirmAsReal(measure)}
-                />
-              )}
-            </Fragment>
-          )
-        );
-      })}
+      {row.map((measure) => (
+        <Message key={measure} form={form} measure={measure} />
+      ))}
     </Stack>
   );
 }
 
 /** Oxygen and consciousness have no default, since each counts toward NEWS2. A second tap clears either. */
 function Switches({ form }: { form: VitalsFormState }): ReactNode {
-  const { control } = form;
   return (
     <>
-      <Row wrap>
-        <Bound control={control} name="oxygen">
-          {({ value, onChange }) => (
-            <Segmented
-              grow
-              label={t('oxygen')}
-              options={oxygenOptions}
-              value={value}
-              onChange={(tapped) => {
-                const chosen = tapped === value ? null : tapped;
-                onChange(chosen);
-                if (chosen === 'oxygen') form.activate('oxygenFlow');
-                else if (form.active === 'oxygenFlow') form.next();
-              }}
-            />
-          )}
-        </Bound>
-        <Bound control={control} name="temperatureUnit">
-          {({ value, onChange }) => (
-            <Segmented
-              label={t('temperatureUnit')}
-              options={temperatureUnits}
-              value={value}
-              onChange={(unit) => {
-                onChange(unit);
-                form.check('temperature');
-              }}
-            />
-          )}
-        </Bound>
+      <Row>
+        <Segmented
+          label={t('oxygen')}
+          options={oxygenOptions}
+          value={form.oxygen}
+          onChange={form.toggleOxygen}
+        />
+        <Tile form={form} measure="oxygenFlow" />
+        <Segmented
+          label={t('temperatureUnit')}
+          options={temperatureUnits}
+          value={form.temperatureUnit}
+          onChange={form.setTemperatureUnit}
+        />
       </Row>
-      {form.fields.oxygen === 'oxygen' && <TileRow form={form} row={['oxygenFlow']} />}
-      <Bound control={control} name="consciousness">
+      <Message form={form} measure="oxygenFlow" />
+      <Bound control={form.control} name="consciousness">
         {({ value, onChange }) => (
           <Segmented
             label={t('consciousness')}
@@ -133,6 +133,7 @@ function Switches({ form }: { form: VitalsFormState }): ReactNode {
 export function VitalsForm(props: CareFormProps<'vitals'>): ReactNode {
   const entry = useCareEntry(props);
   const form = useVitalsForm(props, entry);
+  const [isTiming, setTiming] = useState(false);
   return (
     <>
       <Body>
@@ -142,7 +143,6 @@ export function VitalsForm(props: CareFormProps<'vitals'>): ReactNode {
           <Switches form={form} />
           <TileRow form={form} row={['pain', 'glucose', 'weight']} />
         </Stack>
-        <TimeField label={t('time')} value={entry.at} onChange={entry.setAt} />
       </Body>
       <Footer>
         <Keypad
@@ -150,10 +150,24 @@ export function VitalsForm(props: CareFormProps<'vitals'>): ReactNode {
             form.edit(form.active, (text) => (text + character).slice(0, LONGEST_NUMBER))
           }
           onDelete={() => form.edit(form.active, (text) => text.slice(0, -1))}
+          at={entry.at}
+          onTime={() => setTiming(true)}
           onNext={form.next}
           onSave={form.save}
         />
       </Footer>
+      {isTiming && (
+        <Sheet title={t('time')} onClose={() => setTiming(false)}>
+          <TimeField
+            label={t('takenAt')}
+            value={entry.at}
+            onChange={(at) => {
+              entry.setAt(at);
+              setTiming(false);
+            }}
+          />
+        </Sheet>
+      )}
       <CarePrompts entry={entry} isDirty={form.isDirty} />
     </>
   );

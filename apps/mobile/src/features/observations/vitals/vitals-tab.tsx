@@ -60,7 +60,7 @@ export function VitalsTab({ chart }: { chart: Chart }): ReactNode {
   };
   return (
     <>
-      <Body>
+      <Body key={view}>
         <NotNotifiedNotices chart={chart} />
         <Segmented label={t('view')} options={viewOptions} value={view} onChange={setView} />
         <View chart={chart} />
