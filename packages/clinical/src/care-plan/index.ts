@@ -1,1 +1,3 @@
-export const carePlanFacts = {};
+export * from './facts.ts';
+export * from './occurrences.ts';
+export * from './plan.ts';

@@ -40,5 +40,9 @@ export const policy = {
     escalateMinutes: 5,
     /** † */ notifyUnitMinutes: 5,
   },
+  carePlan: {
+    /** † */ overdueMinutes: 30,
+    /** † How far back a repeating task's missed times are counted. */ missedHours: 24,
+  },
   milkHours: { fresh: 4, refrigerated: 96, frozen: 180 * 24, thawed: 24, warmed: 2, fortified: 24 },
 } as const;

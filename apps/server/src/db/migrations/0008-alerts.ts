@@ -67,5 +67,33 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       unique (session_id, kind, queued_at)
     );
     create index on pushes (next_attempt_at);
+
+    -- A row for each time that a task was charted, and one for the time that is waited for.
+    create view care_tasks as
+    with plan as not materialized (
+      select * from records
+      where not coalesce((correction ->> 'enteredInError')::boolean, false)
+        and not exists (
+          select from records newer where newer.original_id = records.original_id and newer.version > records.version)
+    )
+    select original_id as id, patient_id, body ->> 'title' as title, (body ->> 'dueAt')::timestamptz as due_at,
+      body ->> 'state' as state, body ->> 'note' as note
+    from plan
+    where kind = 'task-outcome'
+    union all
+    select task.original_id, task.patient_id, task.body ->> 'title',
+      greatest(first_due, date_bin(step, last_charted, first_due) + step), 'pending', null
+    from plan task
+    join stays on stays.id = task.stay_id and stays.discharged_at is null
+    cross join lateral (
+      select (task.body ->> 'dueAt')::timestamptz as first_due,
+        (task.body ->> 'everyMinutes')::integer * interval '1 minute' as step,
+        max((body ->> 'dueAt')::timestamptz) as last_charted,
+        bool_or(kind = 'task-stop') as is_stopped
+      from plan
+      where patient_id = task.patient_id and kind in ('task-outcome', 'task-stop')
+        and body ->> 'taskId' = task.original_id::text
+    ) progress
+    where task.kind = 'care-task' and is_stopped is not true and (last_charted is null or step is not null);
   `.execute(db);
 }
