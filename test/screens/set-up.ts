@@ -25,6 +25,16 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(() => ({ seekTo: jest.fn(), play: jest.fn() })),
 }));
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  AndroidAudioUsage: {},
+  AndroidImportance: {},
+  PermissionStatus: { UNDETERMINED: 'undetermined' },
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'undetermined' })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
+  getExpoPushTokenAsync: jest.fn(async () => ({ type: 'expo', data: 'ExponentPushToken[test]' })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
 jest.mock('expo-camera', () => ({
   CameraView: jest.fn(() => null),
   useCameraPermissions: jest.fn(() => [{ granted: true }, jest.fn(), jest.fn()]),

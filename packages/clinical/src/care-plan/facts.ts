@@ -16,7 +16,11 @@ export const carePlanFacts = {
     title: planTitleSchema,
     /** Of a repeating task, the first time. */
     dueAt: instantSchema,
-    everyMinutes: z.int().min(15).max(24 * 60).nullable(),
+    everyMinutes: z
+      .int()
+      .min(15)
+      .max(24 * 60)
+      .nullable(),
     goalId: idSchema.nullable(),
   }),
   'task-outcome': z

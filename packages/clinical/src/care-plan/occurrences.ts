@@ -37,10 +37,17 @@ export function nextOccurrence(
 }
 
 /** `next`, and the times that follow it before `until`. */
-export function occurrencesUntil({ everyMinutes }: TaskSchedule, next: Occurrence, until: Instant): Occurrence[] {
+export function occurrencesUntil(
+  { everyMinutes }: TaskSchedule,
+  next: Occurrence,
+  until: Instant,
+): Occurrence[] {
   if (everyMinutes === null) return [next];
   const length = Math.max(0, Math.ceil(minutesBetween(next.dueAt, until) / everyMinutes) - 1);
-  return [next, ...Array.from({ length }, (_, index) => occurrenceAt(addMinutes(next.dueAt, (index + 1) * everyMinutes)))];
+  return [
+    next,
+    ...Array.from({ length }, (_, index) => occurrenceAt(addMinutes(next.dueAt, (index + 1) * everyMinutes))),
+  ];
 }
 
 /** A repeating task opens half an interval ahead, so that a second tap cannot chart the time after. */

@@ -34,11 +34,19 @@ export function CarePlanTab({ chart }: { chart: Chart }): ReactNode {
   return (
     <>
       <Body>
-        {tasks.length + goals.length === 0 && <EmptyState icon={ListChecks} title={t('empty')} message={t('emptyHint')} />}
+        {tasks.length + goals.length === 0 && (
+          <EmptyState icon={ListChecks} title={t('empty')} message={t('emptyHint')} />
+        )}
         {tasks.length > 0 && (
           <Stack gap="s" style={pausedStyle}>
             {tasks.map((task) => (
-              <TaskCard key={task.id} {...params} task={task} goal={goals.find(({ id }) => id === task.goalId)} onChart={onChart} />
+              <TaskCard
+                key={task.id}
+                {...params}
+                task={task}
+                goal={goals.find(({ id }) => id === task.goalId)}
+                onChart={onChart}
+              />
             ))}
           </Stack>
         )}
@@ -58,8 +66,18 @@ export function CarePlanTab({ chart }: { chart: Chart }): ReactNode {
       {chart.patient.dischargedAt === null && (
         <Footer>
           <Row wrap>
-            <Button grow kind="secondary" label={t('addGoal')} onPress={() => open({ name: 'CareGoal', params })} />
-            <Button grow icon={Plus} label={t('addTask')} onPress={() => open({ name: 'CareTask', params })} />
+            <Button
+              grow
+              kind="secondary"
+              label={t('addGoal')}
+              onPress={() => open({ name: 'CareGoal', params })}
+            />
+            <Button
+              grow
+              icon={Plus}
+              label={t('addTask')}
+              onPress={() => open({ name: 'CareTask', params })}
+            />
           </Row>
         </Footer>
       )}

@@ -29,7 +29,10 @@ export function GoalCard({ patientId, goal: { id: goalId, title }, onChart }: Go
               kind={state === 'met' ? 'primary' : 'secondary'}
               label={t(`goal.${state}`)}
               onPress={() =>
-                onChart({ kind: 'goal-outcome', patientId, body: { goalId, title, state }, dependsOn: [goalId] }, t(`goal.${state}`))
+                onChart(
+                  { kind: 'goal-outcome', patientId, body: { goalId, title, state }, dependsOn: [goalId] },
+                  t(`goal.${state}`),
+                )
               }
             />
           ))}

@@ -19,11 +19,15 @@ function GoalForm({ chart, corrects }: { chart: Chart; corrects?: Id }): ReactNo
     resolver: zodResolver(carePlanFacts['care-goal']),
     defaultValues: original?.body ?? { title: '' },
   });
-  const save = handleSubmit((body) => saving.save({ kind: 'care-goal', patientId: chart.patient.id, body }, t('goalSaved')));
+  const save = handleSubmit((body) =>
+    saving.save({ kind: 'care-goal', patientId: chart.patient.id, body }, t('goalSaved')),
+  );
   return (
     <PlanForm saving={saving} isDirty={formState.isDirty} onSave={save}>
       <Bound control={control} name="title">
-        {(field) => <TextField {...field} kind="note" label={t('goal')} placeholder={t('goalExample')} autoFocus />}
+        {(field) => (
+          <TextField {...field} kind="note" label={t('goal')} placeholder={t('goalExample')} autoFocus />
+        )}
       </Bound>
     </PlanForm>
   );

@@ -39,23 +39,38 @@ export const carePlan: AppFeature = {
   records: {
     'care-goal': {
       describe: ({ body }) => ({ title: titled(t('goalSaved'), body) }),
-      correct: ({ id }, { patient }) => ({ name: 'CareGoal', params: { patientId: patient.id, corrects: id } }),
+      correct: ({ id }, { patient }) => ({
+        name: 'CareGoal',
+        params: { patientId: patient.id, corrects: id },
+      }),
     },
     'goal-outcome': {
       describe: ({ body }) => ({ title: titled(t(`goal.${body.state}`), body) }),
       correct: 'in-error-only',
     },
     'care-task': {
-      describe: ({ body }) => ({ title: titled(t('taskSaved'), body), detail: writeRepeat(body.everyMinutes) }),
-      correct: ({ id }, { patient }) => ({ name: 'CareTask', params: { patientId: patient.id, corrects: id } }),
+      describe: ({ body }) => ({
+        title: titled(t('taskSaved'), body),
+        detail: writeRepeat(body.everyMinutes),
+      }),
+      correct: ({ id }, { patient }) => ({
+        name: 'CareTask',
+        params: { patientId: patient.id, corrects: id },
+      }),
     },
     'task-outcome': {
-      describe: ({ body }) => ({ title: titled(t(`state.${body.state}`), body), detail: body.note ?? undefined }),
+      describe: ({ body }) => ({
+        title: titled(t(`state.${body.state}`), body),
+        detail: body.note ?? undefined,
+      }),
       correct: ({ id, body }, { patient }) => ({
         name: 'TaskOutcome',
         params: { patientId: patient.id, outcome: body, corrects: id },
       }),
     },
-    'task-stop': { describe: ({ body }) => ({ title: titled(t('stopped'), body) }), correct: 'in-error-only' },
+    'task-stop': {
+      describe: ({ body }) => ({ title: titled(t('stopped'), body) }),
+      correct: 'in-error-only',
+    },
   },
 };

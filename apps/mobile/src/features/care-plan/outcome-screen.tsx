@@ -22,7 +22,12 @@ import { t } from './strings';
 const formSchema = carePlanFacts['task-outcome'].safeExtend({ at: instantSchema.nullable() });
 const states = (['done', 'not_done'] as const).map((value) => ({ value, label: t(`state.${value}`) }));
 
-function OutcomeForm({ chart, patientId, outcome, corrects }: Routes['TaskOutcome'] & { chart: Chart }): ReactNode {
+function OutcomeForm({
+  chart,
+  patientId,
+  outcome,
+  corrects,
+}: Routes['TaskOutcome'] & { chart: Chart }): ReactNode {
   const [{ clock }, times] = [useRuntime(), useTimes()];
   const original = findRecord(chart, 'task-outcome', corrects);
   const saving = useSaveOrCorrect(original);
@@ -48,7 +53,11 @@ function OutcomeForm({ chart, patientId, outcome, corrects }: Routes['TaskOutcom
       </Bound>
       <Bound control={control} name="note">
         {(field) => {
-          const note = { ...field, value: field.value ?? '', onChange: (text: string) => field.onChange(text.trimStart() || null) };
+          const note = {
+            ...field,
+            value: field.value ?? '',
+            onChange: (text: string) => field.onChange(text.trimStart() || null),
+          };
           return state === 'done' ? (
             <TextField {...note} kind="note" label={t('note')} />
           ) : (

@@ -53,8 +53,10 @@ export function TaskCard({ patientId, task, goal, onChart }: TaskCardProps): Rea
   const isOpen = isOpenToChart(task, task.next, now);
   const about = { patientId, dependsOn: [taskId] };
 
-  const markDone = (): Promise<void> => onChart({ ...about, kind: 'task-outcome', body: outcomeOf(task, 'done') }, t('saved.done'));
-  const stop = (): Promise<void> => onChart({ ...about, kind: 'task-stop', body: { taskId, title } }, t('stopped'));
+  const markDone = (): Promise<void> =>
+    onChart({ ...about, kind: 'task-outcome', body: outcomeOf(task, 'done') }, t('saved.done'));
+  const stop = (): Promise<void> =>
+    onChart({ ...about, kind: 'task-stop', body: { taskId, title } }, t('stopped'));
   const openForm = (state: Outcome['state']): void => {
     setMenuOpen(false);
     open({ name: 'TaskOutcome', params: { patientId, outcome: outcomeOf(task, state) } });
@@ -71,7 +73,12 @@ export function TaskCard({ patientId, task, goal, onChart }: TaskCardProps): Rea
           )}
           <TaskPills task={task} />
         </Stack>
-        <IconButton kind="quiet" icon={EllipsisVertical} label={t('moreFor', { title })} onPress={() => setMenuOpen(true)} />
+        <IconButton
+          kind="quiet"
+          icon={EllipsisVertical}
+          label={t('moreFor', { title })}
+          onPress={() => setMenuOpen(true)}
+        />
       </Row>
       {isOpen && (
         <Row wrap>

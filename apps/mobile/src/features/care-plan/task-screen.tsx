@@ -41,7 +41,9 @@ function TaskForm({ chart, corrects }: { chart: Chart; corrects?: Id }): ReactNo
   return (
     <PlanForm saving={saving} isDirty={formState.isDirty} onSave={save}>
       <Bound control={control} name="title">
-        {(field) => <TextField {...field} label={t('task')} placeholder={t('taskExample')} autoFocus={!original} />}
+        {(field) => (
+          <TextField {...field} label={t('task')} placeholder={t('taskExample')} autoFocus={!original} />
+        )}
       </Bound>
       <Bound control={control} name="dueAt">
         {(field) => <TimeField {...field} label={t('due')} allowsFuture />}
@@ -51,7 +53,13 @@ function TaskForm({ chart, corrects }: { chart: Chart; corrects?: Id }): ReactNo
       </Bound>
       {goals.length > 0 && (
         <Bound control={control} name="goalId">
-          {(field) => <ChoiceField<Id | null> {...field} label={t('forGoal')} options={[{ value: null, label: t('noGoal') }, ...goals]} />}
+          {(field) => (
+            <ChoiceField<Id | null>
+              {...field}
+              label={t('forGoal')}
+              options={[{ value: null, label: t('noGoal') }, ...goals]}
+            />
+          )}
         </Bound>
       )}
     </PlanForm>

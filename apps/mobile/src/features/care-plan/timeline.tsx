@@ -24,7 +24,12 @@ import { space } from '../../ui/theme';
 import { SimilarNamePill } from '../patients/patient-banner';
 import { t } from './strings';
 
-const icons: Record<ShiftTask['kind'], IconShape> = { dose: PillShape, specimen: TestTube, round: Footprints, task: ListChecks };
+const icons: Record<ShiftTask['kind'], IconShape> = {
+  dose: PillShape,
+  specimen: TestTube,
+  round: Footprints,
+  task: ListChecks,
+};
 
 interface Entry {
   task: ShiftTask;
@@ -66,7 +71,12 @@ function EntryCard({ task, patient, isOverdue }: Entry): ReactNode {
 
 /** What is left of the shift, across all of a nurse's patients, overdue first. */
 export function Timeline(): ReactNode {
-  const [charts, features, workingSet, times] = [useAssignedCharts(), useFeatures(), useWorkingSet(), useTimes()];
+  const [charts, features, workingSet, times] = [
+    useAssignedCharts(),
+    useFeatures(),
+    useWorkingSet(),
+    useTimes(),
+  ];
   const end = timelineEnd(times.now, workingSet.facility);
   const missing = workingSet.assignedPatientIds.length - charts.length;
   const rows = charts
@@ -85,15 +95,26 @@ export function Timeline(): ReactNode {
       renderItem={({ item: { entry, heading }, index }) => (
         <Stack gap="s">
           {heading !== rows[index - 1]?.heading && (
-            <Text variant="strong" color={entry.isOverdue ? 'caution' : 'muted'} role="heading" style={styles.heading}>
+            <Text
+              variant="strong"
+              color={entry.isOverdue ? 'caution' : 'muted'}
+              role="heading"
+              style={styles.heading}
+            >
               {heading}
             </Text>
           )}
           <EntryCard {...entry} />
         </Stack>
       )}
-      ListHeaderComponent={missing > 0 ? <Notice tone="caution" title={t('chartsMissing', { count: missing })} /> : null}
-      ListEmptyComponent={missing > 0 ? null : <EmptyState icon={CalendarCheck} title={t('nothingLeft')} message={t('nothingLeftHint')} />}
+      ListHeaderComponent={
+        missing > 0 ? <Notice tone="caution" title={t('chartsMissing', { count: missing })} /> : null
+      }
+      ListEmptyComponent={
+        missing > 0 ? null : (
+          <EmptyState icon={CalendarCheck} title={t('nothingLeft')} message={t('nothingLeftHint')} />
+        )
+      }
     />
   );
 }

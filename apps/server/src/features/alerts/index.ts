@@ -3,6 +3,8 @@ import { allow, visibleScope } from '../../access/policy.ts';
 import type { ServerFeature } from '../../feature.ts';
 import { command, query } from '../../http/route.ts';
 import { NotPermitted } from '../../problem.ts';
+import { deliverPushes } from '../push/deliver.ts';
+import { pushRoutes } from '../push/routes.ts';
 import { act } from './act.ts';
 import { escalateUnanswered } from './escalate.ts';
 import { followRecord, helpCallRule } from './from-records.ts';
@@ -24,9 +26,10 @@ export const alerts: ServerFeature = {
         .executeTakeFirstOrThrow(() => new NotPermitted()),
     ),
     command(actOnAlert, allow.nurses, act),
+    ...pushRoutes,
   ],
   facts: { 'help-call': helpCallRule },
   onRecord: followRecord,
   onStayChange: followStay,
-  sweeps: [escalateUnanswered, alertOverdueRounds],
+  sweeps: [escalateUnanswered, alertOverdueRounds, deliverPushes],
 };

@@ -18,7 +18,9 @@ async function judgeReference(
     .select('id')
     .where((record) => record.and({ id, kind, patientId: patient.id, version: 1 }))
     .executeTakeFirst();
-  return item ? {} : refused('not-in-plan', `This ${taskId ? 'task' : 'goal'} is not in the patient's care plan.`);
+  return item
+    ? {}
+    : refused('not-in-plan', `This ${taskId ? 'task' : 'goal'} is not in the patient's care plan.`);
 }
 
 const partOfPlan = {
@@ -35,6 +37,9 @@ export const carePlan: ServerFeature = {
     'care-task': partOfPlan,
     'task-stop': partOfPlan,
     // A one-off task would come due again if its outcome left the chart.
-    'task-outcome': { ...partOfPlan, inChart: ({ body }) => (body.repeats ? 'while-recent' : 'for-the-stay') },
+    'task-outcome': {
+      ...partOfPlan,
+      inChart: ({ body }) => (body.repeats ? 'while-recent' : 'for-the-stay'),
+    },
   },
 };
