@@ -31,7 +31,7 @@ function TaskForm({ chart, corrects }: { chart: Chart; corrects?: Id }): ReactNo
   const goals = openGoals(chart.records).map(({ id, title }) => ({ value: id, label: title }));
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: original?.body ?? { title: '', dueAt: null, everyMinutes: null, goalId: null },
+    defaultValues: { title: '', dueAt: null, everyMinutes: null, goalId: null, ...original?.body },
   });
   const save = handleSubmit((values) => {
     const body = { ...values, dueAt: values.dueAt ?? clock.now() };
