@@ -1,9 +1,12 @@
 export * from './allergies.ts';
-export * from './compare.ts';
-export { formNames, formSuitsRoute } from './forms.ts';
+export { compareDrugs, type Comparison, type Difference } from './compare.ts';
+export * from './entry.ts';
+export { formSuitsRoute } from './forms.ts';
+export * from './formulary.ts';
 export * from './high-alert.ts';
 export * from './product.ts';
 export * from './read-drug.ts';
 export * from './tall-man.ts';
 export * from './terms.ts';
+export { keyOf } from './tokens.ts';
 export { knownNames } from './vocabulary.ts';

@@ -1,3 +1,4 @@
 import type { AppFeature } from '../../shell/feature';
+import { FormularyListener } from './use-formulary';
 
-export const formulary: AppFeature = {};
+export const formulary: AppFeature = { Listener: FormularyListener };

@@ -1,0 +1,48 @@
+import type { Formulary, Product } from '@bedside/clinical/drugs';
+import type { Id } from '@bedside/clinical/fields';
+import type { Selectable } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../../context.ts';
+import type { Tables } from '../../db/tables.ts';
+
+export type ProductRow = Omit<Selectable<Tables['products']>, 'facilityId'>;
+
+export interface StoredFormulary extends Formulary {
+  version: number;
+  /** Retired products too. */
+  rows: ProductRow[];
+}
+
+const EMPTY: StoredFormulary = { version: 0, rows: [], products: [], terms: [] };
+const cache = new LRUCache<Id, StoredFormulary & { stamp: string }>({ max: 50 });
+
+export function productOf({ id, drug, entry: { name, barcodes, highAlert } }: ProductRow): Product {
+  return { ...drug, id, name, barcodes, highAlert };
+}
+
+/** One small query while the formulary is unchanged. The result is shared, so it must not be altered. */
+export async function loadFormulary(db: Context['db'], facilityId: Id): Promise<StoredFormulary> {
+  const head = await db
+    .selectFrom('formularies')
+    .select(['version', 'stamp'])
+    .where('facilityId', '=', facilityId)
+    .executeTakeFirst();
+  if (!head) return EMPTY;
+  const cached = cache.get(facilityId);
+  if (cached?.stamp === head.stamp) return cached;
+
+  const { terms } = await db
+    .selectFrom('formularies')
+    .select('terms')
+    .where('facilityId', '=', facilityId)
+    .executeTakeFirstOrThrow();
+  const rows = await db
+    .selectFrom('products')
+    .select(['id', 'version', 'source', 'isRetired', 'entry', 'drug'])
+    .where('facilityId', '=', facilityId)
+    .orderBy('id')
+    .execute();
+  const formulary = { ...head, terms, rows, products: rows.filter((row) => !row.isRetired).map(productOf) };
+  cache.set(facilityId, formulary);
+  return formulary;
+}
