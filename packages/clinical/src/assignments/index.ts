@@ -1,4 +1,4 @@
+export * from './facts.ts';
 export * from './plan.ts';
 export * from './responsibility.ts';
-
-export const assignmentFacts = {};
+export * from './suggest.ts';

@@ -1,5 +1,5 @@
 import type { Id } from '../fields/index.ts';
-import { teamPolicy } from '../policy/team.ts';
+import { policy } from '../policy/index.ts';
 import {
   addMinutes,
   type Instant,
@@ -27,15 +27,15 @@ export function shiftsInReach(now: Instant, calendar: ShiftCalendar): ShiftsInRe
     return isSameShift(shift, current) ? null : shift;
   };
   return {
-    ended: neighbour(-teamPolicy.handoffMinutes),
+    ended: neighbour(-policy.team.handoffMinutes),
     current,
-    coming: neighbour(teamPolicy.handoffMinutes),
+    coming: neighbour(policy.team.handoffMinutes),
   };
 }
 
 /** A nurse who had a patient after this time may still be finishing their charting. */
 export function handoffBefore(now: Instant): Instant {
-  return addMinutes(now, -teamPolicy.handoffMinutes);
+  return addMinutes(now, -policy.team.handoffMinutes);
 }
 
 /** A published assignment. `acceptedAt` is when its nurse accepted the handoff. */

@@ -2,5 +2,7 @@ export const teamPolicy = {
   /** † How long before and after the change of shift both nurses have the patient. */ handoffMinutes: 60,
   /** † What each thing adds to a nurse's load. */ load: { patient: 10, dose: 1, alert: 4 },
   /** † How often a phone tells the server that it can be reached. */ checkInMinutes: 1,
-  /** † */ unreachableMinutes: 3,
+  /** † */ unreachableMinutes: 5,
+  /** † How long a quiet thread stays in the inbox of someone named in it, or holding its role. */
+  inboxHours: { named: 7 * 24, byRole: 24 },
 } as const;

@@ -1,30 +1,20 @@
-import type { Plan } from '@bedside/clinical/assignments';
+import type { Assignments, Plan } from '@bedside/clinical/assignments';
 import type { Id } from '@bedside/clinical/fields';
-import type { Instant, ShiftKey } from '@bedside/clinical/time';
+import type { SavedPlan, UnitShift } from '@bedside/contract/assignments';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-
-export interface UnitShift extends ShiftKey {
-  unitId: Id;
-}
-
-export interface SavedPlan extends Plan {
-  version: number;
-  savedByName: string;
-  savedAt: Instant;
-}
 
 /** Only the columns that name a shift, since a `Shift` also carries its times. */
 export function keyOf({ unitId, shiftDate, shift }: UnitShift): UnitShift {
   return { unitId, shiftDate, shift };
 }
 
-/** Makes changes to one unit's assignments take turns, until the transaction ends. */
-export async function lockAssignments({ db }: Context, unitId: Id): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`assignments/${unitId}`}, 0))`.execute(db);
+/** Makes changes to the assignments of a unit, or a facility, take turns, until the transaction ends. */
+export async function lockAssignments({ db }: Context, placeId: Id): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`assignments/${placeId}`}, 0))`.execute(db);
 }
 
-const assignmentsOfTeam = sql<Plan['assignments']>`(
+const assignmentsOfTeam = sql<Assignments>`(
   select coalesce(json_agg(json_build_object('patientId', patient_id, 'userId', user_id)), '[]')
   from assignments a
   where (a.unit_id, a.shift_date, a.shift, a.published)
@@ -81,7 +71,7 @@ export async function replaceTeam(
 export async function addAssignments(
   { db }: Context,
   target: UnitShift & { published: boolean },
-  assignments: Plan['assignments'],
+  assignments: Assignments,
 ): Promise<void> {
   if (assignments.length === 0) return;
   const shared = { ...keyOf(target), published: target.published };

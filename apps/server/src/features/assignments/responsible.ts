@@ -6,11 +6,12 @@ import {
 } from '@bedside/clinical/assignments';
 import type { Id } from '@bedside/clinical/fields';
 import type { Patient } from '@bedside/clinical/patients';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
 import { toFacility } from '../facility/queries.ts';
 import { publishedIn } from './access.ts';
+import { isSignedIn } from './people.ts';
 
 type Bed = Pick<Patient, 'id' | 'unitId'>;
 
@@ -67,14 +68,16 @@ async function backUpOf(ctx: Context, unitId: Id, shifts: ShiftsInReach): Promis
   return onDuty.length > 0 ? onDuty : nursesOfUnit(ctx, unitId);
 }
 
+/** The charge nurse on duty or, where nobody is, the whole unit. */
+export async function backUpOfUnit(ctx: Context, unitId: Id): Promise<Id[]> {
+  return backUpOf(ctx, unitId, await shiftsOfUnit(ctx, unitId));
+}
+
 /** The same few queries for one patient of a facility as for a whole unit. */
 export async function responsibleForEach(ctx: Context, patients: readonly Bed[]): Promise<Map<Id, Id[]>> {
   const [first] = patients;
   if (!first) return new Map();
   const shifts = await shiftsOfUnit(ctx, first.unitId);
-  const isSignedIn: RawBuilder<boolean> = sql`exists(
-    select from sessions
-    where user_id = coalesce(cover.id, nurse.id) and ended_as is null and expires_at > ${ctx.now})`;
   const duties = await publishedIn(ctx, shifts)
     .innerJoin('users as nurse', 'nurse.id', 'assignments.userId')
     .leftJoin('breakCovers', (join) =>
@@ -90,7 +93,7 @@ export async function responsibleForEach(ctx: Context, patients: readonly Bed[])
         .on('cover.role', '<>', 'admin'),
     )
     .select(['patientId', 'assignments.userId', 'shiftDate', 'shift', 'assignments.acceptedAt', 'unitId'])
-    .select(['cover.id as coverId', isSignedIn.as('isSignedIn')])
+    .select(['cover.id as coverId', isSignedIn(sql`coalesce(cover.id, nurse.id)`, ctx.now).as('isSignedIn')])
     .where('patientId', '=', anyOf(patients.map(({ id }) => id)))
     .where('endedAt', 'is', null)
     .where('nurse.active', '=', true)

@@ -1,0 +1,62 @@
+import type { Id } from '@bedside/clinical/fields';
+import type { Instant } from '@bedside/clinical/time';
+import type { Message, Thread } from '@bedside/contract/messages';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { Tables } from '../../db/tables.ts';
+import { person } from '../assignments/people.ts';
+
+const MESSAGE_PAGE = 30;
+
+export interface StoredThread extends Omit<Thread, 'unread' | 'hasUrgentUnread'> {
+  /** Where the patient is at this moment. */
+  unitId: Id;
+  lastUrgentSequence: number;
+  lastMessageAt: Instant;
+}
+
+const message = sql<Message>`json_build_object(
+  'id', records.id,
+  'sequence', messages.sequence,
+  'text', records.body -> 'text',
+  'isUrgent', records.body -> 'isUrgent',
+  'author', ${person('records.userId')},
+  'writtenAt', to_char(records.documented_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))`;
+
+const lastMessage = sql<Message>`(
+  select ${message} from messages join records on records.id = messages.record_id
+  where messages.thread_id = threads.id and messages.sequence = threads.last_sequence)`.as('lastMessage');
+
+const people = sql<Thread['people']>`(
+  select json_agg(
+    json_build_object('id', users.id, 'displayName', display_name, 'isNamed', is_named, 'readSequence', read_sequence)
+    order by display_name)
+  from thread_people join users on users.id = thread_people.user_id
+  where thread_people.thread_id = threads.id)`.as('people');
+
+const itsStay = sql`from patients join stays on stays.id = patients.stay_id where patients.id = threads.patient_id`;
+const patient = sql<Thread['patient']>`(select json_build_object('name', name, 'room', room) ${itsStay})`;
+const unitId = sql<Id>`coalesce((select stays.unit_id ${itsStay}), threads.unit_id)`;
+
+/** Newest first. It checks no access. */
+export function selectThreads({ db }: Context): SelectQueryBuilder<Tables, 'threads', StoredThread> {
+  return db
+    .selectFrom('threads')
+    .select(['id', 'patientId', 'contextType', 'contextId', 'orderKind', 'subject', 'chatChannelId', 'roles'])
+    .select(['lastUrgentSequence', 'lastMessageAt', lastMessage, people])
+    .select([patient.as('patient'), unitId.as('unitId')])
+    .orderBy('lastMessageAt', 'desc');
+}
+
+export async function pageOfMessages({ db }: Context, threadId: Id, before: number): Promise<Message[]> {
+  const rows = await db
+    .selectFrom('messages')
+    .innerJoin('records', 'records.id', 'messages.recordId')
+    .select(message.as('message'))
+    .where('threadId', '=', threadId)
+    .where('sequence', '<', before)
+    .where('sequence', '>=', before - MESSAGE_PAGE)
+    .orderBy('sequence')
+    .execute();
+  return rows.map((row) => row.message);
+}
