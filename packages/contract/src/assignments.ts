@@ -78,7 +78,8 @@ export type BreakCover = z.infer<typeof breakCoverSchema>;
 export const getMyDuty = endpoint({
   method: 'GET',
   path: '/api/my-duty',
-  summary: "The user's break cover, asked for or given, and those of their patients whom someone else answers for.",
+  summary:
+    "The user's break cover, asked for or given, and those of their patients whom someone else answers for.",
   input: nothing,
   output: z.object({ covers: z.array(breakCoverSchema), relievedPatientIds: z.array(idSchema) }),
 });

@@ -44,7 +44,12 @@ export function isSamePlan(a: Plan, b: Plan): boolean {
 }
 
 /** Gives patients to a nurse, or to nobody. Their families among `census` go with them. */
-export function assign(plan: Plan, patientIds: readonly Id[], userId: Id | null, census: readonly Relative[]): Plan {
+export function assign(
+  plan: Plan,
+  patientIds: readonly Id[],
+  userId: Id | null,
+  census: readonly Relative[],
+): Plan {
   const families = new Set(census.filter(({ id }) => patientIds.includes(id)).map(familyOf));
   const moved = census.filter((patient) => families.has(familyOf(patient))).map(({ id }) => id);
   const kept = plan.assignments.filter(({ patientId }) => !moved.includes(patientId));
@@ -53,12 +58,18 @@ export function assign(plan: Plan, patientIds: readonly Id[], userId: Id | null,
 }
 
 /** The plan for only these nurses and patients. */
-export function narrowPlan({ chargeUserId, assignments }: Plan, nurseIds: Id[], census: readonly Relative[]): Plan {
+export function narrowPlan(
+  { chargeUserId, assignments }: Plan,
+  nurseIds: Id[],
+  census: readonly Relative[],
+): Plan {
   const present = new Set(census.map(({ id }) => id));
   return {
     chargeUserId,
     nurseIds,
-    assignments: assignments.filter(({ patientId, userId }) => present.has(patientId) && nurseIds.includes(userId)),
+    assignments: assignments.filter(
+      ({ patientId, userId }) => present.has(patientId) && nurseIds.includes(userId),
+    ),
   };
 }
 
@@ -71,10 +82,12 @@ export function planProblem(
   const present = new Set(unit.census.map(({ id }) => id));
   if (!unit.staff.some((member) => member.id === chargeUserId && canTakeCharge(member, unit.id)))
     return 'The shift needs a charge nurse of this unit on duty.';
-  if (nurseIds.some((id) => !nurses.has(id))) return 'Someone on the team is not an active nurse of this facility.';
+  if (nurseIds.some((id) => !nurses.has(id)))
+    return 'Someone on the team is not an active nurse of this facility.';
   if (new Set(nurseIds).size < nurseIds.length) return 'A nurse is on the team twice.';
   if (assignments.some(({ userId }) => !nurseIds.includes(userId)))
     return 'A patient is assigned to someone who is not on the team.';
-  if (assignments.some(({ patientId }) => !present.has(patientId))) return 'A patient is no longer on this unit.';
+  if (assignments.some(({ patientId }) => !present.has(patientId)))
+    return 'A patient is no longer on this unit.';
   return nurseByPatient(assignments).size < assignments.length ? 'A patient is assigned twice.' : null;
 }

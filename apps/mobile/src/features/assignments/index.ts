@@ -1,3 +1,22 @@
-import type { AppFeature } from '../../shell/feature';
+import type { Id } from '@bedside/clinical/fields';
+import Coffee from 'lucide-react-native/icons/coffee';
+import { type AppFeature, NURSING_ROLES } from '../../shell/feature';
+import { AssignmentsScreen } from './assignments-screen';
+import { BreakCoverScreen } from './break-cover-screen';
+import { CoverNotices } from './cover-notices';
+import { DutyListener } from './duty-listener';
+import { t } from './strings';
 
-export const assignments: AppFeature = {};
+declare module '../../shell/routes' {
+  interface Routes {
+    Assignments: { unitId: Id; isNext?: boolean };
+    BreakCover: undefined;
+  }
+}
+
+export const assignments: AppFeature = {
+  screens: { Assignments: AssignmentsScreen, BreakCover: BreakCoverScreen },
+  menu: [{ label: t('takeBreak'), icon: Coffee, roles: NURSING_ROLES, destination: { name: 'BreakCover' } }],
+  HomeNotice: CoverNotices,
+  Listener: DutyListener,
+};

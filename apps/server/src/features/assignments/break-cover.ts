@@ -64,7 +64,10 @@ export async function coverCandidates(ctx: CallerContext): Promise<(Person & { p
     .execute();
 }
 
-export async function requestCover(ctx: CallerContext, { coverUserId }: { coverUserId: Id }): Promise<{ id: Id }> {
+export async function requestCover(
+  ctx: CallerContext,
+  { coverUserId }: { coverUserId: Id },
+): Promise<{ id: Id }> {
   const { db, now, caller } = ctx;
   // Cover can cross units, so the whole facility's changes to it take turns.
   await lockAssignments(ctx, caller.facility.id);
@@ -101,7 +104,7 @@ async function announce(ctx: CallerContext, action: string, userId: Id, coverUse
 export async function answerCover(
   ctx: CallerContext,
   { coverId, action }: InputOf<typeof actOnCover>,
-): Promise<object> {
+): Promise<Record<string, never>> {
   const { db, now, caller } = ctx;
   await lockAssignments(ctx, caller.facility.id);
   const row = await db.selectFrom('breakCovers').selectAll().where('id', '=', coverId).executeTakeFirst();

@@ -30,7 +30,10 @@ export const assignments: ServerFeature = {
       const { userId } = ctx.caller;
       const [covers, patientIds] = await Promise.all([coversOf(ctx, userId), assignedPatientIds(ctx)]);
       const responsible = await responsibleForEach(ctx, await listAdmitted(ctx, { unitIds: [], patientIds }));
-      return { covers, relievedPatientIds: patientIds.filter((id) => !responsible.get(id)?.includes(userId)) };
+      return {
+        covers,
+        relievedPatientIds: patientIds.filter((id) => !responsible.get(id)?.includes(userId)),
+      };
     }),
     query(getCoverCandidates, allow.nurses, async (ctx) => ({ colleagues: await coverCandidates(ctx) })),
     command(askForCover, allow.nurses, requestCover),

@@ -19,7 +19,15 @@ export async function listHandoffs(ctx: CallerContext): Promise<Handoff[]> {
   const published = publishedIn(ctx, { ...shifts, coming: nextShift(shifts.current, facility) });
   const duties = await published
     .innerJoin('stays', 'stays.patientId', 'assignments.patientId')
-    .select(['assignments.id', 'assignments.patientId', 'userId', 'shiftDate', 'shift', 'acceptedAt', 'endedAt'])
+    .select([
+      'assignments.id',
+      'assignments.patientId',
+      'userId',
+      'shiftDate',
+      'shift',
+      'acceptedAt',
+      'endedAt',
+    ])
     .select(person('assignments.userId').as('nurse'))
     .where('assignments.patientId', 'in', published.select('patientId').where('userId', '=', userId))
     .whereRef('stays.unitId', '=', 'assignments.unitId')
@@ -44,13 +52,16 @@ export async function listHandoffs(ctx: CallerContext): Promise<Handoff[]> {
 export async function takeOver(
   ctx: CallerContext,
   { patientId, assignmentId }: InputOf<typeof acceptHandoff>,
-): Promise<object> {
+): Promise<Record<string, never>> {
   const { db, now, caller } = ctx;
   const patient = await loadPatient(ctx, patientId);
   await lockAssignments(ctx, patient.unitId);
   const handoff = (await listHandoffs(ctx)).find((one) => one.patientId === patientId);
   if (handoff?.to?.id !== caller.userId || handoff.to.assignmentId !== assignmentId)
-    throw new Problem('conflict', 'This patient is not being handed to you. The assignment may have changed.');
+    throw new Problem(
+      'conflict',
+      'This patient is not being handed to you. The assignment may have changed.',
+    );
   if (now < handoff.opensAt) {
     const { time } = wallClock(handoff.opensAt, caller.facility.zone);
     throw new Problem('refused', `This handoff can be accepted from ${time}.`);

@@ -14,7 +14,11 @@ async function findSubject({ db }: CallerContext, tag: Tag): Promise<Subject | u
   const { contextType, contextId, orderKind } = tag;
   if (contextType === 'patient') return { patientId: contextId };
   if (contextType === 'alert')
-    return db.selectFrom('alerts').select(['patientId', 'unitId']).where('id', '=', contextId).executeTakeFirst();
+    return db
+      .selectFrom('alerts')
+      .select(['patientId', 'unitId'])
+      .where('id', '=', contextId)
+      .executeTakeFirst();
   const table = orderKind === 'lab' ? 'labOrders' : 'orders';
   return db.selectFrom(table).select('patientId').where('id', '=', contextId).executeTakeFirst();
 }

@@ -55,7 +55,9 @@ export async function readInbox(ctx: CallerContext): Promise<{ threads: Thread[]
   // What was said to a role stays with it for as long as nobody has read it.
   const isNews = ({ lastMessageAt, lastMessage, people }: StoredThread): boolean =>
     lastMessageAt > addHours(ctx.now, -byRole) ||
-    people.every(({ id, readSequence }) => id === lastMessage.author.id || readSequence < lastMessage.sequence);
+    people.every(
+      ({ id, readSequence }) => id === lastMessage.author.id || readSequence < lastMessage.sequence,
+    );
   const candidates = recent.filter(
     (thread) => isWithin(scope, thread) && (isNamedIn(thread, userId) || isNews(thread)),
   );
@@ -68,7 +70,10 @@ export async function readPatientThreads(
   ctx: CallerContext,
   { patientId }: { patientId: Id },
 ): Promise<{ threads: Thread[] }> {
-  const threads = await selectThreads(ctx).where('patientId', '=', patientId).limit(PATIENT_THREADS).execute();
+  const threads = await selectThreads(ctx)
+    .where('patientId', '=', patientId)
+    .limit(PATIENT_THREADS)
+    .execute();
   const holdersOf = await findRoleHolders(ctx, threads);
   return { threads: threads.map((thread) => asSeenBy(ctx.caller.userId, thread, holdersOf(thread))) };
 }

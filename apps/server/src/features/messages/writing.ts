@@ -58,7 +58,11 @@ export async function appendMessage(
   if (!body.isUrgent) return;
   const named = thread.people.filter(({ isNamed }) => isNamed).map(({ id }) => id);
   const holders = (await findRoleHolders(ctx, [thread]))(thread);
-  await queuePush(ctx, [...named, ...holders].filter((id) => id !== userId), 'urgent-message');
+  await queuePush(
+    ctx,
+    [...named, ...holders].filter((id) => id !== userId),
+    'urgent-message',
+  );
 }
 
 export async function startThread(
@@ -81,14 +85,17 @@ export async function startThread(
     })
     .execute();
   const addressed = [...new Set(body.to.userIds)];
-  await notePeople(ctx, addressed.map((userId) => ({ threadId: id, userId, isNamed: true, readSequence: 0 })));
+  await notePeople(
+    ctx,
+    addressed.map((userId) => ({ threadId: id, userId, isNamed: true, readSequence: 0 })),
+  );
   await appendMessage(ctx, id, record);
 }
 
 export async function markRead(
   ctx: CallerContext,
   { threadId, sequence }: { threadId: Id; sequence: number },
-): Promise<object> {
+): Promise<Record<string, never>> {
   const { userId } = ctx.caller;
   const thread = await requireThread(ctx, threadId);
   const readSequence = Math.min(sequence, thread.lastMessage.sequence);
