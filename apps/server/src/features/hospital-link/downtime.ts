@@ -1,0 +1,74 @@
+import type { Id } from '@bedside/clinical/fields';
+import type { Instant } from '@bedside/clinical/time';
+import { WORKING_SET } from '@bedside/contract/feed';
+import { LINK_FOR_UNITS, type UnitLink } from '@bedside/contract/hospital-link';
+import type { CallerContext } from '../../context.ts';
+import { anyOf } from '../../db/any-of.ts';
+import { hintChart } from '../../feed/audiences.ts';
+import { offersOf } from '../../hospital/client/capabilities.ts';
+import { Problem } from '../../problem.ts';
+import { audit } from '../audit/audit.ts';
+import { listAdmitted } from '../patients/queries.ts';
+import { findLink } from './settings.ts';
+
+/** The link is down for a unit while the hospital fails its polls, or any of the unit's patients' reads. */
+export async function unitLinks(ctx: CallerContext, unitIds: Id[]): Promise<UnitLink[]> {
+  const facilityId = ctx.caller.facility.id;
+  const link = await findLink(ctx, facilityId);
+  const listsWards = !link?.capabilities || offersOf(link.capabilities).includes('ward-lists');
+  const units = await ctx.db
+    .selectFrom('units')
+    .select(['id as unitId', 'name', 'downtimeSince', 'externalId'])
+    .select((unit) =>
+      unit
+        .selectFrom('hospitalReads as reads')
+        .innerJoin('patients', 'patients.externalId', 'reads.externalId')
+        .innerJoin('stays', 'stays.id', 'patients.stayId')
+        .select((read) => read.fn.min('failingSince').as('since'))
+        .where('reads.facilityId', '=', facilityId)
+        .where('patients.facilityId', '=', facilityId)
+        .where((read) => read.ref('isOutage'))
+        .where('dischargedAt', 'is', null)
+        .whereRef('stays.unitId', '=', 'units.id')
+        .as('failingSince'),
+    )
+    .where('id', '=', anyOf(unitIds))
+    .orderBy('name')
+    .execute();
+  return units.map(({ externalId, failingSince, ...unit }) => ({
+    ...unit,
+    downSince: link?.outage?.since ?? failingSince,
+    addsByBand: link !== undefined && (!listsWards || externalId === null),
+  }));
+}
+
+/** False where another charge nurse has just done the same. */
+async function setDowntime(ctx: CallerContext, unitId: Id, downtimeSince: Instant | null): Promise<boolean> {
+  const changed = await ctx.db
+    .updateTable('units')
+    .set({ downtimeSince })
+    .where('id', '=', unitId)
+    .where('downtimeSince', downtimeSince === null ? 'is not' : 'is', null)
+    .returning('id')
+    .executeTakeFirst();
+  if (!changed) return false;
+  for (const hint of [LINK_FOR_UNITS, WORKING_SET]) ctx.hint(`unit:${unitId}`, hint);
+  for (const patient of await listAdmitted(ctx, { unitIds: [unitId] })) hintChart(ctx, patient);
+  return true;
+}
+
+export async function beginDowntime(
+  ctx: CallerContext,
+  { unitId, reason }: { unitId: Id; reason: string },
+): Promise<void> {
+  const [{ downSince = null } = {}] = await unitLinks(ctx, [unitId]);
+  if (downSince === null)
+    throw new Problem('refused', 'The hospital link is working, so there is no downtime to declare.');
+  if (!(await setDowntime(ctx, unitId, ctx.now))) return;
+  const detail = { downSince, overrides: [{ code: 'downtime', message: reason }] };
+  await audit(ctx, { action: 'declare-downtime', outcome: 'override', unitId, detail });
+}
+
+export async function finishDowntime(ctx: CallerContext, unitId: Id): Promise<void> {
+  if (await setDowntime(ctx, unitId, null)) await audit(ctx, { action: 'end-downtime', unitId });
+}

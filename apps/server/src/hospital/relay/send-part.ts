@@ -1,0 +1,103 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Id } from '@bedside/clinical/fields';
+import type { Selectable } from 'kysely';
+import type { Tables } from '../../db/tables.ts';
+import { can } from '../client/capabilities.ts';
+import type { Hospital } from '../client/connect.ts';
+import { HospitalFailure } from '../client/failure.ts';
+import { token } from '../client/fhir-client.ts';
+import type { OutboundResource } from '../exports/exporter.ts';
+import { findPosted } from './find-posted.ts';
+import { partIdentifier } from './identifier.ts';
+
+/** How long a POST whose reply was lost may take to show in the hospital's searches. */
+const SETTLE_MS = 60_000;
+
+type KnownPart = Selectable<Tables['deliveredParts']>;
+
+/** One resource of one version of a record. */
+export interface Part {
+  originalId: Id;
+  version: number;
+  name: string;
+  /** Undefined where this version withdraws it. */
+  resource: OutboundResource | undefined;
+  /** What earlier attempts and earlier versions left behind. */
+  known: KnownPart | undefined;
+}
+
+function isConditional({ capabilities }: Hospital, type: OutboundResource['resourceType']): boolean {
+  return can(capabilities, type, 'conditional-create') && can(capabilities, type, '?identifier');
+}
+
+async function forget({ services }: Hospital, { originalId, name }: Part): Promise<void> {
+  await services.db
+    .deleteFrom('deliveredParts')
+    .where('originalId', '=', originalId)
+    .where('name', '=', name)
+    .execute();
+}
+
+async function markSent({ services }: Hospital, part: Part, externalId: string | undefined): Promise<void> {
+  await services.db
+    .updateTable('deliveredParts')
+    .set({ sentVersion: part.version, ...(externalId && { externalId, posted: null }) })
+    .where('originalId', '=', part.originalId)
+    .where('name', '=', part.name)
+    .execute();
+}
+
+async function create(hospital: Hospital, part: Part, resource: OutboundResource): Promise<void> {
+  const { originalId, name } = part;
+  const { resourceType } = resource;
+  const intent = { resourceType, posted: JSON.stringify(resource), sentVersion: null };
+  // Committed first, so that whoever takes over from a node killed mid-POST looks before it sends.
+  await hospital.services.db
+    .insertInto('deliveredParts')
+    .values({ originalId, name, ...intent })
+    .onConflict((conflict) => conflict.columns(['originalId', 'name']).doUpdateSet(intent))
+    .execute();
+
+  const { system, value } = partIdentifier(originalId, name);
+  const condition = isConditional(hospital, resourceType) ? { identifier: token(system, value) } : undefined;
+  const externalId = await hospital.fhir.create(resource, condition).catch(async (error: unknown) => {
+    if (!(error instanceof HospitalFailure)) throw error;
+    if (!error.traits.mayHaveArrived && !part.known) await forget(hospital, part);
+    if (error.traits.mayHaveArrived && !condition) error.traits.waitMs = SETTLE_MS;
+    throw error;
+  });
+  await markSent(hospital, part, externalId);
+}
+
+async function locate(hospital: Hospital, part: Part): Promise<string | undefined> {
+  if (!part.known?.posted) return part.known?.externalId ?? undefined;
+  if (can(hospital.capabilities, part.known.resourceType, 'search-type')) {
+    return findPosted(hospital, part.known.posted);
+  }
+  // Nothing can tell us, so a person decides. Their Retry then sends it afresh.
+  await forget(hospital, part);
+  throw new HospitalFailure(
+    'outcome-unknown',
+    'Bedside cannot tell whether the hospital stored this. Look in its record, and retry only if it is missing.',
+  );
+}
+
+/** Brings the hospital's copy of one resource up to this version, however often it is called. */
+export async function sendPart(hospital: Hospital, part: Part): Promise<void> {
+  const { resource, known } = part;
+  if (known?.sentVersion && known.sentVersion >= part.version) return;
+
+  const id = await locate(hospital, part);
+  if (!known || id === undefined) return resource && create(hospital, part, resource);
+
+  const hasArrived = resource && isDeepStrictEqual(known.posted, JSON.parse(JSON.stringify(resource)));
+  if (part.version > 1 && !hasArrived) {
+    if (!can(hospital.capabilities, known.resourceType, 'update')) {
+      const message = 'The hospital does not accept corrections from Bedside. Correct it there too.';
+      throw new HospitalFailure('not-accepted', message);
+    }
+    const current = await hospital.fhir.read(known.resourceType, id);
+    await hospital.fhir.update(current, resource ?? { ...current, status: 'entered-in-error' });
+  }
+  await markSent(hospital, part, id);
+}
