@@ -1,2 +1,14 @@
 export * from './doses.ts';
 export * from './order.ts';
+export * from './sig/doubts.ts';
+export { normalise, type Reading } from './sig/phrases.ts';
+export * from './sig/read-directions.ts';
+export { readQuantity } from './sig/read-dose.ts';
+export * from './sig/read-frequency.ts';
+export { readRoute } from './sig/read-route.ts';
+export * from './sig/sig.ts';
+export { hasUnrelatedDoses } from './sig/to-dosing.ts';
+export * from './sig/to-plan.ts';
+export { restate, shortestGapMinutes } from './sig/to-schedule.ts';
+export * from './steps.ts';
+export * from './wording.ts';

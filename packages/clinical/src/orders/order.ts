@@ -93,6 +93,20 @@ export const phaseSchema = z.object({
 });
 export type Phase = z.infer<typeof phaseSchema>;
 
+export const spellingKindSchema = z.enum(['frequency', 'route']);
+
+/** What could be read of an order that waits for review, for the charge nurse to start from. */
+const draftSchema = z.object({
+  dosing: dosingSchema.nullable(),
+  schedule: scheduleSchema.nullable(),
+  startsAt: instantSchema.nullable(),
+  endsAt: instantSchema.nullable(),
+  count: phaseSchema.shape.count,
+  /** The hospital's spellings that were not known, and that the facility can be taught. */
+  unknown: z.partialRecord(spellingKindSchema, text(100)),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
 /** An order as its source states it: the hospital link, or a charge nurse's form. */
 export const orderContentSchema = z.object({
   drugName: text(300),
@@ -114,7 +128,7 @@ export const orderContentSchema = z.object({
   instructions: z.string().nullable(),
   originalText: z.string(),
   /** Why the order could not be read with certainty. It cannot be given until a charge nurse completes it. */
-  review: causeSchema.nullable(),
+  review: causeSchema.extend({ draft: draftSchema.optional() }).nullable(),
 });
 export type OrderContent = z.infer<typeof orderContentSchema>;
 
