@@ -1,4 +1,5 @@
 export * from './doses.ts';
+export * from './entry.ts';
 export * from './order.ts';
 export * from './sig/doubts.ts';
 export { normalise, type Reading } from './sig/phrases.ts';
@@ -9,6 +10,6 @@ export { readRoute } from './sig/read-route.ts';
 export * from './sig/sig.ts';
 export { hasUnrelatedDoses } from './sig/to-dosing.ts';
 export * from './sig/to-plan.ts';
-export { restate, shortestGapMinutes } from './sig/to-schedule.ts';
+export { restate, shortestGapMinutes, toSchedule } from './sig/to-schedule.ts';
 export * from './steps.ts';
 export * from './wording.ts';

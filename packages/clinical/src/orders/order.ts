@@ -95,6 +95,13 @@ export type Phase = z.infer<typeof phaseSchema>;
 
 export const spellingKindSchema = z.enum(['frequency', 'route']);
 
+/** One of a hospital's own spellings, with what a charge nurse decided that it means. */
+export const spellingSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('frequency'), spelling: z.string(), meaning: scheduleSchema }),
+  z.object({ kind: z.literal('route'), spelling: z.string(), meaning: z.array(routeSchema) }),
+]);
+export type Spelling = z.infer<typeof spellingSchema>;
+
 /** What could be read of an order that waits for review, for the charge nurse to start from. */
 const draftSchema = z.object({
   dosing: dosingSchema.nullable(),

@@ -1,5 +1,5 @@
 import type { Id } from '@bedside/clinical/fields';
-import type { MedOrder, OrderContent } from '@bedside/clinical/orders';
+import type { MedOrder, OrderContent, Spelling } from '@bedside/clinical/orders';
 import type { Instant } from '@bedside/clinical/time';
 
 declare module '../../db/tables.ts' {
@@ -25,6 +25,15 @@ declare module '../../db/tables.ts' {
       content: Json<OrderContent>;
       inactiveSince: Instant | null;
       pauses: Json<MedOrder['pauses']>;
+    };
+    /** What a charge nurse decided that one of the hospital's spellings means. */
+    orderSpellings: {
+      facilityId: Id;
+      kind: Spelling['kind'];
+      spelling: string;
+      meaning: Json<Spelling['meaning']>;
+      decidedBy: Id;
+      decidedAt: Instant;
     };
   }
 }

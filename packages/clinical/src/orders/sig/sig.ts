@@ -54,6 +54,8 @@ export interface Statement {
 
   isAsDirected?: true;
   doubt?: Doubt;
+  /** The words that the doubt is about. */
+  quoted?: string;
 }
 
 /** All that an order's directions say. Sources are joined by joining their lists, and must then agree. */

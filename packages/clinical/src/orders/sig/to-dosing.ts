@@ -2,15 +2,12 @@ import Big from 'big.js';
 import { type Amount, type AmountRange, convert, type Decimal } from '../../amounts/index.ts';
 import type { Drug } from '../../drugs/index.ts';
 import type { Dosing, Route, Schedule } from '../order.ts';
+import { isCountable } from '../wording.ts';
 import { Uncertain } from './doubts.ts';
 import { allStated, type Sig, type StatedDose } from './sig.ts';
 
 /** "5-325 mg" is a combination's two strengths. No real range is this wide. */
 const WIDEST_RANGE = 10;
-
-function isCountable(unit: string): boolean {
-  return !/^(g|mg|mcg|L|mL|units|mEq|mmol)\b/.test(unit);
-}
 
 /** An amount in another unit, directly or through a single ingredient's strength. */
 function inUnit(amount: Amount, unit: string, { ingredients }: Drug): Decimal | null {

@@ -5,7 +5,7 @@ import type { Instant } from '../../time/index.ts';
 import { phaseOfDose } from '../doses.ts';
 import type { Draft, OrderContent, Phase, Route } from '../order.ts';
 import { earlierEnd, endAfter, startAfter } from '../steps.ts';
-import { attempt, Uncertain } from './doubts.ts';
+import { attempt, type Doubt, Uncertain } from './doubts.ts';
 import { agreed, allStated, type Sig, stated } from './sig.ts';
 import { toDosing } from './to-dosing.ts';
 import { shortestGapMinutes, toSchedule } from './to-schedule.ts';
@@ -20,6 +20,7 @@ export interface Step {
 }
 
 export interface PlanSetting extends Pick<Facility, 'zone' | 'wardTimes'> {
+  drugName: string;
   drug: Drug;
   /** The start of an order whose directions give none. */
   orderedAt: Instant;
@@ -98,8 +99,7 @@ function dailyLimit(sig: Sig): Plan['maxPerDay'] {
 /** Turns directions into what the med pass runs on, or throws `Uncertain`. */
 export function toPlan(steps: Step[], setting: PlanSetting): Plan {
   const whole = steps.flatMap(({ sig }) => sig);
-  const [doubt] = allStated(whole, 'doubt');
-  if (doubt) throw new Uncertain(doubt);
+  for (const { doubt, quoted } of whole) if (doubt) throw new Uncertain(doubt, quoted);
   if (steps.length === 0) throw new Uncertain('no-dose');
   const routes = toRoutes(whole);
   const phases: Phase[] = [];
@@ -126,14 +126,16 @@ function orNull<Part>(read: () => Part): Part | null {
 export function toDraft(steps: Step[], setting: PlanSetting): Omit<Draft, 'unknown'> & Omit<Plan, 'phases'> {
   const whole = steps.flatMap(({ sig }) => sig);
   const step = steps.length === 1 ? steps[0] : undefined;
-  const sig = step && allStated(whole, 'doubt').every((doubt) => doubt === 'sliding-scale') ? step.sig : [];
+  const despite = (...harmless: Doubt[]): Sig =>
+    step && allStated(whole, 'doubt').every((doubt) => harmless.includes(doubt)) ? step.sig : [];
+  const sig = despite('unknown-route', 'unknown-unit', 'per-area', 'daily-total', 'sliding-scale');
   const routes = orNull(() => toRoutes(whole)) ?? [];
   const schedule = orNull(() => toSchedule(sig, setting.wardTimes));
   const startsAt = steps[0]?.startsAt ?? setting.orderedAt;
   return {
     routes,
     schedule,
-    dosing: orNull(() => toDosing(sig, schedule, routes, setting.drug)),
+    dosing: orNull(() => toDosing(despite('unknown-route', 'unknown-frequency'), schedule, routes, setting.drug)),
     startsAt,
     endsAt: step ? orNull(() => endOf(step, startsAt)) : null,
     count: schedule?.kind === 'once' ? null : orNull(() => stated(sig, 'count') ?? null),

@@ -1,0 +1,53 @@
+import Big from 'big.js';
+import { z } from 'zod';
+import { decimalSchema } from '../amounts/index.ts';
+import { noteSchema } from '../fields/index.ts';
+import type { Patient } from '../patients/index.ts';
+import { type Dosing, orderContentSchema, phaseSchema, routeSchema } from './order.ts';
+
+/** The hospital is the one source of its patients' orders, except while it is down. */
+export function takesOrdersByHand({ externalId, downtimeSince, dischargedAt }: Patient): boolean {
+  return dischargedAt === null && (externalId === null || downtimeSince !== null);
+}
+
+function isInOrder(dosing: Dosing): boolean {
+  if (dosing.kind !== 'sliding-scale') {
+    const { low, high } = dosing;
+    return [low, high].every((end) => decimalSchema.safeParse(end).success) && new Big(low).lte(high);
+  }
+  const bounds = [...dosing.steps.map(({ fromGlucose }) => fromGlucose), dosing.toGlucose ?? Infinity];
+  return bounds.every((bound, index) => bound > (bounds[index - 1] ?? -1));
+}
+
+export const enteredPhaseSchema = phaseSchema
+  .refine(({ dosing }) => dosing.kind === 'sliding-scale' || Number(dosing.high) > 0, {
+    path: ['dosing', 'low'],
+    message: 'The dose must be more than zero',
+  })
+  .refine(({ dosing }) => dosing.kind === 'sliding-scale' || isInOrder(dosing), {
+    path: ['dosing', 'high'],
+    message: 'The top of a range cannot be below its start',
+  })
+  .refine(({ dosing }) => dosing.kind !== 'sliding-scale' || isInOrder(dosing), {
+    path: ['dosing', 'toGlucose'],
+    message: 'Each glucose level must be higher than the one before it',
+  })
+  .refine(({ dosing, schedule }) => (dosing.kind === 'infusion') === (schedule.kind === 'continuous'), {
+    path: ['schedule'],
+    message: 'An infusion rate goes with a continuous schedule, and with no other',
+  })
+  .refine(({ startsAt, endsAt }) => endsAt === null || startsAt <= endsAt, {
+    path: ['endsAt'],
+    message: 'The end cannot be before the start',
+  });
+
+/** An order as a charge nurse enters or completes it. */
+export const enteredOrderSchema = orderContentSchema
+  .pick({ drugName: true, ndcBarcode: true, maxPerDay: true, isStat: true, highAlert: true })
+  .extend({
+    routes: z.array(routeSchema).min(1, 'Choose a route').max(5, 'At most 5 routes'),
+    phases: z.array(enteredPhaseSchema).min(1).max(30),
+    windowMinutes: z.int().min(5, 'At least 5 minutes').max(720, 'At most 720 minutes'),
+    instructions: noteSchema.nullable(),
+  });
+export type EnteredOrder = z.infer<typeof enteredOrderSchema>;
