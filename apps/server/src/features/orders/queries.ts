@@ -2,7 +2,7 @@ import type { Id } from '@bedside/clinical/fields';
 import type { MedOrder, OrderContent } from '@bedside/clinical/orders';
 import type { Patient } from '@bedside/clinical/patients';
 import type { Instant } from '@bedside/clinical/time';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
 import type { Tables } from '../../db/tables.ts';
@@ -20,7 +20,7 @@ function selectVersions({ db }: Context): Versions {
   return db
     .selectFrom('orders')
     .innerJoin('orderVersions', 'orderVersions.orderId', 'orders.id')
-    .select(['id', 'patientId', 'externalId', 'firstSeenAt'])
+    .select(['orders.id', 'orders.patientId', 'orders.externalId', 'firstSeenAt'])
     .select(['orderVersions.version', 'changedAt', 'inactiveSince', 'pauses', 'content']);
 }
 
@@ -47,6 +47,22 @@ export async function ordersOf(ctx: Context, patients: Pick<Patient, 'stayId'>[]
     .orderBy('id')
     .execute();
   return rows.map(toOrder);
+}
+
+/** Of the admitted patients who are on any of the units, or are any of the patients. Oldest first. */
+export async function ordersAwaitingReview(
+  ctx: Context,
+  scope: { unitIds: Id[]; patientIds: Id[] },
+): Promise<(MedOrder & { unitId: Id })[]> {
+  const rows = await selectVersions(ctx)
+    .innerJoin('stays', 'stays.id', 'orders.stayId')
+    .select('unitId')
+    .where('awaitsReview', '=', sql.lit(true))
+    .whereRef('orderVersions.version', '=', 'orders.version')
+    .where((row) => row.or([row('unitId', '=', anyOf(scope.unitIds)), row('orders.patientId', '=', anyOf(scope.patientIds))]))
+    .orderBy('changedAt')
+    .execute();
+  return rows.map((row) => ({ ...toOrder(row), unitId: row.unitId }));
 }
 
 export function findOrder(ctx: Context, key: OrderKey): Promise<MedOrder | undefined> {

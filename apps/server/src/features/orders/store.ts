@@ -36,7 +36,7 @@ async function writeVersion(ctx: Context, patient: Patient, order: MedOrder): Pr
   return order;
 }
 
-function createOrder(
+export function createOrder(
   ctx: Context,
   patient: Patient,
   content: OrderContent,
@@ -63,6 +63,21 @@ export async function changeOrder(
   }
   if (awaitsReview(order)) hintCareTeam(ctx, patient, ORDER_REVIEWS);
   return writeVersion(ctx, patient, { ...changed, version: order.version + 1, changedAt: ctx.now });
+}
+
+/** Makes a charge nurse's change, which then stands for as long as the hospital says the same. */
+export async function reviewOrder(
+  ctx: Context,
+  patient: Patient,
+  order: MedOrder,
+  changes: Partial<OrderContent>,
+): Promise<MedOrder> {
+  await ctx.db
+    .updateTable('orders')
+    .set((row) => ({ reviewedDigest: row.ref('sourceDigest') }))
+    .where('id', '=', order.id)
+    .execute();
+  return changeOrder(ctx, patient, order, changes);
 }
 
 /**

@@ -2,9 +2,8 @@ import { convert } from '../../amounts/index.ts';
 import type { Drug } from '../../drugs/index.ts';
 import type { Facility } from '../../facility/index.ts';
 import type { Instant } from '../../time/index.ts';
-import { phaseOfDose } from '../doses.ts';
 import type { Draft, OrderContent, Phase, Route } from '../order.ts';
-import { earlierEnd, endAfter, startAfter } from '../steps.ts';
+import { clash, earlierEnd, endAfter, startAfter, withFirstDoseAtStart } from '../steps.ts';
 import { attempt, type Doubt, Uncertain } from './doubts.ts';
 import { agreed, allStated, type Sig, stated } from './sig.ts';
 import { toDosing } from './to-dosing.ts';
@@ -43,7 +42,7 @@ function endOf({ sig, endsAt }: Step, startsAt: Instant): Instant | null {
 
 /** Splits off the doses that stand outside a step's schedule: a first dose now, or a repeat if needed. */
 function withExtraDoses(phase: Phase, sig: Sig, { zone }: PlanSetting): Phase[] {
-  const { startsAt, schedule, count } = phase;
+  const { schedule } = phase;
   const repeats = stated(sig, 'mayRepeat');
   if (repeats) {
     if (schedule.kind === 'as-needed' && !schedule.minIntervalMinutes) return [{ ...phase, count: 1 + repeats }];
@@ -51,11 +50,7 @@ function withExtraDoses(phase: Phase, sig: Sig, { zone }: PlanSetting): Phase[] 
     const limits = { indication: 'a repeat dose', minIntervalMinutes: null, maxDosesPerDay: null };
     return [phase, { ...phase, count: repeats, schedule: { kind: 'as-needed', ...limits } }];
   }
-  if (!stated(sig, 'hasFirstDoseAtStart') || shortestGapMinutes(schedule) === 0) return [phase];
-  if (phaseOfDose({ phases: [phase], firstSeenAt: startsAt, pauses: [] }, startsAt, zone)) return [phase];
-  const first: Phase = { ...phase, count: null, schedule: { kind: 'once' } };
-  const rest = { ...phase, startsAt: startAfter(first, schedule, zone) ?? startsAt, count: count && count - 1 };
-  return count === 1 ? [first] : [first, rest];
+  return stated(sig, 'hasFirstDoseAtStart') ? withFirstDoseAtStart(phase, zone) : [phase];
 }
 
 function toPhases(step: Step, previous: Phase | undefined, routes: Route[], setting: PlanSetting): Phase[] {
@@ -73,18 +68,6 @@ function toPhases(step: Step, previous: Phase | undefined, routes: Route[], sett
   if (isTooShort || isDateUnread || (endsAt && endsAt < startsAt)) throw new Uncertain('unclear-dates');
   const count = schedule.kind === 'once' ? null : (stated(sig, 'count') ?? null);
   return withExtraDoses({ startsAt, endsAt, count, dosing, schedule }, sig, setting);
-}
-
-/** Whether two steps could both claim one dose. */
-function clash(a: Phase, b: Phase): boolean {
-  if ((a.endsAt && a.endsAt <= b.startsAt) || (b.endsAt && b.endsAt <= a.startsAt)) return false;
-  const [first, second] = [a.schedule, b.schedule];
-  if (first.kind === 'once') return a.startsAt >= b.startsAt;
-  if (first.kind !== 'clock' || second.kind !== 'clock') return true;
-  const onOtherDays =
-    first.weekdays.length * second.weekdays.length > 0 &&
-    !first.weekdays.some((day) => second.weekdays.includes(day));
-  return !onOtherDays && first.times.some((time) => second.times.includes(time));
 }
 
 function dailyLimit(sig: Sig): Plan['maxPerDay'] {
