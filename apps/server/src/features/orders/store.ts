@@ -8,7 +8,8 @@ import { hintCareTeam, hintChart } from '../../feed/audiences.ts';
 import { lockPatient } from '../patients/queries.ts';
 import { findOrder, ordersOf } from './queries.ts';
 
-export interface OrderSource {
+export interface StatedOrder {
+  content: OrderContent;
   externalId: string;
   /** Differs whenever the hospital has changed the order, apart from its status. */
   digest: string;
@@ -81,37 +82,32 @@ export async function reviewOrder(
 }
 
 /**
- * Stores an order from the hospital, however often it comes, or with no source a new one entered by
- * hand. A charge nurse's review stands until the hospital changes the order, but never against its status.
+ * Stores the hospital's orders, and writes nothing for those that have not changed. A charge nurse's
+ * review stands until the hospital changes the order, but never against its status.
  */
-export async function saveOrder(
-  ctx: Context,
-  patient: Patient,
-  stated: OrderContent,
-  source: OrderSource | null,
-): Promise<MedOrder> {
+export async function saveOrders(ctx: Context, patient: Patient, stated: StatedOrder[]): Promise<MedOrder[]> {
   await lockPatient(ctx, patient.id);
-  const content: OrderContent =
-    patient.dischargedAt === null ? stated : { ...stated, status: 'discontinued' };
-  if (source === null) return createOrder(ctx, patient, content, { id: randomUUID(), externalId: null });
-
-  const { externalId, digest } = source;
-  const known = await ctx.db
+  const orders = await ordersOf(ctx, [patient]);
+  const digests = await ctx.db
     .selectFrom('orders')
-    .select(['id', 'sourceDigest', 'reviewedDigest'])
+    .select(['externalId', 'sourceDigest', 'reviewedDigest'])
     .where('stayId', '=', patient.stayId)
-    .where('externalId', '=', externalId)
-    .executeTakeFirst();
-  const before = known && (await findOrder(ctx, { patientId: patient.id, orderId: known.id }));
-  const changes = known?.reviewedDigest === digest ? { status: content.status } : content;
-  const order = await (before
-    ? changeOrder(ctx, patient, before, changes)
-    : createOrder(ctx, patient, content, { id: randomUUID(), externalId }));
-  if (known?.sourceDigest !== digest) {
-    const digests = { sourceDigest: digest, reviewedDigest: null };
-    await ctx.db.updateTable('orders').set(digests).where('id', '=', order.id).execute();
+    .execute();
+  const saved: MedOrder[] = [];
+  for (const { externalId, digest, content } of stated) {
+    const before = orders.find((order) => order.externalId === externalId);
+    const known = digests.find((row) => row.externalId === externalId);
+    const status = patient.dischargedAt === null ? content.status : 'discontinued';
+    const order = await (before
+      ? changeOrder(ctx, patient, before, { ...(known?.reviewedDigest !== digest && content), status })
+      : createOrder(ctx, patient, { ...content, status }, { id: randomUUID(), externalId }));
+    if (known?.sourceDigest !== digest) {
+      const unreviewed = { sourceDigest: digest, reviewedDigest: null };
+      await ctx.db.updateTable('orders').set(unreviewed).where('id', '=', order.id).execute();
+    }
+    saved.push(order);
   }
-  return order;
+  return saved;
 }
 
 /** Discontinues the orders of the patient's stay that `hasEnded` picks. */

@@ -4,7 +4,7 @@ import { z } from 'zod';
 // everything is optional, but a part of the wrong type makes the whole order unreadable.
 
 /** PostgreSQL cannot store a NUL or half of a surrogate pair. */
-export const words = z.string().transform((text) => text.replaceAll('\0', '').toWellFormed().trim());
+const words = z.string().max(10_000).transform((text) => text.replaceAll('\0', '').toWellFormed().trim());
 
 const wholeNumber = z.int().min(1).max(10_000);
 const decimal = z.number().min(0).max(1e11);
@@ -71,20 +71,22 @@ const dosage = z
   })
   .partial();
 
-/** Enough to tell whether it is an order for the ward at all. */
-export const standingSchema = z
+/** Enough to tell that a request is not for the ward, even where the rest of it is unreadable. */
+export const standingSchema = z.object({
+  status: words.catch(''),
+  intent: words.catch(''),
+  category: z.array(concept).catch([]),
+  doNotPerform: z.boolean().catch(false),
+  reportedBoolean: z.boolean().catch(false),
+  reportedReference: z.unknown().optional(),
+});
+
+export const requestSchema = z
   .object({
     status: words,
     intent: words,
     category: z.array(concept),
     doNotPerform: z.boolean(),
-    reportedBoolean: z.boolean(),
-    reportedReference: z.object({}),
-  })
-  .partial();
-
-export const requestSchema = standingSchema
-  .extend({
     modifierExtension,
     identifier: z.array(z.object({ value: words }).partial()),
     priority: words,

@@ -6,14 +6,14 @@ const INACTIVE = ['cancelled', 'completed', 'entered-in-error', 'stopped', 'draf
 const NOT_ORDERS = ['proposal', 'plan', 'option'];
 const ORDERS = ['order', 'original-order', 'reflex-order', 'filler-order', 'instance-order'];
 
-function isFor(setting: RegExp, { category = [] }: Standing): boolean {
+function isFor(setting: RegExp, { category = [] }: Pick<Request, 'category'>): boolean {
   const names = category.flatMap(({ text, coding = [] }) => [text, ...coding.map(({ code }) => code)]);
   return names.some((name) => name && setting.test(name));
 }
 
 /** Why a request does not belong on the med pass, if it does not. */
 export function causeToSkip(request: Standing): Cause | null {
-  const { status = '', intent = '', doNotPerform, reportedBoolean, reportedReference } = request;
+  const { status, intent, doNotPerform, reportedBoolean, reportedReference } = request;
   if (INACTIVE.includes(status)) return { code: 'not-active', message: `Not active: its status is ${status}.` };
   if (doNotPerform) return { code: 'do-not-perform', message: 'A request not to give the drug.' };
   if (!isFor(/^inpatient$/i, request)) {

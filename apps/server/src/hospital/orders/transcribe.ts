@@ -1,4 +1,6 @@
+import { inspect } from 'node:util';
 import { allStated, describesPack, readDirections, type Sig, writeRange } from '@bedside/clinical/orders';
+import type { MedicationRequest } from '@medplum/fhirtypes';
 import { DateTime } from 'luxon';
 import { remarksOn, timedValidity } from './dosages.ts';
 import { type Dosage, type DoseAndRate, type Quantity, type Repeat, type Request, spellingOf } from './request.ts';
@@ -77,6 +79,12 @@ export function writeOriginal(request: Request, drugName: string, zone: string):
   const { dosageInstruction = [], note = [] } = request;
   const dosages = dosageInstruction.flatMap((dosage) => [dosage.text, writeCoded(dosage, request, zone)]);
   return lines([drugName, ...dosages, ...note.map(({ text }) => text)]);
+}
+
+/** For a request that is not valid FHIR: whatever words and numbers its dosage holds. */
+export function writeUnreadable({ dosageInstruction }: MedicationRequest, drugName: string): string {
+  const raw = inspect(dosageInstruction ?? '', { depth: 8, breakLength: Infinity, compact: true });
+  return lines([drugName, raw.replace(/[[\]{}']/g, '').replace(/\s+/g, ' ').trim().slice(0, 4000).toWellFormed()]);
 }
 
 /** Codes that say more than a route and a time can hold: "IV push", "before meals", "while awake". */

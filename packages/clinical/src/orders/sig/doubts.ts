@@ -2,6 +2,7 @@ import type { Cause } from '../../records/index.ts';
 
 const doubts = {
   malformed: 'The hospital sent this order in a form that cannot be read.',
+  'out-of-bounds': 'A number in the order is too large or too small to be right.',
   'unknown-status': 'The hospital does not say whether this is an active order.',
   'unknown-modifier': 'The order carries an extension that may change its meaning.',
   outpatient: 'The order was written for an outpatient visit.',

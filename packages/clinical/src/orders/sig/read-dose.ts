@@ -1,5 +1,4 @@
-import Big from 'big.js';
-import { type AmountRange, readUnit } from '../../amounts/index.ts';
+import { type AmountRange, readAmount, readUnit } from '../../amounts/index.ts';
 import { type Phrase, phrase } from './phrases.ts';
 import type { Statement } from './sig.ts';
 
@@ -14,11 +13,10 @@ const divisors: [RegExp, string][] = [
 /** Reads an amount whose unit is spelled as its source has it: "Gm", "mg/kg/dose", "mL/hr", "{tbl}". */
 export function readQuantity({ low, high, unit: spelled }: AmountRange): Statement {
   const [top = '', ...below] = spelled.split(/\/| per /i).map((part) => part.trim());
-  const [, millions, name = ''] = /^(million )?(.*?)(?: of .*)?$/i.exec(top) ?? [];
-  const unit = readUnit(name);
-  if (unit === null) return { doubt: 'unknown-unit' };
-  const scaled = (value: string): string => new Big(value).times(millions ? 1e6 : 1).toFixed();
-  const range = { low: scaled(low), high: scaled(high), unit };
+  const [from, to] = [low, high].map((value) => readAmount(value, top.replace(/ of .*/i, '')));
+  if (!from || !to) return { doubt: 'unknown-unit' };
+  const { unit } = to;
+  const range = { low: from.value, high: to.value, unit };
   const per = below
     .map((part) => part.toLowerCase())
     .filter((part) => part !== 'dose')
@@ -36,9 +34,13 @@ const DAY = 'day|d|24 ?h(?:(?:ou)?rs?)?';
 const PER = `(?:(?: ?/ ?| per )(?:kg|kilogram|m2|dose|hour|hr|h|minute|min|${DAY})\\b){0,3}`;
 const QUANTITY = `(${NUMBER})(?:(?: ?(${UNIT}) ?| ?)(?:-|to|or) ?(${NUMBER}))? ?(${UNIT}${PER})`;
 
+function toDecimal(number: string): string {
+  return number.replace(/,/g, '').replace(/^\./, '0.');
+}
+
 function quantity(low = '', lowUnit?: string, high = low, unit = ''): Statement | null {
   if (lowUnit && readUnit(lowUnit) !== readUnit(unit)) return null;
-  const read = readQuantity({ low: low.replace(/,/g, ''), high: high.replace(/,/g, ''), unit });
+  const read = readQuantity({ low: toDecimal(low), high: toDecimal(high), unit });
   return read.doubt === 'unknown-unit' ? null : read;
 }
 
