@@ -99,7 +99,9 @@ export async function loadOrders(folder: string): Promise<Source[]> {
   ];
 }
 
+const formulary = { products: [], terms: [] };
+
 /** As a facility that has been taught nothing would read it. */
 export function readOutsideOrder(request: MedicationRequest, findMedication: Source['findMedication'] = () => undefined) {
-  return readOrder(request, { ...sampleFacility, spellings: [], terms: [], firstSeenAt: NOW, findMedication });
+  return readOrder(request, { ...sampleFacility, spellings: [], formulary, firstSeenAt: NOW, findMedication });
 }

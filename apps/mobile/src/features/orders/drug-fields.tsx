@@ -56,7 +56,7 @@ export function DrugFields({ control }: { control: OrderControl }): ReactNode {
       <Button kind="secondary" icon={ScanBarcode} label={t('scanPack')} onPress={() => setScanning(true)} />
       {isScanning && (
         <Sheet title={t('scanPack')} onClose={() => setScanning(false)} onScan={onScan}>
-          <ScanPrompt title={t('scanPackHelp')} />
+          <ScanPrompt prompt={t('scanPackHelp')} allowsTyping={false} />
         </Sheet>
       )}
     </>

@@ -34,7 +34,7 @@ export function OrderForm({ chart, reviewed, onSave, children }: PropsWithChildr
   });
   const [checked, setChecked] = useState<EnteredOrder | null>(null);
   const [isSaved, setSaved] = useState(false);
-  const drugName = useWatch({ control, name: 'drugName' });
+  const [drugName, routes] = useWatch({ control, name: ['drugName', 'routes'] });
   const namesDrug = !reviewed || lacksDrug(reviewed);
   const drug = namesDrug ? readDrug(drugName, terms) : reviewed.drug;
 
@@ -54,7 +54,7 @@ export function OrderForm({ chart, reviewed, onSave, children }: PropsWithChildr
           {(field) => <RouteField {...field} label={t('routes')} />}
         </Bound>
         <StepsFields control={control} />
-        <DetailFields control={control} isHighAlert={isHighAlert(drug, terms)} />
+        <DetailFields control={control} isHighAlert={isHighAlert({ ...drug, routes }, terms)} />
       </Body>
       <Footer>
         <Button label={t('check')} onPress={handleSubmit(setChecked, () => toast.warning(t('incomplete')))} />

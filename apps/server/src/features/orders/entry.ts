@@ -52,7 +52,7 @@ async function identifyDrug(ctx: CallerContext, entered: EnteredOrder): Promise<
     throw new Problem('invalid', `That barcode is for ${product.name}, which is another drug.`);
   }
   const drug = product && isNamed ? drugSchema.parse(product) : named;
-  return { drug, highAlert: entered.highAlert || isHighAlert(product ?? drug, terms) };
+  return { drug, highAlert: entered.highAlert || isHighAlert({ ...(product ?? drug), routes: entered.routes }, terms) };
 }
 
 export async function enter(ctx: CallerContext, input: InputOf<typeof enterOrder>): Promise<object> {

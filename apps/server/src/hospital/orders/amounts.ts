@@ -1,11 +1,10 @@
 import { readQuantity, type Sig, type Statement } from '@bedside/clinical/orders';
-import Big from 'big.js';
 import { type Dosage, type DoseAndRate, type Quantity, spellingOf } from './request.ts';
 import { DAY_MINUTES, toMinutes } from './timing.ts';
 
 function readOne({ value, comparator, unit, code }: Quantity = {}, per = ''): Statement {
   if (value === undefined || comparator) return { doubt: 'no-dose' };
-  const exact = new Big(value).toFixed();
+  const exact = String(value);
   const [read, other] = [unit, code]
     .flatMap((spelled) => (spelled ? readQuantity({ low: exact, high: exact, unit: spelled + per }) : []))
     .filter(({ doubt }) => doubt !== 'unknown-unit');
@@ -27,9 +26,9 @@ function readRatio({ numerator, denominator }: NonNullable<DoseAndRate['rateRati
   if (!minutes || numerator?.value === undefined) return { doubt: 'unknown-unit' };
   if (minutes === 1) return readOne(numerator, '/min');
   if (minutes >= DAY_MINUTES) return { doubt: 'daily-total' };
-  const hourly = new Big(numerator.value).times(60).div(minutes);
+  const hourly = Number(((numerator.value * 60) / minutes).toPrecision(12));
   // A pump cannot be set to a third of a millilitre, and how to round is the prescriber's call.
-  return hourly.eq(hourly.round(3)) ? readOne({ ...numerator, value: hourly.toNumber() }, '/h') : { doubt: 'no-rate' };
+  return hourly === Number(hourly.toFixed(4)) ? readOne({ ...numerator, value: hourly }, '/h') : { doubt: 'no-rate' };
 }
 
 function readEntry({ doseQuantity, doseRange, rateQuantity, rateRange, rateRatio }: DoseAndRate): Sig {

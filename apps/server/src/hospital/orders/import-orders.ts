@@ -1,17 +1,18 @@
 import { hash } from 'node:crypto';
+import type { ProductEntry } from '@bedside/clinical/drugs';
 import type { Facility } from '@bedside/clinical/facility';
 import type { OrderContent } from '@bedside/clinical/orders';
 import type { Patient } from '@bedside/clinical/patients';
-import type { Medication, MedicationRequest } from '@medplum/fhirtypes';
+import type { Medication, MedicationRequest, Reference } from '@medplum/fhirtypes';
 import { stringify } from 'safe-stable-stringify';
 import type { Context } from '../../context.ts';
-import { loadTerms } from '../../features/formulary/queries.ts';
+import { loadFormulary } from '../../features/formulary/queries.ts';
+import { saveProducts } from '../../features/formulary/store.ts';
 import { ordersOf } from '../../features/orders/queries.ts';
 import { loadSpellings } from '../../features/orders/spellings.ts';
 import { endOrders, saveOrders, type StatedOrder } from '../../features/orders/store.ts';
 import { lockPatient } from '../../features/patients/queries.ts';
 import { pointsAt } from '../points-at.ts';
-import type { FindMedication } from './ordered-drug.ts';
 import { readOrder } from './read-order.ts';
 
 export interface HospitalOrder {
@@ -38,20 +39,24 @@ export async function importOrders(
 ): Promise<void> {
   if (orders.length === 0) return;
   await lockPatient(ctx, patient.id);
-  const [spellings, terms] = [await loadSpellings(ctx, facility.id), await loadTerms(ctx.db, facility.id)];
+  const spellings = await loadSpellings(ctx, facility.id);
+  const formulary = await loadFormulary(ctx.db, facility.id);
   const known = new Map((await ordersOf(ctx, [patient])).map((order) => [order.externalId, order]));
   const stated = new Map<string, StatedOrder>();
+  const products: ProductEntry[] = [];
   const skipped = new Set<string | null>();
   for (const { request, medication, parts = [] } of orders) {
-    const findMedication: FindMedication = (to) =>
+    const findMedication = (to: Reference): Medication | undefined =>
       to.reference === request.medicationReference?.reference ? medication : parts.find((part) => pointsAt(part)(to));
     const firstSeenAt = known.get(request.id)?.firstSeenAt ?? ctx.now;
-    const reading = readOrder(request, { ...facility, spellings, terms, findMedication, firstSeenAt });
+    const reading = readOrder(request, { ...facility, spellings, formulary, findMedication, firstSeenAt });
     if (reading.outcome !== 'skipped') {
-      const { content } = reading;
+      const { content, product } = reading;
+      if (product) products.push(product);
       stated.set(request.id, { externalId: request.id, digest: digestOf(request, content), content });
     } else if (known.has(request.id)) skipped.add(request.id);
   }
+  await saveProducts(ctx, facility.id, products);
   await saveOrders(ctx, patient, [...stated.values()]);
   if (skipped.size > 0) await endOrders(ctx, patient, ({ externalId }) => skipped.has(externalId));
 }

@@ -76,7 +76,7 @@ export function previewOrders(found: FoundResource[], span: Span, zone: Zone): P
     zone,
     wardTimes: policy.wardTimes,
     spellings: [],
-    terms: [],
+    formulary: { products: [], terms: [] },
     firstSeenAt: span.from,
     findMedication: (to) => {
       const target = resolve('Medication', to);

@@ -1,4 +1,5 @@
-import { type DrugTerm, isHighAlert } from '@bedside/clinical/drugs';
+import { findProduct } from '@bedside/clinical/barcodes';
+import { isHighAlert, type ProductEntry } from '@bedside/clinical/drugs';
 import type { Facility } from '@bedside/clinical/facility';
 import {
   attempt,
@@ -18,22 +19,20 @@ import type { Cause } from '@bedside/clinical/records';
 import type { Instant } from '@bedside/clinical/time';
 import type { MedicationRequest } from '@medplum/fhirtypes';
 import { type DosageSetting, readDosages, timedValidity } from './dosages.ts';
-import { type FindMedication, readOrderedDrug } from './ordered-drug.ts';
+import { type DrugSetting, readOrderedDrug } from './ordered-drug.ts';
 import { type Request, requestSchema, spellingOf, standingSchema } from './request.ts';
 import { causeToSkip, requireWardOrder } from './standing.ts';
 import { toInstant } from './timing.ts';
 import { writeInstructions, writeOriginal, writeUnreadable } from './transcribe.ts';
 
-export interface ReadingSetting extends Pick<Facility, 'zone' | 'wardTimes'> {
+export interface ReadingSetting extends DrugSetting, Pick<Facility, 'zone' | 'wardTimes'> {
   spellings: Spelling[];
-  terms: readonly DrugTerm[];
-  findMedication: FindMedication;
   /** The start of an order that carries no date at all. */
   firstSeenAt: Instant;
 }
 
 export type OrderReading =
-  | { outcome: 'ready' | 'review'; content: OrderContent }
+  | { outcome: 'ready' | 'review'; content: OrderContent; product: ProductEntry | null }
   | { outcome: 'skipped'; cause: Cause; content: Pick<OrderContent, 'drugName' | 'drug'> };
 
 /** Words that stand for "look elsewhere", which mean something else on every order. */
@@ -89,12 +88,14 @@ function readRequest(request: Request, unread: OrderContent, setting: ReadingSet
 /** Makes an order of a MedicationRequest. Whatever it holds, this neither throws nor guesses. */
 export function readOrder(resource: MedicationRequest, setting: ReadingSetting): OrderReading {
   const { data: request, error } = requestSchema.safeParse(resource);
-  const ordered = readOrderedDrug(resource, request, setting);
+  const { name, drug, codes, entry, doubt } = readOrderedDrug(resource, request, setting);
+  const ordered = { drugName: name || 'Unnamed drug', drug, review: doubt ? new Uncertain(doubt).review : null };
   const cause = causeToSkip(standingSchema.parse(resource));
   if (cause) return { outcome: 'skipped', cause, content: ordered };
 
   const unread: OrderContent = {
     ...ordered,
+    ndcBarcode: codes[0] ?? null,
     labelCodes: [],
     routes: [],
     frequency: '',
@@ -114,6 +115,8 @@ export function readOrder(resource: MedicationRequest, setting: ReadingSetting):
         originalText: writeUnreadable(resource, ordered.drugName),
         review: ordered.review ?? new Uncertain('malformed', error.issues[0]?.path.join('.')).review,
       };
-  const highAlert = isHighAlert({ ...content.drug, routes: content.routes }, setting.terms);
-  return { outcome: content.review ? 'review' : 'ready', content: { ...content, highAlert } };
+  const { products, terms } = setting.formulary;
+  const flagged = codes[0] ? findProduct(codes[0], products)?.highAlert : null;
+  const highAlert = isHighAlert({ ...drug, routes: content.routes, highAlert: flagged }, terms);
+  return { outcome: content.review ? 'review' : 'ready', content: { ...content, highAlert }, product: doubt ? null : entry };
 }

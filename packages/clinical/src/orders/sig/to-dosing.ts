@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { type Amount, type AmountRange, convert, type Decimal } from '../../amounts/index.ts';
-import type { Drug } from '../../drugs/index.ts';
+import { doseStrength, type Drug } from '../../drugs/index.ts';
 import type { Dosing, Route, Schedule } from '../order.ts';
 import { isCountable } from '../wording.ts';
 import { Uncertain } from './doubts.ts';
@@ -9,9 +9,9 @@ import { allStated, type Sig, type StatedDose } from './sig.ts';
 /** "5-325 mg" is a combination's two strengths. No real range is this wide. */
 const WIDEST_RANGE = 10;
 
-/** An amount in another unit, directly or through a single ingredient's strength. */
-function inUnit(amount: Amount, unit: string, { ingredients }: Drug): Decimal | null {
-  const strength = ingredients.length === 1 ? ingredients[0]?.strength : null;
+/** An amount in another unit, directly or through the drug's strength. */
+function inUnit(amount: Amount, unit: string, drug: Drug): Decimal | null {
+  const strength = doseStrength(drug);
   const direct = convert(amount, unit);
   if (direct !== null || !strength) return direct;
   const [packs, each] = [convert(amount, strength.per.unit), convert(strength.amount, unit)];
