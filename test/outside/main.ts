@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import type { Check, Measure } from './check.ts';
 import { checkOrders } from './orders.ts';
 
-const checks = new Map<string, Check>([['orders', checkOrders],]);
+const checks = new Map<string, Check>([['orders', checkOrders]]);
 
 function isMet({ count, of, target }: Measure): boolean {
   if (!target) return true;

@@ -15,10 +15,10 @@ function statesAll({ medicationCodeableConcept, medicationReference, dosageInstr
   const { period, count, timeOfDay } = timing?.repeat ?? {};
   return Boolean(
     (medicationCodeableConcept ?? medicationReference) &&
-      (doseQuantity ?? doseRange?.high ?? rateQuantity ?? rateRatio?.numerator)?.value &&
-      spelled(route) &&
-      (spelled(timing?.code) || period || count || timeOfDay || asNeededBoolean || rateQuantity) &&
-      ![route, timing?.code].some((concept) => SAYS_NOTHING.test(spelled(concept))),
+    (doseQuantity ?? doseRange?.high ?? rateQuantity ?? rateRatio?.numerator)?.value &&
+    spelled(route) &&
+    (spelled(timing?.code) || period || count || timeOfDay || asNeededBoolean || rateQuantity) &&
+    ![route, timing?.code].some((concept) => SAYS_NOTHING.test(spelled(concept))),
   );
 }
 
@@ -26,7 +26,9 @@ function statesAll({ medicationCodeableConcept, medicationReference, dosageInstr
 function isDripWithoutRate({ dosageInstruction }: MedicationRequest) {
   const { doseAndRate: [amounts] = [], timing } = dosageInstruction?.[0] ?? {};
   const unit = (amounts?.doseQuantity ?? amounts?.doseRange?.high)?.unit;
-  return /titrat|^cont|infusion|drip/i.test(spelled(timing?.code)) && unit !== undefined && !unit.includes('/');
+  return (
+    /titrat|^cont|infusion|drip/i.test(spelled(timing?.code)) && unit !== undefined && !unit.includes('/')
+  );
 }
 
 function measure({ source, requests, findMedication }: Source): Measure[] {
@@ -47,8 +49,13 @@ function measure({ source, requests, findMedication }: Source): Measure[] {
       target: { atLeast: 0.95 },
       notes: commonest(stating.flatMap(({ content }) => content.review?.message ?? [])),
     },
-    ...(withRate.length < stating.length ? [{ ...ready(withRate), name: 'the same, without drips that give a bag but no rate' }] : []),
-    { ...ready(apart), name: 'ready, of orders counted apart because a coded part is missing or says nothing' },
+    ...(withRate.length < stating.length
+      ? [{ ...ready(withRate), name: 'the same, without drips that give a bag but no rate' }]
+      : []),
+    {
+      ...ready(apart),
+      name: 'ready, of orders counted apart because a coded part is missing or says nothing',
+    },
     { source, name: 'skipped as not for the ward', count: read.length - forWard.length, of: read.length },
   ];
 }

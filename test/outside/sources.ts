@@ -38,11 +38,17 @@ function toSource(source: string, resources: Resource[]): Source {
 
 /** This export keeps most frequencies on the pharmacy's dispense, so they are moved back to the order. */
 async function mimicIv(folder: string) {
-  const resources = await readResources(path.join(folder, 'fhir/mimic-iv-demo'), /Medication(Request|Dispense|Mix)?\./);
+  const resources = await readResources(
+    path.join(folder, 'fhir/mimic-iv-demo'),
+    /Medication(Request|Dispense|Mix)?\./,
+  );
   const timings = new Map(
     resources
       .filter((one) => one.resourceType === 'MedicationDispense')
-      .map((dispense) => [dispense.authorizingPrescription?.[0]?.reference, dispense.dosageInstruction?.[0]?.timing]),
+      .map((dispense) => [
+        dispense.authorizingPrescription?.[0]?.reference,
+        dispense.dosageInstruction?.[0]?.timing,
+      ]),
   );
   const source = toSource('MIMIC-IV', resources);
   for (const { id, dosageInstruction: [dosage] = [] } of source.requests) {
@@ -56,11 +62,24 @@ export function toDosage(dose: string): Dosage {
   const [, low, high, unit] = /^([\d.,]+)(?:-([\d.,]+))? (.+)$/.exec(dose) ?? [];
   if (!low) return { text: dose.trim() || undefined };
   const quantity = (number: string) => ({ value: Number(number.replaceAll(',', '')), unit });
-  return { doseAndRate: [high ? { doseRange: { low: quantity(low), high: quantity(high) } } : { doseQuantity: quantity(low) }] };
+  return {
+    doseAndRate: [
+      high ? { doseRange: { low: quantity(low), high: quantity(high) } } : { doseQuantity: quantity(low) },
+    ],
+  };
 }
 
-function aRequest(id: string, drug: MedicationRequest['medicationCodeableConcept'], dosage: Dosage): MedicationRequest {
-  const order = { resourceType: 'MedicationRequest', status: 'active', intent: 'order', subject: {} } as const;
+function aRequest(
+  id: string,
+  drug: MedicationRequest['medicationCodeableConcept'],
+  dosage: Dosage,
+): MedicationRequest {
+  const order = {
+    resourceType: 'MedicationRequest',
+    status: 'active',
+    intent: 'order',
+    subject: {},
+  } as const;
   return { ...order, id, authoredOn: NOW, medicationCodeableConcept: drug, dosageInstruction: [dosage] };
 }
 
@@ -69,11 +88,15 @@ export const MIMIC_III = 'drugs/orders-mimic-iii-demo/PRESCRIPTIONS.csv.gz';
 /** The table has no frequency, so each row is made daily: it tests drug, dose and route alone. */
 export function fromPrescription(row: Record<string, string>) {
   const coding = Number(row.ndc) > 0 ? [{ system: 'http://hl7.org/fhir/sid/ndc', code: row.ndc }] : undefined;
-  return aRequest(String(row.row_id), { text: `${row.drug} ${row.prod_strength}`, coding }, {
-    ...toDosage(`${row.dose_val_rx} ${row.dose_unit_rx}`),
-    route: { text: row.route },
-    timing: { code: { text: 'daily' } },
-  });
+  return aRequest(
+    String(row.row_id),
+    { text: `${row.drug} ${row.prod_strength}`, coding },
+    {
+      ...toDosage(`${row.dose_val_rx} ${row.dose_unit_rx}`),
+      route: { text: row.route },
+      timing: { code: { text: 'daily' } },
+    },
+  );
 }
 
 function fromEicu(row: Record<string, string>) {
@@ -102,6 +125,15 @@ export async function loadOrders(folder: string): Promise<Source[]> {
 const formulary = { products: [], terms: [] };
 
 /** As a facility that has been taught nothing would read it. */
-export function readOutsideOrder(request: MedicationRequest, findMedication: Source['findMedication'] = () => undefined) {
-  return readOrder(request, { ...sampleFacility, spellings: [], formulary, firstSeenAt: NOW, findMedication });
+export function readOutsideOrder(
+  request: MedicationRequest,
+  findMedication: Source['findMedication'] = () => undefined,
+) {
+  return readOrder(request, {
+    ...sampleFacility,
+    spellings: [],
+    formulary,
+    firstSeenAt: NOW,
+    findMedication,
+  });
 }

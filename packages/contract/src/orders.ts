@@ -1,5 +1,10 @@
 import { idSchema, reasonSchema } from '@bedside/clinical/fields';
-import { enteredOrderSchema, medOrderSchema, spellingKindSchema, spellingSchema } from '@bedside/clinical/orders';
+import {
+  enteredOrderSchema,
+  medOrderSchema,
+  spellingKindSchema,
+  spellingSchema,
+} from '@bedside/clinical/orders';
 import { z } from 'zod';
 import { endpoint, nothing } from './endpoint.ts';
 import type { Hint } from './feed.ts';

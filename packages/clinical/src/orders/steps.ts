@@ -52,4 +52,3 @@ export function clash(a: Phase, b: Phase): boolean {
     !first.weekdays.some((day) => second.weekdays.includes(day));
   return !onOtherDays && first.times.some((time) => second.times.includes(time));
 }
-

@@ -65,7 +65,9 @@ export function writeSchedule(schedule: Schedule): string {
 /** An order's `frequency`. */
 export function writeFrequency(phases: Phase[]): string {
   const schedules = phases.map(({ schedule, count }) =>
-    count === null ? writeSchedule(schedule) : `${writeSchedule(schedule)}, ${count} dose${count > 1 ? 's' : ''}`,
+    count === null
+      ? writeSchedule(schedule)
+      : `${writeSchedule(schedule)}, ${count} dose${count > 1 ? 's' : ''}`,
   );
   const written = [...new Set(schedules)].join('; ');
   return written.length > 300 ? `${written.slice(0, 280).replace(/\S*$/, '')}…` : written;

@@ -87,7 +87,13 @@ export function DosingFields({ control, step }: StepProps): ReactNode {
           </Row>
           <Bound control={control} name={`${step}.unit`}>
             {(field) => (
-              <ReasonField key={kind} {...field} label={t('unit')} otherLabel={t('otherUnit')} reasons={usualUnits[kind]} />
+              <ReasonField
+                key={kind}
+                {...field}
+                label={t('unit')}
+                otherLabel={t('otherUnit')}
+                reasons={usualUnits[kind]}
+              />
             )}
           </Bound>
         </>

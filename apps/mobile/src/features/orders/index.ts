@@ -27,7 +27,9 @@ export const orders: AppFeature = {
     PatientOrders: PatientOrdersScreen,
     NewOrder: NewOrderScreen,
   },
-  menu: [{ label: t('reviews'), icon: ClipboardPen, roles: ['charge'], destination: { name: 'OrderReviews' } }],
+  menu: [
+    { label: t('reviews'), icon: ClipboardPen, roles: ['charge'], destination: { name: 'OrderReviews' } },
+  ],
   patientMenu: ({ patient }) => [
     {
       label: t('orders'),

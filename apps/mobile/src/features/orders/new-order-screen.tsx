@@ -14,7 +14,9 @@ export function NewOrderScreen({ route }: ScreenProps<'NewOrder'>): ReactNode {
   const [orderId] = useState(useRuntime().newId);
   return (
     <PatientScreen patientId={patientId} title={t('newOrder')}>
-      {(chart) => <OrderForm chart={chart} onSave={(order) => send(enterOrder, { patientId, orderId, order })} />}
+      {(chart) => (
+        <OrderForm chart={chart} onSave={(order) => send(enterOrder, { patientId, orderId, order })} />
+      )}
     </PatientScreen>
   );
 }

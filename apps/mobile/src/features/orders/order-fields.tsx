@@ -54,7 +54,12 @@ export function StepsFields({ control }: { control: OrderControl }): ReactNode {
               <Text variant="heading" role="heading" grow>
                 {t('step', { number: index + 1 })}
               </Text>
-              <IconButton kind="quiet" icon={Trash} label={t('removeStep', { number: index + 1 })} onPress={() => remove(index)} />
+              <IconButton
+                kind="quiet"
+                icon={Trash}
+                label={t('removeStep', { number: index + 1 })}
+                onPress={() => remove(index)}
+              />
             </Row>
           )}
           {index > 0 && (
@@ -66,13 +71,21 @@ export function StepsFields({ control }: { control: OrderControl }): ReactNode {
           <ScheduleFields control={control} step={`steps.${index}`} />
         </Stack>
       ))}
-      {fields.length < MOST_STEPS && <Button kind="quiet" icon={Plus} label={t('addStep')} onPress={addStep} />}
+      {fields.length < MOST_STEPS && (
+        <Button kind="quiet" icon={Plus} label={t('addStep')} onPress={addStep} />
+      )}
       <Divider />
     </>
   );
 }
 
-export function DetailFields({ control, isHighAlert }: { control: OrderControl; isHighAlert: boolean }): ReactNode {
+export function DetailFields({
+  control,
+  isHighAlert,
+}: {
+  control: OrderControl;
+  isHighAlert: boolean;
+}): ReactNode {
   const hasEnd = useWatch({ control, name: 'hasEnd' });
   return (
     <>
@@ -99,7 +112,9 @@ export function DetailFields({ control, isHighAlert }: { control: OrderControl; 
       )}
       <Row top>
         <Bound control={control} name="maxPerDay">
-          {(field) => <TextField {...field} grow kind="decimal" label={t('maxPerDay')} hint={t('optional')} />}
+          {(field) => (
+            <TextField {...field} grow kind="decimal" label={t('maxPerDay')} hint={t('optional')} />
+          )}
         </Bound>
         <Bound control={control} name="maxUnit">
           {(field) => <TextField {...field} grow kind="code" label={t('maxUnit')} />}

@@ -24,7 +24,12 @@ interface OrderFormProps {
 }
 
 /** Its children stand above the fields. */
-export function OrderForm({ chart, reviewed, onSave, children }: PropsWithChildren<OrderFormProps>): ReactNode {
+export function OrderForm({
+  chart,
+  reviewed,
+  onSave,
+  children,
+}: PropsWithChildren<OrderFormProps>): ReactNode {
   const { facility } = useWorkingSet();
   const { clock } = useRuntime();
   const { terms } = useFormulary();

@@ -41,7 +41,10 @@ export function OrderReviewsScreen({ route }: ScreenProps<'OrderReviews'>): Reac
   const open = useOpen();
   return (
     <Screen>
-      <Header title={t('reviews')} subtitle={query.data?.length ? t('waiting', { count: query.data.length }) : undefined} />
+      <Header
+        title={t('reviews')}
+        subtitle={query.data?.length ? t('waiting', { count: query.data.length }) : undefined}
+      />
       <Loaded query={query}>
         {(orders) => (
           <List
@@ -49,7 +52,9 @@ export function OrderReviewsScreen({ route }: ScreenProps<'OrderReviews'>): Reac
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <WaitingOrder order={item} />}
             onRefresh={query.refresh}
-            ListEmptyComponent={<EmptyState icon={ClipboardCheck} title={t('noReviews')} message={t('noReviewsHelp')} />}
+            ListEmptyComponent={
+              <EmptyState icon={ClipboardCheck} title={t('noReviews')} message={t('noReviewsHelp')} />
+            }
           />
         )}
       </Loaded>

@@ -18,7 +18,10 @@ function writeScale({ dosing }: Phase): string[] {
   const { steps, toGlucose, unit } = dosing;
   const rows = steps.map(({ fromGlucose: from, dose }, index) => {
     const next = steps[index + 1];
-    const [to, amount] = [next ? next.fromGlucose - 1 : toGlucose, writeRange({ low: dose, high: dose, unit })];
+    const [to, amount] = [
+      next ? next.fromGlucose - 1 : toGlucose,
+      writeRange({ low: dose, high: dose, unit }),
+    ];
     return to === null ? t('scaleTop', { from, amount }) : t('scaleRow', { from, to, amount });
   });
   return toGlucose === null ? rows : [...rows, t('scaleAbove', { to: toGlucose })];
@@ -45,7 +48,11 @@ export function OrderSummary({ order }: { order: EnteredOrder }): ReactNode {
           </Text>
         </Stack>
       ))}
-      {limit && <Text>{t('atMost', { amount: writeRange({ low: limit.value, high: limit.value, unit: limit.unit }) })}</Text>}
+      {limit && (
+        <Text>
+          {t('atMost', { amount: writeRange({ low: limit.value, high: limit.value, unit: limit.unit }) })}
+        </Text>
+      )}
     </>
   );
 }

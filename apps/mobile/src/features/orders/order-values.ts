@@ -125,7 +125,10 @@ function fieldOf([top, index, ...inPhase]: PropertyKey[]): string {
   return field === 'endsAt' ? field : `steps.${String(index)}.${field}`;
 }
 
-export function orderResolver(facility: Facility, now: () => Instant): Resolver<OrderValues, unknown, EnteredOrder> {
+export function orderResolver(
+  facility: Facility,
+  now: () => Instant,
+): Resolver<OrderValues, unknown, EnteredOrder> {
   return (values) => {
     const problems = new Map<string, string>();
     const complain: Complain = (field, message) => problems.set(field, problems.get(field) ?? message);

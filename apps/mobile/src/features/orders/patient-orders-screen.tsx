@@ -68,12 +68,25 @@ function OrderAction({ order }: { order: MedOrder }): ReactNode {
   const { patientId, id: orderId, drugName: drug } = order;
   if (order.review) {
     const review = (): void => open({ name: 'ReviewOrder', params: { patientId, orderId } });
-    return <Button kind="secondary" label={t('review')} spokenLabel={t('reviewNamed', { drug })} onPress={review} />;
+    return (
+      <Button
+        kind="secondary"
+        label={t('review')}
+        spokenLabel={t('reviewNamed', { drug })}
+        onPress={review}
+      />
+    );
   }
-  const [action, Ask] = order.externalId === null ? (['stop', StopSheet] as const) : (['reopen', ReopenQuestion] as const);
+  const [action, Ask] =
+    order.externalId === null ? (['stop', StopSheet] as const) : (['reopen', ReopenQuestion] as const);
   return (
     <>
-      <Button kind="secondary" label={t(action)} spokenLabel={t(`${action}Named`, { drug })} onPress={() => setAsking(true)} />
+      <Button
+        kind="secondary"
+        label={t(action)}
+        spokenLabel={t(`${action}Named`, { drug })}
+        onPress={() => setAsking(true)}
+      />
       {isAsking && <Ask order={order} onClose={() => setAsking(false)} />}
     </>
   );
@@ -115,7 +128,11 @@ function Orders({ chart: { patient, orders } }: { chart: Chart }): ReactNode {
     <>
       <Body>
         {orders.length === 0 && (
-          <EmptyState icon={ClipboardList} title={t('noOrders')} message={t(isByHand ? 'noOrdersHelp' : 'fromHospital')} />
+          <EmptyState
+            icon={ClipboardList}
+            title={t('noOrders')}
+            message={t(isByHand ? 'noOrdersHelp' : 'fromHospital')}
+          />
         )}
         {(['waiting', 'current', 'ended'] as const).map((group) => {
           const members = orders.filter((order) => groupOf(order) === group);
@@ -132,7 +149,11 @@ function Orders({ chart: { patient, orders } }: { chart: Chart }): ReactNode {
       </Body>
       {isByHand && (
         <Footer>
-          <Button icon={Plus} label={t('newOrder')} onPress={() => open({ name: 'NewOrder', params: { patientId: patient.id } })} />
+          <Button
+            icon={Plus}
+            label={t('newOrder')}
+            onPress={() => open({ name: 'NewOrder', params: { patientId: patient.id } })}
+          />
         </Footer>
       )}
     </>

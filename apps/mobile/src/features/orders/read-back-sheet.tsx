@@ -36,7 +36,8 @@ const YEAR_HOURS = 366 * 24;
 
 function FirstDose({ order: { phases } }: { order: EnteredOrder }): ReactNode {
   const { now, zone, when } = useTimes();
-  if (phases.some(({ schedule }) => schedule.kind === 'as-needed' || schedule.kind === 'continuous')) return null;
+  if (phases.some(({ schedule }) => schedule.kind === 'as-needed' || schedule.kind === 'continuous'))
+    return null;
   const span = { from: addHours(now, -24), to: addHours(now, YEAR_HOURS) };
   const [first] = scheduledDoses({ phases, firstSeenAt: now, pauses: [] }, span, zone);
   return first ? (
@@ -50,17 +51,30 @@ function FirstDose({ order: { phases } }: { order: EnteredOrder }): ReactNode {
 
 function Warnings({ chart, order, drug }: Pick<ReadBackProps, 'chart' | 'order' | 'drug'>): ReactNode {
   const { terms } = useFormulary();
-  const allergies = checkAllergies(allergyList(chart.patient, chart.records), [{ name: order.drugName, drug }], terms);
+  const allergies = checkAllergies(
+    allergyList(chart.patient, chart.records),
+    [{ name: order.drugName, drug }],
+    terms,
+  );
   const names = drug.ingredients.map(({ name }) => name);
   const alike = chart.orders.filter(
-    (other) => other.status === 'active' && !other.review && other.drug.ingredients.some(({ name }) => names.includes(name)),
+    (other) =>
+      other.status === 'active' &&
+      !other.review &&
+      other.drug.ingredients.some(({ name }) => names.includes(name)),
   );
   return (
     <>
-      {allergies.result === 'stop' && <Notice tone="stop" title={t('allergyStop')} message={t('allergyStopHelp')} />}
+      {allergies.result === 'stop' && (
+        <Notice tone="stop" title={t('allergyStop')} message={t('allergyStopHelp')} />
+      )}
       {allergies.result === 'caution' && <Notice tone="caution" title={t('allergyCaution')} />}
       {alike.length > 0 && (
-        <Notice tone="caution" title={t('alreadyOrdered')} message={alike.map(({ drugName }) => drugName).join('\n')} />
+        <Notice
+          tone="caution"
+          title={t('alreadyOrdered')}
+          message={alike.map(({ drugName }) => drugName).join('\n')}
+        />
       )}
     </>
   );
@@ -68,7 +82,9 @@ function Warnings({ chart, order, drug }: Pick<ReadBackProps, 'chart' | 'order' 
 
 /** Says the order back before it is saved, as a nurse does with one taken by phone. */
 export function ReadBackSheet({ chart, order, drug, unknown, onSave, onClose }: ReadBackProps): ReactNode {
-  const teachable = spellingKindSchema.options.filter((kind) => unknown[kind] && (kind === 'route' || order.phases.length === 1));
+  const teachable = spellingKindSchema.options.filter(
+    (kind) => unknown[kind] && (kind === 'route' || order.phases.length === 1),
+  );
   const [remember, setRemember] = useState(teachable);
   return (
     <Sheet
@@ -87,7 +103,9 @@ export function ReadBackSheet({ chart, order, drug, unknown, onSave, onClose }: 
           key={kind}
           label={t(`remember.${kind}`, { spelling: unknown[kind] ?? '' })}
           value={remember.includes(kind)}
-          onChange={(isOn) => setRemember(isOn ? [...remember, kind] : remember.filter((other) => other !== kind))}
+          onChange={(isOn) =>
+            setRemember(isOn ? [...remember, kind] : remember.filter((other) => other !== kind))
+          }
         />
       ))}
     </Sheet>

@@ -18,7 +18,9 @@ import { useOrderCommand } from './use-order-command';
 
 function Review({ chart, orderId }: { chart: Chart; orderId: Id }): ReactNode {
   const send = useOrderCommand();
-  const waiting = chart.orders.find(({ id, review, status }) => id === orderId && review && status !== 'discontinued');
+  const waiting = chart.orders.find(
+    ({ id, review, status }) => id === orderId && review && status !== 'discontinued',
+  );
   // The form stays on the version that it was opened with, so that nothing typed vanishes unannounced.
   const [seen, setSeen] = useState(waiting);
   if (!seen && waiting) setSeen(waiting);
@@ -66,5 +68,10 @@ export function ReviewOrderScreen({ route }: ScreenProps<'ReviewOrder'>): ReactN
 
 const styles = StyleSheet.create({
   // It stays in view while the form scrolls, but leaves room for the keyboard.
-  original: { maxHeight: '22%', marginHorizontal: space.m, marginVertical: space.s, paddingVertical: space.s },
+  original: {
+    maxHeight: '22%',
+    marginHorizontal: space.m,
+    marginVertical: space.s,
+    paddingVertical: space.s,
+  },
 });

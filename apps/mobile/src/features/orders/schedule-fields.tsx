@@ -66,7 +66,10 @@ function AsNeededFields({ control, step }: StepProps): ReactNode {
 
 export function ScheduleFields({ control, step }: StepProps): ReactNode {
   const { wardTimes } = useWorkingSet().facility;
-  const [kind, chosen, lasts] = useWatch({ control, name: [`${step}.kind`, `${step}.schedule`, `${step}.lasts`] });
+  const [kind, chosen, lasts] = useWatch({
+    control,
+    name: [`${step}.kind`, `${step}.schedule`, `${step}.lasts`],
+  });
   const schedule = kind === 'infusion' ? 'continuous' : chosen;
   const usual = wardSchedules.find((name) => name === schedule);
   const hint = usual && t('atTimes', { times: wardTimes[usual].join(', ') });

@@ -21,9 +21,16 @@ function SpellingCard({ taught, onForget }: { taught: Spelling; onForget: () => 
       <Row>
         <Stack gap="none" grow>
           <Text variant="strong">{spelling}</Text>
-          <Text color="muted">{taught.kind === 'route' ? writeRoutes(taught.meaning) : writeSchedule(taught.meaning)}</Text>
+          <Text color="muted">
+            {taught.kind === 'route' ? writeRoutes(taught.meaning) : writeSchedule(taught.meaning)}
+          </Text>
         </Stack>
-        <Button kind="secondary" label={t('forget')} spokenLabel={t('forgetSpelling', { spelling })} onPress={onForget} />
+        <Button
+          kind="secondary"
+          label={t('forget')}
+          spokenLabel={t('forgetSpelling', { spelling })}
+          onPress={onForget}
+        />
       </Row>
     </Card>
   );
@@ -48,7 +55,9 @@ export function SpellingsScreen(): ReactNode {
             keyExtractor={({ kind, spelling }) => kind + spelling}
             renderItem={({ item }) => <SpellingCard taught={item} onForget={() => setChosen(item)} />}
             onRefresh={query.refresh}
-            ListEmptyComponent={<EmptyState icon={SpellCheck} title={t('noSpellings')} message={t('noSpellingsHelp')} />}
+            ListEmptyComponent={
+              <EmptyState icon={SpellCheck} title={t('noSpellings')} message={t('noSpellingsHelp')} />
+            }
           />
         )}
       </Loaded>

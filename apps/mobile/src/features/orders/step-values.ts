@@ -50,17 +50,27 @@ export const emptyStep: StepValues = {
   isAfterPrevious: true,
 };
 
-export const wardSchedules = ['daily', 'twiceDaily', 'threeTimesDaily', 'fourTimesDaily', 'bedtime', 'meals'] as const;
+export const wardSchedules = [
+  'daily',
+  'twiceDaily',
+  'threeTimesDaily',
+  'fourTimesDaily',
+  'bedtime',
+  'meals',
+] as const;
 
 export function dosingValues(dosing: Dosing): Partial<StepValues> {
-  if (dosing.kind !== 'sliding-scale') return { ...dosing, high: dosing.high === dosing.low ? '' : dosing.high };
+  if (dosing.kind !== 'sliding-scale')
+    return { ...dosing, high: dosing.high === dosing.low ? '' : dosing.high };
   const rows = dosing.steps.map(({ fromGlucose, dose }) => ({ fromGlucose: String(fromGlucose), dose }));
   return { kind: dosing.kind, rows, toGlucose: String(dosing.toGlucose ?? '') };
 }
 
 function intervalValues(minutes: number | null): Partial<StepValues> {
   if (minutes === null) return {};
-  return minutes % 60 === 0 ? { every: String(minutes / 60) } : { every: String(minutes), everyUnit: 'minutes' };
+  return minutes % 60 === 0
+    ? { every: String(minutes / 60) }
+    : { every: String(minutes), everyUnit: 'minutes' };
 }
 
 export function scheduleValues(schedule: Schedule, ward: WardTimes): Partial<StepValues> {
@@ -95,7 +105,12 @@ export function readDecimal(typed: string, field: string, complain: Complain): s
   return '0';
 }
 
-export function readWhole(typed: string, field: string, complain: Complain, [min, max]: [number, number]): number {
+export function readWhole(
+  typed: string,
+  field: string,
+  complain: Complain,
+  [min, max]: [number, number],
+): number {
   const number = /^\d+$/.test(typed.trim()) ? Number(typed) : NaN;
   if (number >= min && number <= max) return number;
   complain(field, t('number.between', { min, max }));
@@ -107,7 +122,11 @@ function readTimes(typed: string, complain: Complain): ClockTime[] {
     .split(/[\s,;]+/)
     .filter(Boolean)
     .map((time) => time.replace(/^(\d{1,2})[:.]?(\d{2})$/, '$1:$2').padStart(5, '0'));
-  if (times.length > 0 && times.length <= 48 && times.every((time) => clockTimeSchema.safeParse(time).success)) {
+  if (
+    times.length > 0 &&
+    times.length <= 48 &&
+    times.every((time) => clockTimeSchema.safeParse(time).success)
+  ) {
     return [...new Set(times)].sort();
   }
   complain('times', t('timesInvalid'));
@@ -123,13 +142,17 @@ export function readDosing(step: StepValues, complain: Complain): Dosing {
       fromGlucose: readWhole(fromGlucose, `rows.${index}.fromGlucose`, complain, GLUCOSE),
       dose: readDecimal(dose, `rows.${index}.dose`, complain),
     }));
-    const toGlucose = step.toGlucose.trim() ? readWhole(step.toGlucose, 'toGlucose', complain, GLUCOSE) : null;
+    const toGlucose = step.toGlucose.trim()
+      ? readWhole(step.toGlucose, 'toGlucose', complain, GLUCOSE)
+      : null;
     return { kind, unit: 'units', steps, toGlucose };
   }
   const low = readDecimal(step.low, 'low', complain);
   const high = step.high.trim() ? readDecimal(step.high, 'high', complain) : low;
   const unit = kind === 'infusion' ? undefined : readUnit(step.unit);
-  const range = unit ? { low, high, unit } : kind === 'infusion' && readQuantity({ low, high, unit: step.unit }).rate;
+  const range = unit
+    ? { low, high, unit }
+    : kind === 'infusion' && readQuantity({ low, high, unit: step.unit }).rate;
   if (!range) complain('unit', t(step.unit ? 'unitUnknown' : 'unitMissing'));
   return { kind, ...(range || { low, high, unit: step.unit }) };
 }
@@ -153,7 +176,9 @@ export function readSchedule(step: StepValues, ward: WardTimes, complain: Compla
         kind: 'as-needed',
         indication: step.indication.trim() || null,
         minIntervalMinutes: step.every.trim() ? minutes() : null,
-        maxDosesPerDay: step.maxDosesPerDay.trim() ? readWhole(step.maxDosesPerDay, 'maxDosesPerDay', complain, [1, 99]) : null,
+        maxDosesPerDay: step.maxDosesPerDay.trim()
+          ? readWhole(step.maxDosesPerDay, 'maxDosesPerDay', complain, [1, 99])
+          : null,
       };
     case 'clock':
       return {

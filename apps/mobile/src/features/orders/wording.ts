@@ -42,4 +42,3 @@ export function routeLabel(route: Route): string {
 export function writeRoutes(routes: readonly Route[]): string {
   return routes.map(routeLabel).join(' / ');
 }
-

@@ -38,7 +38,16 @@ function toCells(row: PreviewRow, zone: Zone): string[] {
   });
   if (dueAt.length > DOSES_SHOWN) due.push(`${dueAt.length - DOSES_SHOWN} more`);
   const amount = dose && writeRange({ low: String(dose.low), high: String(dose.high), unit: dose.unit });
-  const cells = [id, outcome, drug, amount, routes.join('/'), asNeeded ? 'as needed' : due.join(', '), allergy, reason];
+  const cells = [
+    id,
+    outcome,
+    drug,
+    amount,
+    routes.join('/'),
+    asNeeded ? 'as needed' : due.join(', '),
+    allergy,
+    reason,
+  ];
   // A hospital's text must not move the cursor or recolour the terminal.
   return cells.map((cell) => (cell ?? '').replace(/\p{C}/gu, ' '));
 }
@@ -46,10 +55,22 @@ function toCells(row: PreviewRow, zone: Zone): string[] {
 function toTable(rows: PreviewRow[], zone: Zone): string {
   const heading = ['Id', 'Outcome', 'Drug', 'Dose', 'Route', `Due (${zone.name})`, 'Allergy', 'Reason'];
   const lines = [heading, ...rows.map((row) => toCells(row, zone))];
-  const widths = heading.map((_, column) => lines.reduce((most, cells) => Math.max(most, cells[column]?.length ?? 0), 0));
-  const table = lines.map((cells) => cells.map((cell, column) => cell.padEnd(widths[column] ?? 0)).join('  ').trimEnd());
-  const count = (outcome: PreviewRow['outcome']): number => rows.filter((row) => row.outcome === outcome).length;
-  return [...table, '', `${count('ready')} ready, ${count('review')} for review, ${count('skipped')} skipped`].join('\n');
+  const widths = heading.map((_, column) =>
+    lines.reduce((most, cells) => Math.max(most, cells[column]?.length ?? 0), 0),
+  );
+  const table = lines.map((cells) =>
+    cells
+      .map((cell, column) => cell.padEnd(widths[column] ?? 0))
+      .join('  ')
+      .trimEnd(),
+  );
+  const count = (outcome: PreviewRow['outcome']): number =>
+    rows.filter((row) => row.outcome === outcome).length;
+  return [
+    ...table,
+    '',
+    `${count('ready')} ready, ${count('review')} for review, ${count('skipped')} skipped`,
+  ].join('\n');
 }
 
 async function preview(files: string[], options: PreviewOptions): Promise<void> {
@@ -63,7 +84,10 @@ async function preview(files: string[], options: PreviewOptions): Promise<void> 
 export const orderCommands: Command[] = [
   new Command('preview')
     .description('Show what the import would make of FHIR medication orders. It needs no database.')
-    .argument('<files...>', 'FHIR resources, Bundles or NDJSON, with their Medications and AllergyIntolerances')
+    .argument(
+      '<files...>',
+      'FHIR resources, Bundles or NDJSON, with their Medications and AllergyIntolerances',
+    )
     .requiredOption('--zone <zone>', "the facility's time zone, such as America/New_York")
     .option('--at <instant>', 'list the doses due from this instant (default: now)')
     .option('--hours <number>', 'list the doses due for this many hours', readHours, 24)

@@ -23,7 +23,10 @@ import { changeOrder, createOrder, reviewOrder } from './store.ts';
 
 type SeenOrder = InputOf<typeof reopenOrderReview>;
 
-async function lockOrder(ctx: CallerContext, seen: SeenOrder): Promise<{ patient: Patient; order: MedOrder }> {
+async function lockOrder(
+  ctx: CallerContext,
+  seen: SeenOrder,
+): Promise<{ patient: Patient; order: MedOrder }> {
   await lockPatient(ctx, seen.patientId);
   const order = await findOrder(ctx, seen);
   if (!order) throw new Problem('not-found', 'This patient has no such order.');
@@ -34,13 +37,22 @@ async function lockOrder(ctx: CallerContext, seen: SeenOrder): Promise<{ patient
   return { patient: await loadPatient(ctx, seen.patientId), order };
 }
 
-function auditOrder(ctx: CallerContext, action: string, patient: Patient, order: MedOrder, reason?: string): Promise<void> {
+function auditOrder(
+  ctx: CallerContext,
+  action: string,
+  patient: Patient,
+  order: MedOrder,
+  reason?: string,
+): Promise<void> {
   const detail = { orderId: order.id, version: order.version, drugName: order.drugName, reason };
   return audit(ctx, { action, patientId: patient.id, unitId: patient.unitId, detail });
 }
 
 /** A pack with the order's own code always passes as the right drug, so the code must not be another drug's. */
-async function identifyDrug(ctx: CallerContext, entered: EnteredOrder): Promise<Pick<OrderContent, 'drug' | 'highAlert'>> {
+async function identifyDrug(
+  ctx: CallerContext,
+  entered: EnteredOrder,
+): Promise<Pick<OrderContent, 'drug' | 'highAlert'>> {
   const { products, terms } = await loadFormulary(ctx.db, ctx.caller.facility.id);
   const named = readDrug(entered.drugName, terms);
   const product = entered.ndcBarcode
@@ -52,10 +64,16 @@ async function identifyDrug(ctx: CallerContext, entered: EnteredOrder): Promise<
     throw new Problem('invalid', `That barcode is for ${product.name}, which is another drug.`);
   }
   const drug = product && isNamed ? drugSchema.parse(product) : named;
-  return { drug, highAlert: entered.highAlert || isHighAlert({ ...(product ?? drug), routes: entered.routes }, terms) };
+  return {
+    drug,
+    highAlert: entered.highAlert || isHighAlert({ ...(product ?? drug), routes: entered.routes }, terms),
+  };
 }
 
-export async function enter(ctx: CallerContext, input: InputOf<typeof enterOrder>): Promise<object> {
+export async function enter(
+  ctx: CallerContext,
+  input: InputOf<typeof enterOrder>,
+): Promise<Record<string, never>> {
   const { patientId, orderId, order: entered } = input;
   await lockPatient(ctx, patientId);
   const taken = await ctx.db.selectFrom('orders').select('id').where('id', '=', orderId).executeTakeFirst();
@@ -63,7 +81,10 @@ export async function enter(ctx: CallerContext, input: InputOf<typeof enterOrder
   const patient = await loadPatient(ctx, patientId);
   if (patient.dischargedAt !== null) throw new Problem('conflict', 'This patient has been discharged.');
   if (!takesOrdersByHand(patient)) {
-    throw new Problem('refused', 'This patient’s orders come from the hospital. Enter them by hand only in downtime.');
+    throw new Problem(
+      'refused',
+      'This patient’s orders come from the hospital. Enter them by hand only in downtime.',
+    );
   }
   const frequency = writeFrequency(entered.phases);
   const doses = entered.phases.map(({ dosing }) => writeDosing(dosing)).join(', ');
@@ -76,11 +97,19 @@ export async function enter(ctx: CallerContext, input: InputOf<typeof enterOrder
     originalText: [entered.drugName, doses, entered.routes.join('/'), frequency].join(', '),
     review: null,
   };
-  await auditOrder(ctx, 'order-entered', patient, await createOrder(ctx, patient, content, { id: orderId, externalId: null }));
+  await auditOrder(
+    ctx,
+    'order-entered',
+    patient,
+    await createOrder(ctx, patient, content, { id: orderId, externalId: null }),
+  );
   return {};
 }
 
-export async function stop(ctx: CallerContext, input: InputOf<typeof stopOrder>): Promise<object> {
+export async function stop(
+  ctx: CallerContext,
+  input: InputOf<typeof stopOrder>,
+): Promise<Record<string, never>> {
   const { patient, order } = await lockOrder(ctx, input);
   if (order.externalId !== null) throw new Problem('refused', 'Only the hospital can stop its own orders.');
   const stopped = await changeOrder(ctx, patient, order, { status: 'discontinued' });
@@ -88,13 +117,20 @@ export async function stop(ctx: CallerContext, input: InputOf<typeof stopOrder>)
   return {};
 }
 
-export async function complete(ctx: CallerContext, input: InputOf<typeof completeOrder>): Promise<object> {
+export async function complete(
+  ctx: CallerContext,
+  input: InputOf<typeof completeOrder>,
+): Promise<Record<string, never>> {
   const { patient, order } = await lockOrder(ctx, input);
   const { order: entered, remember } = input;
   if (!order.review) throw new Problem('conflict', 'This order no longer waits for review.');
   const drug = lacksDrug(order)
     ? await identifyDrug(ctx, entered)
-    : { drugName: order.drugName, ndcBarcode: order.ndcBarcode, highAlert: order.highAlert || entered.highAlert };
+    : {
+        drugName: order.drugName,
+        ndcBarcode: order.ndcBarcode,
+        highAlert: order.highAlert || entered.highAlert,
+      };
   const changes = { ...entered, ...drug, frequency: writeFrequency(entered.phases), review: null };
   await auditOrder(ctx, 'order-reviewed', patient, await reviewOrder(ctx, patient, order, changes));
 
@@ -104,7 +140,8 @@ export async function complete(ctx: CallerContext, input: InputOf<typeof complet
   }
   if (frequency && remember.includes('frequency')) {
     const [phase, ...others] = entered.phases;
-    if (!phase || others.length > 0) throw new Problem('invalid', 'A frequency cannot be remembered from several steps.');
+    if (!phase || others.length > 0)
+      throw new Problem('invalid', 'A frequency cannot be remembered from several steps.');
     const { schedule } = phase;
     // The indication is this patient's own.
     const meaning = schedule.kind === 'as-needed' ? { ...schedule, indication: null } : schedule;
@@ -113,13 +150,18 @@ export async function complete(ctx: CallerContext, input: InputOf<typeof complet
   return {};
 }
 
-export async function reopen(ctx: CallerContext, seen: SeenOrder): Promise<object> {
+export async function reopen(ctx: CallerContext, seen: SeenOrder): Promise<Record<string, never>> {
   const { patient, order } = await lockOrder(ctx, seen);
   const [phase, ...others] = order.phases;
   if (order.externalId === null) throw new Problem('refused', 'Stop this order, and enter it again.');
   if (!phase) throw new Problem('conflict', 'This order already waits for review.');
   const draft = others.length === 0 ? { draft: { ...phase, unknown: {} } } : {};
   const review = { code: 'reopened', message: 'A charge nurse sent this order back to review.', ...draft };
-  await auditOrder(ctx, 'order-reopened', patient, await reviewOrder(ctx, patient, order, { phases: [], frequency: '', review }));
+  await auditOrder(
+    ctx,
+    'order-reopened',
+    patient,
+    await reviewOrder(ctx, patient, order, { phases: [], frequency: '', review }),
+  );
   return {};
 }

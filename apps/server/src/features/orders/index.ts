@@ -32,6 +32,7 @@ export const orders: ServerFeature = {
   ],
   onStayChange: async (ctx, { change, patient, fromUnitId }) => {
     if (change === 'discharged') await endOrders(ctx, patient, () => true);
-    if (change === 'transferred') for (const id of [fromUnitId, patient.unitId]) ctx.hint(`unit:${id}`, ORDER_REVIEWS);
+    if (change === 'transferred')
+      for (const id of [fromUnitId, patient.unitId]) ctx.hint(`unit:${id}`, ORDER_REVIEWS);
   },
 };

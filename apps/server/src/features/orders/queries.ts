@@ -59,7 +59,12 @@ export async function ordersAwaitingReview(
     .select('unitId')
     .where('awaitsReview', '=', sql.lit(true))
     .whereRef('orderVersions.version', '=', 'orders.version')
-    .where((row) => row.or([row('unitId', '=', anyOf(scope.unitIds)), row('orders.patientId', '=', anyOf(scope.patientIds))]))
+    .where((row) =>
+      row.or([
+        row('unitId', '=', anyOf(scope.unitIds)),
+        row('orders.patientId', '=', anyOf(scope.patientIds)),
+      ]),
+    )
     .orderBy('changedAt')
     .execute();
   return rows.map((row) => ({ ...toOrder(row), unitId: row.unitId }));

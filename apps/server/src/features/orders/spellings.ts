@@ -19,7 +19,12 @@ export async function rememberSpelling(ctx: CallerContext, decided: Spelling): P
   const decision = { meaning: JSON.stringify(decided.meaning), decidedBy: userId, decidedAt: ctx.now };
   await ctx.db
     .insertInto('orderSpellings')
-    .values({ facilityId: facility.id, kind: decided.kind, spelling: normalise(decided.spelling), ...decision })
+    .values({
+      facilityId: facility.id,
+      kind: decided.kind,
+      spelling: normalise(decided.spelling),
+      ...decision,
+    })
     .onConflict((conflict) => conflict.columns(['facilityId', 'kind', 'spelling']).doUpdateSet(decision))
     .execute();
   await audit(ctx, { action: 'spelling-remembered', detail: decided });
@@ -29,7 +34,7 @@ export async function rememberSpelling(ctx: CallerContext, decided: Spelling): P
 export async function forgetSpelling(
   ctx: CallerContext,
   { kind, spelling }: Pick<Spelling, 'kind' | 'spelling'>,
-): Promise<object> {
+): Promise<Record<string, never>> {
   const facilityId = ctx.caller.facility.id;
   await ctx.db
     .deleteFrom('orderSpellings')

@@ -13,7 +13,10 @@ function readOne({ value, comparator, unit, code }: Quantity = {}, per = ''): St
 }
 
 function readRange({ low, high }: { low?: Quantity; high?: Quantity }): Statement {
-  const [from, to] = [readOne(low?.unit ?? low?.code ? low : { ...high, value: low?.value }), readOne(high)];
+  const [from, to] = [
+    readOne((low?.unit ?? low?.code) ? low : { ...high, value: low?.value }),
+    readOne(high),
+  ];
   if (from.dose && from.dose.unit === to.dose?.unit && from.dose.isPerKilogram === to.dose.isPerKilogram) {
     return { dose: { ...to.dose, low: from.dose.low } };
   }
@@ -28,12 +31,18 @@ function readRatio({ numerator, denominator }: NonNullable<DoseAndRate['rateRati
   if (minutes >= DAY_MINUTES) return { doubt: 'daily-total' };
   const hourly = Number(((numerator.value * 60) / minutes).toPrecision(12));
   // A pump cannot be set to a third of a millilitre, and how to round is the prescriber's call.
-  return hourly === Number(hourly.toFixed(4)) ? readOne({ ...numerator, value: hourly }, '/h') : { doubt: 'no-rate' };
+  return hourly === Number(hourly.toFixed(4))
+    ? readOne({ ...numerator, value: hourly }, '/h')
+    : { doubt: 'no-rate' };
 }
 
 function readEntry({ doseQuantity, doseRange, rateQuantity, rateRange, rateRatio }: DoseAndRate): Sig {
   const doses = [doseQuantity && readOne(doseQuantity), doseRange && readRange(doseRange)];
-  const rates = [rateQuantity && readOne(rateQuantity), rateRange && readRange(rateRange), rateRatio && readRatio(rateRatio)];
+  const rates = [
+    rateQuantity && readOne(rateQuantity),
+    rateRange && readRange(rateRange),
+    rateRatio && readRatio(rateRatio),
+  ];
   if (rates.some((rate) => rate?.dose)) return [{ doubt: 'unknown-unit' }];
   return [...doses, ...rates].filter((read) => read !== undefined);
 }
@@ -42,7 +51,9 @@ function readEntry({ doseQuantity, doseRange, rateQuantity, rateRange, rateRatio
 function readDoses(entries: DoseAndRate[]): Sig {
   const isOrdered = ({ type }: DoseAndRate): boolean => /^ordered$/i.test(spellingOf(type) ?? 'ordered');
   const ordered = entries.filter(isOrdered).flatMap(readEntry);
-  const calculated = entries.filter(({ type }) => /^calculated$/i.test(spellingOf(type) ?? '')).flatMap(readEntry);
+  const calculated = entries
+    .filter(({ type }) => /^calculated$/i.test(spellingOf(type) ?? ''))
+    .flatMap(readEntry);
   if (ordered.length === 0) return calculated.length > 0 ? calculated : entries.flatMap(readEntry);
   return [...ordered, ...calculated.filter(({ doubt }) => !doubt)];
 }
@@ -50,13 +61,18 @@ function readDoses(entries: DoseAndRate[]): Sig {
 function readDailyLimit({ numerator, denominator }: NonNullable<Dosage['maxDosePerPeriod']>): Statement {
   const { dose } = readOne(numerator);
   if (toMinutes(denominator) !== DAY_MINUTES) return { doubt: 'unread-limit' };
-  if (/^\{?doses?\}?$/i.test(numerator?.unit ?? numerator?.code ?? '')) return { maxDosesPerDay: numerator?.value };
-  return dose && !dose.isPerKilogram ? { maxPerDay: { value: dose.high, unit: dose.unit } } : { doubt: 'unread-limit' };
+  if (/^\{?doses?\}?$/i.test(numerator?.unit ?? numerator?.code ?? ''))
+    return { maxDosesPerDay: numerator?.value };
+  return dose && !dose.isPerKilogram
+    ? { maxPerDay: { value: dose.high, unit: dose.unit } }
+    : { doubt: 'unread-limit' };
 }
 
 function readDoseLimit(limit: Quantity): Statement {
   const { dose } = readOne(limit);
-  return dose && !dose.isPerKilogram ? { maxPerDose: { value: dose.high, unit: dose.unit } } : { doubt: 'unread-limit' };
+  return dose && !dose.isPerKilogram
+    ? { maxPerDose: { value: dose.high, unit: dose.unit } }
+    : { doubt: 'unread-limit' };
 }
 
 export function readAmounts(dosage: Dosage): Sig {

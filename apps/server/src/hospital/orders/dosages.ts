@@ -37,7 +37,8 @@ function confirmOnly(step: Step, { sig, unread }: Reading, setting: PlanSetting)
   const [without, withWords] = [harmless, sig].map((added) =>
     attempt(() => toPlan([{ ...step, sig: [...step.sig, ...added] }], setting)),
   );
-  const isSettled = withWords instanceof Uncertain ? !(without instanceof Uncertain) : isDeepStrictEqual(without, withWords);
+  const isSettled =
+    withWords instanceof Uncertain ? !(without instanceof Uncertain) : isDeepStrictEqual(without, withWords);
   return isSettled ? sig : [...sig, { doubt: 'unread-words', quoted: unread.slice(0, 12).join(' ') }];
 }
 
@@ -59,16 +60,21 @@ function withWords(step: Step, words: Reading, remarks: Remarks, setting: PlanSe
 function readDuration({ timing }: Dosage, step: Step, { wardTimes }: PlanSetting): Sig {
   const { duration: value, durationUnit: code } = timing?.repeat ?? {};
   const schedule = attempt(() => toSchedule(step.sig, wardTimes));
-  if (!value || code === 's' || step.endsAt || schedule instanceof Uncertain || schedule.kind === 'once') return [];
+  if (!value || code === 's' || step.endsAt || schedule instanceof Uncertain || schedule.kind === 'once')
+    return [];
   const minutes = toMinutes({ value: Math.min(value, 10_000), code });
   if (minutes && schedule.kind === 'continuous') return [{ forMinutes: minutes }];
-  const gap = schedule.kind === 'as-needed' ? (schedule.minIntervalMinutes ?? 24 * 60) : shortestGapMinutes(schedule);
+  const gap =
+    schedule.kind === 'as-needed' ? (schedule.minIntervalMinutes ?? 24 * 60) : shortestGapMinutes(schedule);
   return minutes && minutes < gap ? [] : [{ doubt: 'unclear-dates' }];
 }
 
 export function remarksOn({ additionalInstruction = [], patientInstruction, text }: Dosage): string[] {
-  const forPatient = patientInstruction && text?.includes(patientInstruction) ? undefined : patientInstruction;
-  return [...additionalInstruction.map((one) => spellingOf(one)), forPatient].flatMap((remark) => remark || []);
+  const forPatient =
+    patientInstruction && text?.includes(patientInstruction) ? undefined : patientInstruction;
+  return [...additionalInstruction.map((one) => spellingOf(one)), forPatient].flatMap(
+    (remark) => remark || [],
+  );
 }
 
 /** A dispensing period that is given to the minute is an inpatient system's start and stop. */
@@ -98,11 +104,14 @@ function readDosage(dosage: Dosage, index: number, request: Request, setting: Do
     ? directions.steps.slice(index, index + 1)
     : directions.steps;
   const step = withWords(coded, first, remarks, setting);
-  if (priority === 'stat' && index === 0 && statesFrequency(step.sig)) step.sig.push({ hasFirstDoseAtStart: true });
+  if (priority === 'stat' && index === 0 && statesFrequency(step.sig))
+    step.sig.push({ hasFirstDoseAtStart: true });
   step.sig.push(...readDuration(dosage, step, setting));
 
-  const isListOfEvents = event.length > 0 && !statesRepeats(step.sig) && event.every((at) => at.includes('T'));
-  const isUnclear = later.length > 0 ? statesDose(amounts) || statesRepeats(timing) : event.length > 1 && !isListOfEvents;
+  const isListOfEvents =
+    event.length > 0 && !statesRepeats(step.sig) && event.every((at) => at.includes('T'));
+  const isUnclear =
+    later.length > 0 ? statesDose(amounts) || statesRepeats(timing) : event.length > 1 && !isListOfEvents;
   if (isUnclear) return [{ ...step, sig: [...step.sig, { doubt: 'unclear-steps' }] }];
   if (later.length > 0) {
     const next = { ...coded, startsAt: null, isAfterPrevious: true };

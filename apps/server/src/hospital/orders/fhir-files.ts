@@ -24,9 +24,12 @@ function unpack(value: unknown, where: string, fullUrl?: string, depth = 0): Fou
   if (data.resourceType !== 'Bundle') return [{ resource: value as Resource, fullUrl }];
   const { data: bundle } = bundleSchema.safeParse(value);
   if (!bundle) throw new Problem('invalid', `${where} is a Bundle whose entry is not a list of entries.`);
-  if (depth === MAX_BUNDLE_DEPTH) throw new Problem('too-large', `${where}: Bundles nest more than ${MAX_BUNDLE_DEPTH} deep.`);
+  if (depth === MAX_BUNDLE_DEPTH)
+    throw new Problem('too-large', `${where}: Bundles nest more than ${MAX_BUNDLE_DEPTH} deep.`);
   return bundle.entry.flatMap((entry, index) =>
-    entry.resource === undefined ? [] : unpack(entry.resource, `${where}, entry ${index + 1}`, entry.fullUrl, depth + 1),
+    entry.resource === undefined
+      ? []
+      : unpack(entry.resource, `${where}, entry ${index + 1}`, entry.fullUrl, depth + 1),
   );
 }
 
@@ -42,7 +45,10 @@ function unpackParsed(value: unknown, where: string): FoundResource[] {
   if (value instanceof Error) {
     // The parser's own message quotes the file, which holds patient data.
     const position = /\(line \d+ column \d+\)$/.exec(value.message)?.[0];
-    throw new Problem('invalid', `${[where, position].filter(Boolean).join(' ')} is not valid JSON in UTF-8. Give FHIR resources, Bundles or NDJSON.`);
+    throw new Problem(
+      'invalid',
+      `${[where, position].filter(Boolean).join(' ')} is not valid JSON in UTF-8. Give FHIR resources, Bundles or NDJSON.`,
+    );
   }
   if (!Array.isArray(value)) return unpack(value, where);
   return value.flatMap((item, index) => unpack(item, `${where}, item ${index + 1}`));
@@ -51,9 +57,14 @@ function unpackParsed(value: unknown, where: string): FoundResource[] {
 async function readText(file: string): Promise<string> {
   try {
     const bytes = await readFile(file);
-    return new TextDecoder().decode(file.endsWith('.gz') ? gunzipSync(bytes, { maxOutputLength: MAX_BYTES }) : bytes);
+    return new TextDecoder().decode(
+      file.endsWith('.gz') ? gunzipSync(bytes, { maxOutputLength: MAX_BYTES }) : bytes,
+    );
   } catch (error) {
-    throw new Problem('invalid', `Cannot read ${file}: ${error instanceof Error ? error.message : 'no reason given'}.`);
+    throw new Problem(
+      'invalid',
+      `Cannot read ${file}: ${error instanceof Error ? error.message : 'no reason given'}.`,
+    );
   }
 }
 
@@ -64,5 +75,7 @@ export async function readFhirFile(file: string): Promise<FoundResource[]> {
   const first = lines.find((line) => line.trim());
   if (first === undefined) throw new Problem('invalid', `${file} is empty.`);
   if (parse(first) instanceof Error) return unpackParsed(parse(text), file);
-  return lines.flatMap((line, index) => (line.trim() ? unpackParsed(parse(line), `${file}, line ${index + 1}`) : []));
+  return lines.flatMap((line, index) =>
+    line.trim() ? unpackParsed(parse(line), `${file}, line ${index + 1}`) : [],
+  );
 }

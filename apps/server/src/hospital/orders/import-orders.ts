@@ -21,12 +21,22 @@ export interface HospitalOrder {
   medication: Medication | undefined;
   /** The Medications that are the ingredients of a mixture. */
   parts?: Medication[];
+  /** It is still active, but belongs to a stay that has ended. */
+  isFromEarlierStay?: boolean;
 }
 
 /** Of what a prescriber decides. It leaves out our own reading, which changes as the facility teaches us. */
 function digestOf(request: MedicationRequest, { drugName, ndcBarcode }: OrderContent): string {
   const { dosageInstruction, note, priority, modifierExtension, dispenseRequest } = request;
-  const decided = [drugName, ndcBarcode, dosageInstruction, note, priority, modifierExtension, dispenseRequest?.validityPeriod];
+  const decided = [
+    drugName,
+    ndcBarcode,
+    dosageInstruction,
+    note,
+    priority,
+    modifierExtension,
+    dispenseRequest?.validityPeriod,
+  ];
   return hash('sha256', stringify(decided), 'base64');
 }
 
@@ -45,11 +55,20 @@ export async function importOrders(
   const stated = new Map<string, StatedOrder>();
   const products: ProductEntry[] = [];
   const skipped = new Set<string | null>();
-  for (const { request, medication, parts = [] } of orders) {
+  for (const { request, medication, parts = [], isFromEarlierStay } of orders) {
     const findMedication = (to: Reference): Medication | undefined =>
-      to.reference === request.medicationReference?.reference ? medication : parts.find((part) => pointsAt(part)(to));
+      to.reference === request.medicationReference?.reference
+        ? medication
+        : parts.find((part) => pointsAt(part)(to));
     const firstSeenAt = known.get(request.id)?.firstSeenAt ?? ctx.now;
-    const reading = readOrder(request, { ...facility, spellings, formulary, findMedication, firstSeenAt });
+    const reading = readOrder(request, {
+      ...facility,
+      spellings,
+      formulary,
+      findMedication,
+      firstSeenAt,
+      isFromEarlierStay,
+    });
     if (reading.outcome !== 'skipped') {
       const { content, product } = reading;
       if (product) products.push(product);

@@ -1,4 +1,4 @@
-import { drugSchema, type Formulary, ingredientKey } from '@bedside/clinical/drugs';
+import { drugSchema, type Formulary } from '@bedside/clinical/drugs';
 import { describesPack, type Doubt } from '@bedside/clinical/orders';
 import type { Medication, MedicationRequest, Reference } from '@medplum/fhirtypes';
 import { type MedicationSources, type ReadMedication, readMedication } from '../medication.ts';
@@ -12,21 +12,42 @@ export interface DrugSetting {
 export type OrderedDrug = ReadMedication & { doubt?: Extract<Doubt, 'no-drug' | 'medication-missing'> };
 
 /** Adds the strength and form that some hospitals give only in the dosage's text: "20 mEq ER Tablet". */
-function withPack(medication: Medication, pack: string | undefined, sources: MedicationSources): ReadMedication {
+function withPack(
+  medication: Medication,
+  pack: string | undefined,
+  sources: MedicationSources,
+): ReadMedication {
   const bare = readMedication(medication, sources);
-  if (!pack || !medication.code || !describesPack(pack) || bare.drug.ingredients.some(({ strength }) => strength)) return bare;
-  const full = readMedication({ ...medication, code: { ...medication.code, text: `${bare.name} ${pack}` } }, sources);
-  const isSameDrug = ingredientKey(full.drug) === ingredientKey(bare.drug) && full.drug.isFullyResolved;
+  if (
+    !pack ||
+    !medication.code ||
+    !describesPack(pack) ||
+    bare.drug.ingredients.some(({ strength }) => strength)
+  )
+    return bare;
+  const full = readMedication(
+    { ...medication, code: { ...medication.code, text: `${bare.name} ${pack}` } },
+    sources,
+  );
+  const isSameDrug =
+    full.drug.ingredients.length === bare.drug.ingredients.length && full.drug.isFullyResolved;
   return isSameDrug ? full : bare;
 }
 
 function find(resource: MedicationRequest, request: Request | undefined, setting: DrugSetting): OrderedDrug {
-  const { medicationCodeableConcept: code, medicationReference: { reference, display } = {}, contained } = resource;
+  const {
+    medicationCodeableConcept: code,
+    medicationReference: { reference, display } = {},
+    contained,
+  } = resource;
   const resolve: MedicationSources['resolve'] = (to) =>
-    to.startsWith('#') ? contained?.find(({ id }) => `#${id}` === to) : setting.findMedication({ reference: to });
+    to.startsWith('#')
+      ? contained?.find(({ id }) => `#${id}` === to)
+      : setting.findMedication({ reference: to });
   const sources = { ...setting.formulary, resolve, display };
   const medication = reference ? resolve(reference) : ({ resourceType: 'Medication', code } as const);
-  if (medication?.resourceType !== 'Medication') return { ...readMedication({}, sources), doubt: 'medication-missing' };
+  if (medication?.resourceType !== 'Medication')
+    return { ...readMedication({}, sources), doubt: 'medication-missing' };
   const read = withPack(medication, request?.dosageInstruction?.[0]?.text, sources);
   return read.name ? read : { ...read, doubt: 'no-drug' };
 }
@@ -35,10 +56,15 @@ function find(resource: MedicationRequest, request: Request | undefined, setting
 const UNSTORABLE = /\\u(0000|d[89a-f])/;
 
 /** The drug of a request, whether its Medication is contained, referenced, only named or missing. */
-export function readOrderedDrug(resource: MedicationRequest, request: Request | undefined, setting: DrugSetting): OrderedDrug {
+export function readOrderedDrug(
+  resource: MedicationRequest,
+  request: Request | undefined,
+  setting: DrugSetting,
+): OrderedDrug {
   try {
     const ordered = find(resource, request, setting);
-    if (!UNSTORABLE.test(JSON.stringify(ordered))) return { ...ordered, drug: drugSchema.parse(ordered.drug) };
+    if (!UNSTORABLE.test(JSON.stringify(ordered)))
+      return { ...ordered, drug: drugSchema.parse(ordered.drug) };
   } catch {
     // A Medication that is not valid FHIR is no better than a missing one.
   }

@@ -1,6 +1,5 @@
 import { checkAllergies } from '@bedside/clinical/drugs';
 import { type Dosing, phaseAt, type Route, scheduledDoses, type Span } from '@bedside/clinical/orders';
-import { allergyList } from '@bedside/clinical/patients';
 import { policy } from '@bedside/clinical/policy';
 import type { Instant, Zone } from '@bedside/clinical/time';
 import type { AllergyIntolerance, MedicationRequest, Reference, Resource } from '@medplum/fhirtypes';
@@ -38,8 +37,11 @@ function toRow(
   const { drugName: name, drug } = reading.content;
   const { phases = [], routes = [], review = null } = reading.outcome === 'skipped' ? {} : reading.content;
   const isOnHold = request.status === 'on-hold';
-  const doses = isOnHold ? [] : scheduledDoses({ phases, firstSeenAt: span.from, pauses: [] }, span, setting.zone);
+  const doses = isOnHold
+    ? []
+    : scheduledDoses({ phases, firstSeenAt: span.from, pauses: [] }, span, setting.zone);
   const phase = doses[0]?.phase ?? phaseAt({ phases }, span.from) ?? phases[0];
+  const { allergyStatus, allergies: listed } = readAllergies(allergies);
   const cause = reading.outcome === 'skipped' ? reading.cause : review;
   return {
     outcome: reading.outcome,
@@ -50,7 +52,7 @@ function toRow(
     routes,
     asNeeded: (phase ?? review?.draft)?.schedule?.kind === 'as-needed',
     dueAt: doses.map(({ dueAt }) => dueAt),
-    allergy: checkAllergies(allergyList(readAllergies(allergies), []), [{ name, drug }]).result,
+    allergy: checkAllergies({ status: allergyStatus, allergies: listed }, [{ name, drug }]).result,
   };
 }
 
@@ -62,14 +64,19 @@ export function previewOrders(found: FoundResource[], span: Span, zone: Zone): P
     if (typeof resource.id === 'string') byAddress.set(`${resource.resourceType}/${resource.id}`, resource);
   }
   /** The resource itself where the files hold it, and otherwise the plainest form of its address. */
-  const resolve = (type: 'Patient' | 'Medication', to: Reference | undefined): Resource | string | undefined => {
+  const resolve = (
+    type: 'Patient' | 'Medication',
+    to: Reference | undefined,
+  ): Resource | string | undefined => {
     if (typeof to?.reference !== 'string') return undefined;
     const id = referencedId(type, to);
     const address = id === undefined ? to.reference.replace('urn:uuid:', `${type}/`) : `${type}/${id}`;
     return byAddress.get(to.reference) ?? byAddress.get(address) ?? address;
   };
   const allergies = Map.groupBy(
-    found.map(({ resource }) => resource).filter((resource) => resource.resourceType === 'AllergyIntolerance'),
+    found
+      .map(({ resource }) => resource)
+      .filter((resource) => resource.resourceType === 'AllergyIntolerance'),
     ({ patient }) => resolve('Patient', patient) ?? null,
   );
   const setting: ReadingSetting = {
@@ -86,6 +93,9 @@ export function previewOrders(found: FoundResource[], span: Span, zone: Zone): P
   return found.flatMap(({ resource, fullUrl }) => {
     if (resource.resourceType !== 'MedicationRequest') return [];
     const own = allergies.get(resolve('Patient', resource.subject) ?? '') ?? [];
-    return { id: typeof resource.id === 'string' ? resource.id : (fullUrl ?? null), ...toRow(resource, own, span, setting) };
+    return {
+      id: typeof resource.id === 'string' ? resource.id : (fullUrl ?? null),
+      ...toRow(resource, own, span, setting),
+    };
   });
 }

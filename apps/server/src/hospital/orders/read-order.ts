@@ -29,6 +29,7 @@ export interface ReadingSetting extends DrugSetting, Pick<Facility, 'zone' | 'wa
   spellings: Spelling[];
   /** The start of an order that carries no date at all. */
   firstSeenAt: Instant;
+  isFromEarlierStay?: boolean;
 }
 
 export type OrderReading =
@@ -42,34 +43,58 @@ function unknownSpellings(steps: Step[]): Draft['unknown'] {
   const unknown: Draft['unknown'] = {};
   for (const kind of spellingKindSchema.options) {
     const { quoted } = steps[0]?.sig.find(({ doubt }) => doubt === `unknown-${kind}`) ?? {};
-    if (quoted && steps.length === 1 && quoted.length <= 100 && !PLACEHOLDER.test(quoted)) unknown[kind] = quoted;
+    if (quoted && steps.length === 1 && quoted.length <= 100 && !PLACEHOLDER.test(quoted))
+      unknown[kind] = quoted;
   }
   return unknown;
 }
 
 function isStat({ priority, dosageInstruction = [] }: Request): boolean {
-  const timings = dosageInstruction.flatMap(({ timing, text }) => [spellingOf(timing?.code), text?.split(/[.;\n] /)[0]]);
+  const timings = dosageInstruction.flatMap(({ timing, text }) => [
+    spellingOf(timing?.code),
+    text?.split(/[.;\n] /)[0],
+  ]);
   return priority === 'stat' || timings.some((words) => /\bstat\b/i.test(words ?? ''));
 }
 
-function readDirections(request: Request, unread: OrderContent, setting: ReadingSetting): Partial<OrderContent> {
+function readDirections(
+  request: Request,
+  unread: OrderContent,
+  setting: ReadingSetting,
+): Partial<OrderContent> {
   const { drug, drugName } = unread;
   const orderedAt = toInstant(timedValidity(request).start ?? request.authoredOn, 'start', setting.zone.name);
-  const dosageSetting: DosageSetting = { ...setting, drug, drugName, orderedAt: orderedAt ?? setting.firstSeenAt };
+  const dosageSetting: DosageSetting = {
+    ...setting,
+    drug,
+    drugName,
+    orderedAt: orderedAt ?? setting.firstSeenAt,
+  };
   const steps = readDosages(request, dosageSetting);
-  const instructions = writeInstructions(request, steps.flatMap(({ sig }) => sig), drugName);
+  const instructions = writeInstructions(
+    request,
+    steps.flatMap(({ sig }) => sig),
+    drugName,
+  );
   const plan = attempt(() => {
+    if (setting.isFromEarlierStay) throw new Uncertain('earlier-stay');
     requireWardOrder(request);
     return toPlan(steps, dosageSetting);
   });
   const cause = unread.review ?? (plan instanceof Uncertain ? plan.review : plan);
   if ('phases' in cause) return { ...cause, instructions, frequency: writeFrequency(cause.phases) };
   const { routes, maxPerDay, ...draft } = toDraft(steps, dosageSetting);
-  return { routes, maxPerDay, instructions, review: { ...cause, draft: { ...draft, unknown: unknownSpellings(steps) } } };
+  return {
+    routes,
+    maxPerDay,
+    instructions,
+    review: { ...cause, draft: { ...draft, unknown: unknownSpellings(steps) } },
+  };
 }
 
 function readRequest(request: Request, unread: OrderContent, setting: ReadingSetting): OrderContent {
-  const codes = request.identifier?.flatMap(({ value = '' }) => (/^.{1,100}$/.test(value) ? value : [])) ?? [];
+  const codes =
+    request.identifier?.flatMap(({ value = '' }) => (/^.{1,100}$/.test(value) ? value : [])) ?? [];
   const transcribed = {
     ...unread,
     labelCodes: codes.slice(0, 20),
@@ -78,7 +103,10 @@ function readRequest(request: Request, unread: OrderContent, setting: ReadingSet
   };
   const read = attempt(() => {
     // What a hospital can send may lie outside what an order can hold, such as a dose every minute.
-    const { data } = orderContentSchema.safeParse({ ...transcribed, ...readDirections(request, unread, setting) });
+    const { data } = orderContentSchema.safeParse({
+      ...transcribed,
+      ...readDirections(request, unread, setting),
+    });
     if (!data) throw new Uncertain('out-of-bounds');
     return data;
   });
@@ -89,7 +117,11 @@ function readRequest(request: Request, unread: OrderContent, setting: ReadingSet
 export function readOrder(resource: MedicationRequest, setting: ReadingSetting): OrderReading {
   const { data: request, error } = requestSchema.safeParse(resource);
   const { name, drug, codes, entry, doubt } = readOrderedDrug(resource, request, setting);
-  const ordered = { drugName: name || 'Unnamed drug', drug, review: doubt ? new Uncertain(doubt).review : null };
+  const ordered = {
+    drugName: name || 'Unnamed drug',
+    drug,
+    review: doubt ? new Uncertain(doubt).review : null,
+  };
   const cause = causeToSkip(standingSchema.parse(resource));
   if (cause) return { outcome: 'skipped', cause, content: ordered };
 
@@ -118,5 +150,9 @@ export function readOrder(resource: MedicationRequest, setting: ReadingSetting):
   const { products, terms } = setting.formulary;
   const flagged = codes[0] ? findProduct(codes[0], products)?.highAlert : null;
   const highAlert = isHighAlert({ ...drug, routes: content.routes, highAlert: flagged }, terms);
-  return { outcome: content.review ? 'review' : 'ready', content: { ...content, highAlert }, product: doubt ? null : entry };
+  return {
+    outcome: content.review ? 'review' : 'ready',
+    content: { ...content, highAlert },
+    product: doubt ? null : entry,
+  };
 }

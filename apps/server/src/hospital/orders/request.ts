@@ -4,7 +4,10 @@ import { z } from 'zod';
 // everything is optional, but a part of the wrong type makes the whole order unreadable.
 
 /** PostgreSQL cannot store a NUL or half of a surrogate pair. */
-const words = z.string().max(10_000).transform((text) => text.replaceAll('\0', '').toWellFormed().trim());
+const words = z
+  .string()
+  .max(10_000)
+  .transform((text) => text.replaceAll('\0', '').toWellFormed().trim());
 
 const wholeNumber = z.int().min(1).max(10_000);
 const decimal = z.number().min(0).max(1e11);
@@ -38,7 +41,9 @@ const repeat = z
   })
   .partial();
 
-const timing = z.object({ modifierExtension, event: z.array(words).max(30), repeat, code: concept }).partial();
+const timing = z
+  .object({ modifierExtension, event: z.array(words).max(30), repeat, code: concept })
+  .partial();
 
 const doseAndRate = z
   .object({

@@ -32,12 +32,15 @@ export function readCodedRoute(route: Concept | undefined, spellings: Spelling[]
   const routes = codesOf(route, SNOMED).flatMap((code) => snomedRoutes.get(code) ?? []);
   const coded = routes.map((one) => ({ routes: [one] }));
   const spelled = spellingOf(route);
-  if (spelled === undefined) return route?.coding && coded.length === 0 ? [{ doubt: 'unknown-route' }] : coded;
+  if (spelled === undefined)
+    return route?.coding && coded.length === 0 ? [{ doubt: 'unknown-route' }] : coded;
   const { sig, unread } = readRoute(spelled);
   if (unread.length === 0) return [...sig, ...coded];
   if (coded.length > 0) return [...coded, { site: spelled }];
   const taught = spellings.find(({ kind, spelling }) => kind === 'route' && spelling === normalise(spelled));
   return [
-    taught?.kind === 'route' ? { routes: taught.meaning, site: spelled } : { doubt: 'unknown-route', quoted: spelled },
+    taught?.kind === 'route'
+      ? { routes: taught.meaning, site: spelled }
+      : { doubt: 'unknown-route', quoted: spelled },
   ];
 }

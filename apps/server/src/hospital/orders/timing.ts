@@ -69,7 +69,9 @@ function readPeriod({ frequency, frequencyMax, period, periodMax, periodUnit }: 
   if (minutes === DAY_MINUTES && (isInDays || times > 1)) return { perDay: times, everyDays: 1, ...range };
   if (minutes === 7 * DAY_MINUTES && times > 1) return { perWeek: times, ...range };
   if (times > 1) return { doubt: 'no-times' };
-  return isInDays ? { perDay: 1, everyDays: minutes / DAY_MINUTES, ...range } : { everyMinutes: minutes, ...range };
+  return isInDays
+    ? { perDay: 1, everyDays: minutes / DAY_MINUTES, ...range }
+    : { everyMinutes: minutes, ...range };
 }
 
 function readRepeat(repeat: Repeat): Sig {
@@ -94,9 +96,15 @@ function readCode(code: Concept | undefined, spellings: Spelling[]): Sig {
   const { sig, unread } = readFrequency(spelled);
   const standard = codesOf(code, ABBREVIATIONS).flatMap((abbreviation) => readFrequency(abbreviation).sig);
   if (unread.length === 0 || sig.some(({ doubt }) => doubt)) return [...sig, ...standard];
-  const taught = spellings.find(({ kind, spelling }) => kind === 'frequency' && spelling === normalise(spelled));
+  const taught = spellings.find(
+    ({ kind, spelling }) => kind === 'frequency' && spelling === normalise(spelled),
+  );
   if (taught?.kind !== 'frequency') return [{ doubt: 'unknown-frequency', quoted: spelled }];
-  return [...restate(taught.meaning), ...standard, ...sig.map(({ count, forMinutes }) => ({ count, forMinutes }))];
+  return [
+    ...restate(taught.meaning),
+    ...standard,
+    ...sig.map(({ count, forMinutes }) => ({ count, forMinutes })),
+  ];
 }
 
 export function readTiming(dosage: Dosage, spellings: Spelling[]): Sig {
@@ -107,5 +115,9 @@ export function readTiming(dosage: Dosage, spellings: Spelling[]): Sig {
   const repeated = readRepeat(repeat).filter(
     ({ perDay, everyDays }) => !(isOnlyAsNeeded && perDay === 1 && everyDays === 1),
   );
-  return [{ isAsNeeded: reason ? true : asNeededBoolean, indication: spellingOf(reason) }, ...repeated, ...coded];
+  return [
+    { isAsNeeded: reason ? true : asNeededBoolean, indication: spellingOf(reason) },
+    ...repeated,
+    ...coded,
+  ];
 }

@@ -3,7 +3,14 @@ import { allStated, describesPack, readDirections, type Sig, writeRange } from '
 import type { MedicationRequest } from '@medplum/fhirtypes';
 import { DateTime } from 'luxon';
 import { remarksOn, timedValidity } from './dosages.ts';
-import { type Dosage, type DoseAndRate, type Quantity, type Repeat, type Request, spellingOf } from './request.ts';
+import {
+  type Dosage,
+  type DoseAndRate,
+  type Quantity,
+  type Repeat,
+  type Request,
+  spellingOf,
+} from './request.ts';
 
 type Part = string | number | false | undefined;
 
@@ -29,7 +36,11 @@ function writeRatio({ numerator, denominator }: DoseAndRate['rateRatio'] = {}): 
 
 function writeAmounts(entry: DoseAndRate): string {
   const dose = join([writeQuantity(entry.doseQuantity), writeBetween(entry.doseRange)]);
-  const rate = join([writeQuantity(entry.rateQuantity), writeBetween(entry.rateRange), writeRatio(entry.rateRatio)]);
+  const rate = join([
+    writeQuantity(entry.rateQuantity),
+    writeBetween(entry.rateRange),
+    writeRatio(entry.rateRatio),
+  ]);
   const type = spellingOf(entry.type)?.toLowerCase() ?? 'ordered';
   return join([dose, labelled('at', rate), type !== 'ordered' && `(${type})`]);
 }
@@ -84,11 +95,20 @@ export function writeOriginal(request: Request, drugName: string, zone: string):
 /** For a request that is not valid FHIR: whatever words and numbers its dosage holds. */
 export function writeUnreadable({ dosageInstruction }: MedicationRequest, drugName: string): string {
   const raw = inspect(dosageInstruction ?? '', { depth: 8, breakLength: Infinity, compact: true });
-  return lines([drugName, raw.replace(/[[\]{}']/g, '').replace(/\s+/g, ' ').trim().slice(0, 4000).toWellFormed()]);
+  return lines([
+    drugName,
+    raw
+      .replace(/[[\]{}']/g, '')
+      .replace(/\s+/g, ' ')
+      .trim()
+      .slice(0, 4000)
+      .toWellFormed(),
+  ]);
 }
 
 /** Codes that say more than a route and a time can hold: "IV push", "before meals", "while awake". */
-const SAYS_HOW = /push|bolus|piggy|pb\b|ivp|neb|swish|swab|[gj].?tube|meal|breakfast|lunch|dinner|[ap]c|w[acm]\b|awake/i;
+const SAYS_HOW =
+  /push|bolus|piggy|pb\b|ivp|neb|swish|swab|[gj].?tube|meal|breakfast|lunch|dinner|[ap]c|w[acm]\b|awake/i;
 
 /** What the nurse must still read at the bedside. */
 export function writeInstructions(request: Request, sig: Sig, drugName: string): string | null {
@@ -97,7 +117,10 @@ export function writeInstructions(request: Request, sig: Sig, drugName: string):
   const fromDosages = dosageInstruction.flatMap((dosage) => {
     const { text = '', route, method, site, timing } = dosage;
     const { steps, remarks } = readDirections(describesPack(text) ? '' : text, drugName);
-    const saysMore = remarks.length > 0 || steps.some(({ unread }) => unread.length > 0) || /\b(with|over|empty|in \d|chew|slowly)/i.test(text);
+    const saysMore =
+      remarks.length > 0 ||
+      steps.some(({ unread }) => unread.length > 0) ||
+      /\b(with|over|empty|in \d|chew|slowly)/i.test(text);
     const codes = [spellingOf(route), spellingOf(timing?.code), steps.length > 0 && text];
     return [
       ...codes.filter((code) => code && SAYS_HOW.test(code)),
@@ -105,5 +128,7 @@ export function writeInstructions(request: Request, sig: Sig, drugName: string):
     ];
   });
   const notes = note.map(({ text }) => text);
-  return lines([...allStated(sig, 'site'), rate && `At ${writeRange(rate)}`, ...fromDosages, ...notes]) || null;
+  return (
+    lines([...allStated(sig, 'site'), rate && `At ${writeRange(rate)}`, ...fromDosages, ...notes]) || null
+  );
 }

@@ -6,6 +6,7 @@ const doubts = {
   'unknown-status': 'The hospital does not say whether this is an active order.',
   'unknown-modifier': 'The order carries an extension that may change its meaning.',
   outpatient: 'The order was written for an outpatient visit.',
+  'earlier-stay': 'The order was written during an earlier stay.',
   'no-drug': 'The order names no drug.',
   'medication-missing': 'The drug’s details could not be read from the hospital.',
   'unread-words': 'Part of the directions could not be read.',

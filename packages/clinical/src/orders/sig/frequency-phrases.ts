@@ -66,7 +66,9 @@ export const frequencyPhrases: Phrase[] = [
     doubt: 'as-directed',
   }),
   // Two schedules in one order, and "Mon-Fri", which may be two days or five.
-  phrase(`(?:and|&|\\+|plus|or) (?:${AS_NEEDED})|(?:daily|[btq]id|day) (?:and|&|plus)`, { doubt: 'frequencies-differ' }),
+  phrase(`(?:and|&|\\+|plus|or) (?:${AS_NEEDED})|(?:daily|[btq]id|day) (?:and|&|plus)`, {
+    doubt: 'frequencies-differ',
+  }),
   phrase(`(?<!-)${ANY_WEEKDAY} ?- ?${ANY_WEEKDAY}(?!-)`, { doubt: 'no-times' }),
   phrase(/(?:may repeat|mr) ?(?:x? ?([1-9])(?: times?| doses?)?|once)/, (times = '1') => ({
     count: 1,
@@ -87,7 +89,9 @@ export const frequencyPhrases: Phrase[] = [
   phrase(/qid|qds/, { perDay: 4 }),
 
   phrase(`(?:for|x) ?(\\d{1,3}) ?${PERIOD}`, (number, unit) => ({ forMinutes: toMinutes(number, unit) })),
-  phrase(/(?:for |x ?)?([1-9]\d?) doses?|x ?([1-9]\d?)/, (doses, times) => ({ count: Number(doses ?? times) })),
+  phrase(/(?:for |x ?)?([1-9]\d?) doses?|x ?([1-9]\d?)/, (doses, times) => ({
+    count: Number(doses ?? times),
+  })),
   phrase(/once|1[ -]?time|onetime|1 ?x ?(?:only)?|(?:as a )?single dose/, { count: 1 }),
   phrase(/stat|now|immediately/, { hasFirstDoseAtStart: true }),
   phrase(/cont(?:inuous(?:ly)?)?(?: inf(?:usion)?)?|titrated?(?: to(?: [a-z]+)?)?/, { isContinuous: true }),

@@ -71,7 +71,8 @@ export function readRemarks(texts: string[], drugName: string): Remarks {
     const isPlain = sig.every(({ doubt }) => !doubt);
     remarks.limits.push(...limits);
     if (limits.length === 0 && DAILY_LIMIT.test(sentence)) remarks.limits.push({ doubt: 'unread-limit' });
-    if (CHANGE.test(sentence) && sig.every(({ rate }) => !rate)) remarks.limits.push({ doubt: 'conditional' });
+    if (CHANGE.test(sentence) && sig.every(({ rate }) => !rate))
+      remarks.limits.push({ doubt: 'conditional' });
     if (isPlain && unread.length === 0) remarks.details.push(...sig);
     else {
       if (isPlain && COMMAND.test(sentence)) remarks.hints.push(...sig.filter((said) => statesDose([said])));

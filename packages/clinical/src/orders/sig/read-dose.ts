@@ -45,12 +45,14 @@ function quantity(low = '', lowUnit?: string, high = low, unit = ''): Statement 
 }
 
 function dailyLimit(number = '', unit = ''): Statement | null {
-  if (/^(dose|time)s?$/.test(unit)) return /^[1-9]\d?$/.test(number) ? { maxDosesPerDay: Number(number) } : null;
+  if (/^(dose|time)s?$/.test(unit))
+    return /^[1-9]\d?$/.test(number) ? { maxDosesPerDay: Number(number) } : null;
   const { dose } = quantity(number, undefined, number, unit) ?? {};
   return dose ? { maxPerDay: { value: dose.high, unit: dose.unit } } : null;
 }
 
-export const LIMIT = 'max[a-z]*|nte|(?:do )?not (?:to )?exceed|(?:no|(?:do )?not(?: [a-z]+)?) more than|limit|up to';
+export const LIMIT =
+  'max[a-z]*|nte|(?:do )?not (?:to )?exceed|(?:no|(?:do )?not(?: [a-z]+)?) more than|limit|up to';
 const UP_TO = `(?:(?:up )?to an? )?(?:${LIMIT})(?: (?:more than|dose|dosage|amount|total|of|is|a|to)){0,4}:? ?`;
 const A_DAY = `(?: ?/ ?| (?:per|an?|in|every|each|within) )(?:${DAY})| daily`;
 

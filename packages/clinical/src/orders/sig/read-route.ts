@@ -60,7 +60,10 @@ const sides = new Map([
 function oneSide(side = '', organ = ''): Statement {
   const route = organ === 'eye' ? 'ophthalmic' : organ === 'ear' ? 'otic' : 'nasal';
   const name = route === 'nasal' ? 'nostril' : organ;
-  return { routes: [route], site: `${side === 'left' ? 'Left' : side === 'right' ? 'Right' : 'Each'} ${name}` };
+  return {
+    routes: [route],
+    site: `${side === 'left' ? 'Left' : side === 'right' ? 'Right' : 'Each'} ${name}`,
+  };
 }
 
 const SIDE = '(left|right|both|each)';

@@ -4,15 +4,7 @@ import type { Route } from '../order.ts';
 import { type Doubt, Uncertain } from './doubts.ts';
 
 export type Moment =
-  | 'morning'
-  | 'breakfast'
-  | 'noon'
-  | 'lunch'
-  | 'afternoon'
-  | 'dinner'
-  | 'evening'
-  | 'bedtime'
-  | 'meals';
+  'morning' | 'breakfast' | 'noon' | 'lunch' | 'afternoon' | 'dinner' | 'evening' | 'bedtime' | 'meals';
 
 export interface StatedDose extends AmountRange {
   isPerKilogram: boolean;

@@ -21,8 +21,13 @@ function inUnit(amount: Amount, unit: string, drug: Drug): Decimal | null {
 
 /** Undefined where nothing relates the two units. */
 function areEqual(a: AmountRange, b: AmountRange, drug: Drug): boolean | undefined {
-  for (const [from, to] of [[a, b], [b, a]] as const) {
-    const [low, high] = [from.low, from.high].map((value) => inUnit({ value, unit: from.unit }, to.unit, drug));
+  for (const [from, to] of [
+    [a, b],
+    [b, a],
+  ] as const) {
+    const [low, high] = [from.low, from.high].map((value) =>
+      inUnit({ value, unit: from.unit }, to.unit, drug),
+    );
     if (low && high) return new Big(low).eq(to.low) && new Big(high).eq(to.high);
   }
   return isCountable(a.unit) && isCountable(b.unit) ? a.low === b.low && a.high === b.high : undefined;
@@ -50,7 +55,8 @@ function soleRate(sig: Sig): AmountRange | undefined {
   const isVolume = ({ unit }: AmountRange): boolean => /^m?L\//.test(unit);
   // "5 mcg/kg/min (12 mL/h)" says one rate in two ways.
   const rivals = others.filter((other) => rate && isVolume(other) === isVolume(rate));
-  if (rivals.some((other) => JSON.stringify(other) !== JSON.stringify(rate))) throw new Uncertain('doses-differ');
+  if (rivals.some((other) => JSON.stringify(other) !== JSON.stringify(rate)))
+    throw new Uncertain('doses-differ');
   return rate;
 }
 
@@ -67,7 +73,10 @@ function checkDose(dose: StatedDose, schedule: Schedule | null, drug: Drug): voi
   if (unit === 'units' && isInsulin) throw new Uncertain('sliding-scale');
   if (Number(low) === 0) {
     if (schedule?.kind !== 'as-needed') throw new Uncertain('zero-dose');
-  } else if (unit.endsWith('g') && (drug.ingredients.length > 1 || new Big(low).times(WIDEST_RANGE).lt(high))) {
+  } else if (
+    unit.endsWith('g') &&
+    (drug.ingredients.length > 1 || new Big(low).times(WIDEST_RANGE).lt(high))
+  ) {
     throw new Uncertain('odd-range');
   }
 }
@@ -77,7 +86,8 @@ export function toDosing(sig: Sig, schedule: Schedule | null, routes: Route[], d
   if (rate && (schedule?.kind === 'continuous' || !dose)) {
     checkRange(rate);
     // A patch is named by what it releases in an hour.
-    if (routes.join() === 'transdermal' && schedule?.kind !== 'continuous') return { kind: 'amount', ...rate };
+    if (routes.join() === 'transdermal' && schedule?.kind !== 'continuous')
+      return { kind: 'amount', ...rate };
     if (schedule && schedule.kind !== 'continuous') throw new Uncertain('rate-without-amount');
     if (routes.includes('transdermal')) throw new Uncertain('no-frequency');
     return { kind: 'infusion', ...rate };

@@ -30,7 +30,8 @@ export type Plan = Pick<OrderContent, 'routes' | 'phases' | 'maxPerDay'>;
 function toRoutes(sig: Sig): Route[] {
   const [routes, ...others] = allStated(sig, 'routes');
   if (!routes) throw new Uncertain('no-route');
-  if (others.some((other) => !other.some((route) => routes.includes(route)))) throw new Uncertain('routes-differ');
+  if (others.some((other) => !other.some((route) => routes.includes(route))))
+    throw new Uncertain('routes-differ');
   agreed(allStated(sig, 'site'), 'routes-differ');
   return routes;
 }
@@ -45,7 +46,8 @@ function withExtraDoses(phase: Phase, sig: Sig, { zone }: PlanSetting): Phase[] 
   const { schedule } = phase;
   const repeats = stated(sig, 'mayRepeat');
   if (repeats) {
-    if (schedule.kind === 'as-needed' && !schedule.minIntervalMinutes) return [{ ...phase, count: 1 + repeats }];
+    if (schedule.kind === 'as-needed' && !schedule.minIntervalMinutes)
+      return [{ ...phase, count: 1 + repeats }];
     if (schedule.kind !== 'once') throw new Uncertain('conditional');
     const limits = { indication: 'a repeat dose', minIntervalMinutes: null, maxDosesPerDay: null };
     return [phase, { ...phase, count: repeats, schedule: { kind: 'as-needed', ...limits } }];
@@ -59,7 +61,8 @@ function toPhases(step: Step, previous: Phase | undefined, routes: Route[], sett
   const dosing = toDosing(sig, schedule, routes, setting.drug);
   const beside = previous?.startsAt ?? setting.orderedAt;
   const startsAt =
-    step.startsAt ?? (previous && step.isAfterPrevious ? startAfter(previous, schedule, setting.zone) : beside);
+    step.startsAt ??
+    (previous && step.isAfterPrevious ? startAfter(previous, schedule, setting.zone) : beside);
   if (startsAt === null) throw new Uncertain('unclear-steps');
   const endsAt = endOf(step, startsAt);
   // "Daily for 12 hours" says how long a patch is worn, not how long the course lasts.
@@ -90,10 +93,14 @@ export function toPlan(steps: Step[], setting: PlanSetting): Plan {
   for (const step of steps) {
     const added = toPhases(step, phases.at(-1), routes, setting);
     if (step.isAfterPrevious && step.startsAt === null) {
-      agreed(beside.filter(({ schedule }) => schedule.kind !== 'once').map(({ endsAt }) => endsAt), 'unclear-steps');
+      agreed(
+        beside.filter(({ schedule }) => schedule.kind !== 'once').map(({ endsAt }) => endsAt),
+        'unclear-steps',
+      );
       beside = [];
     }
-    if (beside.some((phase) => added.some((other) => clash(phase, other)))) throw new Uncertain('unclear-steps');
+    if (beside.some((phase) => added.some((other) => clash(phase, other))))
+      throw new Uncertain('unclear-steps');
     beside.push(...added);
     phases.push(...added);
   }
@@ -118,7 +125,9 @@ export function toDraft(steps: Step[], setting: PlanSetting): Omit<Draft, 'unkno
   return {
     routes,
     schedule,
-    dosing: orNull(() => toDosing(despite('unknown-route', 'unknown-frequency'), schedule, routes, setting.drug)),
+    dosing: orNull(() =>
+      toDosing(despite('unknown-route', 'unknown-frequency'), schedule, routes, setting.drug),
+    ),
     startsAt,
     endsAt: step ? orNull(() => endOf(step, startsAt)) : null,
     count: schedule?.kind === 'once' ? null : orNull(() => stated(sig, 'count') ?? null),

@@ -53,7 +53,10 @@ function namedTimes(sig: Sig, ward: WardTimes): ClockTime[] | undefined {
 
 /** The mean time between doses, which every way of saying how often must agree on. */
 function meanMinutes(sig: Sig, times: ClockTime[] | undefined): number | undefined {
-  const perDay = agreed([...allStated(sig, 'perDay'), ...(times ? [times.length] : [])], 'frequencies-differ');
+  const perDay = agreed(
+    [...allStated(sig, 'perDay'), ...(times ? [times.length] : [])],
+    'frequencies-differ',
+  );
   const [everyMinutes, perWeek] = [stated(sig, 'everyMinutes'), stated(sig, 'perWeek')];
   const days = stated(sig, 'everyDays') ?? (perWeek && 7 / perWeek);
   // "Every 48 hours at 09:00" names a time, but not a number of doses a day.
