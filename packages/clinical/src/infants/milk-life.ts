@@ -28,6 +28,10 @@ function melt(life: MilkLife, at: Instant): MilkLife {
   return life.storage === 'frozen' ? thaw(life, at) : life;
 }
 
+export function isChilling(action: MilkAction): boolean {
+  return action === 'refrigerate' || action === 'freeze';
+}
+
 /** The only step that can lengthen a life. */
 function chill(life: MilkLife, storage: 'refrigerated' | 'frozen', at: Instant): MilkLife {
   if (life.storage === 'thawed') return life;

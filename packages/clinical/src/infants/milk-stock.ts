@@ -6,7 +6,7 @@ import { policy } from '../policy/index.ts';
 import { type ChartRecord, currentRecords, type Fact } from '../records/index.ts';
 import { addHours, compareInstants, earliest, type Instant } from '../time/index.ts';
 import { type MilkKind, milkKinds } from './family.ts';
-import { afterAction, lifeAtLabelling, type MilkLife, mixed } from './milk-life.ts';
+import { afterAction, isChilling, lifeAtLabelling, type MilkLife, mixed } from './milk-life.ts';
 
 export interface MilkContainer extends MilkLife {
   id: Id;
@@ -43,9 +43,7 @@ function originOf(id: Id, histories: Histories): MilkContainer['origin'] | undef
 
 /** Chilling counts from when it was recorded, so that backdating it revives nothing. */
 function countsFrom({ body, occurredAt, documentedAt }: ChartRecord<'milk-event'>): Instant {
-  return body.action === 'refrigerate' || body.action === 'freeze'
-    ? documentedAt
-    : earliest(occurredAt, documentedAt);
+  return isChilling(body.action) ? documentedAt : earliest(occurredAt, documentedAt);
 }
 
 /** Null where its label, or that of any milk in it, was entered in error: nobody knows what it holds. */

@@ -95,7 +95,6 @@ export const infantRules: FactRules = {
         ? linked
         : combineJudgements(linked, judgeBand(body.relativeBand, relative, documentedAt));
     },
-    judgeCorrection: withdrawalOnly,
   },
   'milk-label': { needs: 'band', judge: judgeNewContainer, judgeCorrection, stored: updateStock },
   'milk-event': { needs: 'patient', judge: judgeMilk, judgeCorrection: withdrawalOnly, stored: updateStock },

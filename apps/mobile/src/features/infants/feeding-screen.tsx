@@ -1,0 +1,103 @@
+import { type Feeding, holdsAtLeast } from '@bedside/clinical/infants';
+import type { Chart } from '@bedside/contract/patients';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ScanPrompt } from '../../scanning/scan-prompt';
+import { useArrivingScan } from '../../scanning/use-arriving-scan';
+import { type Routes, type ScreenProps, useOpen } from '../../shell/routes';
+import { useRuntime } from '../../shell/runtime-context';
+import { Button } from '../../ui/button';
+import { ChoiceField } from '../../ui/chips';
+import { Bound, LeaveGuard } from '../../ui/form';
+import { Notice } from '../../ui/notice';
+import { Body, Footer } from '../../ui/screen';
+import { useSaveOrCorrect } from '../corrections/use-save-or-correct';
+import { PatientScreen } from '../patients/patient-screen';
+import { FeedingFields, useFeedingForm } from './feeding-form';
+import { MilkCard } from './milk-card';
+import { t } from './strings';
+import { useFeedingMilk } from './use-feeding-milk';
+import { writeVolume } from './volume';
+
+const sources = (['expressed', 'breast', 'formula'] as const).map((value) => ({
+  value,
+  label: t(`source.${value}`),
+}));
+
+function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart: Chart }): ReactNode {
+  const [open, { clock }] = [useOpen(), useRuntime()];
+  const { control, handleSubmit, setValue, setError, formState } = useFeedingForm(chart, original);
+  const {
+    feedingId: id,
+    band,
+    milk,
+    isStillGood,
+  } = useFeedingMilk(chart, original, () => setValue('source', 'expressed'));
+  const { save, isSaved, reasonSheet } = useSaveOrCorrect(original);
+  useArrivingScan(scan);
+
+  const submit = handleSubmit(async ({ fedAt, ...entries }) => {
+    const store = (body: Feeding, dependsOn?: string[]): Promise<void> =>
+      save(
+        { id, kind: 'feeding', patientId, band, body, dependsOn, occurredAt: fedAt ?? clock.now() },
+        t('feedingSaved'),
+      );
+    if (entries.source !== 'expressed') return store(entries);
+    if (!milk || !isStillGood()) return;
+    const { label, container } = milk;
+    if (!holdsAtLeast(container, entries.volumeMl)) {
+      return setError('volumeMl', { message: t('tooMuch', { volume: writeVolume(container.volumeMl) }) });
+    }
+    await store({ ...entries, label, motherId: container.motherId, containerId: container.id }, [
+      container.origin.id,
+    ]);
+  });
+
+  const isExpressed = useWatch({ control, name: 'source' }) === 'expressed';
+  const needsBand = !band && !original;
+  const needsMilk = isExpressed && milk?.problem !== null;
+  return (
+    <>
+      <Body>
+        {!original && (
+          <Bound control={control} name="source">
+            {(field) => <ChoiceField {...field} label={t('source')} options={sources} />}
+          </Bound>
+        )}
+        {isExpressed && milk?.problem && (
+          <Notice
+            tone={milk.problem === 'frozen' ? 'caution' : 'stop'}
+            title={t(`stop.${milk.problem}`)}
+            message={t(`advice.${milk.problem}`)}
+          />
+        )}
+        {isExpressed && milk && !original && (
+          <MilkCard
+            container={milk.container}
+            isPassed={!milk.problem && !needsBand}
+            onPress={() => open({ name: 'MilkContainer', params: { patientId, scan: milk.label } })}
+          />
+        )}
+        {!needsMilk && <FeedingFields control={control} />}
+      </Body>
+      <Footer>
+        {(needsBand || needsMilk) && <ScanPrompt prompt={t(needsBand ? 'scan.baby' : 'scanMilk')} />}
+        <Button
+          label={t(original ? 'saveCorrection' : 'recordFeeding')}
+          disabled={needsBand || needsMilk}
+          onPress={submit}
+        />
+      </Footer>
+      {reasonSheet}
+      <LeaveGuard isDirty={formState.isDirty} isDone={isSaved} />
+    </>
+  );
+}
+
+export function FeedingScreen({ route: { params } }: ScreenProps<'Feeding'>): ReactNode {
+  return (
+    <PatientScreen patientId={params.patientId} title={t('feeding')}>
+      {(chart) => <Feed {...params} chart={chart} />}
+    </PatientScreen>
+  );
+}

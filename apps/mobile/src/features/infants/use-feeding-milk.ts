@@ -1,0 +1,59 @@
+import type { Scan } from '@bedside/clinical/identification';
+import {
+  containerWithLabel,
+  type MilkContainer,
+  milkProblem,
+  type MilkProblem,
+} from '@bedside/clinical/infants';
+import type { ChartRecord } from '@bedside/clinical/records';
+import type { Chart } from '@bedside/contract/patients';
+import { useState } from 'react';
+import { signal } from '../../platform/signal';
+import { useNow, useRuntime } from '../../shell/runtime-context';
+import { useBedsideScans, warnOfScan } from '../patients/identification';
+import { t } from './strings';
+import { useMilk, useMilkScans } from './use-milk';
+
+interface FeedingMilk {
+  /** The id that the feeding is to be saved under. */
+  feedingId: string;
+  band: Scan | null;
+  milk: { label: Scan; container: MilkContainer; problem: MilkProblem | 'unverified' | null } | null;
+  /** Checks the milk again at the moment of saving, and shows the stop if it fails. */
+  isStillGood: () => boolean;
+}
+
+/** The container of a feeding. A correction keeps the original's, which was checked when it was fed. */
+export function useFeedingMilk(
+  chart: Chart,
+  original: ChartRecord<'feeding'> | undefined,
+  onScanned: () => void,
+): FeedingMilk {
+  const [{ clock, newId }, now] = [useRuntime(), useNow()];
+  const [feedingId] = useState(() => newId());
+  // Without this very feeding, so that the last of the milk does not read as used up once it is saved.
+  const { stock } = useMilk(chart, original?.id ?? feedingId);
+  const { identifyUsable } = useMilkScans(chart, stock);
+  const [label, setLabel] = useState(original?.body.source === 'expressed' ? original.body.label : null);
+
+  const band = useBedsideScans(chart, (scan) => {
+    if (original) return warnOfScan(t('nothingToScan'));
+    const scanned = identifyUsable(scan);
+    setLabel(scanned ? scan : null);
+    if (!scanned) return;
+    signal(scanned.storage !== 'frozen' && clock.isVerified ? 'pass' : 'caution');
+    onScanned();
+  });
+
+  const container = label && containerWithLabel(label.code, stock);
+  if (!container) return { feedingId, band, milk: null, isStillGood: () => false };
+  if (original)
+    return { feedingId, band, milk: { label, container, problem: null }, isStillGood: () => true };
+  const problem = milkProblem(container, now) ?? (clock.isVerified ? null : 'unverified');
+  return {
+    feedingId,
+    band,
+    milk: { label, container, problem },
+    isStillGood: () => identifyUsable(label) !== undefined,
+  };
+}
