@@ -22,6 +22,9 @@ import { MilkCard } from './milk-card';
 import { t } from './strings';
 import { useMilk } from './use-milk';
 
+/** A freezer can hold a hundred containers, and the feedings must stay within reach below them. */
+const FIRST_SHOWN = 5;
+
 function Family({ chart: { patient, relatives, records } }: { chart: Chart }): ReactNode {
   const [open, { me }, { when }] = [useOpen(), useWorkingSet(), useTimes()];
   const params = { patientId: patient.id };
@@ -54,6 +57,7 @@ function Family({ chart: { patient, relatives, records } }: { chart: Chart }): R
 
 function Stock({ chart }: { chart: Chart }): ReactNode {
   const [open, { stock }] = [useOpen(), useMilk(chart)];
+  const [shownCount, setShownCount] = useState(FIRST_SHOWN);
   const [showsFinished, setShowsFinished] = useState(false);
   const [inStock, finished] = [stock.filter(isInStock), stock.filter((container) => !isInStock(container))];
   const cards = (containers: typeof stock): ReactNode =>
