@@ -18,6 +18,7 @@ export const getFormulary = endpoint({
     version: z.int(),
     products: z.array(productSchema),
     retiredIds: z.array(idSchema),
+    /** All of them, unless the version is the one asked about. */
     terms: z.array(drugTermSchema),
   }),
 });
@@ -37,11 +38,19 @@ export const getProduct = endpoint({
   output: storedProductSchema,
 });
 
-export const saveProduct = endpoint({
+export const addProduct = endpoint({
+  method: 'POST',
+  path: '/api/formulary/products',
+  summary: 'Adds a product.',
+  input: z.object({ entry: productEntrySchema }),
+  output: nothing,
+});
+
+export const changeProduct = endpoint({
   method: 'POST',
   path: '/api/formulary/products/:productId',
-  summary: 'Changes a product or, with no version, adds one.',
-  input: z.object({ productId: idSchema, version: z.int().nullable(), entry: productEntrySchema }),
+  summary: 'Changes a product.',
+  input: z.object({ productId: idSchema, version: z.int(), entry: productEntrySchema }),
   output: nothing,
 });
 

@@ -1,12 +1,13 @@
 import type { Allergy, AllergyList } from '../patients/index.ts';
-import { namesOf, type Phrase, readPhrases } from './phrases.ts';
+import { namesOf, type Phrase, readPhrases, unreadRuns } from './phrases.ts';
 import type { Drug } from './product.ts';
 import { allergyWords } from './table/allergens.ts';
 import { RELATED_CLASSES } from './table/classes.ts';
 import type { DrugTerm } from './terms.ts';
 import { keyOf } from './tokens.ts';
-import { type Vocabulary, vocabularyWith } from './vocabulary.ts';
+import { vocabularyWith } from './vocabulary.ts';
 
+/** The gravest first. */
 const results = {
   'same-ingredient': 'stop',
   'same-name': 'stop',
@@ -36,8 +37,10 @@ export interface AllergyVerdict {
 export interface Allergen {
   ingredients: string[];
   classes: string[];
-  /** False where some of the text has no known meaning. */
-  isResolved: boolean;
+  /** Foods and the like. */
+  others: string[];
+  /** The words that have no known meaning. */
+  unread: string[];
 }
 
 interface Contents {
@@ -48,6 +51,8 @@ interface Contents {
   isResolved: boolean;
 }
 
+type Terms = readonly DrugTerm[] | undefined;
+
 function finding(
   cause: AllergyFinding['cause'],
   allergy: string | null,
@@ -56,29 +61,38 @@ function finding(
   return { result: results[cause], cause, allergy, ingredient };
 }
 
-const isUnread = ({ kind, name }: Phrase): boolean => kind === 'unknown' && !allergyWords.has(name);
-
-function allergenOf(phrases: readonly Phrase[], { classesOf }: Vocabulary): Allergen {
-  const ingredients = namesOf(phrases, 'ingredient');
-  const classes = [...namesOf(phrases, 'class'), ...ingredients.flatMap((name) => classesOf.get(name) ?? [])];
-  const isNamed = ingredients.length + classes.length + namesOf(phrases, 'non-drug').length > 0;
-  return { ingredients, classes: [...new Set(classes)], isResolved: isNamed && !phrases.some(isUnread) };
+/** With the facility's names and without them, so that a facility's name can add a meaning but never hide one. */
+function readTwice(text: string, terms: Terms): [own: Phrase[], builtIn: Phrase[]] {
+  const builtIn = readPhrases(text, vocabularyWith());
+  return [terms?.length ? readPhrases(text, vocabularyWith(terms)) : builtIn, builtIn];
 }
 
 /** What a recorded allergy is to. */
-export function readAllergen(substance: string, terms?: readonly DrugTerm[]): Allergen {
-  const vocabulary = vocabularyWith(terms);
-  return allergenOf(readPhrases(substance, vocabulary), vocabulary);
+export function readAllergen(substance: string, terms?: Terms): Allergen {
+  const [own, builtIn] = readTwice(substance, terms);
+  const { classesOf } = vocabularyWith(terms);
+  const ingredients = namesOf([...own, ...builtIn], 'ingredient');
+  const classes = [
+    ...namesOf([...own, ...builtIn], 'class'),
+    ...ingredients.flatMap((name) => classesOf.get(name) ?? []),
+  ];
+  return {
+    ingredients,
+    classes: [...new Set(classes)],
+    others: namesOf(own, 'non-drug'),
+    unread: unreadRuns(own, allergyWords),
+  };
 }
 
 /** The name is read afresh, since the facility may have learned it after the drug was stored. */
-function contentsOf({ name, drug }: { name: string; drug: Drug }, vocabulary: Vocabulary): Contents {
-  const phrases = readPhrases(name, vocabulary);
-  const named = namesOf(phrases, 'ingredient');
+function contentsOf({ name, drug }: { name: string; drug: Drug }, terms: Terms): Contents {
+  const [own, builtIn] = readTwice(name, terms);
+  const named = namesOf([...own, ...builtIn], 'ingredient');
   const stored = [...drug.ingredients, ...(drug.diluents ?? [])].map((ingredient) => ingredient.name);
   const isLearned =
-    named.some((one) => one !== 'water' && !stored.includes(one)) &&
-    !phrases.some(({ kind }) => kind === 'unknown' || kind === 'class');
+    named.length > 0 &&
+    unreadRuns(builtIn).length > 0 &&
+    !own.some(({ kind }) => kind === 'unknown' || kind === 'class');
   return {
     name,
     words: ` ${keyOf(name).replace(/\S+ free\b/g, '')} `,
@@ -93,48 +107,36 @@ function areRelated(a: readonly string[], b: readonly string[]): boolean {
   return RELATED_CLASSES.some((family) => touches(a, family) && touches(b, family));
 }
 
-function findingsFor(
-  { substance, category }: Allergy,
-  drugs: Contents[],
-  vocabulary: Vocabulary,
-): AllergyFinding[] {
-  const phrases = readPhrases(substance, vocabulary);
-  const allergen = allergenOf(phrases, vocabulary);
-  const plainNames = phrases
-    .map((phrase) =>
-      phrase.kind === 'non-drug' ? `,${keyOf(phrase.name)},` : isUnread(phrase) ? phrase.name : ',',
-    )
-    .join(' ')
-    .split(',')
-    .map((name) => name.trim())
-    .filter((name) => name.length > 2);
+function findingsFor({ substance, category }: Allergy, drugs: Contents[], terms: Terms): AllergyFinding[] {
+  const { ingredients, classes, others, unread } = readAllergen(substance, terms);
+  const plainNames = [...ingredients, ...others, ...unread].map(keyOf).filter((name) => name.length > 2);
   const findings = drugs.flatMap((drug) => {
     const matches = drug.ingredients.flatMap((name) => {
-      const classes = vocabulary.classesOf.get(name) ?? [];
-      if (allergen.ingredients.includes(name)) return finding('same-ingredient', substance, name);
-      if (classes.some((one) => allergen.classes.includes(one)))
-        return finding('same-class', substance, name);
-      return areRelated(classes, allergen.classes) ? finding('related-class', substance, name) : [];
+      const own = vocabularyWith(terms).classesOf.get(name) ?? [];
+      // "Magnesium" covers magnesium sulfate.
+      const isSame = ingredients.some((one) => `${name} `.startsWith(`${one} `));
+      if (isSame) return finding('same-ingredient', substance, name);
+      if (own.some((one) => classes.includes(one))) return finding('same-class', substance, name);
+      return areRelated(own, classes) ? finding('related-class', substance, name) : [];
     });
-    const isNamed = plainNames.some((name) => drug.words.includes(` ${name} `));
+    const isStopped = matches.some(({ result }) => result === 'stop');
+    const isNamed = !isStopped && plainNames.some((name) => drug.words.includes(` ${name} `));
     return isNamed ? [...matches, finding('same-name', substance, drug.name)] : matches;
   });
+  const isResolved = unread.length === 0 && ingredients.length + classes.length + others.length > 0;
   const mayBeDrug = category === 'medication' || category === 'unknown';
-  return mayBeDrug && !allergen.isResolved
-    ? [...findings, finding('allergy-unresolved', substance, null)]
-    : findings;
+  return mayBeDrug && !isResolved ? [...findings, finding('allergy-unresolved', substance, null)] : findings;
 }
 
 /** Checks a patient's allergies against the ordered drug and each scanned product. */
 export function checkAllergies(
   { status, allergies }: AllergyList,
   drugs: readonly { name: string; drug: Drug }[],
-  terms?: readonly DrugTerm[],
+  terms?: Terms,
 ): AllergyVerdict {
-  const vocabulary = vocabularyWith(terms);
-  const contents = drugs.map((drug) => contentsOf(drug, vocabulary));
+  const contents = drugs.map((drug) => contentsOf(drug, terms));
   const found = [
-    ...allergies.flatMap((allergy) => findingsFor(allergy, contents, vocabulary)),
+    ...allergies.flatMap((allergy) => findingsFor(allergy, contents, terms)),
     ...(status !== 'none-known' && allergies.length === 0 ? [finding('not-assessed', null, null)] : []),
     ...contents
       .filter(({ isResolved }) => !isResolved)

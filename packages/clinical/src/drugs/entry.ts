@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { text } from '../fields/index.ts';
 import type { Drug, Ingredient, Strength } from './product.ts';
-import { readDrug } from './read-drug.ts';
+import { readDrug, unreadInName } from './read-drug.ts';
 import type { DrugTerm } from './terms.ts';
 
 const optionalText = (max: number): z.ZodString => z.string().trim().max(max, `At most ${max} characters`);
@@ -14,7 +14,7 @@ export const productEntrySchema = z.object({
   form: optionalText(100),
   release: optionalText(40),
   packSize: optionalText(40),
-  barcodes: z.array(text(100)).max(500),
+  barcodes: z.array(text(100)),
   rxNormCodes: z.array(text(20)).max(200),
   highAlert: z.boolean().nullable(),
 });
@@ -59,6 +59,13 @@ export function readProductEntry(entry: ProductEntry, terms?: readonly DrugTerm[
     isFullyResolved: whole.isFullyResolved || (listed.isFullyResolved && isWhole(listed)),
     rxNormCodes,
   };
+}
+
+export function unreadInEntry(
+  { name, ingredients, strength, form, packSize }: ProductEntry,
+  terms?: readonly DrugTerm[],
+): string[] {
+  return unreadInName([name, ingredients, strength, form, packSize].join(' ; '), terms);
 }
 
 /** "25 mg" or "4 mg/2 mL". `writeNumber` may group the digits. */

@@ -6,6 +6,7 @@ export * from './formulary.ts';
 export * from './high-alert.ts';
 export * from './product.ts';
 export * from './read-drug.ts';
+export * from './search.ts';
 export * from './tall-man.ts';
 export * from './terms.ts';
 export { keyOf } from './tokens.ts';

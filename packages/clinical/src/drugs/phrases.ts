@@ -80,3 +80,9 @@ export function readPhrases(text: string, vocabulary: Vocabulary): Phrase[] {
 export function namesOf(phrases: readonly Phrase[], kind: Phrase['kind']): string[] {
   return [...new Set(phrases.filter((phrase) => phrase.kind === kind).map((phrase) => phrase.name))];
 }
+
+/** Each stretch of words that has no known meaning. */
+export function unreadRuns(phrases: readonly Phrase[], ignored?: ReadonlySet<string>): string[] {
+  const words = phrases.map(({ kind, name }) => (kind === 'unknown' && !ignored?.has(name) ? name : '|'));
+  return [...new Set(words.join(' ').split(/ ?\| ?/))].filter(Boolean);
+}

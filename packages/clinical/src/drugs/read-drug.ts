@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { convert } from '../amounts/index.ts';
 import { formOf } from './forms.ts';
 import { type Measure, readMeasures } from './measures.ts';
-import { namesOf, type Phrase, readPhrases } from './phrases.ts';
+import { namesOf, type Phrase, readPhrases, unreadRuns } from './phrases.ts';
 import type { Drug, Ingredient, Strength } from './product.ts';
 import { type Packaging, readPackSize, readStrengths, strengthRatio } from './strengths.ts';
 import { DOSED_BY_TOTAL, FLUIDS } from './table/classes.ts';
@@ -101,4 +101,9 @@ export function readDrug(name: string, terms?: readonly DrugTerm[]): Drug {
     packSize: readPackSize(measures, packaging),
     rxNormCodes: [],
   };
+}
+
+/** The words of a name that a facility would have to explain. */
+export function unreadInName(name: string, terms?: readonly DrugTerm[]): string[] {
+  return unreadRuns(readPhrases(name.slice(0, LONGEST_NAME), vocabularyWith(terms)));
 }

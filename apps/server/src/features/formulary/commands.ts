@@ -2,7 +2,7 @@ import { type Damage, normalisedCodes, type PackCode, readPackCode } from '@beds
 import { Command } from 'commander';
 import { Problem } from '../../problem.ts';
 
-export const damageCauses: Record<Damage, string> = {
+const damageCauses: Record<Damage, string> = {
   'check-digit': 'its check digit is wrong',
   malformed: 'it is cut short, or holds a field that GS1 does not allow',
   'expiry-date': 'its expiry date is not a date',

@@ -1,8 +1,28 @@
-import { getFormulary } from '@bedside/contract/formulary';
+import {
+  addDrugTerm,
+  addProduct,
+  changeProduct,
+  getFormulary,
+  getProduct,
+  getUnknownBarcodes,
+  getUnreadNames,
+  importProducts,
+  removeDrugTerm,
+  retireProduct,
+  reviewBarcode,
+} from '@bedside/contract/formulary';
 import { allow } from '../../access/policy.ts';
 import type { ServerFeature } from '../../feature.ts';
-import { query } from '../../http/route.ts';
+import { command, query } from '../../http/route.ts';
+import { importRoute } from '../../imports/import-route.ts';
+import { requireProduct, retire, saveEntry, settleBarcode } from './edit-products.ts';
+import { productImporter } from './import-products.ts';
 import { loadFormulary, productOf } from './queries.ts';
+import { addTerm, listUnreadNames, removeTerm } from './terms.ts';
+import { listUnknownBarcodes, noteUnknownScan } from './unknown-barcodes.ts';
+
+const keepers = allow.chargeNursesAndAdministrators;
+const done = (): Record<string, never> => ({});
 
 export const formulary: ServerFeature = {
   routes: [
@@ -11,10 +31,27 @@ export const formulary: ServerFeature = {
       const changed = rows.filter((row) => row.version > since);
       return {
         version,
-        terms,
+        terms: version === since ? [] : terms,
         products: changed.filter((row) => !row.isRetired).map(productOf),
         retiredIds: changed.filter((row) => row.isRetired).map(({ id }) => id),
       };
     }),
+    query(getProduct, keepers, async ({ db, caller }, seen) =>
+      requireProduct(await loadFormulary(db, caller.facility.id), seen),
+    ),
+    command(addProduct, keepers, (ctx, { entry }) => saveEntry(ctx, entry).then(done)),
+    command(changeProduct, keepers, (ctx, { entry, ...seen }) => saveEntry(ctx, entry, seen).then(done)),
+    command(retireProduct, keepers, (ctx, seen) => retire(ctx, seen).then(done)),
+    importRoute(importProducts, keepers, productImporter),
+
+    query(getUnknownBarcodes, keepers, listUnknownBarcodes),
+    command(reviewBarcode, keepers, (ctx, { code, productId }) =>
+      settleBarcode(ctx, code, productId).then(done),
+    ),
+
+    query(getUnreadNames, keepers, listUnreadNames),
+    command(addDrugTerm, keepers, (ctx, { term }) => addTerm(ctx, term).then(done)),
+    command(removeDrugTerm, keepers, (ctx, { name }) => removeTerm(ctx, name).then(done)),
   ],
+  onRecord: noteUnknownScan,
 };
