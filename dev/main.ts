@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
-import { transact } from '@bedside/server/context';
 import { createLog } from '@bedside/server/log';
 import { runProgram } from '@bedside/server/run-program';
 import { createServer } from '@bedside/server/server';
 import { systemClock } from '@bedside/server/services';
+import { startHospital } from '../test/stand-ins/hospital/index.ts';
 import { startIdentityProvider } from '../test/stand-ins/identity-provider.ts';
-import { accounts, setUpFacility } from '../test/stand-ins/invented-facility.ts';
+import { accounts } from '../test/stand-ins/invented-facility.ts';
 import { createDatabase } from '../test/support/database.ts';
 import { freePort } from '../test/support/ports.ts';
 import { startBundler } from './bundler.ts';
+import { openWard } from './open-ward.ts';
+import { createTray } from './tray/serve.ts';
 
 const { host } = parseArgs({ options: { host: { type: 'string', default: 'localhost' } } }).values;
 
@@ -20,12 +22,13 @@ await runProgram(async () => {
   const database = running.adopt(await createDatabase('dev'), ({ drop }) => drop());
   console.log('Starting Bedside. The first time, bundling the app takes about a minute.');
 
-  const [serverPort, appPort] = [await freePort(8080), await freePort(8081)];
+  const [trayPort, serverPort, appPort] = [await freePort(3000), await freePort(8080), await freePort(8081)];
   const [serverUrl, appUrl] = [`http://${host}:${serverPort}`, `http://${host}:${appPort}`];
   const bundler = running.adopt(startBundler(appUrl, serverUrl), ({ stop }) => stop());
   const identityProvider = running.adopt(await startIdentityProvider(serverUrl, accounts), ({ close }) =>
     close(),
   );
+  const hospital = running.adopt(await startHospital(), ({ close }) => close());
   const server = await createServer({
     databaseUrl: database.url,
     serverSecret: randomUUID(),
@@ -35,11 +38,14 @@ await runProgram(async () => {
     log: createLog('warn'),
   });
   running.defer(server.close);
-  await transact(server.services, (ctx) => setUpFacility(ctx, identityProvider.settings));
+  await openWard(server, identityProvider.settings, hospital);
   await server.http.listen({ host, port: serverPort });
   server.startSweeping();
 
   await bundler.ready;
-  console.log(`\nOpen ${appUrl}\n`);
+  const tray = createTray(server.services, appUrl).listen(trayPort, host);
+  running.defer(() => tray.close().closeAllConnections());
+  await once(tray, 'listening');
+  console.log(`\nOpen http://${host}:${trayPort}\n`);
   await interrupted;
 });

@@ -3,9 +3,9 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import { text } from 'node:stream/consumers';
 import { oauth } from '@bedside/contract/sign-in';
 import type { IdentityProviderSettings } from '@bedside/server/features/sign-in/identity-provider';
+import escapeHtml from 'escape-html';
 import Provider, { type Adapter, type AdapterPayload } from 'oidc-provider';
 import { listen } from '../support/ports.ts';
-import { escapeHtml } from './html.ts';
 
 export interface Account {
   subject: string;

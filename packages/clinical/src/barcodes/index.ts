@@ -1,2 +1,3 @@
 export * from './match.ts';
 export * from './pack-code.ts';
+export { checkDigit } from './gs1.ts';
