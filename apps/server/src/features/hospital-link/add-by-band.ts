@@ -3,7 +3,6 @@ import { judgeEntryMethod, plainCode, type Scan } from '@bedside/clinical/identi
 import { maySeePatient } from '../../access/policy.ts';
 import { type CallerContext, transact } from '../../context.ts';
 import { connect } from '../../hospital/client/connect.ts';
-import { asProblem } from '../../hospital/client/failure.ts';
 import { claimTurns, readAtOnce } from '../../hospital/import/followed.ts';
 import { findKnown } from '../../hospital/import/known-patients.ts';
 import { lookUpBand } from '../../hospital/import/look-up-band.ts';
@@ -24,9 +23,7 @@ export async function addByBand(
     throw problem;
   };
 
-  const wearer = await connect(services, facilityId)
-    .then((hospital) => lookUpBand(hospital, plainCode(scan.code)))
-    .catch(asProblem);
+  const wearer = await lookUpBand(await connect(services, facilityId), plainCode(scan.code));
   if (!wearer)
     return refuse(new Problem('not-found', 'The hospital has no current patient with this wristband.'));
 

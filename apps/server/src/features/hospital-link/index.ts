@@ -13,7 +13,6 @@ import {
 import { allow } from '../../access/policy.ts';
 import type { ServerFeature } from '../../feature.ts';
 import { connect } from '../../hospital/client/connect.ts';
-import { asProblem } from '../../hospital/client/failure.ts';
 import { pollHospitals } from '../../hospital/import/poll.ts';
 import { readDuePatients } from '../../hospital/import/read-patient.ts';
 import { relayRecords } from '../../hospital/relay/relay.ts';
@@ -23,6 +22,7 @@ import { addByBand } from './add-by-band.ts';
 import { beginDowntime, finishDowntime, unitLinks } from './downtime.ts';
 import { findLink, removeLinkSettings, saveLinkSettings } from './settings.ts';
 import { linkStatus, retryFailure } from './status.ts';
+import { whilePhoneWaits } from './while-phone-waits.ts';
 
 export const hospitalLink: ServerFeature = {
   sweeps: [pollHospitals, readDuePatients, relayRecords],
@@ -47,7 +47,7 @@ export const hospitalLink: ServerFeature = {
 
     query(testLink, allow.administrators, async (ctx) => {
       await audit(ctx, { action: 'test-hospital-link' });
-      await connect(ctx.services, ctx.caller.facility.id, 0).catch(asProblem);
+      await whilePhoneWaits(connect(ctx.services, ctx.caller.facility.id, 0));
       return {};
     }),
 
@@ -63,7 +63,7 @@ export const hospitalLink: ServerFeature = {
 
     query(getUnitLinks, allow.nurses, async (ctx) => ({ units: await unitLinks(ctx, ctx.caller.unitIds) })),
 
-    query(addPatientByBand, allow.nurses, addByBand),
+    query(addPatientByBand, allow.nurses, (ctx, input) => whilePhoneWaits(addByBand(ctx, input))),
 
     command(declareDowntime, allow.chargeNurses, async (ctx, declaration) => {
       await beginDowntime(ctx, declaration);

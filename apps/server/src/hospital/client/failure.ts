@@ -1,6 +1,5 @@
 import type { Cause } from '@bedside/clinical/records';
 import type { Logger } from 'pino';
-import { Problem } from '../../problem.ts';
 
 interface FailureTraits {
   /** The hospital is failing or busy, so the same request may succeed later. */
@@ -46,9 +45,4 @@ export function unlessRefused(error: unknown): undefined {
 export function unlessGone(error: unknown): undefined {
   if (error instanceof HospitalFailure && [404, 410].includes(error.traits.status ?? 0)) return undefined;
   throw error;
-}
-
-/** For `.catch`, where a person is waiting for the hospital's answer. */
-export function asProblem(error: unknown): never {
-  throw error instanceof HospitalFailure ? new Problem('upstream', error.message) : error;
 }

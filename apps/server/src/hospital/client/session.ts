@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@bedside/clinical/time';
 import type { Resource } from '@medplum/fhirtypes';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
@@ -8,7 +9,7 @@ import { HospitalFailure } from './failure.ts';
 import { exchange, refusal, type Reply } from './http.ts';
 
 const REQUESTS_AT_ONCE = 16;
-const REMEMBER_MS = 300_000;
+const REMEMBER_MINUTES = 5;
 const REMEMBER_AT_MOST = 10_000;
 
 export interface FhirRequest {
@@ -40,17 +41,18 @@ export class Session {
     this.#link = link;
     this.base = new URL(link.settings.interfaceUrl.replace(/\/*$/, '/'));
     const perf = { now: () => this.#nowMs() };
-    this.#remembered = new LRUCache({ max: REMEMBER_AT_MOST, ttl: REMEMBER_MS, ttlResolution: 0, perf });
+    this.#remembered = new LRUCache({ max: REMEMBER_AT_MOST, ttlResolution: 0, perf });
   }
 
   /** Resolves only with a 2xx reply. */
   send(request: FhirRequest, signal: AbortSignal): Promise<Reply> {
     return this.#limit(async () => {
       if (this.#pause && this.#nowMs() < this.#pause.untilMs) throw this.#pause.failure;
-      let reply = await this.#sendOnce(request, signal);
-      if (reply.status === 401 && this.#link.settings.authMethod !== 'none') {
-        this.#token = undefined;
-        reply = await this.#sendOnce(request, signal);
+      const token = await this.#currentToken();
+      let reply = await this.#sendOnce(request, token, signal);
+      if (reply.status === 401 && token) {
+        token.renewAtMs = 0;
+        reply = await this.#sendOnce(request, await this.#currentToken(), signal);
       }
       if (reply.status < 300) return reply;
       const failure = refusal(reply, request.what);
@@ -60,11 +62,11 @@ export class Session {
   }
 
   /** Shares one answer among all who ask within a few minutes. A failure is not kept. */
-  remember<Value>(key: string, load: () => Promise<Value>): Promise<Value> {
+  remember<Value>(key: string, load: () => Promise<Value>, minutes = REMEMBER_MINUTES): Promise<Value> {
     const known = this.#remembered.get(key) as Promise<Value> | undefined;
     if (known) return known;
     const loading = load();
-    this.#remembered.set(key, loading);
+    this.#remembered.set(key, loading, { ttl: minutes * MINUTE_MS });
     loading.catch(() => this.#remembered.delete(key));
     return loading;
   }
@@ -73,16 +75,20 @@ export class Session {
     return Date.parse(this.#services.clock.now());
   }
 
-  async #authorization(): Promise<Record<string, string>> {
-    if (this.#link.settings.authMethod === 'none') return {};
+  async #currentToken(): Promise<AccessToken | undefined> {
+    if (this.#link.settings.authMethod === 'none') return undefined;
     if (!this.#token || this.#token.renewAtMs <= this.#nowMs()) {
       this.#renewal ??= requestToken(this.#services, this.#link).finally(() => (this.#renewal = undefined));
       this.#token = await this.#renewal;
     }
-    return { authorization: `Bearer ${this.#token.value}` };
+    return this.#token;
   }
 
-  async #sendOnce({ method, url, headers, body }: FhirRequest, signal: AbortSignal): Promise<Reply> {
+  async #sendOnce(
+    { method, url, headers, body }: FhirRequest,
+    token: AccessToken | undefined,
+    signal: AbortSignal,
+  ): Promise<Reply> {
     const target = new URL(url, this.base);
     if (target.origin !== this.base.origin) {
       const message = "The hospital's next page is at another address, which Bedside does not follow.";
@@ -98,7 +104,7 @@ export class Session {
         // Some servers answer a repeated search from a cache, which would hide a stopped order.
         'cache-control': 'no-cache',
         ...(isResource && { 'content-type': 'application/fhir+json' }),
-        ...(await this.#authorization()),
+        ...(token && { authorization: `Bearer ${token.value}` }),
         ...headers,
       },
     });

@@ -16,11 +16,13 @@ import { allergies } from './sections/allergies.ts';
 import { dosesElsewhere } from './sections/doses-elsewhere.ts';
 import { labOrders } from './sections/lab-orders.ts';
 import { mother } from './sections/mother.ts';
+import { orders } from './sections/orders.ts';
 import type { Inpatient, SaveSection } from './sections/section.ts';
 import { storeStay } from './store-stay.ts';
 import { type Belief, readWhereabouts } from './whereabouts.ts';
 
-const SECTIONS = [allergies, dosesElsewhere, labOrders, mother];
+/** Stored in this order, since a dose refers to its order. */
+const SECTIONS = [allergies, orders, dosesElsewhere, labOrders, mother];
 const PATIENTS_AT_ONCE = 5;
 
 /** Polls bring changes sooner. These reads catch what a poll cannot see, such as a deleted order. */

@@ -1,5 +1,6 @@
 import type { Id } from '@bedside/clinical/fields';
 import { addMinutes, type Instant } from '@bedside/clinical/time';
+import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
 import { sql } from 'kysely';
 import { type Context, outsideTransaction, type Services } from '../../context.ts';
 import { hintChart } from '../../feed/audiences.ts';
@@ -80,6 +81,8 @@ async function deliver(services: Services, job: Job): Promise<void> {
   const ctx = outsideTransaction(services);
   await (failure ? markFailed(ctx, job, failure) : markSent(ctx, job));
   hintChart(ctx, { id: job.patientId, unitId: job.unitId });
+  const mayHaveFailedBefore = job.attempts > 1 || job.version > 1;
+  if (failure || mayHaveFailedBefore) ctx.hint(`unit:${job.unitId}`, RECORDS_FOR_REVIEW);
 }
 
 /** Drains the outbox to the hospital. */

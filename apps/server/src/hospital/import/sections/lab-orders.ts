@@ -1,4 +1,5 @@
 import type { ServiceRequest, Specimen } from '@medplum/fhirtypes';
+import { z } from 'zod';
 import { saveLabOrders } from '../../../features/specimens/save-lab-orders.ts';
 import { can } from '../../client/capabilities.ts';
 import type { Hospital } from '../../client/connect.ts';
@@ -29,10 +30,15 @@ async function specimensOf(
   return found.filter((specimen) => specimen !== undefined);
 }
 
+const references = z.array(z.object({ reference: z.string().optional() })).optional();
+
+/** What is looked at when a request is read together with others. */
+const linksSchema = z.object({ basedOn: references, specimen: references });
+
 function isReadable(request: ServiceRequest, settings: LabSettings): boolean {
   try {
     readLabOrders([request], [], settings);
-    return true;
+    return linksSchema.safeParse(request).success;
   } catch {
     return false;
   }
