@@ -1,0 +1,87 @@
+import { faults, startHospital } from '../stand-ins/hospital/index.ts';
+import { aVisit } from '../stand-ins/hospital/resources.ts';
+import { expect, test } from '../support/browser-test.ts';
+import { linkHospital } from '../support/hospital.ts';
+import { aPatient } from '../support/samples.ts';
+
+test('an administrator links the hospital, mends a wrong secret, and patients arrive', async ({
+  ward,
+  openPhone,
+}) => {
+  const hospital = await startHospital({ clock: ward.clock });
+  const rosa = aPatient();
+  await hospital.put(...Object.values(aVisit('medical', rosa)));
+  const { interfaceUrl, tokenUrl, clientId, clientSecret, bandSystem } = hospital.linkForm;
+
+  const phone = await openPhone('admin');
+  await phone.openTab('More');
+  await phone.tap('Hospital link');
+  await phone.tap('Set up the link');
+  await phone.choose('Client secret');
+  const entries = {
+    'FHIR address': interfaceUrl,
+    'Token address': tokenUrl,
+    'Client ID': clientId,
+    Secret: 'wrong',
+    Wristband: bandSystem,
+  };
+  for (const [label, value] of Object.entries(entries)) await phone.field(label).fill(value);
+  await phone.expectAccessible();
+  await phone.tap('Save');
+  await expect(phone.text("The hospital did not accept Bedside's credentials.")).toBeVisible();
+
+  await phone.tap(/Link settings/);
+  await expect(phone.field('Secret')).toHaveValue('');
+  await phone.field('Secret').fill(clientSecret);
+  await phone.tap('Save');
+  await phone.tap('Test connection');
+  await expect(phone.text('Accepts doses')).toBeVisible();
+  await expect(phone.text('just now')).toBeVisible();
+  await expect(phone.text(rosa.name)).toBeHidden();
+  await phone.expectAccessible();
+  hospital.close();
+});
+
+test('where the hospital cannot list a ward, a nurse adds a patient by scanning the band', async ({
+  ward,
+  openPhone,
+}) => {
+  const hospital = await linkHospital(ward, { behaviour: 'epic-like' });
+  const rosa = aPatient();
+  await hospital.put(...Object.values(aVisit('medical', rosa)));
+
+  const phone = await openPhone('nurse', { camera: true });
+  await phone.tap('Add a patient');
+  await phone.scan('NOBODY-1');
+  await expect(phone.text('The hospital has no current patient with this wristband.')).toBeVisible();
+  await phone.expectAccessible();
+  await phone.scan(rosa.wristbandCode);
+  await expect(phone.text(rosa.name)).toBeVisible();
+  await expect(phone.text(rosa.mrn)).toBeVisible();
+});
+
+test('a charge nurse declares downtime while the link is down, and ends it afterwards', async ({
+  ward,
+  openPhone,
+}) => {
+  const hospital = await linkHospital(ward);
+  await hospital.admit();
+  const mend = hospital.fail(/./, faults.dropRequest);
+  await hospital.sync();
+  ward.clock.advanceMinutes(2);
+
+  const [charge, nurse] = [await openPhone('charge'), await openPhone('nurse')];
+  await expect(nurse.text('Hospital link down since')).toBeVisible();
+  await charge.tap('Declare downtime');
+  await charge.choose('Unplanned outage');
+  await charge.expectAccessible();
+  await charge.tap('Declare downtime');
+  await expect(nurse.text('Downtime since')).toBeVisible();
+  await nurse.expectAccessible();
+
+  mend();
+  await hospital.sync();
+  await expect(charge.text('The hospital link is back')).toBeVisible();
+  await charge.tap('End downtime');
+  await expect(nurse.text(/downtime/i)).toBeHidden();
+});
