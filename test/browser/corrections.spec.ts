@@ -8,11 +8,17 @@ async function openFluids(phone, patient) {
   await phone.choose('Fluids');
 }
 
-test('a correction made offline strikes the old version through, and totals follow it and its withdrawal', async ({ ward, openPhone }) => {
+test('a correction made offline strikes the old version through, and totals follow it and its withdrawal', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   await ward.as('nurse').record(patient, 'intake', { route: 'oral', volumeMl: 2400 });
   const phone = await openPhone('nurse');
-  const intake = phone.byRole('row', /This shift/).getByRole('cell').first();
+  const intake = phone
+    .byRole('row', /This shift/)
+    .getByRole('cell')
+    .first();
   await openFluids(phone, patient);
   await phone.setOffline(true);
 
@@ -22,7 +28,9 @@ test('a correction made offline strikes the old version through, and totals foll
   await phone.tap('Save');
   await phone.choose('Typing mistake');
   await phone.tap('Save correction');
-  await expect(phone.byRole('article', 'Record')).toContainText(/Intake 240 mL.*Corrected: Typing mistake.*Not yet/);
+  await expect(phone.byRole('article', 'Record')).toContainText(
+    /Intake 240 mL.*Corrected: Typing mistake.*Not yet/,
+  );
   await expect(phone.text('Intake 2,400 mL')).toHaveCSS('text-decoration-line', 'line-through');
   await phone.expectAccessible();
   await phone.tap('Back');
@@ -41,9 +49,14 @@ test('a correction made offline strikes the old version through, and totals foll
   expect((await ward.auditTrail()).filter(({ action }) => action === 'correction')).toHaveLength(2);
 });
 
-test('a charge nurse adds an addendum to a record from last week, and it shows wherever the record does', async ({ ward, openPhone }) => {
+test('a charge nurse adds an addendum to a record from last week, and it shows wherever the record does', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit({ nurse: 'charge' });
-  await ward.as('charge').record(patient, 'output', { route: 'drain', volumeMl: 900 }, { occurredAt: addHours(NOW, -150) });
+  await ward
+    .as('charge')
+    .record(patient, 'output', { route: 'drain', volumeMl: 900 }, { occurredAt: addHours(NOW, -150) });
   const phone = await openPhone('charge');
   await openFluids(phone, patient);
   await phone.tap('Show older');

@@ -7,7 +7,10 @@ async function openChartAt(tab, { ward, openPhone }, who = {}) {
   const phone = await openPhone('nurse');
   await phone.openChart(patient);
   await phone.openTab(tab);
-  const charted = async (kind) => (await ward.as('charge').chart(patient)).records.filter((record) => record.kind === kind).map(({ body }) => body);
+  const charted = async (kind) =>
+    (await ward.as('charge').chart(patient)).records
+      .filter((record) => record.kind === kind)
+      .map(({ body }) => body);
   return { patient, phone, charted };
 }
 
@@ -23,7 +26,10 @@ async function drink240(phone) {
   await phone.tap('Save');
 }
 
-test('Acceptance 8: vitals with SpO2 85 are stored, and a high alert appears on the Alerts screen', async ({ ward, openPhone }) => {
+test('Acceptance 8: vitals with SpO2 85 are stored, and a high alert appears on the Alerts screen', async ({
+  ward,
+  openPhone,
+}) => {
   const { phone, charted } = await openChartAt('Vitals/I&O', { ward, openPhone });
   await phone.tap('Add vitals');
   await phone.field('SpO2').click();
@@ -36,7 +42,10 @@ test('Acceptance 8: vitals with SpO2 85 are stored, and a high alert appears on 
   await expect(phone.byRole('article').filter({ hasText: 'SpO2 85%' })).toContainText('High');
 });
 
-test('Acceptance 9: an I/O entry saved offline shows pending, and then sent after reconnecting', async ({ ward, openPhone }) => {
+test('Acceptance 9: an I/O entry saved offline shows pending, and then sent after reconnecting', async ({
+  ward,
+  openPhone,
+}) => {
   const { phone, charted } = await openChartAt('Vitals/I&O', { ward, openPhone });
   await phone.setOffline(true);
   await drink240(phone);
@@ -50,7 +59,10 @@ test('Acceptance 9: an I/O entry saved offline shows pending, and then sent afte
   expect(await charted('intake')).toEqual([{ route: 'oral', volumeMl: 240 }]);
 });
 
-test('the server stores a 240 mL intake and its reply is lost: after the retry the total is 240', async ({ ward, openPhone }) => {
+test('the server stores a 240 mL intake and its reply is lost: after the retry the total is 240', async ({
+  ward,
+  openPhone,
+}) => {
   const { phone, charted } = await openChartAt('Vitals/I&O', { ward, openPhone });
   let answered = 0;
   await phone.page.route('**/api/records', async (route) => {
@@ -77,9 +89,24 @@ test('a full set of vitals is one screen, one keypad and one Save', async ({ war
   await phone.expectAccessible();
   await phone.tap('Save');
 
-  await expect.poll(() => charted('vitals')).toEqual([
-    { heartRate: 96, systolic: 118, diastolic: 76, respiratoryRate: 18, spo2: 97, temperature: 37, oxygen: 'oxygen', oxygenFlow: 2, consciousness: 'alert', pain: 0, glucose: 110, weight: 70.5 },
-  ]);
+  await expect
+    .poll(() => charted('vitals'))
+    .toEqual([
+      {
+        heartRate: 96,
+        systolic: 118,
+        diastolic: 76,
+        respiratoryRate: 18,
+        spo2: 97,
+        temperature: 37,
+        oxygen: 'oxygen',
+        oxygenFlow: 2,
+        consciousness: 'alert',
+        pain: 0,
+        glucose: 110,
+        weight: 70.5,
+      },
+    ]);
   await expect(phone.byRole('region', 'NEWS2')).toContainText('NEWS2 3');
   await expect(phone.byRole('img', 'O2: 2')).toBeVisible();
   await expect(phone.byRole('region', 'Flowsheet')).toContainText('118/76');
@@ -90,18 +117,26 @@ test('a full set of vitals is one screen, one keypad and one Save', async ({ war
   await phone.expectAccessible();
 });
 
-test('a refused pulse that is real raises a critical alert at once, and is then charted', async ({ ward, openPhone }) => {
+test('a refused pulse that is real raises a critical alert at once, and is then charted', async ({
+  ward,
+  openPhone,
+}) => {
   const { phone, charted } = await openChartAt('Vitals/I&O', { ward, openPhone });
   await phone.tap('Add vitals');
   await press(phone, '15 ');
   await expect(phone.text('Pulse: Must be from 20 to 250')).toBeVisible();
   await phone.tap('The reading is real: raise a critical alert');
-  await expect.poll(() => ward.db.selectFrom('alerts').select('priority').execute()).toEqual([{ priority: 'critical' }]);
+  await expect
+    .poll(() => ward.db.selectFrom('alerts').select('priority').execute())
+    .toEqual([{ priority: 'critical' }]);
   await phone.tap('Save');
   await expect.poll(() => charted('vitals')).toEqual([{ heartRate: 15, confirmedReal: true }]);
 });
 
-test('a dangerous reading offline says "Team not notified: call now" until it has been sent', async ({ ward, openPhone }) => {
+test('a dangerous reading offline says "Team not notified: call now" until it has been sent', async ({
+  ward,
+  openPhone,
+}) => {
   const { phone } = await openChartAt('Vitals/I&O', { ward, openPhone }, { birthDate: '2027-02-07' });
   await phone.setOffline(true);
   await phone.tap('Add vitals');
@@ -114,9 +149,16 @@ test('a dangerous reading offline says "Team not notified: call now" until it ha
   await expect(phone.text('Team not notified: call now')).toBeHidden();
 });
 
-test('a routine round is three taps from My Patients, and rounds pause off the unit', async ({ ward, openPhone }) => {
+test('a routine round is three taps from My Patients, and rounds pause off the unit', async ({
+  ward,
+  openPhone,
+}) => {
   // The patient's card and the tab are the first two taps.
-  const { phone, charted } = await openChartAt('Rounding', { ward, openPhone }, { admittedAt: addHours(NOW, -1.1) });
+  const { phone, charted } = await openChartAt(
+    'Rounding',
+    { ward, openPhone },
+    { admittedAt: addHours(NOW, -1.1) },
+  );
   await expect(phone.text(/Round was due \d+ min ago/)).toBeVisible();
   await phone.tap('Chart routine round');
   await expect(phone.text(/Next round in (59 min|1 h)/)).toBeVisible();
@@ -132,7 +174,10 @@ test('a routine round is three taps from My Patients, and rounds pause off the u
   await expect(phone.text(/Next round in/)).toBeVisible();
 });
 
-test('a scored form shows its total, and a line shows its days in place until it is removed', async ({ ward, openPhone }) => {
+test('a scored form shows its total, and a line shows its days in place until it is removed', async ({
+  ward,
+  openPhone,
+}) => {
   const { phone } = await openChartAt('Assessments', { ward, openPhone });
   await phone.expectAccessible();
   await phone.tap(/Glasgow/);

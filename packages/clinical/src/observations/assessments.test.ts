@@ -4,7 +4,10 @@ import { assessmentForms, judgeAssessment, notableAnswers, WITHIN_LIMITS, writeR
 /** One choice for each question, in the form's order. */
 function filled(form, choices) {
   const ids = assessmentForms[form].questions.map(({ id }) => id);
-  return { form, answers: Object.fromEntries(choices.split(' ').map((choice, index) => [ids[index], choice.split('+')])) };
+  return {
+    form,
+    answers: Object.fromEntries(choices.split(' ').map((choice, index) => [ids[index], choice.split('+')])),
+  };
 }
 
 const headToToe = (neurological) => filled('head-to-toe', neurological + ` ${WITHIN_LIMITS}`.repeat(7));

@@ -19,7 +19,10 @@ function expectEdges(who, edges, records = []) {
   const letters = { critical: 'C', high: 'H', medium: 'M', none: '-' };
   const found = Object.entries(edges).map(([measure, expected]) => [
     measure,
-    expected.replace(/([\d.]+)\S/g, (_, value) => value + letters[priority(who, { [measure]: Number(value) }, records)]),
+    expected.replace(
+      /([\d.]+)\S/g,
+      (_, value) => value + letters[priority(who, { [measure]: Number(value) }, records)],
+    ),
   ]);
   expect(Object.fromEntries(found)).toEqual(edges);
 }
@@ -53,7 +56,12 @@ const newborn = {
   temperature: '36.4H 36.5- 37.9- 38H',
   glucose: '24C 25H 44H 45- 400- 401H',
 };
-const child = (heartRate, respiratoryRate) => (systolic) => ({ ...everyone, heartRate, respiratoryRate, systolic });
+const child = (heartRate, respiratoryRate) => (systolic) => ({
+  ...everyone,
+  heartRate,
+  respiratoryRate,
+  systolic,
+});
 const baby = child('79C 80H 89H 90- 190- 191H 219H 220C', '19C 20H 29H 30- 53- 54H');
 const toddler = child('59C 60H 79H 80- 140- 141H 179H 180C', '14C 15H 21H 22- 37- 38H');
 const preschooler = child('59C 60H 64H 65- 120- 121H 179H 180C', '13C 14H 19H 20- 28- 29H');
@@ -85,7 +93,13 @@ describe('both sides of every threshold', () => {
 
   test.for([days(2), years(8), mother(1), years(40)])('consciousness, born $birthDate', (who) => {
     const levels = ['alert', 'confused', 'voice', 'pain', 'unresponsive'];
-    expect(levels.map((consciousness) => priority(who, { consciousness }))).toEqual(['none', 'high', 'high', 'critical', 'critical']);
+    expect(levels.map((consciousness) => priority(who, { consciousness }))).toEqual([
+      'none',
+      'high',
+      'high',
+      'critical',
+      'critical',
+    ]);
   });
 
   test.for([
@@ -99,7 +113,9 @@ describe('both sides of every threshold', () => {
 });
 
 test('a pulse of 140 alerts in a 40-year-old, and not in a two-day-old', () => {
-  expect(findings(years(40), { heartRate: 140 })).toEqual([{ cause: 'pulse', priority: 'high', words: 'Pulse 140/min' }]);
+  expect(findings(years(40), { heartRate: 140 })).toEqual([
+    { cause: 'pulse', priority: 'high', words: 'Pulse 140/min' },
+  ]);
   expect(findings(days(2), { heartRate: 140 })).toEqual([]);
 });
 
@@ -125,7 +141,9 @@ test("age turns at the facility's midnight, not at UTC's", () => {
 
 test('an unknown birth date never passes silently, and hides no other finding', () => {
   const unknown = { birthDate: null };
-  expect(findings(unknown, { heartRate: 70 })).toMatchObject([{ cause: 'age-unknown', words: expect.stringContaining('adult limits') }]);
+  expect(findings(unknown, { heartRate: 70 })).toMatchObject([
+    { cause: 'age-unknown', words: expect.stringContaining('adult limits') },
+  ]);
   expect(findings({ ...unknown, isInfant: true }, { heartRate: 70 })).toMatchObject([
     { cause: 'pulse', priority: 'critical' },
     { cause: 'age-unknown' },
@@ -150,7 +168,11 @@ describe('prescribed limits', () => {
     const scale2 = [prescription({}, 2)];
     expectEdges(years(70), { spo2: '79C 80H 87H 88- 91- 97-' }, scale2);
     expect(priority(years(70), { spo2: 96, oxygen: 'oxygen' }, scale2)).toBe('none');
-    expect(findings(years(70), { spo2: 97, oxygen: 'oxygen' }, scale2)[0]).toEqual({ cause: 'spo2', priority: 'high', words: 'SpO2 97% on oxygen' });
+    expect(findings(years(70), { spo2: 97, oxygen: 'oxygen' }, scale2)[0]).toEqual({
+      cause: 'spo2',
+      priority: 'high',
+      words: 'SpO2 97% on oxygen',
+    });
   });
 
   test('hold from their own time until they are ended or withdrawn', () => {

@@ -39,7 +39,9 @@ test('two shifts add up to their day', async () => {
   const before = previousShift(shift, sampleFacility);
   await fc.assert(
     fc.property(fc.array(fc.tuple(fc.nat(23), fc.nat(1000))), (entries) => {
-      const records = entries.map(([hours, ml]) => drank(ml, { occurredAt: addHours(before.startsAt, hours) }));
+      const records = entries.map(([hours, ml]) =>
+        drank(ml, { occurredAt: addHours(before.startsAt, hours) }),
+      );
       const [first, second] = [before, shift].map((period) => fluidTotals(records, period).intakeMl);
       expect(first + second).toBe(entries.reduce((sum, [, ml]) => sum + ml, 0));
     }),

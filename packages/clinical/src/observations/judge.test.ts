@@ -1,11 +1,22 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { aPatient, newYork, NOW } from '../../../../test/support/samples.ts';
-import { judgeVitals, limitsUnder, observationFacts, toCelsius, toFahrenheit, unworkableLimits } from './index.ts';
+import {
+  judgeVitals,
+  limitsUnder,
+  observationFacts,
+  toCelsius,
+  toFahrenheit,
+  unworkableLimits,
+} from './index.ts';
 
-const limitsOf = (birthDate, prescribed = null) => limitsUnder(prescribed, aPatient({ birthDate }), NOW, newYork);
-const [adult, oneYearOld, underOne] = ['1980-01-01', '2026-02-09', '2026-02-10'].map((born) => limitsOf(born));
-const refusals = (vitals, limits = adult) => (judgeVitals(vitals, limits).refusals ?? []).map(({ code }) => code);
+const limitsOf = (birthDate, prescribed = null) =>
+  limitsUnder(prescribed, aPatient({ birthDate }), NOW, newYork);
+const [adult, oneYearOld, underOne] = ['1980-01-01', '2026-02-09', '2026-02-10'].map((born) =>
+  limitsOf(born),
+);
+const refusals = (vitals, limits = adult) =>
+  (judgeVitals(vitals, limits).refusals ?? []).map(({ code }) => code);
 
 test.for([
   ['heartRate', 20, 250, adult],
@@ -20,7 +31,12 @@ test.for([
 ])('%s is entered from %i to %i', ([measure, lowest, highest, limits]) => {
   const step = measure === 'temperature' ? 0.1 : 1;
   const values = [lowest - step, lowest, highest, highest + step];
-  expect(values.map((value) => refusals({ [measure]: value }, limits))).toEqual([['out-of-range'], [], [], ['out-of-range']]);
+  expect(values.map((value) => refusals({ [measure]: value }, limits))).toEqual([
+    ['out-of-range'],
+    [],
+    [],
+    ['out-of-range'],
+  ]);
 });
 
 test('systolic must be greater than diastolic, and can stand alone', () => {
@@ -40,7 +56,10 @@ test('zero is a value, and nothing is not', () => {
 });
 
 test('a reading confirmed as real is an override, but an impossible one stays refused', () => {
-  expect(judgeVitals({ heartRate: 15, confirmedReal: true }, adult)).toMatchObject({ refusals: [], overrides: [{ code: 'reading-is-real' }] });
+  expect(judgeVitals({ heartRate: 15, confirmedReal: true }, adult)).toMatchObject({
+    refusals: [],
+    overrides: [{ code: 'reading-is-real' }],
+  });
   expect(refusals({ temperature: 98.6, confirmedReal: true })).toEqual(['out-of-range']);
   expect(refusals({ spo2: 101, confirmedReal: true })).toEqual(['out-of-range']);
 });
@@ -52,11 +71,18 @@ test('no stored value can fall between two thresholds', () => {
 });
 
 test('98.6 °F is 37.0 °C, and the usual marks keep their side of each threshold', () => {
-  expect([98.6, 95, 95.1, 100.3, 100.4, 102.2, 102.3].map(toCelsius)).toEqual([37, 35, 35.1, 37.9, 38, 39, 39.1]);
+  expect([98.6, 95, 95.1, 100.3, 100.4, 102.2, 102.3].map(toCelsius)).toEqual([
+    37, 35, 35.1, 37.9, 38, 39, 39.1,
+  ]);
 });
 
 test('a temperature survives the trip to Fahrenheit and back', async () => {
-  await fc.assert(fc.property(fc.integer({ min: 130, max: 470 }), (tenths) => toCelsius(toFahrenheit(tenths / 10)) === tenths / 10));
+  await fc.assert(
+    fc.property(
+      fc.integer({ min: 130, max: 470 }),
+      (tenths) => toCelsius(toFahrenheit(tenths / 10)) === tenths / 10,
+    ),
+  );
 });
 
 test.for([

@@ -7,7 +7,11 @@ const iv = { device: 'peripheral-iv', site: 'Left forearm' };
 const placed = aRecord('procedure', { action: 'placed', ...iv });
 const removed = aRecord('procedure', { action: 'removed', placementId: placed.id, ...iv });
 const nextVersion = (record, changes, enteredInError = false) =>
-  aRecord('procedure', { ...record.body, ...changes }, { correction: { of: record.id, reason: 'Typo', enteredInError } });
+  aRecord(
+    'procedure',
+    { ...record.body, ...changes },
+    { correction: { of: record.id, reason: 'Typo', enteredInError } },
+  );
 
 test('days in place count whole periods of 24 hours', () => {
   const daysAt = (now) => linesInPlace([placed], now)[0].daysInPlace;

@@ -3,7 +3,15 @@ import { news2, news2Parts, news2Risk, writeNews2 } from './news2.ts';
 
 const adult = { group: 'adult', prescribed: null };
 const onScale2 = { group: 'adult', prescribed: { spo2Scale: 2, limits: {} } };
-const well = { respiratoryRate: 16, spo2: 98, oxygen: 'air', systolic: 120, heartRate: 70, consciousness: 'alert', temperature: 37 };
+const well = {
+  respiratoryRate: 16,
+  spo2: 98,
+  oxygen: 'air',
+  systolic: 120,
+  heartRate: 70,
+  consciousness: 'alert',
+  temperature: 37,
+};
 
 test.for([
   ['respiratoryRate', '8:3 9:1 11:1 12:0 20:0 21:2 24:2 25:3'],

@@ -5,7 +5,8 @@ import { nextRound, ROUTINE_ROUND } from './index.ts';
 
 const after = (minutes) => addMinutes(NOW, minutes);
 const round = (minutes, more) => aRecord('rounding', ROUTINE_ROUND, { occurredAt: after(minutes), ...more });
-const left = (minutes) => aRecord('whereabouts', { state: 'off-unit', place: 'Imaging' }, { occurredAt: after(minutes) });
+const left = (minutes) =>
+  aRecord('whereabouts', { state: 'off-unit', place: 'Imaging' }, { occurredAt: after(minutes) });
 const back = (minutes) => aRecord('whereabouts', { state: 'back' }, { occurredAt: after(minutes) });
 const next = (...records) => nextRound({ patient: aPatient(), records });
 const dueAfter = (minutes) => ({ state: 'due', dueAt: after(minutes), alertAt: after(minutes + 15) });
@@ -33,5 +34,7 @@ test('an earlier stay neither pauses nor hurries the rounds of this one', () => 
 });
 
 test('a discharge ends rounds', () => {
-  expect(nextRound({ patient: aPatient({ dischargedAt: NOW }), records: [] })).toEqual({ state: 'discharged' });
+  expect(nextRound({ patient: aPatient({ dischargedAt: NOW }), records: [] })).toEqual({
+    state: 'discharged',
+  });
 });

@@ -5,8 +5,11 @@ import { aPatient, aRecord, NOW } from '../../../../../test/support/samples.ts';
 
 const patient = aPatient({ name: 'Alvarez, Rosa' });
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const mine = (kind, body, hoursAgo = 1) =>
-  ({ ...aRecord(kind, body, { patientId: patient.id, occurredAt: addHours(NOW, -hoursAgo) }), userId: me.id, userName: me.displayName });
+const mine = (kind, body, hoursAgo = 1) => ({
+  ...aRecord(kind, body, { patientId: patient.id, occurredAt: addHours(NOW, -hoursAgo) }),
+  userId: me.id,
+  userName: me.displayName,
+});
 
 async function openRecord(tab, record, others = []) {
   const app = await openApp({ charts: [aChart(patient, { records: [record, ...others] })] });
@@ -21,22 +24,37 @@ const placement = aRecord('procedure', { action: 'placed', ...line }, { occurred
 
 test.each([
   ['Vitals/I&O', 'vitals', { heartRate: 15, confirmedReal: true, pain: 0, oxygen: 'oxygen', oxygenFlow: 2 }],
-  ['Rounding', 'rounding', { pain: 'asleep', position: 'left', potty: 'changed', possessions: 'in-reach', note: 'Calm' }],
+  [
+    'Rounding',
+    'rounding',
+    { pain: 'asleep', position: 'left', potty: 'changed', possessions: 'in-reach', note: 'Calm' },
+  ],
   ['Assessments', 'assessment', { form: 'note', note: 'Settled' }],
-  ['Assessments', 'assessment', { form: 'glasgow', answers: { eyes: ['sound'], verbal: ['words'], motor: ['obeys'] } }],
+  [
+    'Assessments',
+    'assessment',
+    { form: 'glasgow', answers: { eyes: ['sound'], verbal: ['words'], motor: ['obeys'] } },
+  ],
   ['Procedures', 'procedure', { action: 'performed', name: 'Eye care' }],
   ['Procedures', 'procedure', { action: 'placed', ...line, note: '4 Fr' }],
   ['Procedures', 'procedure', { action: 'removed', placementId: placement.id, ...line }],
-])('a correction from %s starts with all that the record said, and keeps its time: %s %j', async (tab, kind, body) => {
-  const record = mine(kind, body);
-  const app = await openRecord(tab, record, [placement]);
-  await press('Correct');
-  await press('Save');
-  await press('Typing mistake', 'radio');
-  await press('Save correction');
-  const correction = { of: record.id, reason: 'Typing mistake', enteredInError: false };
-  await waitFor(() => expect(app.sent(kind)).toEqual([expect.objectContaining({ body, correction, occurredAt: record.occurredAt })]));
-});
+])(
+  'a correction from %s starts with all that the record said, and keeps its time: %s %j',
+  async (tab, kind, body) => {
+    const record = mine(kind, body);
+    const app = await openRecord(tab, record, [placement]);
+    await press('Correct');
+    await press('Save');
+    await press('Typing mistake', 'radio');
+    await press('Save correction');
+    const correction = { of: record.id, reason: 'Typing mistake', enteredInError: false };
+    await waitFor(() =>
+      expect(app.sent(kind)).toEqual([
+        expect.objectContaining({ body, correction, occurredAt: record.occurredAt }),
+      ]),
+    );
+  },
+);
 
 test('nothing is withdrawn without a reason', async () => {
   const app = await openRecord('Vitals/I&O', mine('vitals', { heartRate: 70 }));

@@ -10,10 +10,14 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 const expectShown = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 
 async function openChartAt(tab, { records = [], role = 'nurse', ...who } = {}) {
-  const app = await openApp({ role, charts: [aChart(aPatient({ name: 'Alvarez, Rosa', ...who }), { records })] });
+  const app = await openApp({
+    role,
+    charts: [aChart(aPatient({ name: 'Alvarez, Rosa', ...who }), { records })],
+  });
   await tap(/Alvarez/);
   await openTab(tab);
-  const expectSent = (kind, body) => waitFor(() => expect(app.sent(kind).map((fact) => fact.body)).toEqual([body]));
+  const expectSent = (kind, body) =>
+    waitFor(() => expect(app.sent(kind).map((fact) => fact.body)).toEqual([body]));
   return { ...app, expectSent };
 }
 
@@ -35,14 +39,22 @@ test('98.6 °C is refused with a hint about °F, and 98.6 °F is stored as 37.0 
 });
 
 test('every bad value gets its own message, and nothing typed is lost', async () => {
-  const typed = { Pulse: '72.5', Systolic: '80', Diastolic: '120', SpO2: '101', Weight: '70,5', Glucose: '110' };
+  const typed = {
+    Pulse: '72.5',
+    Systolic: '80',
+    Diastolic: '120',
+    SpO2: '101',
+    Weight: '70,5',
+    Glucose: '110',
+  };
   const app = await enterVitals(typed);
   await tap('Save');
   await expectShown('Pulse: Type a whole number');
   await expectShown('Diastolic: Must be lower than the systolic');
   await expectShown('SpO2: Must be from 50 to 100');
   await expectShown('Weight: Use a point for decimals, and no comma');
-  for (const [label, text] of Object.entries(typed)) expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+  for (const [label, text] of Object.entries(typed))
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
   expect(app.sent('vitals')).toEqual([]);
 });
 
@@ -77,8 +89,19 @@ test('a dangerous reading that the server refuses says that the team was not not
 });
 
 test('a newer partial set is incomplete, and does not leave an older low score standing', async () => {
-  const well = { heartRate: 70, systolic: 120, respiratoryRate: 16, spo2: 98, temperature: 37, oxygen: 'air', consciousness: 'alert' };
-  const records = [aRecord('vitals', well, { occurredAt: addHours(NOW, -1) }), aRecord('vitals', { consciousness: 'voice' })];
+  const well = {
+    heartRate: 70,
+    systolic: 120,
+    respiratoryRate: 16,
+    spo2: 98,
+    temperature: 37,
+    oxygen: 'air',
+    consciousness: 'alert',
+  };
+  const records = [
+    aRecord('vitals', well, { occurredAt: addHours(NOW, -1) }),
+    aRecord('vitals', { consciousness: 'voice' }),
+  ];
   await openChartAt('Vitals/I&O', { records, birthDate: null });
   await expectShown(/NEWS2 incomplete, at least 3/);
   await expectShown('Birth date unknown');
@@ -134,6 +157,10 @@ test('prescribed limits hold only what was filled in, and must leave room for a 
   await expectShown('No reading could meet these limits');
   await type('Pulse from', '40');
   await tap('Save');
-  await app.expectSent('prescribed-limits', { prescriber: 'Dr Hale', spo2Scale: 1, limits: { heartRate: { low: 40 } } });
+  await app.expectSent('prescribed-limits', {
+    prescriber: 'Dr Hale',
+    spo2Scale: 1,
+    limits: { heartRate: { low: 40 } },
+  });
   await expectShown('40 to 120');
 });

@@ -8,7 +8,10 @@ import { updatePatient } from '../patients/stays.ts';
 
 const iv = { device: 'peripheral-iv', site: 'Left forearm' };
 const scale2 = { prescriber: 'Dr Hale', spo2Scale: 2, limits: {} };
-const replacing = (record, enteredInError = false) => ({ band: null, correction: { of: record.id, reason: 'Typo', enteredInError } });
+const replacing = (record, enteredInError = false) => ({
+  band: null,
+  correction: { of: record.id, reason: 'Typo', enteredInError },
+});
 
 test("the server holds observations to the phone's rules", async ({ ward }) => {
   const [patient, nurse] = [await ward.admit(), ward.as('nurse')];
@@ -26,20 +29,34 @@ test("the server holds observations to the phone's rules", async ({ ward }) => {
 });
 
 test('a reading confirmed as real is charted, and audited as an override', async ({ ward }) => {
-  const { id } = await ward.as('nurse').record(await ward.admit(), 'vitals', { heartRate: 15, confirmedReal: true });
-  expect(await ward.auditTrail()).toContainEqual(expect.objectContaining({ recordId: id, outcome: 'override' }));
+  const { id } = await ward
+    .as('nurse')
+    .record(await ward.admit(), 'vitals', { heartRate: 15, confirmedReal: true });
+  expect(await ward.auditTrail()).toContainEqual(
+    expect.objectContaining({ recordId: id, outcome: 'override' }),
+  );
 });
 
-test('only a charge nurse records prescribed limits, they must be workable, and they are audited', async ({ ward }) => {
+test('only a charge nurse records prescribed limits, they must be workable, and they are audited', async ({
+  ward,
+}) => {
   const [patient, charge] = [await ward.admit(), ward.as('charge')];
-  await expect(ward.as('nurse').record(patient, 'prescribed-limits', scale2)).rejects.toThrow('Only a charge nurse');
+  await expect(ward.as('nurse').record(patient, 'prescribed-limits', scale2)).rejects.toThrow(
+    'Only a charge nurse',
+  );
   const backwards = { ...scale2, limits: { heartRate: { low: 100, high: 60 } } };
-  await expect(charge.record(patient, 'prescribed-limits', backwards)).rejects.toThrow('no reading could meet');
+  await expect(charge.record(patient, 'prescribed-limits', backwards)).rejects.toThrow(
+    'no reading could meet',
+  );
   const { id } = await charge.record(patient, 'prescribed-limits', scale2);
-  expect(await ward.auditTrail()).toContainEqual(expect.objectContaining({ recordId: id, action: 'prescribed-limits', outcome: 'ok' }));
+  expect(await ward.auditTrail()).toContainEqual(
+    expect.objectContaining({ recordId: id, action: 'prescribed-limits', outcome: 'ok' }),
+  );
 });
 
-test("a removal must name a line of the same patient, and is flagged if it precedes the placement", async ({ ward }) => {
+test('a removal must name a line of the same patient, and is flagged if it precedes the placement', async ({
+  ward,
+}) => {
   const [patient, other, nurse] = [await ward.admit(), await ward.admit(), ward.as('nurse')];
   const { id: placementId } = await nurse.record(patient, 'procedure', { action: 'placed', ...iv });
   const removal = { action: 'removed', placementId, ...iv };
@@ -49,7 +66,9 @@ test("a removal must name a line of the same patient, and is flagged if it prece
   expect(records.find((record) => record.id === id).flags).toMatchObject([{ code: 'before-placement' }]);
 });
 
-test('weight, lines, limits and an absence stay with the chart after other records have aged out', async ({ ward }) => {
+test('weight, lines, limits and an absence stay with the chart after other records have aged out', async ({
+  ward,
+}) => {
   const [patient, charge] = [await ward.admit(), ward.as('charge')];
   await charge.record(patient, 'vitals', { weight: 71.5 });
   await charge.record(patient, 'vitals', { heartRate: 70 });
@@ -66,11 +85,15 @@ test('weight, lines, limits and an absence stay with the chart after other recor
   expect(nextRound(chart).state).toBe('off-unit');
 });
 
-test('a correction meets the entry rules, but a record can be withdrawn whatever they now say', async ({ ward }) => {
+test('a correction meets the entry rules, but a record can be withdrawn whatever they now say', async ({
+  ward,
+}) => {
   const [patient, nurse] = [await ward.admit({ birthDate: '2027-02-01' }), ward.as('nurse')];
   const first = await nurse.record(patient, 'vitals', { heartRate: 280 });
   await ward.run((ctx) => updatePatient(ctx, patient, { birthDate: '1927-02-01' }));
-  await expect(nurse.record(patient, 'vitals', { heartRate: 270 }, replacing(first))).rejects.toThrow('outside');
+  await expect(nurse.record(patient, 'vitals', { heartRate: 270 }, replacing(first))).rejects.toThrow(
+    'outside',
+  );
   await nurse.record(patient, 'vitals', first.body, replacing(first, true));
   expect(latestReading((await nurse.chart(patient)).records, 'heartRate')).toBeUndefined();
 });

@@ -1,6 +1,7 @@
 import {
   hasNews2Part,
   limitsFor,
+  type News2,
   news2,
   news2Parts,
   news2Risk,
@@ -21,12 +22,27 @@ import { t } from '../strings';
 const riskTones = { low: 'pass', single: 'caution', medium: 'urgent', high: 'urgent' } as const;
 const pointInks: Ink[] = ['ink', 'caution', 'caution', 'urgent'];
 
-/** The score of the latest set, with the points that each sign gave. */
-export function News2Card({ chart }: { chart: Chart }): ReactNode {
+function useLatestScore(chart: Chart): { score: News2; when: string } | null {
   const { zone, when } = useTimes();
   const latest = currentRecords(chart.records, 'vitals').findLast(({ body }) => hasNews2Part(body));
   const score = latest && news2(latest.body, limitsFor(chart, latest.occurredAt, zone));
-  if (!score) return null;
+  return score ? { score, when: when(latest.occurredAt) } : null;
+}
+
+export function News2Pill({ chart }: { chart: Chart }): ReactNode {
+  const latest = useLatestScore(chart);
+  if (!latest) return null;
+  const risk = news2Risk(latest.score);
+  return (
+    <Pill tone={risk ? riskTones[risk] : 'neutral'} label={`${writeNews2(latest.score)} · ${latest.when}`} />
+  );
+}
+
+/** The score of the latest set, with the points that each sign gave. */
+export function News2Card({ chart }: { chart: Chart }): ReactNode {
+  const latest = useLatestScore(chart);
+  if (!latest) return null;
+  const { score, when } = latest;
   const risk = news2Risk(score);
   return (
     <Card role="region" aria-label={t('row.news2')}>
@@ -34,7 +50,7 @@ export function News2Card({ chart }: { chart: Chart }): ReactNode {
         <Text variant="heading">
           {writeNews2(score)}{' '}
           <Text variant="caption" color="muted">
-            · {when(latest.occurredAt)}
+            · {when}
           </Text>
         </Text>
         {risk && <Pill tone={riskTones[risk]} solid={risk === 'high'} label={t(`news2.${risk}`)} />}
