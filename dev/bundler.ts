@@ -27,7 +27,6 @@ export function startBundler(appUrl: string, serverUrl: string): Bundler {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
-        EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_PUBLIC_SERVER_URL: serverUrl,
         EXPO_PUBLIC_FACILITY_CODE: FACILITY_CODE,
         // Each run has a new database, so it must not meet the last run's phones.
