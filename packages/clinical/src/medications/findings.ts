@@ -1,5 +1,5 @@
 import type { Amount } from '../amounts/index.ts';
-import type { Instant } from '../time/index.ts';
+import type { Day, Instant } from '../time/index.ts';
 
 export const sevenRights = ['patient', 'drug', 'dose', 'route', 'time', 'documentation', 'reason'] as const;
 export type Right = (typeof sevenRights)[number];
@@ -19,6 +19,7 @@ const stops = {
   'same-pack': ['dose', 'One pack was scanned twice.'],
   'surplus-pack': ['dose', 'A pack more than the dose needs was scanned.'],
   indivisible: ['dose', 'The dose cannot be measured from these packs.'],
+  'too-concentrated': ['dose', 'The pack is too concentrated to measure the dose from.'],
   'wrong-dose': ['dose', 'The dose is not the ordered one.'],
   'off-the-scale': ['dose', 'The glucose was outside the sliding scale.'],
   'nothing-to-give': ['dose', 'The sliding scale gave no dose for this glucose.'],
@@ -81,6 +82,7 @@ const rules: Record<FindingCode, Rules[string]> = { ...stops, ...cautions, ...ga
 export interface Finding<Code extends FindingCode = FindingCode> {
   code: Code;
   at?: Instant;
+  day?: Day;
   who?: string | null;
   what?: string;
   amount?: Amount;

@@ -1,0 +1,42 @@
+import type { Amount } from '../amounts/index.ts';
+import { readDrug } from '../drugs/index.ts';
+import type { MedOrder } from '../orders/index.ts';
+import { checkDose } from './check-dose.ts';
+import { contentsOf } from './contents.ts';
+import { aboutOrder } from './dose-body.ts';
+import type { GivenDose } from './facts.ts';
+import { isBag } from './follow-ups.ts';
+import { orderedDrug } from './right-drug.ts';
+import type { Situation } from './situation.ts';
+
+export interface WhatHappened extends Pick<GivenDose, 'dueAt' | 'route' | 'site'> {
+  /** Or, where there was no order, the drug's name. */
+  order: MedOrder | string;
+  amount: Amount;
+  reason: string;
+}
+
+/** A dose charted after it was given, at `situation.now`. No rule can stop it, since it has happened. */
+export function unscannedDoseBody({ order, amount, ...entered }: WhatHappened, situation: Situation): GivenDose {
+  const body = {
+    ...entered,
+    status: 'given' as const,
+    identifiedBy: 'unscanned' as const,
+    packs: [],
+    doseGiven: amount.value,
+    doseUnit: amount.unit,
+    overrides: {},
+    witness: null,
+    ordersReadAt: null,
+  };
+  if (typeof order === 'string') {
+    const contents = contentsOf(readDrug(order, situation.formulary.terms), amount);
+    const withoutOrder = { orderId: null, orderVersion: null, indication: null, intervalMinutes: null };
+    return { ...body, ...withoutOrder, drugName: order, contents, course: 'single' };
+  }
+  const attempt = { id: order.id, orderId: order.id, dueAt: entered.dueAt, packs: [], overrides: {} };
+  const { course, intervalMinutes, phase } = checkDose(order, attempt, situation);
+  const contents = contentsOf(orderedDrug(order, situation.chart.products), isBag({ course }) ? null : amount);
+  const indication = phase?.schedule.kind === 'as-needed' ? (phase.schedule.indication ?? entered.reason) : null;
+  return { ...body, ...aboutOrder(order), contents, course, intervalMinutes, indication };
+}
