@@ -14,7 +14,7 @@ import type { Attempt, Situation } from './situation.ts';
 import { type DoseSlot, timetable } from './timetable.ts';
 import { witnessSubject } from './witness.ts';
 
-const ROUTES_WITH_A_SITE: Route[] = ['intramuscular', 'subcutaneous', 'intradermal', 'intravenous', 'transdermal'];
+const ROUTES_WITH_A_SITE: Route[] = ['intramuscular', 'subcutaneous', 'intradermal', 'transdermal'];
 
 /** An attempt worked out in full: what would be given, and whatever stands against it. */
 export interface DoseCheck extends MeasuredDose {

@@ -25,7 +25,7 @@ export function doseBody(check: DoseCheck, ordersReadAt: Instant | null): GivenD
     contents,
     course,
     route,
-    site: needs.site ? (attempt.site ?? null) : null,
+    site: attempt.site?.trim() || null,
     indication: needs.indication ? (attempt.indication ?? null) : null,
     reason: null,
     overrides: Object.fromEntries(findings.filter(isCaution).map(({ code }) => [code, attempt.overrides[code]])),

@@ -1,0 +1,88 @@
+import { type DoseKey, isSameDose } from '@bedside/clinical/medications';
+import type { Chart } from '@bedside/contract/patients';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useArrivingScan } from '../../../scanning/use-arriving-scan';
+import type { ScreenProps } from '../../../shell/routes';
+import { useRuntime } from '../../../shell/runtime-context';
+import { LeaveGuard } from '../../../ui/form';
+import { Stack } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
+import { Body } from '../../../ui/screen';
+import { useBedsideScans, warnOfScan } from '../../patients/identification';
+import { PatientScreen } from '../../patients/patient-screen';
+import { DueDoses } from '../due-doses';
+import { FreshnessNotice } from '../freshness-notice';
+import { t } from '../strings';
+import { useSituation } from '../use-situation';
+import { DoseCard } from './dose-card';
+import { checkBedside, checkLines, isScanned, Pass } from './pass';
+import { PassFooter } from './pass-footer';
+import { StoppedScan } from './stopped-scan';
+import { useConfirm } from './use-confirm';
+import { usePackScans } from './use-pack-scans';
+import { WhichDoseSheet } from './which-dose-sheet';
+
+/** A dose picked from a list waits on the pass for its pack. */
+function usePickedDose(pass: Pass, dose: DoseKey | undefined): void {
+  const { newId } = useRuntime();
+  useLayoutEffect(() => {
+    if (dose) pass.put(pass.lines.find((line) => isSameDose(line, dose)) ?? { ...dose, id: newId(), packs: [], overrides: {} });
+  }, [pass, newId, dose]);
+}
+
+function MedPass({ chart, route: { params }, navigation }: ScreenProps<'MedPass'> & { chart: Chart }): ReactNode {
+  const { patientId } = params;
+  const { clock } = useRuntime();
+  const [pass] = useState(() => new Pass());
+  const { lines, stopped, stage } = useStore(pass.state);
+  const { situation, situationNow } = useSituation(chart);
+  const { onPack, choice, choose } = usePackScans(pass, patientId, situationNow);
+  const confirm = useConfirm(pass, situationNow);
+
+  const band = useBedsideScans(chart, (scan, recognised) => {
+    if (pass.state.getState().stage !== 'scanning') warnOfScan(t('confirming'));
+    else if (recognised && recognised.destination?.name !== 'MedPass') warnOfScan(t('notADrug', { what: recognised.what }));
+    else onPack(scan);
+  });
+  usePickedDose(pass, params.dose);
+  useArrivingScan(params.scan);
+  useEffect(() => {
+    if (stage === 'charted') navigation.popTo('Chart', { patientId, tab: 'meds' });
+  }, [stage, navigation, patientId]);
+
+  const checks = checkLines(lines, situation);
+  const scanned = checks.filter(({ attempt }) => isScanned(attempt));
+  const bedside = checkBedside(situation, band, clock.isVerified);
+  return (
+    <>
+      <Body topKey={stopped ?? lines[0]?.packs}>
+        <FreshnessNotice chart={chart} />
+        {stopped && <StoppedScan finding={stopped} hasBand={band !== null} />}
+        {checks.length > 0 && (
+          <Stack gap="s">
+            {checks.map((check) => (
+              <DoseCard key={check.attempt.id} pass={pass} chart={chart} check={check} bedside={bedside} />
+            ))}
+          </Stack>
+        )}
+        {lines.some(({ claim }) => claim === 'unanswered') && (
+          <Notice tone="caution" icon={WifiOff} title={t('unclaimed')} message={t('unclaimedHelp')} />
+        )}
+        <DueDoses chart={chart} title={t(lines.length > 0 ? 'stillDue' : 'dueNow')} except={lines} />
+      </Body>
+      <PassFooter scanned={scanned} bedside={bedside} onConfirm={confirm} />
+      {choice && <WhichDoseSheet chart={chart} doses={choice.doses} onChoose={choose} />}
+      <LeaveGuard isDirty={scanned.length > 0} isDone={false} />
+    </>
+  );
+}
+
+export function MedPassScreen(props: ScreenProps<'MedPass'>): ReactNode {
+  return (
+    <PatientScreen patientId={props.route.params.patientId} title={t('medPass')}>
+      {(chart) => <MedPass {...props} chart={chart} />}
+    </PatientScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Id } from '@bedside/clinical/fields';
+import type { Scan } from '@bedside/clinical/identification';
+import { type Attempt, checkDose, checkFreshness, type DoseCheck, type Finding, type Situation } from '@bedside/clinical/medications';
+import { createStore } from 'zustand/vanilla';
+
+/** One dose on the pass. */
+export interface Line extends Attempt {
+  typedDose?: string;
+  /** Undefined while the server is being asked. */
+  claim?: 'answered' | 'unanswered';
+}
+
+export interface CheckedLine extends DoseCheck {
+  attempt: Line;
+}
+
+interface PassState {
+  /** The one scanned last comes first, so that its verdict is in view. */
+  lines: Line[];
+  /** Why the last scan was stopped, until another is accepted. */
+  stopped: Finding | null;
+  stage: 'scanning' | 'confirming' | 'charted';
+}
+
+/** The doses gathered at one bedside. Scans can come faster than renders, so this lives outside React. */
+export class Pass {
+  readonly state = createStore<PassState>(() => ({ lines: [], stopped: null, stage: 'scanning' }));
+
+  get lines(): Line[] {
+    return this.state.getState().lines;
+  }
+
+  put(line: Line): void {
+    this.state.setState({ lines: [line, ...this.lines.filter(({ id }) => id !== line.id)], stopped: null });
+  }
+
+  change(id: Id, changes: Partial<Line>): void {
+    this.state.setState({ lines: this.lines.map((line) => (line.id === id ? { ...line, ...changes } : line)) });
+  }
+
+  remove(id: Id): void {
+    this.state.setState({ lines: this.lines.filter((line) => line.id !== id) });
+  }
+
+  /** Resolves once no scanned dose is waiting for the answer to its claim. */
+  claimsSettled(): Promise<void> {
+    return new Promise((resolve) => {
+      const look = (): void => {
+        if (this.lines.some((line) => isScanned(line) && !line.claim)) return;
+        stopLooking();
+        resolve();
+      };
+      const stopLooking = this.state.subscribe(look);
+      look();
+    });
+  }
+}
+
+export function isScanned({ packs }: Line): boolean {
+  return packs.length > 0;
+}
+
+/** What stands against every dose alike. */
+export function checkBedside({ chart, now }: Situation, band: Scan | null, isVerified: boolean): Finding[] {
+  return [...checkFreshness(chart, { now, isVerified }), ...(band ? [] : [{ code: 'no-band' } as const])];
+}
+
+export function checkLines(lines: Line[], situation: Situation): CheckedLine[] {
+  return lines.flatMap((attempt) => {
+    const order = situation.chart.orders.find(({ id }) => id === attempt.orderId);
+    return order ? [{ ...checkDose(order, attempt, situation), attempt }] : [];
+  });
+}

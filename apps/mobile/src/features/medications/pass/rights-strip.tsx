@@ -1,0 +1,44 @@
+import { type Right, type RightState, sevenRights } from '@bedside/clinical/medications';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconShape } from '../../../ui/icon';
+import { toneIcons } from '../../../ui/notice';
+import { Text } from '../../../ui/text';
+import type { Ink } from '../../../ui/theme';
+import { t } from '../strings';
+
+const looks: Record<RightState, { icon: IconShape; color: Ink }> = {
+  passed: { icon: toneIcons.pass, color: 'pass' },
+  overridden: { icon: toneIcons.pass, color: 'caution' },
+  waiting: { icon: CircleDashed, color: 'muted' },
+  'needs-reason': { icon: toneIcons.caution, color: 'caution' },
+  failed: { icon: toneIcons.stop, color: 'stop' },
+};
+
+const Mark = memo(function Mark({ right, state }: { right: Right; state: RightState }): ReactNode {
+  const { icon, color } = looks[state];
+  return (
+    <View accessible role="img" aria-label={t(`spoken.${right}`, { state: t(state) })} style={styles.mark}>
+      <Icon of={icon} color={color} size={18} />
+      <Text variant="caption" color={color}>
+        {t(`right.${right}`)}
+      </Text>
+    </View>
+  );
+});
+
+export function RightsStrip({ stateOf }: { stateOf: (right: Right) => RightState }): ReactNode {
+  return (
+    <View role="group" aria-label={t('rights')} style={styles.strip}>
+      {sevenRights.map((right) => (
+        <Mark key={right} right={right} state={stateOf(right)} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 4 },
+  mark: { alignItems: 'center' },
+});

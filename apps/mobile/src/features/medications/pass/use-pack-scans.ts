@@ -1,0 +1,107 @@
+import { tallMan } from '@bedside/clinical/drugs';
+import type { Scan } from '@bedside/clinical/identification';
+import {
+  type DoseCheck,
+  type DoseKey,
+  dosesForPack,
+  type Finding,
+  isLabelOf,
+  isSameDose,
+  isStop,
+  lookUpCode,
+  openFindings,
+  ordersMeant,
+  checkFreshness,
+  type Situation,
+  stopForLastPack,
+  strayPack,
+} from '@bedside/clinical/medications';
+import type { MedOrder } from '@bedside/clinical/orders';
+import { useState } from 'react';
+import { signal } from '../../../platform/signal';
+import { useStop } from '../../../scanning/stop';
+import { useRuntime } from '../../../shell/runtime-context';
+import { useAssignedCharts } from '../../../sync/assigned-charts';
+import { useTimes } from '../../../ui/format';
+import { adviceOn, headlineOf } from '../finding-words';
+import { t } from '../strings';
+import { nameOf } from '../wording';
+import { checkLines, type Pass } from './pass';
+import { useNearMiss } from './use-near-miss';
+
+const MOST_NAMED = 3;
+
+/** A pack that could be for any of several doses. */
+export interface Choice {
+  scan: Scan;
+  doses: DoseKey[];
+}
+
+interface PackScans {
+  onPack: (scan: Scan) => void;
+  choice: Choice | null;
+  /** Null drops the pack. */
+  choose: (dose: DoseKey | null) => void;
+}
+
+function nameOrders(orders: MedOrder[]): string {
+  const more = orders.length > MOST_NAMED ? [t('andMore', { count: orders.length - MOST_NAMED })] : [];
+  return [...orders.slice(0, MOST_NAMED).map(nameOf), ...more].join('\n') || t('nothingOrdered');
+}
+
+/** One sound says that nothing needs a look, so a nurse can scan on with her eyes on the patient. */
+function verdictOn({ findings, attempt }: DoseCheck, bedside: Finding[]): Parameters<typeof signal>[0] {
+  const open = openFindings(findings, attempt.overrides);
+  if (bedside.length > 0 || open.some(isStop)) return 'stop';
+  return open.length > 0 ? 'caution' : 'pass';
+}
+
+/** Puts each scanned pack with its dose, or stops it. */
+export function usePackScans(pass: Pass, patientId: string, situationNow: () => Situation): PackScans {
+  const { newId, clock } = useRuntime();
+  const [stop, nearMiss, times, charts] = [useStop(), useNearMiss(patientId), useTimes(), useAssignedCharts()];
+  const [choice, setChoice] = useState<Choice | null>(null);
+
+  const refuse = (finding: Finding, scan: Scan, orders: MedOrder[], situation: Situation): void => {
+    const { product } = lookUpCode(scan.code, situation);
+    const details = [
+      { label: t('ordered'), value: nameOrders(orders) },
+      ...(product ? [{ label: t('scanned'), value: tallMan(product.name) }] : []),
+    ];
+    stop({ title: headlineOf(finding), details, advice: adviceOn(finding, times) });
+    pass.state.setState({ stopped: finding });
+    nearMiss(finding, scan, orders.length === 1 ? orders[0]?.id : undefined);
+  };
+
+  const add = (scan: Scan, dose: DoseKey, situation: Situation): void => {
+    const before = pass.lines.find((line) => isSameDose(line, dose)) ?? { ...dose, id: newId(), packs: [], overrides: {} };
+    const line = { ...before, packs: [...before.packs, scan], witnessed: undefined };
+    const [check] = checkLines([line, ...pass.lines.filter(({ id }) => id !== line.id)], situation);
+    if (!check) return;
+    const finding = stopForLastPack(check);
+    if (finding) return refuse(finding, scan, [check.order], situation);
+    pass.put(line);
+    signal(verdictOn(check, checkFreshness(situation.chart, { now: situation.now, isVerified: clock.isVerified })));
+  };
+
+  const onPack = (scan: Scan): void => {
+    const situation = situationNow();
+    const scanned = lookUpCode(scan.code, situation);
+    const onPass = checkLines(pass.lines, situation);
+    const doses = dosesForPack(scanned, onPass, situation);
+    if (doses.length > 1) {
+      signal('caution');
+      return setChoice({ scan, doses });
+    }
+    if (doses[0]) return add(scan, doses[0], situation);
+    const isAnothers = charts.some(({ orders }) => orders.some((order) => isLabelOf(order, scan.code)));
+    refuse(isAnothers ? { code: 'other-patient' } : strayPack(scanned), scan, ordersMeant(scanned, onPass, situation), situation);
+  };
+
+  const choose = (dose: DoseKey | null): void => {
+    setChoice(null);
+    if (choice && dose) add(choice.scan, dose, situationNow());
+  };
+
+  return { onPack, choice, choose };
+}
