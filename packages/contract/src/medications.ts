@@ -8,7 +8,8 @@ const dose = doseKeySchema.extend({ patientId: idSchema });
 export const claimDose = endpoint({
   method: 'POST',
   path: '/api/patients/:patientId/orders/:orderId/claim',
-  summary: 'Claim a dose, unless another nurse has it. The chart that comes back shows who has it or gave it.',
+  summary:
+    'Claim a dose, unless another nurse has it. The chart that comes back shows who has it or gave it.',
   input: dose,
   output: getChart.output,
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type ComponentRef, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
@@ -67,10 +67,20 @@ interface Refreshable {
   onRefresh?: () => Promise<unknown>;
 }
 
-export function Body({ onRefresh, children }: PropsWithChildren<Refreshable>): ReactNode {
+interface BodyProps extends Refreshable {
+  /** Whenever this changes, the body goes back to its top. */
+  topKey?: unknown;
+}
+
+export function Body({ onRefresh, topKey, children }: PropsWithChildren<BodyProps>): ReactNode {
   const { run, isRunning } = useAction(() => onRefresh?.());
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => {
+    if (topKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [topKey]);
   return (
     <ScrollView
+      ref={scroller}
       // In a browser, what scrolls must be within reach of the keyboard.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

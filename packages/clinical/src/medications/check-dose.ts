@@ -7,9 +7,26 @@ import { infusionsInPlace, isBag, type OpenDose } from './follow-ups.ts';
 import { dosesTaken, type DoseTaken } from './given.ts';
 import { type OrderedDose, orderedDose } from './ordered-dose.ts';
 import { type MeasuredDose, measureDose, measureRate } from './right-dose.ts';
-import { checkDrugAllergies, checkPacks, lookUpCode, type MatchedPack, matchPack, needsWitness, orderedDrug, strayPack } from './right-drug.ts';
+import {
+  checkDrugAllergies,
+  checkPacks,
+  lookUpCode,
+  type MatchedPack,
+  matchPack,
+  needsWitness,
+  orderedDrug,
+  strayPack,
+} from './right-drug.ts';
 import { checkOrderInForce } from './right-reason.ts';
-import { checkClaims, checkOtherOrders, checkTooSoon, checkWindow, intervalOf, patchToRemove } from './right-time.ts';
+import {
+  checkClaims,
+  checkDosesLeft,
+  checkOtherOrders,
+  checkTooSoon,
+  checkWindow,
+  intervalOf,
+  patchToRemove,
+} from './right-time.ts';
 import type { Attempt, Situation } from './situation.ts';
 import { type DoseSlot, timetable } from './timetable.ts';
 import { witnessSubject } from './witness.ts';
@@ -35,13 +52,22 @@ export interface DoseCheck extends MeasuredDose {
 
 /** The phase of an as-needed dose or of a bag, neither of which has an instant. */
 export function unscheduledPhase(order: MedOrder, now: Instant): Phase | null {
-  const phases = order.phases.filter(({ schedule }) => schedule.kind === 'as-needed' || schedule.kind === 'continuous');
+  const phases = order.phases.filter(
+    ({ schedule }) => schedule.kind === 'as-needed' || schedule.kind === 'continuous',
+  );
   return phaseAt({ phases }, now);
 }
 
-function courseOf(order: MedOrder, phase: Phase | null, packs: MatchedPack[], { chart }: Situation): GivenDose['course'] {
+function courseOf(
+  order: MedOrder,
+  phase: Phase | null,
+  packs: MatchedPack[],
+  { chart }: Situation,
+): GivenDose['course'] {
   if (phase?.dosing.kind === 'infusion') {
-    return infusionsInPlace(chart).some((infusion) => infusion.order.id === order.id) ? 'new-bag' : 'infusion-start';
+    return infusionsInPlace(chart).some((infusion) => infusion.order.id === order.id)
+      ? 'new-bag'
+      : 'infusion-start';
   }
   const form = packs[0]?.drug.form ?? order.drug.form;
   return form === 'patch' || (form === null && order.routes.includes('transdermal')) ? 'patch' : 'single';
@@ -57,9 +83,12 @@ function checkTime(check: DoseCheck, taken: DoseTaken[], situation: Situation): 
   if (!phase) return [{ code: 'none-due' }];
   const ofWindow = slot ? checkWindow(slot, situation.now) : [];
   if (ofWindow.some(({ code }) => code === 'double-dose')) return ofWindow;
-  const ofPatch: Finding[] = lastPatch ? [{ code: 'patch-on', at: lastPatch.dose.occurredAt, what: lastPatch.dose.body.site ?? '' }] : [];
+  const ofPatch: Finding[] = lastPatch
+    ? [{ code: 'patch-on', at: lastPatch.dose.occurredAt, what: lastPatch.dose.body.site ?? '' }]
+    : [];
   return [
     ...checkClaims(attempt, situation),
+    ...checkDosesLeft(order, phase, taken),
     ...ofWindow,
     ...(isBag(check) ? [] : checkTooSoon(order, phase, check.intervalMinutes, taken, situation.now)),
     ...(check.course === 'new-bag' ? [] : checkOtherOrders(order, check.contents, taken, situation)),
@@ -80,17 +109,38 @@ function checkDocumentation(check: DoseCheck): Finding[] {
   return findings;
 }
 
-function workOut(order: MedOrder, attempt: Attempt, packs: MatchedPack[], taken: DoseTaken[], situation: Situation): DoseCheck {
+function workOut(
+  order: MedOrder,
+  attempt: Attempt,
+  packs: MatchedPack[],
+  taken: DoseTaken[],
+  situation: Situation,
+): DoseCheck {
   const { chart, now, zone } = situation;
   // As if in force, so that an order which is stopped under the nurse still shows its dose beside the stop.
-  const asIfInForce = { ...chart, patient: { ...chart.patient, dischargedAt: null }, orders: [{ ...order, inactiveSince: null }] };
+  const asIfInForce = {
+    ...chart,
+    patient: { ...chart.patient, dischargedAt: null },
+    orders: [{ ...order, inactiveSince: null }],
+  };
   const slot = timetable(asIfInForce, now, zone).find(({ dueAt }) => dueAt === attempt.dueAt);
   const phase = attempt.dueAt === null ? unscheduledPhase(order, now) : (slot?.phase ?? null);
   const ordered = phase && orderedDose(phase.dosing, chart.records, now);
   const course = courseOf(order, phase, packs, situation);
   const measured: MeasuredDose = ordered?.range
-    ? (isBag({ course }) ? measureRate : measureDose)(packs, orderedDrug(order, chart.products), ordered.range, attempt.dose)
-    : { dose: null, measure: null, contents: [], findings: ordered ? [{ code: ordered.problem }] : [] };
+    ? (isBag({ course }) ? measureRate : measureDose)(
+        packs,
+        orderedDrug(order, chart.products),
+        ordered.range,
+        attempt.dose,
+      )
+    : {
+        dose: null,
+        measure: null,
+        isPartial: false,
+        contents: [],
+        findings: ordered ? [{ code: ordered.problem }] : [],
+      };
   const route = attempt.route ?? (order.routes.length === 1 ? order.routes[0] : undefined);
   return {
     ...measured,
@@ -130,9 +180,14 @@ export function checkDose(order: MedOrder, attempt: Attempt, situation: Situatio
     ...checkPacks(packs, situation),
     ...checkTime(check, taken, situation),
     ...check.findings,
-    ...(phase && amount && !isBag(check) ? checkDailyLimits(order, phase, { amount, contents }, taken, situation) : []),
+    ...(phase && amount && !isBag(check)
+      ? checkDailyLimits(order, phase, { amount, contents }, taken, situation)
+      : []),
     ...checkRoute(check),
     ...checkDocumentation(check),
   ];
-  return { ...check, findings: findings.filter((finding) => findings.find(({ code }) => code === finding.code) === finding) };
+  return {
+    ...check,
+    findings: findings.filter((finding) => findings.find(({ code }) => code === finding.code) === finding),
+  };
 }

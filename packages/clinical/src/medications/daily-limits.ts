@@ -32,7 +32,10 @@ function checkLimit({ code, most, counted, sizeOf }: Limit, dose: Dose, now: Ins
   // A dose that reaches the server late can also tip over the day that a later dose ends.
   const ends = [now, ...near.map(({ givenAt }) => givenAt).filter((at) => at > now)];
   const excess = ends.map(totalUpTo).find((total) => total.round(6).gt(most.value));
-  if (!excess) return [dose, ...near].some((each) => sizeOf(each) === null) ? [{ code: 'limit-unchecked', limit: most }] : [];
+  if (!excess)
+    return [dose, ...near].some((each) => sizeOf(each) === null)
+      ? [{ code: 'limit-unchecked', limit: most }]
+      : [];
   const at = near.map(({ givenAt }) => addHours(givenAt, 24)).find((end) => totalUpTo(end).lte(most.value));
   return [{ code, amount: { value: excess.round(6).toFixed(), unit: most.unit }, limit: most, at }];
 }
@@ -42,24 +45,37 @@ function sizeIn(unit: string, { drug }: MedOrder, { amount, contents }: Dose): B
   const direct = amount && convert(amount, unit);
   if (direct && (contents.length <= 1 || convert(amount, 'mg') === null)) return direct;
   const sizes = contents.map((content) => content.amount && convert(content.amount, unit));
-  if (sizes.length > 0 && sizes.every((size) => size !== null)) return sizes.reduce((a, b) => (new Big(a).gt(b) ? a : b));
+  if (sizes.length > 0 && sizes.every((size) => size !== null))
+    return sizes.reduce((a, b) => (new Big(a).gt(b) ? a : b));
   const strength = drug.ingredients.length === 1 ? (drug.ingredients[0]?.strength ?? null) : null;
   const perUnit = amount && amountIn({ value: '1', unit }, strength, amount.unit);
   return perUnit && new Big(amount.value).div(perUnit);
 }
 
 function ingredientsOf({ contents }: Dose): string {
-  return contents.map(({ ingredient }) => ingredient).sort().join();
+  return contents
+    .map(({ ingredient }) => ingredient)
+    .sort()
+    .join();
 }
 
 function limitsOfOrder(order: MedOrder, { schedule }: Phase, dose: Dose, taken: DoseTaken[]): Limit[] {
-  const isSameDrug = (other: Dose): boolean => dose.contents.length > 0 && ingredientsOf(other) === ingredientsOf(dose);
-  const counted = taken.filter((other) => other.orderId === order.id || (other.orderId === null && isSameDrug(other)));
+  const isSameDrug = (other: Dose): boolean =>
+    dose.contents.length > 0 && ingredientsOf(other) === ingredientsOf(dose);
+  const counted = taken.filter(
+    (other) => other.orderId === order.id || (other.orderId === null && isSameDrug(other)),
+  );
   const { maxPerDay: most } = order;
   const limits: Limit[] = [];
-  if (most) limits.push({ code: 'daily-maximum', most, counted, sizeOf: (each) => sizeIn(most.unit, order, each) });
+  if (most)
+    limits.push({ code: 'daily-maximum', most, counted, sizeOf: (each) => sizeIn(most.unit, order, each) });
   if (schedule.kind === 'as-needed' && schedule.maxDosesPerDay !== null) {
-    limits.push({ code: 'daily-count', most: { value: String(schedule.maxDosesPerDay), unit: 'dose' }, counted, sizeOf: () => '1' });
+    limits.push({
+      code: 'daily-count',
+      most: { value: String(schedule.maxDosesPerDay), unit: 'dose' },
+      counted,
+      sizeOf: () => '1',
+    });
   }
   return limits;
 }
@@ -73,7 +89,11 @@ function checkAcetaminophen(dose: Dose, taken: DoseTaken[], { chart, now, zone }
     return amount ? convert(amount, 'mg') : null;
   };
   const against = (code: Limit['code'], mg: Big): Finding[] =>
-    checkLimit({ code, most: { value: mg.toFixed(), unit: 'mg' }, counted: taken.filter(contentOf), sizeOf }, dose, now);
+    checkLimit(
+      { code, most: { value: mg.toFixed(), unit: 'mg' }, counted: taken.filter(contentOf), sizeOf },
+      dose,
+      now,
+    );
 
   const { adultMgPerDay, childMgPerKgPerDay, adultFromYears } = policy.medications.acetaminophen;
   const { birthDate } = chart.patient;
@@ -87,7 +107,13 @@ function checkAcetaminophen(dose: Dose, taken: DoseTaken[], { chart, now, zone }
 }
 
 /** The order's own maximum, and acetaminophen across every product, over any 24 hours that hold this dose. */
-export function checkDailyLimits(order: MedOrder, phase: Phase, dose: Dose, taken: DoseTaken[], situation: Situation): Finding[] {
+export function checkDailyLimits(
+  order: MedOrder,
+  phase: Phase,
+  dose: Dose,
+  taken: DoseTaken[],
+  situation: Situation,
+): Finding[] {
   return [
     ...limitsOfOrder(order, phase, dose, taken).flatMap((limit) => checkLimit(limit, dose, situation.now)),
     ...checkAcetaminophen(dose, taken, situation),

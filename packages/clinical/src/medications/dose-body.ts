@@ -2,17 +2,28 @@ import Big from 'big.js';
 import type { MedOrder } from '../orders/index.ts';
 import type { Instant } from '../time/index.ts';
 import type { DoseCheck } from './check-dose.ts';
-import type { GivenDose, WithheldDose } from './facts.ts';
+import { type GivenDose, MINUTES_A_YEAR, type WithheldDose } from './facts.ts';
 import { isCaution, openFindings } from './findings.ts';
+import { isCounted } from './right-time.ts';
 
 /** How any medication record names its order. */
-export function aboutOrder({ id, version, drugName }: MedOrder): Pick<WithheldDose, 'orderId' | 'orderVersion' | 'drugName'> {
+export function aboutOrder({
+  id,
+  version,
+  drugName,
+}: MedOrder): Pick<WithheldDose, 'orderId' | 'orderVersion' | 'drugName'> {
   return { orderId: id, orderVersion: version, drugName };
+}
+
+export function countsForMinutes({ order, intervalMinutes }: DoseCheck): number | null {
+  return order.phases.some(isCounted)
+    ? MINUTES_A_YEAR
+    : intervalMinutes && Math.min(intervalMinutes, MINUTES_A_YEAR);
 }
 
 /** The record of a dose from the med pass. Null while anything stands against it. */
 export function doseBody(check: DoseCheck, ordersReadAt: Instant | null): GivenDose | null {
-  const { attempt, dose, route, needs, findings, contents, course, intervalMinutes } = check;
+  const { attempt, dose, route, needs, findings, contents, course } = check;
   if (!dose || !route || openFindings(findings, attempt.overrides).length > 0) return null;
   return {
     ...aboutOrder(check.order),
@@ -28,9 +39,11 @@ export function doseBody(check: DoseCheck, ordersReadAt: Instant | null): GivenD
     site: attempt.site?.trim() || null,
     indication: needs.indication ? (attempt.indication ?? null) : null,
     reason: null,
-    overrides: Object.fromEntries(findings.filter(isCaution).map(({ code }) => [code, attempt.overrides[code]])),
+    overrides: Object.fromEntries(
+      findings.filter(isCaution).map(({ code }) => [code, attempt.overrides[code]]),
+    ),
     witness: needs.witness ? (attempt.witnessed?.witness ?? null) : null,
-    intervalMinutes,
+    countsForMinutes: countsForMinutes(check),
     ordersReadAt,
   };
 }
@@ -42,7 +55,10 @@ export function amendDose(dose: GivenDose, { doseGiven, route, site }: DoseAmend
   if (doseGiven === dose.doseGiven) return { ...dose, route, site };
   const contents = dose.contents.map(({ ingredient, amount }) => ({
     ingredient,
-    amount: amount && { ...amount, value: new Big(amount.value).times(doseGiven).div(dose.doseGiven).round(8).toFixed() },
+    amount: amount && {
+      ...amount,
+      value: new Big(amount.value).times(doseGiven).div(dose.doseGiven).round(8).toFixed(),
+    },
   }));
   return { ...dose, doseGiven, route, site, contents, witness: null };
 }

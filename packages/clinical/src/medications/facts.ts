@@ -6,8 +6,8 @@ import { routeSchema } from '../orders/index.ts';
 import { instantSchema } from '../time/index.ts';
 import { cautionCodes } from './findings.ts';
 
-export const MAX_PACKS = 100;
-const MINUTES_A_YEAR = 366 * 24 * 60;
+const MAX_PACKS = 100;
+export const MINUTES_A_YEAR = 366 * 24 * 60;
 
 /** Records reach other phones, so they hold a proof of the witness's badge and never its code. */
 const witnessSchema = z.object({ userId: idSchema, proof: z.hash('sha256') });
@@ -52,8 +52,8 @@ const givenDoseSchema = z.object({
   /** The reason for each caution that the nurse passed. */
   overrides: z.partialRecord(z.enum(cautionCodes), reasonSchema),
   witness: witnessSchema.nullable(),
-  /** The order's gap between doses. A weekly dose must stay in the chart for longer than a daily one. */
-  intervalMinutes: z.number().positive().max(MINUTES_A_YEAR).nullable(),
+  /** How long later doses are checked against it. A weekly dose stays in the chart longer than a daily one. */
+  countsForMinutes: z.number().positive().max(MINUTES_A_YEAR).nullable(),
   /** How old the orders were that the dose was checked against. */
   ordersReadAt: instantSchema.nullable(),
 });

@@ -28,6 +28,8 @@ const stops = {
   acetaminophen: ['dose', 'The dose goes over the 24-hour ceiling for acetaminophen.'],
   'wrong-route': ['route', 'The route is not the ordered one.'],
   'none-due': ['time', 'The order has no such dose.'],
+  'first-dose-open': ['time', 'A repeat was given before the first dose.'],
+  'used-up': ['time', 'Every dose of the order had been given.'],
   'double-dose': ['time', 'This dose was given twice.'],
   claimed: ['time', 'Another nurse had this dose.'],
   'on-hold': ['reason', 'The order was on hold.'],

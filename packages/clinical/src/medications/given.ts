@@ -20,6 +20,8 @@ export function amountGiven({ doseGiven, doseUnit }: GivenDose): Amount {
 /** A dose that the patient has had, wherever it was charted. */
 export interface DoseTaken {
   orderId: Id | null;
+  /** Not known for a dose given elsewhere. */
+  dueAt?: Instant | null;
   drugName: string;
   amount: Amount | null;
   contents: Content[];
@@ -33,8 +35,16 @@ export function dosesTaken({
   dosesElsewhere,
 }: Pick<MedChart, 'records' | 'dosesElsewhere'>): DoseTaken[] {
   const here = givenRecords(records).map(({ body, occurredAt, userName }) => {
-    const { orderId, drugName, contents } = body;
-    return { orderId, drugName, contents, amount: amountGiven(body), givenAt: occurredAt, givenBy: userName };
+    const { orderId, dueAt, drugName, contents } = body;
+    return {
+      orderId,
+      dueAt,
+      drugName,
+      contents,
+      amount: amountGiven(body),
+      givenAt: occurredAt,
+      givenBy: userName,
+    };
   });
   return [...here, ...dosesElsewhere].sort((a, b) => compareInstants(a.givenAt, b.givenAt));
 }

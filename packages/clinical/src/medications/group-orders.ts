@@ -35,7 +35,8 @@ export function groupOrders(chart: MedChart, slots: readonly DoseSlot[], now: In
     } else if (unscheduled) groups.asNeeded.push(order);
     else if (!next || next.state === 'upcoming') groups.later.push({ order, next });
   }
-  const rank = ({ next }: OrderGroups['later'][number]): number => (next ? slots.indexOf(next) : slots.length);
+  const rank = ({ next }: OrderGroups['later'][number]): number =>
+    next ? slots.indexOf(next) : slots.length;
   groups.later.sort((a, b) => rank(a) - rank(b));
   return groups;
 }

@@ -7,6 +7,7 @@ export * from './findings.ts';
 export * from './follow-ups.ts';
 export * from './freshness.ts';
 export * from './given.ts';
+export * from './group-orders.ts';
 export * from './infusion-change.ts';
 export * from './judge.ts';
 export * from './ordered-dose.ts';

@@ -14,11 +14,17 @@ export function orderedRate(order: MedOrder, now: Instant): AmountRange | null {
 }
 
 /** For running on at a rate, new or not. A pause or a stop needs no check. */
-export function checkRate(order: MedOrder, rate: Amount, { chart, now }: Situation): Finding<StopCode>[] {
+export function checkRate(
+  order: MedOrder,
+  rate: Amount,
+  { chart, now }: Pick<Situation, 'chart' | 'now'>,
+): Finding<StopCode>[] {
   const notInForce = checkOrderInForce(order, chart.patient, now);
   if (notInForce.length > 0) return notInForce;
   const range = orderedRate(order, now);
-  return range?.unit === rate.unit && isInRange(rate.value, range) ? [] : [{ code: 'wrong-dose', amount: rate }];
+  return range?.unit === rate.unit && isInRange(rate.value, range)
+    ? []
+    : [{ code: 'wrong-dose', amount: rate }];
 }
 
 /** As for the bag that is hanging. */

@@ -1,7 +1,14 @@
 import type { Id } from '../fields/index.ts';
 import { judgeEntryMethod } from '../identification/index.ts';
 import type { MedOrder } from '../orders/index.ts';
-import { combineJudgements, type Fact, flagged, type Judgement, overridden, refused } from '../records/index.ts';
+import {
+  combineJudgements,
+  type Fact,
+  flagged,
+  type Judgement,
+  overridden,
+  refused,
+} from '../records/index.ts';
 import { checkDose, type DoseCheck } from './check-dose.ts';
 import type { GivenDose, WithheldDose } from './facts.ts';
 import { type Finding, type FindingCode, isStop, messageOf, openFindings } from './findings.ts';
@@ -19,12 +26,30 @@ export interface OrderVersions {
 
 /** These follow from the order and the record alone, so the phone must have found them too. */
 const plainToThePhone: FindingCode[] = [
-  'no-pack', 'expired', 'same-pack', 'wrong-route', 'early', 'late', 'no-indication',
-  'on-hold', 'discontinued', 'not-started', 'ended', 'needs-review',
+  'no-pack',
+  'expired',
+  'same-pack',
+  'wrong-route',
+  'early',
+  'late',
+  'no-indication',
+  'on-hold',
+  'discontinued',
+  'not-started',
+  'ended',
+  'needs-review',
 ];
 
 /** What counts against a dose however it came to be charted. */
-const harms: FindingCode[] = ['allergy', 'wrong-dose', 'wrong-route', 'double-dose', 'daily-maximum', 'daily-count', 'acetaminophen'];
+const harms: FindingCode[] = [
+  'allergy',
+  'wrong-dose',
+  'wrong-route',
+  'double-dose',
+  'daily-maximum',
+  'daily-count',
+  'acetaminophen',
+];
 
 const flag = (finding: Finding): Judgement => flagged(finding.code, messageOf(finding));
 const refuse = (finding: Finding): Judgement => refused(finding.code, messageOf(finding));
@@ -37,24 +62,44 @@ function isPlain({ code }: Finding, { order, ordered }: DoseCheck): boolean {
 
 function recheck(id: Id, body: GivenDose, order: MedOrder, situation: Situation): DoseCheck {
   const { dueAt, packs, route, overrides, witness } = body;
-  const entered = { dose: body.doseGiven, site: body.site ?? undefined, indication: body.indication ?? undefined };
-  const witnessed = witness ? { witness, subject: witnessSubject(id, order.id, amountGiven(body)) } : undefined;
-  const check = checkDose(order, { id, orderId: order.id, dueAt, packs, route, overrides, witnessed, ...entered }, situation);
+  const entered = {
+    dose: body.doseGiven,
+    site: body.site ?? undefined,
+    indication: body.indication ?? undefined,
+  };
+  const witnessed = witness
+    ? { witness, subject: witnessSubject(id, order.id, amountGiven(body)) }
+    : undefined;
+  const check = checkDose(
+    order,
+    { id, orderId: order.id, dueAt, packs, route, overrides, witnessed, ...entered },
+    situation,
+  );
   const findings = [...check.findings];
-  if (check.dose && check.dose.unit !== body.doseUnit && !findings.some(({ code }) => code === 'wrong-dose')) findings.push({ code: 'wrong-dose' });
+  if (check.dose && check.dose.unit !== body.doseUnit && !findings.some(({ code }) => code === 'wrong-dose'))
+    findings.push({ code: 'wrong-dose' });
   if (check.course === 'new-bag' && body.course === 'infusion-start') findings.push({ code: 'double-dose' });
   return { ...check, findings: openFindings(findings, overrides) };
 }
 
 /** `standsAgainst` says whether the act breaks a version of the order. */
-function judgeOrderChange({ seen, actual }: OrderVersions, standsAgainst: (order: MedOrder) => boolean): Judgement {
+function judgeOrderChange(
+  { seen, actual }: OrderVersions,
+  standsAgainst: (order: MedOrder) => boolean,
+): Judgement {
   if (actual.version <= seen.version) return {};
-  if (actual.status !== 'active') return flagged('order-stopped', 'The order had been stopped or put on hold before this was given.');
+  if (actual.status !== 'active')
+    return flagged('order-stopped', 'The order had been stopped or put on hold before this was given.');
   const isBroken = actual.drugName !== seen.drugName || (standsAgainst(actual) && !standsAgainst(seen));
   return isBroken ? flagged('order-changed', 'The order had been changed before this was given.') : {};
 }
 
-export function judgeScannedDose(id: Id, body: GivenDose, versions: OrderVersions, situation: Situation): Judgement {
+export function judgeScannedDose(
+  id: Id,
+  body: GivenDose,
+  versions: OrderVersions,
+  situation: Situation,
+): Judgement {
   const check = recheck(id, body, versions.seen, situation);
   return combineJudgements(
     isStale(body.ordersReadAt, situation.now) ? refuse({ code: 'stale-phone' }) : {},
@@ -72,20 +117,37 @@ export function judgeHarms(id: Id, body: GivenDose, order: MedOrder, situation: 
 }
 
 export function judgeUnscanned({ reason, packs }: GivenDose): Judgement {
-  if (reason === null || packs.length > 0) return refused('no-reason', 'A dose charted afterwards has a reason and no scans.');
-  return combineJudgements(overridden('unscanned', reason), flagged('unscanned', 'Charted afterwards, without a scan of the drug.'));
+  if (reason === null || packs.length > 0)
+    return refused('no-reason', 'A dose charted afterwards has a reason and no scans.');
+  return combineJudgements(
+    overridden('unscanned', reason),
+    flagged('unscanned', 'Charted afterwards, without a scan of the drug.'),
+  );
 }
 
-export function judgeWithheldDose(id: Id, { orderId, dueAt }: WithheldDose, order: MedOrder, situation: Situation): Judgement {
+export function judgeWithheldDose(
+  id: Id,
+  { orderId, dueAt }: WithheldDose,
+  order: MedOrder,
+  situation: Situation,
+): Judgement {
   const { slot } = checkDose(order, { id, orderId, dueAt, packs: [], overrides: {} }, situation);
-  return slot?.outcome?.status === 'given' ? flagged('also-given', 'This dose is also charted as given.') : {};
+  return slot?.outcome?.status === 'given'
+    ? flagged('also-given', 'This dose is also charted as given.')
+    : {};
 }
 
-export function judgeInfusionChange({ body }: Fact<'infusion-change'>, versions: OrderVersions, situation: Situation): Judgement {
+export function judgeInfusionChange(
+  { body }: Fact<'infusion-change'>,
+  versions: OrderVersions,
+  situation: Situation,
+): Judgement {
   if (!('rate' in body)) return {};
   const isUnwitnessed = body.witness === null && rateNeedsWitness(versions.seen, situation);
   return combineJudgements(
-    ...checkRate(versions.seen, body.rate, situation).map((finding) => (finding.code === 'discharged' ? flag : refuse)(finding)),
+    ...checkRate(versions.seen, body.rate, situation).map((finding) =>
+      (finding.code === 'discharged' ? flag : refuse)(finding),
+    ),
     isUnwitnessed ? (versions.seen.highAlert ? refuse : flag)({ code: 'no-witness' }) : {},
     judgeOrderChange(versions, (order) => checkRate(order, body.rate, situation).length > 0),
   );

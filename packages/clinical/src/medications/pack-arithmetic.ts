@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { type Amount, type AmountRange, convert, type Decimal } from '../amounts/index.ts';
-import type { Drug, Strength } from '../drugs/index.ts';
+import { doseStrength, type Drug, type Strength } from '../drugs/index.ts';
 
 export interface Pack {
   drug: Drug;
@@ -29,7 +29,18 @@ const parts = new Map([
   ['spray', 1],
   ['drop', 1],
 ]);
-const packedSingly = new Set(['tablet', 'suppository', 'capsule', 'patch', 'lozenge', 'packet', 'vial']);
+const packedSingly = new Set([
+  'tablet',
+  'suppository',
+  'capsule',
+  'patch',
+  'lozenge',
+  'film',
+  'packet',
+  'vial',
+  'bag',
+  'each',
+]);
 
 /** Enough places for any dose, and few enough that three thirds make one. */
 const PLACES = 10;
@@ -68,9 +79,9 @@ function asOrderedQuantity(quantity: Amount, pack: Pack, ordered: Drug, unit: st
 }
 
 /** A combination's dose may name one ingredient or their sum. Only a figure of the pack's own says which. */
-function asIngredient(quantity: Amount, { ingredients }: Drug, dose: AmountRange): Big | null {
-  const amounts = ingredients.map(({ strength }) => amountIn(quantity, strength, dose.unit));
-  if (amounts.length === 1) return amounts[0] ?? null;
+function asIngredient(quantity: Amount, drug: Drug, dose: AmountRange): Big | null {
+  if (doseStrength(drug)) return amountIn(quantity, doseStrength(drug), dose.unit);
+  const amounts = drug.ingredients.map(({ strength }) => amountIn(quantity, strength, dose.unit));
   if (!allKnown(amounts)) return null;
   const figures = [...amounts, sum(amounts)];
   return (
@@ -85,11 +96,14 @@ function worth(quantity: Amount, pack: Pack, ordered: Drug, dose: AmountRange): 
   return value?.gt(0) ? value : null;
 }
 
+/** What a drug's strength is stated for: 1 tablet, or 5 mL. */
+function basisOf(drug: Drug): Amount | undefined {
+  return (doseStrength(drug) ?? drug.ingredients[0]?.strength)?.per;
+}
+
 function sizeOf({ drug, isMadeUp }: Pack): Amount | null {
   if (isMadeUp) return null;
-  const unit = [drug.ingredients[0]?.strength?.per.unit, drug.form].find((each) =>
-    packedSingly.has(each ?? ''),
-  );
+  const unit = [basisOf(drug)?.unit, drug.form].find((each) => packedSingly.has(each ?? ''));
   return drug.packSize ?? (unit ? { value: '1', unit } : null);
 }
 
@@ -134,7 +148,7 @@ function measureFromBulk(
   dose: Decimal | null,
 ): Amount | null {
   const [pack] = packs;
-  const per = pack?.drug.ingredients[0]?.strength?.per;
+  const per = pack && basisOf(pack.drug);
   if (
     !pack ||
     !per ||

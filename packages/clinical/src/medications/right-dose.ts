@@ -14,6 +14,8 @@ export interface MeasuredDose {
   dose: Amount | null;
   /** The same in tablets or mL of what was scanned. */
   measure: Amount | null;
+  /** Not all that was scanned is to be given. */
+  isPartial: boolean;
   contents: Content[];
   findings: Finding[];
 }
@@ -33,7 +35,8 @@ function checkTally(tally: Tally, unit: string): Finding[] {
 function checkMeasure(measure: Amount | null, packs: MatchedPack[]): Finding[] {
   if (!measure) return [];
   const isTiny = Number(convert(measure, 'mL') ?? Infinity) < policy.medications.smallestDrawMl;
-  if (isTiny && packs.some(({ isOtherConcentration }) => isOtherConcentration)) return [{ code: 'too-concentrated', amount: measure }];
+  if (isTiny && packs.some(({ isOtherConcentration }) => isOtherConcentration))
+    return [{ code: 'too-concentrated', amount: measure }];
   const isSplit = measure.unit === 'tablet' && !Number.isInteger(Number(measure.value));
   return isSplit && packs.some(({ drug }) => drug.release !== 'immediate') ? [{ code: 'split-release' }] : [];
 }
@@ -43,32 +46,55 @@ function doseFrom(tally: Tally): Decimal | null {
   return tally.result === 'enough' ? tally.dose : null;
 }
 
-function contentsFrom(ordered: Drug, packs: MatchedPack[], dose: Amount | null, measure: Amount | null): Content[] {
+function contentsFrom(
+  ordered: Drug,
+  packs: MatchedPack[],
+  dose: Amount | null,
+  measure: Amount | null,
+): Content[] {
   const drugs = [...new Set(packs.map(({ drug }) => drug))];
   const quantity = drugs.length === 1 ? (measure ?? dose) : null;
   return mergeContents(contentsOf(ordered, dose), ...drugs.map((drug) => contentsOf(drug, quantity)));
 }
 
 /** The dose comes from the packs or from the nurse, and never from the order that it is checked against. */
-export function measureDose(packs: MatchedPack[], ordered: Drug, range: AmountRange, entered: Attempt['dose']): MeasuredDose {
+export function measureDose(
+  packs: MatchedPack[],
+  ordered: Drug,
+  range: AmountRange,
+  entered: Attempt['dose'],
+): MeasuredDose {
   const isUsable = typeof entered === 'string' && isInRange(entered, range);
   const tally = addUpPacks(packs, ordered, range, isUsable ? entered : null);
   const ofPacks = checkTally(tally, range.unit);
   const value = entered === undefined ? doseFrom(tally) : entered;
-  const ofAmount = packs.length === 0 || (entered === undefined && ofPacks.length > 0) ? [] : checkAmount(value, range);
+  const ofAmount =
+    packs.length === 0 || (entered === undefined && ofPacks.length > 0) ? [] : checkAmount(value, range);
   const dose = value === null ? null : { value, unit: range.unit };
   const measure = 'measure' in tally && ofAmount.length === 0 ? tally.measure : null;
   const findings = [...ofAmount, ...ofPacks, ...checkMeasure(measure, packs)];
-  return { dose, measure, contents: contentsFrom(ordered, packs, dose, measure), findings };
+  const isPartial = tally.result === 'unknown' || (tally.result === 'enough' && tally.total !== value);
+  return { dose, measure, isPartial, contents: contentsFrom(ordered, packs, dose, measure), findings };
 }
 
 /** One bag is hung at a time, and its rate is read off the pump. */
-export function measureRate(packs: MatchedPack[], ordered: Drug, range: AmountRange, entered: Attempt['dose']): MeasuredDose {
+export function measureRate(
+  packs: MatchedPack[],
+  ordered: Drug,
+  range: AmountRange,
+  entered: Attempt['dose'],
+): MeasuredDose {
   const findings = packs.length === 0 ? [] : checkAmount(entered ?? null, range);
   const other = packs.find(({ isOtherConcentration }) => isOtherConcentration);
   // At a rate in mL, a bag of another concentration is another dose.
   if (other && range.unit.startsWith('mL')) findings.push({ code: 'other-drug', what: other.product?.name });
   if (packs.length > 1) findings.push({ code: 'surplus-pack' });
   const dose = entered ? { value: entered, unit: range.unit } : null;
-  return { dose, measure: null, contents: contentsFrom(ordered, packs, null, null), findings };
+  return {
+    dose,
+    measure: null,
+    isPartial: false,
+    contents: contentsFrom(ordered, packs, null, null),
+    findings,
+  };
 }

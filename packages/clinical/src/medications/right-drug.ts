@@ -1,5 +1,12 @@
 import { codesMatch, findProduct, isPackExpired, readPackCode } from '../barcodes/index.ts';
-import { checkAllergies, compareDrugs, type Drug, isHighAlert, type Product } from '../drugs/index.ts';
+import {
+  checkAllergies,
+  compareDrugs,
+  type Drug,
+  hasKnownStrength,
+  isHighAlert,
+  type Product,
+} from '../drugs/index.ts';
 import { plainCode } from '../identification/index.ts';
 import type { MedOrder } from '../orders/index.ts';
 import { allergyList } from '../patients/index.ts';
@@ -31,14 +38,10 @@ export function isOwnCodeOf({ ndcBarcode }: MedOrder, code: string): boolean {
   return ndcBarcode !== null && codesMatch(code, ndcBarcode);
 }
 
-function hasStrength({ ingredients }: Drug): boolean {
-  return ingredients.length > 0 && ingredients.every(({ strength }) => strength !== null);
-}
-
 /** An order that names its product only by a code takes its strength from the formulary. */
 export function orderedDrug({ drug, ndcBarcode }: MedOrder, products: Product[]): Drug {
-  const own = hasStrength(drug) || ndcBarcode === null ? undefined : findProduct(ndcBarcode, products);
-  return own && hasStrength(own) ? own : drug;
+  const own = hasKnownStrength(drug) || ndcBarcode === null ? undefined : findProduct(ndcBarcode, products);
+  return own && hasKnownStrength(own) ? own : drug;
 }
 
 /** Null unless the code is the order's own, its pharmacy label, or an equivalent product's. */
@@ -46,17 +49,22 @@ export function matchPack(scanned: Scanned, order: MedOrder, { chart }: Situatio
   const { code, product } = scanned;
   const pack = { ...scanned, drug: order.drug, isOtherConcentration: false };
   if (isLabelOf(order, code)) return { ...pack, isMadeUp: true };
-  const result = product && compareDrugs(orderedDrug(order, chart.products), product).result;
-  const isOtherConcentration = result === 'other-concentration';
+  const comparison = product && compareDrugs(orderedDrug(order, chart.products), product, order.routes);
+  const difference = comparison?.result === 'different' ? comparison.why : null;
+  const isOtherConcentration = comparison?.result === 'other-concentration' || difference === 'concentration';
   if (isOwnCodeOf(order, code)) {
-    const drug = product && (hasStrength(product) || !hasStrength(order.drug)) ? product : order.drug;
+    const drug =
+      product && (hasKnownStrength(product) || !hasKnownStrength(order.drug)) ? product : order.drug;
     return { ...pack, drug, isOrderedProduct: true, isOtherConcentration };
   }
-  return product && result !== 'different' ? { ...pack, drug: product, isOtherConcentration } : null;
+  return product && !difference ? { ...pack, drug: product, isOtherConcentration } : null;
 }
 
 /** Why a code that fills no order is stopped. */
-export function strayPack({ reading, product }: Scanned): Finding<'unreadable' | 'unknown-code' | 'other-drug'> {
+export function strayPack({
+  reading,
+  product,
+}: Scanned): Finding<'unreadable' | 'unknown-code' | 'other-drug'> {
   if (product) return { code: 'other-drug', what: product.name };
   return { code: reading.kind === 'damaged' ? 'unreadable' : 'unknown-code' };
 }
@@ -80,7 +88,11 @@ const allergyCodes = [
 ] as const;
 
 /** Both the ordered drug and whatever was scanned for it. */
-export function checkDrugAllergies(order: MedOrder, packs: Scanned[], { chart, formulary }: Situation): Finding[] {
+export function checkDrugAllergies(
+  order: MedOrder,
+  packs: Scanned[],
+  { chart, formulary }: Situation,
+): Finding[] {
   const scanned = packs.flatMap(({ product }) => (product ? [{ name: product.name, drug: product }] : []));
   const drugs = [{ name: order.drugName, drug: order.drug }, ...scanned];
   const { findings } = checkAllergies(allergyList(chart.patient, chart.records), drugs, formulary.terms);
@@ -92,8 +104,13 @@ export function checkDrugAllergies(order: MedOrder, packs: Scanned[], { chart, f
 }
 
 /** The formulary can lift the flag that a drug's class gives it, but not one set for this very order. */
-export function needsWitness(order: MedOrder, packs: Scanned[], { formulary: { terms } }: Situation): boolean {
-  const isByClass = isHighAlert(order.drug, terms);
+export function needsWitness(
+  order: MedOrder,
+  packs: Scanned[],
+  { formulary: { terms } }: Situation,
+): boolean {
+  const isListed = (drug: Drug): boolean => isHighAlert({ ...drug, routes: order.routes }, terms);
+  const isByClass = isListed(order.drug);
   if (packs.length === 0 || (order.highAlert && !isByClass)) return order.highAlert || isByClass;
-  return packs.some(({ product }) => product?.highAlert ?? (isByClass || isHighAlert(product ?? order.drug, terms)));
+  return packs.some(({ product }) => product?.highAlert ?? (isByClass || isListed(product ?? order.drug)));
 }

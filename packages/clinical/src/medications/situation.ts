@@ -1,5 +1,5 @@
 import type { Decimal } from '../amounts/index.ts';
-import type { DrugTerm, Product } from '../drugs/index.ts';
+import type { Formulary } from '../drugs/index.ts';
 import type { Id } from '../fields/index.ts';
 import type { Scan } from '../identification/index.ts';
 import type { Route } from '../orders/index.ts';
@@ -11,7 +11,7 @@ import type { Witnessed } from './witness.ts';
 /** The world in which a dose is checked: on the phone as it is now, and on the server as it was then. */
 export interface Situation {
   chart: MedChart;
-  formulary: { products: Product[]; terms: DrugTerm[] };
+  formulary: Formulary;
   userId: Id;
   now: Instant;
   zone: Zone;

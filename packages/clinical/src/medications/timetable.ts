@@ -111,9 +111,13 @@ export function timetable(chart: Timetabled, now: Instant, zone: Zone): DoseSlot
     .sort((a, b) => compareInstants(a.dueAt, b.dueAt));
 }
 
+export function isDueNow({ state }: DoseSlot): boolean {
+  return state === 'due' || state === 'overdue';
+}
+
 /** Whether a dose is still to be given. */
-export function isOutstanding({ state }: DoseSlot): boolean {
-  return state === 'upcoming' || state === 'due' || state === 'overdue';
+export function isOutstanding(slot: DoseSlot): boolean {
+  return slot.state === 'upcoming' || isDueNow(slot);
 }
 
 /** Null for an order that has stood as it is for a shift or more. */

@@ -3,7 +3,7 @@ import { readDrug } from '../drugs/index.ts';
 import type { MedOrder } from '../orders/index.ts';
 import { checkDose } from './check-dose.ts';
 import { contentsOf } from './contents.ts';
-import { aboutOrder } from './dose-body.ts';
+import { aboutOrder, countsForMinutes } from './dose-body.ts';
 import type { GivenDose } from './facts.ts';
 import { isBag } from './follow-ups.ts';
 import { orderedDrug } from './right-drug.ts';
@@ -17,7 +17,10 @@ export interface WhatHappened extends Pick<GivenDose, 'dueAt' | 'route' | 'site'
 }
 
 /** A dose charted after it was given, at `situation.now`. No rule can stop it, since it has happened. */
-export function unscannedDoseBody({ order, amount, ...entered }: WhatHappened, situation: Situation): GivenDose {
+export function unscannedDoseBody(
+  { order, amount, ...entered }: WhatHappened,
+  situation: Situation,
+): GivenDose {
   const body = {
     ...entered,
     status: 'given' as const,
@@ -31,12 +34,24 @@ export function unscannedDoseBody({ order, amount, ...entered }: WhatHappened, s
   };
   if (typeof order === 'string') {
     const contents = contentsOf(readDrug(order, situation.formulary.terms), amount);
-    const withoutOrder = { orderId: null, orderVersion: null, indication: null, intervalMinutes: null };
+    const withoutOrder = { orderId: null, orderVersion: null, indication: null, countsForMinutes: null };
     return { ...body, ...withoutOrder, drugName: order, contents, course: 'single' };
   }
   const attempt = { id: order.id, orderId: order.id, dueAt: entered.dueAt, packs: [], overrides: {} };
-  const { course, intervalMinutes, phase } = checkDose(order, attempt, situation);
-  const contents = contentsOf(orderedDrug(order, situation.chart.products), isBag({ course }) ? null : amount);
-  const indication = phase?.schedule.kind === 'as-needed' ? (phase.schedule.indication ?? entered.reason) : null;
-  return { ...body, ...aboutOrder(order), contents, course, intervalMinutes, indication };
+  const check = checkDose(order, attempt, situation);
+  const { course, phase } = check;
+  const contents = contentsOf(
+    orderedDrug(order, situation.chart.products),
+    isBag({ course }) ? null : amount,
+  );
+  const indication =
+    phase?.schedule.kind === 'as-needed' ? (phase.schedule.indication ?? entered.reason) : null;
+  return {
+    ...body,
+    ...aboutOrder(order),
+    contents,
+    course,
+    indication,
+    countsForMinutes: countsForMinutes(check),
+  };
 }

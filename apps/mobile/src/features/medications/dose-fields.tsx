@@ -16,14 +16,32 @@ export const typedAmountSchema = z.string().transform((typed, context) => {
   return z.NEVER;
 });
 
+/** A text field that may be left empty. */
+export function optional(schema: z.ZodString): z.ZodType<string | null, string> {
+  return z
+    .string()
+    .transform((typed) => typed.trim() || null)
+    .pipe(schema.nullable());
+}
+
 interface RouteFieldProps extends Omit<InputProps<Route | undefined, Route>, 'label'> {
   ordered: Route[];
   offersOthers?: boolean;
 }
 
-export function RouteField({ ordered, offersOthers = true, value, onChange, error }: RouteFieldProps): ReactNode {
+export function RouteField({
+  ordered,
+  offersOthers = true,
+  value,
+  onChange,
+  error,
+}: RouteFieldProps): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
-  const routes = new Set([...ordered, ...(showsAll && offersOthers ? routeSchema.options : []), ...(value ? [value] : [])]);
+  const routes = new Set([
+    ...ordered,
+    ...(showsAll && offersOthers ? routeSchema.options : []),
+    ...(value ? [value] : []),
+  ]);
   const options = [
     ...[...routes].map((route) => ({ value: route, label: routeLabel(route) })),
     ...(offersOthers && !showsAll ? [{ value: 'other' as const, label: t('otherRoute') }] : []),

@@ -1,5 +1,11 @@
 import type { Scan } from '@bedside/clinical/identification';
-import { checkOrderInForce, type DoseKey, dosesTaken, infusionsInPlace, unscheduledPhase } from '@bedside/clinical/medications';
+import {
+  checkOrderInForce,
+  type DoseKey,
+  dosesTaken,
+  infusionsInPlace,
+  unscheduledPhase,
+} from '@bedside/clinical/medications';
 import type { Chart } from '@bedside/contract/patients';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
@@ -19,7 +25,15 @@ import { useTimetable } from './use-timetable';
 import { nameOf } from './wording';
 
 /** An order in full, with all that can be done about one of its doses. */
-export function DoseSheet({ chart, dose, onClose }: { chart: Chart; dose: DoseKey; onClose: () => void }): ReactNode {
+export function DoseSheet({
+  chart,
+  dose,
+  onClose,
+}: {
+  chart: Chart;
+  dose: DoseKey;
+  onClose: () => void;
+}): ReactNode {
   const [open, times, { me }, slots] = [useOpen(), useTimes(), useWorkingSet(), useTimetable(chart)];
   const { orderId, dueAt } = dose;
   const order = chart.orders.find(({ id }) => id === orderId);
@@ -38,20 +52,58 @@ export function DoseSheet({ chart, dose, onClose }: { chart: Chart; dose: DoseKe
     open(destination);
   };
   const give = (scan?: Scan): void => go({ name: 'MedPass', params: { patientId, dose, scan } });
-  const firstWords = dueAt ? t('missingWordsDue', { drug, when: times.when(dueAt) }) : t('missingWords', { drug });
-  const thread = { patientId, contextType: 'order', contextId: orderId, orderKind: 'medication', subject: drug, firstWords } as const;
+  const firstWords = dueAt
+    ? t('missingWordsDue', { drug, when: times.when(dueAt) })
+    : t('missingWords', { drug });
+  const thread = {
+    patientId,
+    contextType: 'order',
+    contextId: orderId,
+    orderKind: 'medication',
+    subject: drug,
+    firstWords,
+  } as const;
 
   const actions = (
     <>
-      {isOpen && !stop && <Button icon={ScanLine} label={t(phase.dosing.kind === 'infusion' ? 'scanBag' : 'scanToGive')} onPress={() => give()} />}
-      {isRunning && <Button kind="secondary" label={t('changeInfusion')} onPress={() => go({ name: 'InfusionChange', params: { patientId, orderId } })} />}
+      {isOpen && !stop && (
+        <Button
+          icon={ScanLine}
+          label={t(phase.dosing.kind === 'infusion' ? 'scanBag' : 'scanToGive')}
+          onPress={() => give()}
+        />
+      )}
+      {isRunning && (
+        <Button
+          kind="secondary"
+          label={t('changeInfusion')}
+          onPress={() => go({ name: 'InfusionChange', params: { patientId, orderId } })}
+        />
+      )}
       {stop?.code === 'needs-review' && me.role === 'charge' && (
-        <Button label={t('review')} onPress={() => go({ name: 'ReviewOrder', params: { patientId, orderId } })} />
+        <Button
+          label={t('review')}
+          onPress={() => go({ name: 'ReviewOrder', params: { patientId, orderId } })}
+        />
       )}
       {isOpen && (
         <Row>
-          {!isRunning && <Button grow kind="secondary" label={t('withhold')} onPress={() => go({ name: 'DoseWithheld', params: { patientId, ...dose } })} />}
-          {!stop && <Button grow kind="secondary" label={t('doseMissing')} onPress={() => go({ name: 'NewThread', params: thread })} />}
+          {!isRunning && (
+            <Button
+              grow
+              kind="secondary"
+              label={t('withhold')}
+              onPress={() => go({ name: 'DoseWithheld', params: { patientId, ...dose } })}
+            />
+          )}
+          {!stop && (
+            <Button
+              grow
+              kind="secondary"
+              label={t('doseMissing')}
+              onPress={() => go({ name: 'NewThread', params: thread })}
+            />
+          )}
         </Row>
       )}
     </>

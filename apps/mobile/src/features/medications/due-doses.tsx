@@ -1,4 +1,4 @@
-import { type DoseKey, type DoseSlot, isSameDose } from '@bedside/clinical/medications';
+import { type DoseKey, isDueNow, isSameDose } from '@bedside/clinical/medications';
 import type { Chart } from '@bedside/contract/patients';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { Card, Section } from '../../ui/card';
@@ -10,17 +10,25 @@ import { useTimetable } from './use-timetable';
 
 const FIRST_SCREENFUL = 4;
 
-export function isDueNow({ state }: DoseSlot): boolean {
-  return state === 'due' || state === 'overdue';
-}
-
 /** The doses to give now, STAT ones first. */
-export function DueDoses({ chart, title, except = [] }: { chart: Chart; title: string; except?: DoseKey[] }): ReactNode {
+export function DueDoses({
+  chart,
+  title,
+  except = [],
+}: {
+  chart: Chart;
+  title: string;
+  except?: DoseKey[];
+}): ReactNode {
   const [picked, setPicked] = useState<DoseKey | null>(null);
   // The verdict on the scan that opens a screen must not wait for rows that are out of view.
   const most = useDeferredValue(Infinity, FIRST_SCREENFUL);
   const due = useTimetable(chart)
-    .filter((slot) => isDueNow(slot) && !except.some((dose) => isSameDose({ orderId: slot.order.id, dueAt: slot.dueAt }, dose)))
+    .filter(
+      (slot) =>
+        isDueNow(slot) &&
+        !except.some((dose) => isSameDose({ orderId: slot.order.id, dueAt: slot.dueAt }, dose)),
+    )
     .sort((a, b) => Number(b.order.isStat) - Number(a.order.isStat));
   if (due.length === 0 && except.length > 0) return null;
   return (

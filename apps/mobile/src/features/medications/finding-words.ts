@@ -4,7 +4,7 @@ import { formatDay, type Times } from '../../ui/format';
 import { t } from './strings';
 import { writeAmount } from './wording';
 
-export const titleOf = defineStrings<FindingCode>('medication-findings', {
+const titleOf = defineStrings<FindingCode>('medication-findings', {
   discharged: 'Patient discharged',
   'other-patient': "Another patient's medication",
   unreadable: 'Could not read, scan again',
@@ -24,6 +24,8 @@ export const titleOf = defineStrings<FindingCode>('medication-findings', {
   acetaminophen: 'Too much acetaminophen',
   'wrong-route': 'Wrong route',
   'none-due': 'No dose is due',
+  'first-dose-open': 'The first dose comes first',
+  'used-up': 'No doses left',
   'double-dose': 'Already given',
   claimed: 'Another nurse has this dose',
   'on-hold': 'Order on hold',
@@ -65,22 +67,27 @@ const advice = defineStrings<FindingCode>('medication-advice', {
   discharged: 'Discharged {{at}}. No more doses can be given.',
   'other-patient': 'The pharmacy made this for someone else. Do not give it.',
   unreadable: 'The barcode was damaged or misread. Scan it again, or take another pack.',
-  'unknown-code': 'No order or formulary product has this barcode. Do not give it. It is listed for the charge nurse to review.',
+  'unknown-code':
+    'No order or formulary product has this barcode. Do not give it. It is listed for the charge nurse to review.',
   'other-drug': 'This pack fills no order of this patient. Put it aside, and check the order.',
   expired: 'It expired on {{day}}. Take another pack, and return this one to the pharmacy.',
   allergy: 'The patient is allergic to {{what}}. Call the prescriber.',
   'same-pack': 'Its serial number has been counted. Scan each pack once.',
   'surplus-pack': 'The dose does not need all of these packs. Put the extra one aside.',
-  indivisible: 'They hold {{amount}}, and cannot be divided to the dose. Get another strength from the pharmacy.',
+  indivisible:
+    'They hold {{amount}}, and cannot be divided to the dose. Get another strength from the pharmacy.',
   'too-concentrated': 'The dose would be only {{amount}} of this. Get the ordered concentration.',
   'wrong-dose': 'That is not what was ordered. Check the amount.',
   'off-the-scale': 'The scale has no dose for it. Call the prescriber.',
   'nothing-to-give': 'The scale gives nothing now. Chart this dose as held.',
   'daily-maximum': 'This would make {{amount}} in 24 hours. The order allows {{limit}}. {{again}}',
   'daily-count': 'This would make {{amount}} in 24 hours. The order allows {{limit}}. {{again}}',
-  acetaminophen: 'With every product counted, this would make {{amount}} in 24 hours. The ceiling is {{limit}}. {{again}}',
+  acetaminophen:
+    'With every product counted, this would make {{amount}} in 24 hours. The ceiling is {{limit}}. {{again}}',
   'wrong-route': 'The order does not allow this route.',
   'none-due': 'This order has no such dose within 24 hours of now. Check its schedule.',
+  'first-dose-open': 'This is a repeat of a dose that has not been given.',
+  'used-up': 'The last one that the order allows was given by {{who}} at {{at}}.',
   'double-dose': 'Given by {{who}} at {{at}}. Do not give it again.',
   claimed: '{{who}} scanned it at {{at}}. Talk to them before giving it.',
   'on-hold': 'On hold since {{at}}. Do not give it.',
@@ -89,14 +96,16 @@ const advice = defineStrings<FindingCode>('medication-advice', {
   ended: 'Do not give it without a new order.',
   'needs-review': '{{what}} A charge nurse must complete it first.',
   'stale-phone': 'This phone last read them {{ago}}. No dose can be given until it reaches the server.',
-  'stale-hospital': "The hospital link has not read this patient's orders in the last 15 minutes. No dose can be given. Tell the charge nurse.",
+  'stale-hospital':
+    "The hospital link has not read this patient's orders in the last 15 minutes. No dose can be given. Tell the charge nurse.",
 
   'other-concentration': 'Scanned: {{what}}. The volume to give is not the usual one.',
   'related-allergy': 'The patient is allergic to {{what}}, which is related to this drug.',
   'allergy-unchecked': "This drug could not be checked against the patient's allergies. {{what}}",
   'split-release': 'Most of these must be swallowed whole.',
   'limit-unchecked': 'The limit is {{limit}}, but a strength or a weight is not known.',
-  'child-acetaminophen': 'This would make {{amount}} of acetaminophen in 24 hours. The usual limit is {{limit}}.',
+  'child-acetaminophen':
+    'This would make {{amount}} of acetaminophen in 24 hours. The usual limit is {{limit}}.',
   early: 'It is due at {{at}}, {{ago}}.',
   late: 'It was due at {{at}}, {{ago}}.',
   'too-soon': 'The last dose was given at {{at}}, {{ago}}, by {{who}}.',
@@ -112,7 +121,8 @@ const advice = defineStrings<FindingCode>('medication-advice', {
   'no-glucose': 'The scale needs a reading under 30 minutes old.',
   'no-route': 'The order allows more than one.',
   'patch-on': 'On since {{at}}. {{what}}',
-  'clock-unverified': 'The app has restarted and has not reached the server since. No dose can be given until it does.',
+  'clock-unverified':
+    'The app has restarted and has not reached the server since. No dose can be given until it does.',
   'no-site': 'Injections and patches need one.',
   'no-indication': 'An as-needed dose needs an indication.',
   'no-witness': 'This is a high-alert drug.',

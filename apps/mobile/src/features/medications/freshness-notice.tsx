@@ -23,6 +23,8 @@ export function FreshnessNotice({ chart }: { chart: Chart }): ReactNode {
     );
   }
   if (downtimeSince === null || externalId === null) return null;
-  const title = readAt ? t('downtime', { when: times.when(readAt), ago: times.relative(readAt) }) : t('downtimeUnread');
+  const title = readAt
+    ? t('downtime', { when: times.when(readAt), ago: times.relative(readAt) })
+    : t('downtimeUnread');
   return <Notice tone="caution" title={title} message={t('downtimeHelp')} />;
 }

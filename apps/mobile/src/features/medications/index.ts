@@ -38,7 +38,8 @@ function recogniseScan(scan: Scan, chart: Chart | undefined): Recognised | null 
   const { code } = scan;
   const isKnown =
     chart !== undefined &&
-    (findProduct(code, chart.products) !== undefined || chart.orders.some((order) => isLabelOf(order, code) || isOwnCodeOf(order, code)));
+    (findProduct(code, chart.products) !== undefined ||
+      chart.orders.some((order) => isLabelOf(order, code) || isOwnCodeOf(order, code)));
   if (!isKnown && readPackCode(code).kind === 'other') return null;
   return {
     what: t('aPack'),
@@ -60,8 +61,18 @@ export const medications: AppFeature = {
   },
   chartTabs: [{ name: 'meds', label: t('tab'), Content: MedsTab }],
   patientMenu: ({ patient: { id: patientId } }) => [
-    { label: t('dayRecord'), icon: CalendarClock, roles: NURSING_ROLES, destination: { name: 'MedicationRecord', params: { patientId } } },
-    { label: t('recordWhatHappened'), icon: ClipboardPen, roles: NURSING_ROLES, destination: { name: 'UnscannedDose', params: { patientId } } },
+    {
+      label: t('dayRecord'),
+      icon: CalendarClock,
+      roles: NURSING_ROLES,
+      destination: { name: 'MedicationRecord', params: { patientId } },
+    },
+    {
+      label: t('recordWhatHappened'),
+      icon: ClipboardPen,
+      roles: NURSING_ROLES,
+      destination: { name: 'UnscannedDose', params: { patientId } },
+    },
   ],
   tasks: medicationTasks,
   records: recordViews,

@@ -96,7 +96,10 @@ function useEntries(chart: Chart, onPick: (dose: DoseKey) => void): Record<'past
       tone: 'status' in body ? slotTones[body.status] : 'neutral',
       title,
       detail,
-      by: joinDetails(record.userName, 'dueAt' in body && body.dueAt && t('wasDue', { when: when(body.dueAt) })),
+      by: joinDetails(
+        record.userName,
+        'dueAt' in body && body.dueAt && t('wasDue', { when: when(body.dueAt) }),
+      ),
       order: orders.get(body.orderId),
       pills: flags.map(({ message }) => <Pill key={message} tone="caution" icon={Flag} label={message} />),
       onPress: () => open({ name: 'Record', params: { patientId: chart.patient.id, recordId: id } }),
@@ -127,7 +130,11 @@ function MedicationRecord({ chart }: { chart: Chart }): ReactNode {
   const entries = useEntries(chart, setPicked);
   return (
     <>
-      <Tabs options={(['past', 'next'] as const).map((value) => ({ value, label: t(`span.${value}`) }))} value={span} onChange={setSpan} />
+      <Tabs
+        options={(['past', 'next'] as const).map((value) => ({ value, label: t(`span.${value}`) }))}
+        value={span}
+        onChange={setSpan}
+      />
       <List
         key={span}
         data={entries[span]}

@@ -1,4 +1,11 @@
-import { type DoseKey, dosesTaken, effectChecks, groupOrders, medicationKinds, patchesInPlace } from '@bedside/clinical/medications';
+import {
+  type DoseKey,
+  dosesTaken,
+  effectChecks,
+  groupOrders,
+  medicationKinds,
+  patchesInPlace,
+} from '@bedside/clinical/medications';
 import type { MedOrder } from '@bedside/clinical/orders';
 import type { Chart } from '@bedside/contract/patients';
 import History from 'lucide-react-native/icons/calendar-clock';
@@ -30,16 +37,30 @@ function Group({ title, children }: PropsWithChildren<{ title: string }>): React
 
 function FollowUps({ chart }: { chart: Chart }): ReactNode {
   const [open, { now, when }] = [useOpen(), useTimes()];
-  const about = ({ id, patientId }: MedOrder): { patientId: string; orderId: string } => ({ patientId, orderId: id });
+  const about = ({ id, patientId }: MedOrder): { patientId: string; orderId: string } => ({
+    patientId,
+    orderId: id,
+  });
   return (
     <Group title={t('followUp')}>
       {effectChecks(chart).map(({ order, dueAt, overdueAt }) => (
-        <OrderCard key={order.id} order={order} onPress={() => open({ name: 'EffectCheck', params: about(order) })}>
-          <Pill tone={overdueAt < now ? 'caution' : 'info'} label={t('checkEffectAt', { when: when(dueAt) })} />
+        <OrderCard
+          key={order.id}
+          order={order}
+          onPress={() => open({ name: 'EffectCheck', params: about(order) })}
+        >
+          <Pill
+            tone={overdueAt < now ? 'caution' : 'info'}
+            label={t('checkEffectAt', { when: when(dueAt) })}
+          />
         </OrderCard>
       ))}
       {patchesInPlace(chart).map((patch) => (
-        <OrderCard key={patch.dose.id} order={patch.order} onPress={() => open({ name: 'PatchRemoval', params: about(patch.order) })}>
+        <OrderCard
+          key={patch.dose.id}
+          order={patch.order}
+          onPress={() => open({ name: 'PatchRemoval', params: about(patch.order) })}
+        >
           <PatchPill patch={patch} />
         </OrderCard>
       ))}
@@ -63,14 +84,20 @@ function OtherOrders({ chart }: { chart: Chart }): ReactNode {
   };
   return (
     <>
-      <Group title={t('infusions')}>{infusions.map((order) => card(order, <InfusionPills chart={chart} order={order} />))}</Group>
+      <Group title={t('infusions')}>
+        {infusions.map((order) => card(order, <InfusionPills chart={chart} order={order} />))}
+      </Group>
       <Group title={t('asNeeded')}>{asNeeded.map((order) => card(order, lastGiven(order)))}</Group>
       <Group title={t('cannotBeGiven')}>
         {stopped.map(({ order, finding }) => card(order, <Pill tone="stop" label={headlineOf(finding)} />))}
       </Group>
       <Group title={t('later')}>
         {later.map(({ order, next }) =>
-          next ? <SlotCard key={order.id} slot={next} onPress={setPicked} /> : card(order, lastGiven(order) ?? <Pill label={t('noneInADay')} />),
+          next ? (
+            <SlotCard key={order.id} slot={next} onPress={setPicked} />
+          ) : (
+            card(order, lastGiven(order) ?? <Pill label={t('noneInADay')} />)
+          ),
         )}
       </Group>
       {picked && <DoseSheet chart={chart} dose={picked} onClose={() => setPicked(null)} />}
@@ -102,8 +129,19 @@ export function MedsTab({ chart }: { chart: Chart }): ReactNode {
       </Body>
       <Footer>
         <Row>
-          <Button kind="secondary" icon={History} label={t('day')} spokenLabel={t('dayRecord')} onPress={() => open({ name: 'MedicationRecord', params })} />
-          <Button grow icon={ScanLine} label={t('startPass')} onPress={() => open({ name: 'MedPass', params })} />
+          <Button
+            kind="secondary"
+            icon={History}
+            label={t('day')}
+            spokenLabel={t('dayRecord')}
+            onPress={() => open({ name: 'MedicationRecord', params })}
+          />
+          <Button
+            grow
+            icon={ScanLine}
+            label={t('startPass')}
+            onPress={() => open({ name: 'MedPass', params })}
+          />
         </Row>
       </Footer>
     </>

@@ -26,7 +26,9 @@ export const slotTones: Record<DoseSlot['state'], Tone> = {
 export function SlotPill({ slot: { state, dueAt, opensAt, closesAt } }: { slot: DoseSlot }): ReactNode {
   const { when, clock } = useTimes();
   const label = t(`state.${state}`, { at: when(dueAt), opens: clock(opensAt), closes: clock(closesAt) });
-  return <Pill tone={slotTones[state]} icon={slotTones[state] === 'caution' ? Clock : undefined} label={label} />;
+  return (
+    <Pill tone={slotTones[state]} icon={slotTones[state] === 'caution' ? Clock : undefined} label={label} />
+  );
 }
 
 export function OrderMarks({ order }: { order: MedOrder }): ReactNode {
@@ -53,7 +55,11 @@ export function OrderCard({ order, phase, onPress, children }: PropsWithChildren
     <Card onPress={onPress}>
       <Stack gap="none">
         <Text variant="heading">{nameOf(order)}</Text>
-        <Text>{shown ? joinDetails(writeOrdered(order, shown), writeSchedule(shown.schedule)) : order.originalText}</Text>
+        <Text>
+          {shown
+            ? joinDetails(writeOrdered(order, shown), writeSchedule(shown.schedule))
+            : order.originalText}
+        </Text>
       </Stack>
       <Row wrap gap="xs">
         {children}
@@ -64,7 +70,13 @@ export function OrderCard({ order, phase, onPress, children }: PropsWithChildren
   );
 }
 
-export const SlotCard = memo(function SlotCard({ slot, onPress }: { slot: DoseSlot; onPress?: (dose: DoseKey) => void }): ReactNode {
+export const SlotCard = memo(function SlotCard({
+  slot,
+  onPress,
+}: {
+  slot: DoseSlot;
+  onPress?: (dose: DoseKey) => void;
+}): ReactNode {
   const { order, phase, dueAt } = slot;
   return (
     <OrderCard order={order} phase={phase} onPress={onPress && (() => onPress({ orderId: order.id, dueAt }))}>

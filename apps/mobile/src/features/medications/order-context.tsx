@@ -15,14 +15,24 @@ export function Instructions({ order, chart: { records } }: { order: MedOrder; c
   if (!order.instructions) return null;
   const [vitals, glucose] = [latestVitals(records), latestReading(records, 'glucose')];
   const readings = [
-    vitals ? t('vitalsAt', { ago: relative(vitals.occurredAt), values: writeVitals(vitals.body).join(', ') }) : t('noVitals'),
-    ...(glucose && glucose.at !== vitals?.occurredAt ? [t('glucoseAt', { ago: relative(glucose.at), value: glucose.value })] : []),
+    vitals
+      ? t('vitalsAt', { ago: relative(vitals.occurredAt), values: writeVitals(vitals.body).join(', ') })
+      : t('noVitals'),
+    ...(glucose && glucose.at !== vitals?.occurredAt
+      ? [t('glucoseAt', { ago: relative(glucose.at), value: glucose.value })]
+      : []),
   ];
   return <Notice tone="info" title={order.instructions} message={readings.join('\n')} />;
 }
 
 export function LastDose({ dose }: { dose: DoseTaken | undefined }): ReactNode {
   const { when, relative } = useTimes();
-  const details = dose && joinDetails(dose.amount && writeAmount(dose.amount), `${when(dose.givenAt)} (${relative(dose.givenAt)})`, dose.givenBy);
+  const details =
+    dose &&
+    joinDetails(
+      dose.amount && writeAmount(dose.amount),
+      `${when(dose.givenAt)} (${relative(dose.givenAt)})`,
+      dose.givenBy,
+    );
   return <Text variant="label">{details ? t('lastDose', { details }) : t('notGivenLately')}</Text>;
 }

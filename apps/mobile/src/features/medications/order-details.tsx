@@ -12,7 +12,9 @@ function writeScale(dosing: Dosing): string[] {
   if (dosing.kind !== 'sliding-scale') return [];
   const { steps, unit, toGlucose } = dosing;
   return [
-    ...steps.map(({ fromGlucose, dose }) => t('scaleStep', { glucose: fromGlucose, dose: writeAmount({ value: dose, unit }) })),
+    ...steps.map(({ fromGlucose, dose }) =>
+      t('scaleStep', { glucose: fromGlucose, dose: writeAmount({ value: dose, unit }) }),
+    ),
     ...(toGlucose === null ? [] : [t('scaleTop', { glucose: toGlucose })]),
   ];
 }
@@ -24,7 +26,9 @@ export function OrderDetails({ order }: { order: MedOrder }): ReactNode {
     <Card>
       {order.phases.map((phase, index) => (
         <Stack key={index} gap="none">
-          <Text variant="strong">{joinDetails(writeOrdered(order, phase), writeSchedule(phase.schedule))}</Text>
+          <Text variant="strong">
+            {joinDetails(writeOrdered(order, phase), writeSchedule(phase.schedule))}
+          </Text>
           {writeScale(phase.dosing).map((step) => (
             <Text key={step}>{step}</Text>
           ))}

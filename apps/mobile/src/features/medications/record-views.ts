@@ -25,12 +25,16 @@ export const recordViews: AppFeature['records'] = {
       body.status === 'given'
         ? { title: t(`course.${body.course}`, { drug: nameOf(body) }), detail: writeGiven(body) }
         : { title: t(`withheld.${body.status}`, { drug: nameOf(body) }), detail: body.reason },
-    correct: ({ id }, { patient }) => ({ name: 'DoseCorrection', params: { patientId: patient.id, corrects: id } }),
+    correct: ({ id }, { patient }) => ({
+      name: 'DoseCorrection',
+      params: { patientId: patient.id, corrects: id },
+    }),
   },
   'infusion-change': {
     describe: ({ body }) => ({
       title: t(`changed.${body.change}`, { drug: nameOf(body) }),
-      detail: 'rate' in body ? joinDetails(writeAmount(body.rate), body.witness && t('witnessed')) : body.reason,
+      detail:
+        'rate' in body ? joinDetails(writeAmount(body.rate), body.witness && t('witnessed')) : body.reason,
     }),
     correct: 'in-error-only',
   },
@@ -39,7 +43,10 @@ export const recordViews: AppFeature['records'] = {
     correct: 'in-error-only',
   },
   'effect-check': {
-    describe: ({ body }) => ({ title: t('effectChecked', { drug: nameOf(body) }), detail: joinDetails(t(`effect.${body.effect}`), body.note) }),
+    describe: ({ body }) => ({
+      title: t('effectChecked', { drug: nameOf(body) }),
+      detail: joinDetails(t(`effect.${body.effect}`), body.note),
+    }),
     correct: 'in-error-only',
   },
 };

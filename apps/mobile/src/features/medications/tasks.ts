@@ -23,7 +23,9 @@ function infusionsToStart(chart: Chart, now: Instant): ShiftTask[] {
   const started = new Set(dosesTaken(chart).map(({ orderId }) => orderId));
   return chart.orders.flatMap((order) => {
     const phase = order.status === 'active' && !started.has(order.id) ? unscheduledPhase(order, now) : null;
-    return phase?.schedule.kind === 'continuous' ? [doseTask(order, latest(phase.startsAt, order.firstSeenAt), false)] : [];
+    return phase?.schedule.kind === 'continuous'
+      ? [doseTask(order, latest(phase.startsAt, order.firstSeenAt), false)]
+      : [];
   });
 }
 
@@ -38,5 +40,9 @@ export function medicationTasks(chart: Chart, now: Instant, { facility }: Workin
     overdueAt,
     destination: { name: 'EffectCheck', params: { patientId: order.patientId, orderId: order.id } },
   }));
-  return [...doses.map(({ order, dueAt }) => doseTask(order, dueAt, true)), ...infusionsToStart(chart, now), ...checks];
+  return [
+    ...doses.map(({ order, dueAt }) => doseTask(order, dueAt, true)),
+    ...infusionsToStart(chart, now),
+    ...checks,
+  ];
 }

@@ -23,7 +23,11 @@ export function useSituation(chart: Chart): Situations {
   const situationNow = (): Situation => {
     const latest = (cache.get(chartHint(chart.patient.id))?.data as Chart | undefined) ?? chart;
     const queued = queue.state.getState().entries.filter(({ fact }) => fact.patientId === chart.patient.id);
-    return { ...situation, chart: { ...latest, records: withQueued(latest.records, queued) }, now: clock.now() };
+    return {
+      ...situation,
+      chart: { ...latest, records: withQueued(latest.records, queued) },
+      now: clock.now(),
+    };
   };
   return { situation, situationNow };
 }

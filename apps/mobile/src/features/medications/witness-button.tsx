@@ -30,8 +30,20 @@ interface WitnessProps {
   onWitness: (witnessed: Witnessed) => void;
 }
 
-function WitnessSheet({ patient, order, what, subject, onWitness, onClose }: WitnessProps & { onClose: () => void }): ReactNode {
-  const [staff, { me, facility }, audit, { today }] = [useStaff(), useWorkingSet(), useAuditTrail(), useTimes()];
+function WitnessSheet({
+  patient,
+  order,
+  what,
+  subject,
+  onWitness,
+  onClose,
+}: WitnessProps & { onClose: () => void }): ReactNode {
+  const [staff, { me, facility }, audit, { today }] = [
+    useStaff(),
+    useWorkingSet(),
+    useAuditTrail(),
+    useTimes(),
+  ];
   const [problem, setProblem] = useState<WitnessProblem | null>(null);
 
   const onScan = (scan: Scan): void => {
@@ -41,7 +53,12 @@ function WitnessSheet({ patient, order, what, subject, onWitness, onClose }: Wit
     setProblem(cause);
     if (cause) {
       // Even an unknown code may be someone's new badge, and the audit trail must hold none.
-      const body = { check: 'witness', cause, scan: { ...scan, code: member?.id ?? 'withheld' }, orderId: order.id } as const;
+      const body = {
+        check: 'witness',
+        cause,
+        scan: { ...scan, code: member?.id ?? 'withheld' },
+        orderId: order.id,
+      } as const;
       audit({ kind: 'mismatch', patientId: patient.id, body });
     } else if (member) {
       onWitness(attest(member.id, scan.code, subject));
@@ -50,7 +67,12 @@ function WitnessSheet({ patient, order, what, subject, onWitness, onClose }: Wit
   };
 
   return (
-    <Sheet title={t('witness')} onClose={onClose} onScan={onScan} footer={<ScanPrompt prompt={t('scanBadge')} allowsTyping={false} />}>
+    <Sheet
+      title={t('witness')}
+      onClose={onClose}
+      onScan={onScan}
+      footer={<ScanPrompt prompt={t('scanBadge')} allowsTyping={false} />}
+    >
       <Card>
         <Text variant="label" color="muted">
           {joinDetails(patient.name, formatIdentifiers(patient, today))}
@@ -60,15 +82,24 @@ function WitnessSheet({ patient, order, what, subject, onWitness, onClose }: Wit
           {what}
         </Text>
       </Card>
-      {problem ? <Notice tone="stop" title={t(`witness.${problem}`)} message={t('witnessHelp')} /> : <Text>{t('witnessHelp')}</Text>}
+      {problem ? (
+        <Notice tone="stop" title={t(`witness.${problem}`)} message={t('witnessHelp')} />
+      ) : (
+        <Text>{t('witnessHelp')}</Text>
+      )}
     </Sheet>
   );
 }
 
 /** Asks a second nurse for their badge, and then says who it was. */
-export function WitnessButton({ witnessed, ...props }: WitnessProps & { witnessed: Witnessed | undefined }): ReactNode {
+export function WitnessButton({
+  witnessed,
+  ...props
+}: WitnessProps & { witnessed: Witnessed | undefined }): ReactNode {
   const [isAsking, setAsking] = useState(false);
-  const witness = useStaff().find(({ id }) => witnessed?.subject === props.subject && id === witnessed.witness.userId);
+  const witness = useStaff().find(
+    ({ id }) => witnessed?.subject === props.subject && id === witnessed.witness.userId,
+  );
   if (witness) {
     return (
       <Row>
@@ -78,7 +109,13 @@ export function WitnessButton({ witnessed, ...props }: WitnessProps & { witnesse
   }
   return (
     <>
-      <Button kind="secondary" tone="caution" icon={UserCheck} label={t('getWitness')} onPress={() => setAsking(true)} />
+      <Button
+        kind="secondary"
+        tone="caution"
+        icon={UserCheck}
+        label={t('getWitness')}
+        onPress={() => setAsking(true)}
+      />
       {isAsking && <WitnessSheet {...props} onClose={() => setAsking(false)} />}
     </>
   );

@@ -25,7 +25,11 @@ export function claimsOn({ db, now }: Context, patientIds: Id[]): Promise<(DoseC
     .execute();
 }
 
-function deleteClaims({ db }: Context, patientId: Id, { orderId, dueAt }: DoseKey): DeleteQueryBuilder<Tables, 'doseClaims', DeleteResult> {
+function deleteClaims(
+  { db }: Context,
+  patientId: Id,
+  { orderId, dueAt }: DoseKey,
+): DeleteQueryBuilder<Tables, 'doseClaims', DeleteResult> {
   return db
     .deleteFrom('doseClaims')
     .where('patientId', '=', patientId)
@@ -38,26 +42,38 @@ export async function claim(ctx: CallerContext, patient: Patient, dose: DoseKey)
   const { caller, now } = ctx;
   const { id: patientId, unitId } = patient;
   await lockPatient(ctx, patientId);
-  if (!(await findOrder(ctx, { patientId, orderId: dose.orderId }))) throw new Problem('not-found', 'This patient has no such order.');
-  const live = (await claimsOn(ctx, [patientId])).filter((other) => isSameDose(other, dose) && now < other.lapsesAt);
+  if (!(await findOrder(ctx, { patientId, orderId: dose.orderId })))
+    throw new Problem('not-found', 'This patient has no such order.');
+  const live = (await claimsOn(ctx, [patientId])).filter(
+    (other) => isSameDose(other, dose) && now < other.lapsesAt,
+  );
   if (live.some(({ userId }) => userId !== caller.userId)) return;
 
   const lapsesAt = addMinutes(now, policy.medications.claimMinutes);
   await deleteClaims(ctx, patientId, dose).where('userId', '=', caller.userId).execute();
-  await ctx.db.insertInto('doseClaims').values({ ...dose, patientId, userId: caller.userId, claimedAt: now, lapsesAt }).execute();
+  await ctx.db
+    .insertInto('doseClaims')
+    .values({ ...dose, patientId, userId: caller.userId, claimedAt: now, lapsesAt })
+    .execute();
   await audit(ctx, { action: 'claim-dose', patientId, unitId, detail: dose });
   hintChart(ctx, patient);
 }
 
 export async function release(ctx: CallerContext, patient: Patient, dose: DoseKey): Promise<void> {
-  const released = await deleteClaims(ctx, patient.id, dose).where('userId', '=', ctx.caller.userId).executeTakeFirst();
+  const released = await deleteClaims(ctx, patient.id, dose)
+    .where('userId', '=', ctx.caller.userId)
+    .executeTakeFirst();
   if (released.numDeletedRows === 0n) return;
   await audit(ctx, { action: 'release-dose', patientId: patient.id, unitId: patient.unitId, detail: dose });
   hintChart(ctx, patient);
 }
 
 /** A dose's record answers its author's claim, and any lapsed one that it took over. */
-export async function settleClaims(ctx: Context, { body, userId }: ChartRecord<'dose'>, patient: Patient): Promise<void> {
+export async function settleClaims(
+  ctx: Context,
+  { body, userId }: ChartRecord<'dose'>,
+  patient: Patient,
+): Promise<void> {
   const { orderId, dueAt } = body;
   if (orderId === null) return;
   await deleteClaims(ctx, patient.id, { orderId, dueAt })

@@ -1,8 +1,11 @@
-import { contentsOf, type DoseElsewhere } from '@bedside/clinical/medications';
+import { readDrug } from '@bedside/clinical/drugs';
+import type { Id } from '@bedside/clinical/fields';
+import { contentsOf, type DoseElsewhere, mergeContents } from '@bedside/clinical/medications';
 import type { Patient } from '@bedside/clinical/patients';
 import { policy } from '@bedside/clinical/policy';
 import { addHours } from '@bedside/clinical/time';
 import type { Context } from '../../context.ts';
+import { anyOf } from '../../db/any-of.ts';
 import { hintChart } from '../../feed/audiences.ts';
 import { ordersOf } from '../orders/queries.ts';
 
@@ -15,7 +18,8 @@ async function readDoses(ctx: Context, patient: Patient, stated: StatedDose[]): 
   const orders = await ordersOf(ctx, [patient]);
   return stated.map(({ orderExternalId, ...dose }) => {
     const order = orders.find(({ externalId }) => externalId !== null && externalId === orderExternalId);
-    const contents = order ? contentsOf(order.drug, dose.amount) : [];
+    const drugs = [readDrug(dose.drugName), ...(order ? [order.drug] : [])];
+    const contents = mergeContents(...drugs.map((drug) => contentsOf(drug, dose.amount)));
     return {
       ...dose,
       contents,
@@ -48,4 +52,16 @@ export async function saveDosesGivenElsewhere(
     .returning('patientId')
     .executeTakeFirst();
   if (changed) hintChart(ctx, patient);
+}
+
+export async function dosesGivenElsewhere(
+  { db }: Context,
+  patientIds: Id[],
+): Promise<Map<Id, DoseElsewhere[]>> {
+  const rows = await db
+    .selectFrom('dosesElsewhere')
+    .selectAll()
+    .where('patientId', '=', anyOf(patientIds))
+    .execute();
+  return new Map(rows.map(({ patientId, doses }) => [patientId, doses]));
 }

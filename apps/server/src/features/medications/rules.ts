@@ -12,7 +12,14 @@ import {
 } from '@bedside/clinical/medications';
 import type { Patient } from '@bedside/clinical/patients';
 import { policy } from '@bedside/clinical/policy';
-import { type ChartRecord, combineJudgements, type Fact, flagged, type Judgement, refused } from '@bedside/clinical/records';
+import {
+  type ChartRecord,
+  combineJudgements,
+  type Fact,
+  flagged,
+  type Judgement,
+  refused,
+} from '@bedside/clinical/records';
 import { addMinutes } from '@bedside/clinical/time';
 import type { CallerContext } from '../../context.ts';
 import type { FactRule, FactRules } from '../../feature.ts';
@@ -21,16 +28,21 @@ import { findOrderVersions, situationOf } from './situation.ts';
 import { judgeWitness } from './witness.ts';
 
 const unknownOrder = refused('unknown-order', 'This patient has no such order.');
-const notAmendable = refused('not-amendable', 'That cannot be changed. Mark the record as entered in error, and chart a new one.');
+const notAmendable = refused(
+  'not-amendable',
+  'That cannot be changed. Mark the record as entered in error, and chart a new one.',
+);
 
 async function judgeDose(ctx: CallerContext, fact: Fact<'dose'>, patient: Patient): Promise<Judgement> {
   const { id, body } = fact;
-  if (body.status === 'given' && body.identifiedBy === 'unscanned' && body.orderId === null) return judgeUnscanned(body);
+  if (body.status === 'given' && body.identifiedBy === 'unscanned' && body.orderId === null)
+    return judgeUnscanned(body);
   const versions = await findOrderVersions(ctx, fact, patient);
   if (!versions) return unknownOrder;
   const situation = await situationOf(ctx, fact, patient, versions.seen);
   if (body.status !== 'given') return judgeWithheldDose(id, body, versions.seen, situation);
-  if (body.identifiedBy === 'unscanned') return combineJudgements(judgeUnscanned(body), judgeHarms(id, body, versions.seen, situation));
+  if (body.identifiedBy === 'unscanned')
+    return combineJudgements(judgeUnscanned(body), judgeHarms(id, body, versions.seen, situation));
   return combineJudgements(
     judgeScannedDose(id, body, versions, situation),
     await judgeWitness(ctx, body.witness, witnessSubject(id, body.orderId, amountGiven(body))),
@@ -38,10 +50,17 @@ async function judgeDose(ctx: CallerContext, fact: Fact<'dose'>, patient: Patien
 }
 
 /** A flag stays with a dose through its corrections, until the dose is withdrawn. */
-async function judgeCorrectedDose(ctx: CallerContext, fact: Fact<'dose'>, patient: Patient, previous: ChartRecord<'dose'>): Promise<Judgement> {
+async function judgeCorrectedDose(
+  ctx: CallerContext,
+  fact: Fact<'dose'>,
+  patient: Patient,
+  previous: ChartRecord<'dose'>,
+): Promise<Judgement> {
   const [before, { id, body }] = [previous.body, fact];
   if (before.status !== 'given' || body.status !== 'given') {
-    const isAmendment = before.status !== 'given' && isDeepStrictEqual(body, { ...before, status: body.status, reason: body.reason });
+    const isAmendment =
+      before.status !== 'given' &&
+      isDeepStrictEqual(body, { ...before, status: body.status, reason: body.reason });
     return isAmendment ? {} : notAmendable;
   }
   if (!isDeepStrictEqual(body, amendDose(before, body))) return notAmendable;
@@ -51,7 +70,9 @@ async function judgeCorrectedDose(ctx: CallerContext, fact: Fact<'dose'>, patien
   const { flags } = combineJudgements(
     { flags: previous.flags },
     order ? judgeHarms(id, body, order, await situationOf(ctx, fact, patient, order)) : {},
-    before.witness && !body.witness ? flagged('witness-void', 'The dose was changed after it was witnessed.') : {},
+    before.witness && !body.witness
+      ? flagged('witness-void', 'The dose was changed after it was witnessed.')
+      : {},
   );
   return { flags: [...new Map(flags.map((flag) => [flag.code, flag])).values()] };
 }
@@ -59,7 +80,9 @@ async function judgeCorrectedDose(ctx: CallerContext, fact: Fact<'dose'>, patien
 const inChart: FactRule<'dose'>['inChart'] = ({ body, documentedAt }) => {
   if (body.status !== 'given') return 'while-recent';
   if (body.course !== 'single') return 'for-the-stay';
-  return { until: addMinutes(documentedAt, Math.max(policy.records.recentHours * 60, body.intervalMinutes ?? 0)) };
+  return {
+    until: addMinutes(documentedAt, Math.max(policy.records.recentHours * 60, body.countsForMinutes ?? 0)),
+  };
 };
 
 /** What follows a dose. It can be withdrawn, but not reworded. */
@@ -80,18 +103,22 @@ export const medicationRules: FactRules = {
     stored: settleClaims,
     inChart,
     goesToHospital: () => true,
-    audit: ({ body }) => ({ detail: { status: body.status, ...(body.status === 'given' && { identifiedBy: body.identifiedBy }) } }),
+    audit: ({ body }) => ({
+      detail: { status: body.status, ...(body.status === 'given' && { identifiedBy: body.identifiedBy }) },
+    }),
   },
   'infusion-change': {
     ...followUp,
     inChart: () => 'for-the-stay',
-    judge: async (ctx, fact, patient) => {
+    judge: async (ctx: CallerContext, fact: Fact<'infusion-change'>, patient: Patient) => {
       const { id, body } = fact;
       const versions = await findOrderVersions(ctx, fact, patient);
       if (!versions) return unknownOrder;
       return combineJudgements(
         judgeInfusionChange(fact, versions, await situationOf(ctx, fact, patient, versions.seen)),
-        'rate' in body ? await judgeWitness(ctx, body.witness, witnessSubject(id, body.orderId, body.rate)) : {},
+        'rate' in body
+          ? await judgeWitness(ctx, body.witness, witnessSubject(id, body.orderId, body.rate))
+          : {},
       );
     },
   },

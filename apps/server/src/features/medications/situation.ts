@@ -1,3 +1,4 @@
+import { productsFor } from '@bedside/clinical/drugs';
 import type { Id } from '@bedside/clinical/fields';
 import { medicationKinds, type OrderVersions, type Situation } from '@bedside/clinical/medications';
 import type { MedOrder } from '@bedside/clinical/orders';
@@ -11,13 +12,17 @@ import { dosesGivenElsewhere } from './doses-elsewhere.ts';
 
 export async function findOrderVersions(
   ctx: CallerContext,
-  { body, occurredAt }: Pick<Fact, 'occurredAt'> & { body: { orderId: Id | null; orderVersion: number | null } },
+  {
+    body,
+    occurredAt,
+  }: Pick<Fact, 'occurredAt'> & { body: { orderId: Id | null; orderVersion: number | null } },
   patient: Patient,
 ): Promise<OrderVersions | undefined> {
   if (body.orderId === null || body.orderVersion === null) return undefined;
   const key = { patientId: patient.id, orderId: body.orderId };
   const actual = await orderAsOf(ctx, key, occurredAt);
-  const seen = actual?.version === body.orderVersion ? actual : await orderAtVersion(ctx, key, body.orderVersion);
+  const seen =
+    actual?.version === body.orderVersion ? actual : await orderAtVersion(ctx, key, body.orderVersion);
   return seen && actual && { seen, actual };
 }
 
@@ -26,24 +31,32 @@ function recordsBearingOn(fact: Fact, records: ChartRecord[]): ChartRecord[] {
   const previous = records.find(({ id }) => id === fact.correction?.of);
   const replaced = previous ? [previous, ...earlierVersions(previous, records)] : [];
   return records.filter(
-    (record) => !replaced.includes(record) && (record.occurredAt <= fact.occurredAt || !isKind(record, 'vitals', 'allergy')),
+    (record) =>
+      !replaced.includes(record) &&
+      (record.occurredAt <= fact.occurredAt || !isKind(record, 'vitals', 'allergy')),
   );
 }
 
 /** The patient as of the time of care. Claims only keep nurses apart beforehand, so they play no part. */
-export async function situationOf(ctx: CallerContext, fact: Fact, patient: Patient, order: MedOrder): Promise<Situation> {
+export async function situationOf(
+  ctx: CallerContext,
+  fact: Fact,
+  patient: Patient,
+  order: MedOrder,
+): Promise<Situation> {
   const { facility, userId } = ctx.caller;
   const now = fact.occurredAt;
   const records = await recordsInCharts(ctx, [patient], ...medicationKinds, 'allergy', 'vitals');
   const elsewhere = await dosesGivenElsewhere(ctx, [patient.id]);
   const formulary = await loadFormulary(ctx.db, facility.id);
-  const dischargedAt = patient.dischargedAt !== null && patient.dischargedAt < now ? patient.dischargedAt : null;
+  const dischargedAt =
+    patient.dischargedAt !== null && patient.dischargedAt < now ? patient.dischargedAt : null;
   const chart = {
     readAt: now,
     patient: { ...patient, dischargedAt },
     records: recordsBearingOn(fact, records),
     orders: [order],
-    products: formulary.products,
+    products: productsFor([order], formulary.products),
     doseClaims: [],
     dosesElsewhere: elsewhere.get(patient.id) ?? [],
   };

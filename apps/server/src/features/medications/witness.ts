@@ -2,7 +2,11 @@ import { attest, type Witness, witnessProblem } from '@bedside/clinical/medicati
 import { flagged, type Judgement, refused } from '@bedside/clinical/records';
 import type { CallerContext } from '../../context.ts';
 
-export async function judgeWitness({ db, caller }: CallerContext, witness: Witness | null, subject: string): Promise<Judgement> {
+export async function judgeWitness(
+  { db, caller }: CallerContext,
+  witness: Witness | null,
+  subject: string,
+): Promise<Judgement> {
   if (!witness) return {};
   const user = await db
     .selectFrom('users')
@@ -11,10 +15,12 @@ export async function judgeWitness({ db, caller }: CallerContext, witness: Witne
     .where('facilityId', '=', caller.facility.id)
     .executeTakeFirst();
   const problem = witnessProblem(user, caller.userId);
-  if (!user || problem === 'own-badge') return refused('no-witness', 'The witness must be another nurse of this facility.');
+  if (!user || problem === 'own-badge')
+    return refused('no-witness', 'The witness must be another nurse of this facility.');
 
   // A role, an account or a badge may have changed since the phone last read the staff.
   if (problem) return flagged('witness-unverified', 'The witness is not an active nurse.');
-  const isProven = user.badgeBarcode !== null && attest(user.id, user.badgeBarcode, subject).witness.proof === witness.proof;
+  const isProven =
+    user.badgeBarcode !== null && attest(user.id, user.badgeBarcode, subject).witness.proof === witness.proof;
   return isProven ? {} : flagged('witness-unverified', "The witness's badge does not vouch for this dose.");
 }

@@ -1,23 +1,44 @@
 import type { Amount } from '@bedside/clinical/amounts';
-import { amountGiven, type GivenDose, type MedicationKind, type Witness, isBag } from '@bedside/clinical/medications';
+import {
+  amountGiven,
+  type GivenDose,
+  type MedicationKind,
+  type Witness,
+  isBag,
+} from '@bedside/clinical/medications';
 import type { Route } from '@bedside/clinical/orders';
 import type { ChartRecord } from '@bedside/clinical/records';
-import type { MedicationAdministration, MedicationAdministrationPerformer, Quantity } from '@medplum/fhirtypes';
+import type {
+  MedicationAdministration,
+  MedicationAdministrationPerformer,
+  Quantity,
+} from '@medplum/fhirtypes';
 import type { Context } from '../../context.ts';
 import { orderAtVersion } from '../../features/orders/queries.ts';
 import type { Exporters, HospitalReferences } from './exporter.ts';
 import { observation } from './observations-common.ts';
 
 const ucumCodes = new Map(
-  Object.entries({ g: 'g', mg: 'mg', mcg: 'ug', kg: 'kg', L: 'L', mL: 'mL', units: 'U', mEq: 'meq', mmol: 'mmol', h: 'h', min: 'min' }),
+  Object.entries({
+    g: 'g',
+    mg: 'mg',
+    mcg: 'ug',
+    kg: 'kg',
+    L: 'L',
+    mL: 'mL',
+    units: 'U',
+    mEq: 'meq',
+    mmol: 'mmol',
+    h: 'h',
+    min: 'min',
+  }),
 );
 
-/** SNOMED CT. Its codes for tubes say which kind of tube, which a dose's record does not. */
-const routeCodes: Record<Route, string | null> = {
+/** SNOMED CT. Other routes go as text alone. */
+const routeCodes: Partial<Record<Route, string>> = {
   oral: '26643006',
   sublingual: '37839007',
   buccal: '54471007',
-  'enteral-tube': null,
   intravenous: '47625008',
   intramuscular: '78421000',
   subcutaneous: '34206005',
@@ -39,13 +60,22 @@ const inWords = (code: string): string => code.replaceAll('-', ' ');
 /** Tablets and the like have no UCUM code, and go as text alone. */
 function quantity({ value, unit }: Amount): Quantity {
   const codes = unit.split('/').map((part) => ucumCodes.get(part));
-  const coded = codes.includes(undefined) ? {} : { system: 'http://unitsofmeasure.org', code: codes.join('/') };
+  const coded = codes.includes(undefined)
+    ? {}
+    : { system: 'http://unitsofmeasure.org', code: codes.join('/') };
   return { value: Number(value), unit, ...coded };
 }
 
-async function witnessOf({ db }: Context, witness: Witness | null): Promise<MedicationAdministrationPerformer[]> {
+async function witnessOf(
+  { db }: Context,
+  witness: Witness | null,
+): Promise<MedicationAdministrationPerformer[]> {
   if (!witness) return [];
-  const { displayName } = await db.selectFrom('users').select('displayName').where('id', '=', witness.userId).executeTakeFirstOrThrow();
+  const { displayName } = await db
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', witness.userId)
+    .executeTakeFirstOrThrow();
   const system = 'http://terminology.hl7.org/CodeSystem/med-admin-perform-function';
   return [{ function: { coding: [{ system, code: 'witness' }] }, actor: { display: displayName } }];
 }
@@ -60,10 +90,16 @@ async function administration(
 ): Promise<{ administration: MedicationAdministration }> {
   const { body, patientId } = record;
   const { orderId, orderVersion } = body;
-  const order = patientId && orderId && orderVersion ? await orderAtVersion(ctx, { patientId, orderId }, orderVersion) : undefined;
+  const order =
+    patientId && orderId && orderVersion
+      ? await orderAtVersion(ctx, { patientId, orderId }, orderVersion)
+      : undefined;
   // An order can list the codes of many products, and only a lone one is sure to name this drug.
   const [code, ...otherCodes] = order?.drug.rxNormCodes ?? [];
-  const coding = code && otherCodes.length === 0 ? [{ system: 'http://www.nlm.nih.gov/research/umls/rxnorm', code }] : undefined;
+  const coding =
+    code && otherCodes.length === 0
+      ? [{ system: 'http://www.nlm.nih.gov/research/umls/rxnorm', code }]
+      : undefined;
   const notes = [...note, ...record.flags.map(({ message }) => ({ text: message }))];
   return {
     administration: {
@@ -93,32 +129,48 @@ function given(body: GivenDose): Particulars {
     reasonCode: indication ? [{ text: indication }] : undefined,
     note: notes.map((text) => ({ text })),
     dosage: {
-      route: { coding: code ? [{ system: 'http://snomed.info/sct', code }] : undefined, text: inWords(route) },
+      route: {
+        coding: code ? [{ system: 'http://snomed.info/sct', code }] : undefined,
+        text: inWords(route),
+      },
       site: site ? { text: site } : undefined,
       [isBag(body) ? 'rateQuantity' : 'dose']: quantity(amountGiven(body)),
     },
   };
 }
 
-const because = (status: Particulars['status'], text: string): Particulars => ({ status, statusReason: [{ text }] });
+const because = (status: Particulars['status'], text: string): Particulars => ({
+  status,
+  statusReason: [{ text }],
+});
 
 export const medicationExporters = {
   dose: (record, references, ctx) => {
     const { body } = record;
-    return administration(record, references, ctx, body.status === 'given' ? given(body) : because('not-done', `Dose ${body.status}: ${body.reason}`));
+    return administration(
+      record,
+      references,
+      ctx,
+      body.status === 'given' ? given(body) : because('not-done', `Dose ${body.status}: ${body.reason}`),
+    );
   },
 
   'infusion-change': (record, references, ctx) => {
     const { body } = record;
     const particulars: Particulars =
       'rate' in body
-        ? { status: 'in-progress', dosage: { rateQuantity: quantity(body.rate) }, note: [{ text: body.change === 'rate' ? 'Rate changed' : 'Infusion resumed' }] }
+        ? {
+            status: 'in-progress',
+            dosage: { rateQuantity: quantity(body.rate) },
+            note: [{ text: body.change === 'rate' ? 'Rate changed' : 'Infusion resumed' }],
+          }
         : because(body.change === 'pause' ? 'on-hold' : 'stopped', body.reason);
     return administration(record, references, ctx, particulars);
   },
 
   // Never `completed`, which would read as another patch put on.
-  'patch-removal': (record, references, ctx) => administration(record, references, ctx, because('stopped', 'Patch removed')),
+  'patch-removal': (record, references, ctx) =>
+    administration(record, references, ctx, because('stopped', 'Patch removed')),
 
   'effect-check': (record, references) => ({
     effect: observation(record, references, 'therapy', {

@@ -27,7 +27,12 @@ function GivenCorrection({ original, body }: { original: ChartRecord; body: Give
     defaultValues: { doseGiven, route, site: site ?? '', occurredAt: original.occurredAt },
   });
   const submit = form.handleSubmit(({ occurredAt, ...amendment }) =>
-    save({ kind: 'dose', patientId: original.patientId, occurredAt: occurredAt ?? clock.now(), body: amendDose(body, amendment) }),
+    save({
+      kind: 'dose',
+      patientId: original.patientId,
+      occurredAt: occurredAt ?? clock.now(),
+      body: amendDose(body, amendment),
+    }),
   );
   return (
     <FormProvider {...form}>

@@ -17,16 +17,24 @@ import { OrderCard } from '../order-card';
 import { t } from '../strings';
 import { type OrderFormProps, orderScreen } from './order-form';
 
-const formSchema = z.object({ effect: z.enum(effectSchema.options, t('required')), note: optional(reasonSchema) });
+const formSchema = z.object({
+  effect: z.enum(effectSchema.options, t('required')),
+  note: optional(reasonSchema),
+});
 const effects = effectSchema.options.map((value) => ({ value, label: t(`effect.${value}`) }));
 
 function EffectForm({ chart, order }: OrderFormProps): ReactNode {
   const { patientId } = order;
   const band = useBand(patientId);
   const { save, isSaved } = useSaveOrCorrect(undefined);
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(formSchema), defaultValues: { note: '' } });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { note: '' },
+  });
   const dose = effectChecks(chart).find((check) => check.order.id === order.id)?.dose;
-  const submit = handleSubmit((entered) => save({ kind: 'effect-check', patientId, band, body: { ...aboutOrder(order), ...entered } }, t('saved')));
+  const submit = handleSubmit((entered) =>
+    save({ kind: 'effect-check', patientId, band, body: { ...aboutOrder(order), ...entered } }, t('saved')),
+  );
   return (
     <>
       <Body>

@@ -36,7 +36,10 @@ type Change = FactBodies['infusion-change'];
 type RateChange = Extract<Change, { rate: unknown }>;
 
 /** The fields for a rate and, once they hold one that the order allows, the rate with its witness. */
-function useRateEntry({ chart, order }: OrderFormProps, recordId: string): { fields: ReactNode; isDirty: boolean; entered: Pick<RateChange, 'rate' | 'witness'> | null } {
+function useRateEntry(
+  { chart, order }: OrderFormProps,
+  recordId: string,
+): { fields: ReactNode; isDirty: boolean; entered: Pick<RateChange, 'rate' | 'witness'> | null } {
   const { clock } = useRuntime();
   const { situation } = useSituation(chart);
   const [typed, setTyped] = useState('');
@@ -46,7 +49,8 @@ function useRateEntry({ chart, order }: OrderFormProps, recordId: string): { fie
   const { data: value, error } = typedAmountSchema.safeParse(typed);
   const rate = range && value ? { value, unit: range.unit } : null;
   const [stop] = rate ? checkRate(order, rate, situation) : [];
-  const subject = rate && !stop && rateNeedsWitness(order, situation) ? witnessSubject(recordId, order.id, rate) : null;
+  const subject =
+    rate && !stop && rateNeedsWitness(order, situation) ? witnessSubject(recordId, order.id, rate) : null;
   const witness = witnessed?.subject === subject ? witnessed.witness : null;
   const isFresh = checkFreshness(chart, { now: situation.now, isVerified: clock.isVerified }).length === 0;
   const problem = stop && (stop.code === 'wrong-dose' ? t('rateDiffers') : headlineOf(stop));
@@ -64,12 +68,23 @@ function useRateEntry({ chart, order }: OrderFormProps, recordId: string): { fie
         onChange={setTyped}
       />
       {rate && subject && (
-        <WitnessButton patient={chart.patient} order={order} what={writeAmount(rate)} subject={subject} witnessed={witnessed} onWitness={setWitnessed} />
+        <WitnessButton
+          patient={chart.patient}
+          order={order}
+          what={writeAmount(rate)}
+          subject={subject}
+          witnessed={witnessed}
+          onWitness={setWitnessed}
+        />
       )}
       <Instructions order={order} chart={chart} />
     </>
   );
-  return { fields, isDirty: typed !== '', entered: rate && !stop && isFresh && (!subject || witness) ? { rate, witness } : null };
+  return {
+    fields,
+    isDirty: typed !== '',
+    entered: rate && !stop && isFresh && (!subject || witness) ? { rate, witness } : null,
+  };
 }
 
 function InfusionForm(props: OrderFormProps): ReactNode {
@@ -96,17 +111,38 @@ function InfusionForm(props: OrderFormProps): ReactNode {
   const isRate = change === 'rate' || change === 'resume';
   const body: Change | null = isRate
     ? rate.entered && { ...aboutOrder(order), change, ...rate.entered }
-    : reasonSchema.safeParse(reason).success ? { ...aboutOrder(order), change, reason } : null;
+    : reasonSchema.safeParse(reason).success
+      ? { ...aboutOrder(order), change, reason }
+      : null;
   return (
     <>
       <Body>
         <OrderCard order={order}>
           <InfusionPills chart={chart} order={order} />
         </OrderCard>
-        <ChoiceField label={t('whatHappened')} options={offered.map((value) => ({ value, label: t(`change.${value}`) }))} value={change} onChange={choose} />
-        {isRate ? rate.fields : <ReasonField key={change} label={t('reason')} reasons={chips(`reasons.${change}`)} value={reason} onChange={setReason} />}
+        <ChoiceField
+          label={t('whatHappened')}
+          options={offered.map((value) => ({ value, label: t(`change.${value}`) }))}
+          value={change}
+          onChange={choose}
+        />
+        {isRate ? (
+          rate.fields
+        ) : (
+          <ReasonField
+            key={change}
+            label={t('reason')}
+            reasons={chips(`reasons.${change}`)}
+            value={reason}
+            onChange={setReason}
+          />
+        )}
       </Body>
-      <BandedFooter chart={chart} disabled={!body || !infusion} onSave={() => body && save({ kind: 'infusion-change', id, patientId, band, body }, t('saved'))} />
+      <BandedFooter
+        chart={chart}
+        disabled={!body || !infusion}
+        onSave={() => body && save({ kind: 'infusion-change', id, patientId, band, body }, t('saved'))}
+      />
       <LeaveGuard isDirty={rate.isDirty || reason !== ''} isDone={isSaved} />
     </>
   );

@@ -32,7 +32,11 @@ export function orderScreen<Params extends AboutOrder>(
       <PatientScreen patientId={params.patientId} title={title}>
         {(chart) => {
           const order = chart.orders.find(({ id }) => id === params.orderId);
-          return order ? <Form key={order.id} chart={chart} order={order} params={params} /> : <EmptyState icon={PillIcon} title={t('orderGone')} />;
+          return order ? (
+            <Form key={order.id} chart={chart} order={order} params={params} />
+          ) : (
+            <EmptyState icon={PillIcon} title={t('orderGone')} />
+          );
         }}
       </PatientScreen>
     );
@@ -40,7 +44,15 @@ export function orderScreen<Params extends AboutOrder>(
 }
 
 /** Save, which is off until the patient's band has been scanned. */
-export function BandedFooter({ chart, onSave, disabled }: { chart: Chart; onSave: () => unknown; disabled?: boolean }): ReactNode {
+export function BandedFooter({
+  chart,
+  onSave,
+  disabled,
+}: {
+  chart: Chart;
+  onSave: () => unknown;
+  disabled?: boolean;
+}): ReactNode {
   const band = useBedsideScans(chart, () => warnOfScan(t('onlyTheBand')));
   return (
     <Footer>

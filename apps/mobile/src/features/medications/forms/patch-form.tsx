@@ -19,12 +19,20 @@ function PatchForm({ chart, order }: OrderFormProps): ReactNode {
   const patch = patchesInPlace(chart).find((each) => each.order.id === order.id);
   const isTooEarly = patch !== undefined && occurredAt !== null && occurredAt <= patch.dose.occurredAt;
   const submit = (): Promise<void> =>
-    save({ kind: 'patch-removal', patientId, band, body: aboutOrder(order), ...(occurredAt && { occurredAt }) }, t('saved'));
+    save(
+      { kind: 'patch-removal', patientId, band, body: aboutOrder(order), ...(occurredAt && { occurredAt }) },
+      t('saved'),
+    );
   return (
     <>
       <Body>
         <OrderCard order={order}>{patch && <PatchPill patch={patch} />}</OrderCard>
-        <TimeField label={t('removedAt')} value={occurredAt} onChange={setOccurredAt} error={isTooEarly ? t('beforeDose') : undefined} />
+        <TimeField
+          label={t('removedAt')}
+          value={occurredAt}
+          onChange={setOccurredAt}
+          error={isTooEarly ? t('beforeDose') : undefined}
+        />
       </Body>
       <BandedFooter chart={chart} disabled={!patch || isTooEarly} onSave={submit} />
       <LeaveGuard isDirty={occurredAt !== null} isDone={isSaved} />

@@ -39,13 +39,23 @@ const formSchema = givenSchema.extend({
   reason: reasonSchema,
 });
 
-function UnscannedForm({ chart, order, onBack }: { chart: Chart; order: MedOrder | null; onBack: () => void }): ReactNode {
+function UnscannedForm({
+  chart,
+  order,
+  onBack,
+}: {
+  chart: Chart;
+  order: MedOrder | null;
+  onBack: () => void;
+}): ReactNode {
   const patientId = chart.patient.id;
   const [band, { now, when }, { situationNow }] = [useBand(patientId), useTimes(), useSituation(chart)];
   const { save, isSaved } = useSaveOrCorrect(undefined);
   const slots = useTimetable(chart).filter((slot) => slot.order.id === order?.id && slot.state !== 'given');
   const next = slots.find(({ state }) => state === 'upcoming');
-  const doses = slots.filter((slot) => slot.state !== 'upcoming' || slot === next).map(({ dueAt }) => ({ value: dueAt, label: when(dueAt) }));
+  const doses = slots
+    .filter((slot) => slot.state !== 'upcoming' || slot === next)
+    .map(({ dueAt }) => ({ value: dueAt, label: when(dueAt) }));
   const orderedUnit = order && leadingPhase(order, now)?.dosing.unit;
 
   const form = useForm({
@@ -64,7 +74,10 @@ function UnscannedForm({ chart, order, onBack }: { chart: Chart; order: MedOrder
   const { control } = form;
   const submit = form.handleSubmit(({ drugName, doseGiven: value, unit, occurredAt, ...entered }) => {
     const situation = { ...situationNow(), ...(occurredAt && { now: occurredAt }) };
-    const body = unscannedDoseBody({ ...entered, order: order ?? drugName, amount: { value, unit } }, situation);
+    const body = unscannedDoseBody(
+      { ...entered, order: order ?? drugName, amount: { value, unit } },
+      situation,
+    );
     return save({ kind: 'dose', patientId, band, occurredAt: situation.now, body }, t('saved'));
   });
 
@@ -80,7 +93,13 @@ function UnscannedForm({ chart, order, onBack }: { chart: Chart; order: MedOrder
         )}
         {doses.length > 0 && (
           <Bound control={control} name="dueAt">
-            {(field) => <ChoiceField {...field} label={t('whichDose')} options={[...doses, { value: null, label: t('extraDose') }]} />}
+            {(field) => (
+              <ChoiceField
+                {...field}
+                label={t('whichDose')}
+                options={[...doses, { value: null, label: t('extraDose') }]}
+              />
+            )}
           </Bound>
         )}
         {!orderedUnit && (
@@ -88,7 +107,10 @@ function UnscannedForm({ chart, order, onBack }: { chart: Chart; order: MedOrder
             {(field) => <ChoiceField {...field} label={t('unit')} options={units} />}
           </Bound>
         )}
-        <GivenFields unit={useWatch({ control, name: 'unit' })} routes={order?.routes.length ? order.routes : usualRoutes} />
+        <GivenFields
+          unit={useWatch({ control, name: 'unit' })}
+          routes={order?.routes.length ? order.routes : usualRoutes}
+        />
         <Bound control={control} name="reason">
           {(field) => <ReasonField {...field} label={t('reason')} reasons={chips('reasons.unscanned')} />}
         </Bound>
@@ -102,7 +124,8 @@ function UnscannedForm({ chart, order, onBack }: { chart: Chart; order: MedOrder
 
 function WhatHappened({ chart }: { chart: Chart }): ReactNode {
   const [order, setOrder] = useState<MedOrder | null>();
-  if (order !== undefined) return <UnscannedForm chart={chart} order={order} onBack={() => setOrder(undefined)} />;
+  if (order !== undefined)
+    return <UnscannedForm chart={chart} order={order} onBack={() => setOrder(undefined)} />;
   return (
     <Body>
       <Notice tone="caution" title={t('unscannedTitle')} message={t('unscannedHelp')} />

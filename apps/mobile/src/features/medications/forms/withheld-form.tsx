@@ -29,7 +29,13 @@ interface WithheldFormProps {
   disabled?: boolean;
 }
 
-export function WithheldForm({ chart, body, original, disabled, children }: PropsWithChildren<WithheldFormProps>): ReactNode {
+export function WithheldForm({
+  chart,
+  body,
+  original,
+  disabled,
+  children,
+}: PropsWithChildren<WithheldFormProps>): ReactNode {
   const patientId = chart.patient.id;
   const band = useBand(patientId);
   const { save, isSaved, reasonSheet } = useSaveOrCorrect(original);
@@ -42,14 +48,18 @@ export function WithheldForm({ chart, body, original, disabled, children }: Prop
     if (chosen !== status) setValue('reason', '');
     setValue('status', chosen);
   };
-  const submit = handleSubmit((entered) => save({ kind: 'dose', patientId, band, body: { ...body, ...entered } }, t('saved')));
+  const submit = handleSubmit((entered) =>
+    save({ kind: 'dose', patientId, band, body: { ...body, ...entered } }, t('saved')),
+  );
   return (
     <>
       <Body>
         {children}
         <ChoiceField label={t('whatHappened')} options={statuses} value={status} onChange={chooseStatus} />
         <Bound control={control} name="reason">
-          {(field) => <ReasonField {...field} key={status} label={t('reason')} reasons={chips(`reasons.${status}`)} />}
+          {(field) => (
+            <ReasonField {...field} key={status} label={t('reason')} reasons={chips(`reasons.${status}`)} />
+          )}
         </Bound>
       </Body>
       {original ? (
@@ -65,10 +75,18 @@ export function WithheldForm({ chart, body, original, disabled, children }: Prop
   );
 }
 
-function NewWithheldForm({ chart, order, params: { dueAt } }: OrderFormProps<AboutOrder & DoseKey>): ReactNode {
+function NewWithheldForm({
+  chart,
+  order,
+  params: { dueAt },
+}: OrderFormProps<AboutOrder & DoseKey>): ReactNode {
   const slot = useTimetable(chart).find((each) => each.order.id === order.id && each.dueAt === dueAt);
   return (
-    <WithheldForm chart={chart} body={{ ...aboutOrder(order), dueAt, status: 'held', reason: '' }} disabled={slot?.state === 'given'}>
+    <WithheldForm
+      chart={chart}
+      body={{ ...aboutOrder(order), dueAt, status: 'held', reason: '' }}
+      disabled={slot?.state === 'given'}
+    >
       {slot ? <SlotCard slot={slot} /> : <OrderCard order={order} />}
     </WithheldForm>
   );

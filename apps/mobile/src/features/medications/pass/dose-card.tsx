@@ -22,9 +22,13 @@ import { joinDetails, nameOf, writeAmount, writeMeasure } from '../wording';
 import { DoseEntries } from './dose-entries';
 import { FindingNotice } from './finding-notice';
 import { type CheckedLine, isScanned, type Pass } from './pass';
+import { RightsStrip } from './rights-strip';
 import { useClaim } from './use-claim';
 
-function writeSummary({ order, phase, ordered, dose, route, slot, findings }: CheckedLine, times: Times): string {
+function writeSummary(
+  { order, phase, ordered, dose, route, slot, findings }: CheckedLine,
+  times: Times,
+): string {
   const isSettled = dose && !findings.some((finding) => rightOf(finding) === 'dose');
   const wanted = ordered?.range ? writeRange(ordered.range) : phase && writeDosing(phase.dosing);
   return joinDetails(
@@ -38,7 +42,10 @@ function writeSummary({ order, phase, ordered, dose, route, slot, findings }: Ch
 function writeArithmetic({ phase, ordered }: CheckedLine, times: Times): string | null {
   if (!phase || !ordered?.basis) return null;
   const value = writeDecimal(ordered.basis.value);
-  const values = { when: times.when(ordered.basis.at), dose: ordered.range ? writeRange(ordered.range) : t('noScaleDose') };
+  const values = {
+    when: times.when(ordered.basis.at),
+    dose: ordered.range ? writeRange(ordered.range) : t('noScaleDose'),
+  };
   return phase.dosing.kind === 'per-kilogram'
     ? t('byWeight', { ...values, weight: value, dosing: writeDosing(phase.dosing) })
     : t('byGlucose', { ...values, value });
@@ -46,7 +53,9 @@ function writeArithmetic({ phase, ordered }: CheckedLine, times: Times): string 
 
 /** A dose that passed can be stopped from afar, by a hold or another nurse, while the phone is out of sight. */
 function useLateStop(pass: Pass, { attempt, findings }: CheckedLine): void {
-  const isStopped = isScanned(attempt) && findings.some((finding) => isStop(finding) && !['dose', 'route'].includes(rightOf(finding)));
+  const isStopped =
+    isScanned(attempt) &&
+    findings.some((finding) => isStop(finding) && !['dose', 'route'].includes(rightOf(finding)));
   useEffect(() => {
     if (isStopped && pass.state.getState().stage === 'scanning') signal('stop');
   }, [pass, isStopped]);
@@ -80,9 +89,18 @@ export function DoseCard({ pass, chart, check, bedside }: DoseCardProps): ReactN
   };
 
   return (
-    <Card role="article" aria-label={order.drugName} tone={findings.length === 0 ? 'pass' : undefined} style={isReady && styles.compact}>
+    <Card
+      role="article"
+      aria-label={order.drugName}
+      tone={findings.length === 0 ? 'pass' : undefined}
+      style={isReady && styles.compact}
+    >
       <Stack gap="none">
-        <Tappable aria-label={t('options', { drug: order.drugName })} aria-expanded={isEditing} onPress={() => setEditing(!isEditing)}>
+        <Tappable
+          aria-label={t('options', { drug: order.drugName })}
+          aria-expanded={isEditing}
+          onPress={() => setEditing(!isEditing)}
+        >
           <Row>
             <Stack gap="none" grow>
               <Text variant="strong">{nameOf(order)}</Text>
@@ -103,11 +121,21 @@ export function DoseCard({ pass, chart, check, bedside }: DoseCardProps): ReactN
       )}
       {needs.indication && <LastDose dose={check.lastDose} />}
       {(stop ? [stop] : check.findings).map((finding) => (
-        <FindingNotice key={finding.code} finding={finding} check={check} onOverride={(changed) => pass.change(id, { overrides: changed })} />
+        <FindingNotice
+          key={finding.code}
+          finding={finding}
+          check={check}
+          onOverride={(changed) => pass.change(id, { overrides: changed })}
+        />
       ))}
       {!stop && <Instructions order={order} chart={chart} />}
       {isScanned(attempt) && (!stop || isOwnEntry) && (
-        <DoseEntries chart={chart} check={check} isEditing={isEditing} onChange={(changes) => pass.change(id, changes)} />
+        <DoseEntries
+          chart={chart}
+          check={check}
+          isEditing={isEditing}
+          onChange={(changes) => pass.change(id, changes)}
+        />
       )}
       {(isEditing || stop) && (
         <Row>

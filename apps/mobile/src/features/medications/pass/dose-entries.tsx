@@ -47,17 +47,30 @@ function AmountEntry({ check, onChange }: EntryProps): ReactNode {
 }
 
 /** Asks only for what the scans left open. With `isEditing`, what they filled in can be changed too. */
-export function DoseEntries({ chart, check, onChange, isEditing }: EntryProps & { chart: Chart; isEditing: boolean }): ReactNode {
+export function DoseEntries({
+  chart,
+  check,
+  onChange,
+  isEditing,
+}: EntryProps & { chart: Chart; isEditing: boolean }): ReactNode {
   const { attempt, order, phase, dose, measure, route, needs, findings } = check;
   const has = (wanted: string): boolean => findings.some(({ code }) => code === wanted);
   const indication = phase?.schedule.kind === 'as-needed' ? phase.schedule.indication : null;
   return (
     <>
-      {(isEditing || attempt.typedDose !== undefined || has('no-dose') || check.ordered?.range?.low !== check.ordered?.range?.high) && (
+      {(isEditing ||
+        attempt.typedDose !== undefined ||
+        has('no-dose') ||
+        check.ordered?.range?.low !== check.ordered?.range?.high) && (
         <AmountEntry check={check} onChange={onChange} />
       )}
       {(isEditing || order.routes.length !== 1 || has('wrong-route')) && (
-        <RouteField ordered={order.routes} offersOthers={isEditing} value={route} onChange={(chosen) => onChange({ route: chosen, site: undefined })} />
+        <RouteField
+          ordered={order.routes}
+          offersOthers={isEditing}
+          value={route}
+          onChange={(chosen) => onChange({ route: chosen, site: undefined })}
+        />
       )}
       {needs.indication && (
         <ReasonField

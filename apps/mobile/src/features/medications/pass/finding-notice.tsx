@@ -1,4 +1,11 @@
-import { type DoseCheck, type Finding, type FindingCode, isCaution, isStop, type Overrides } from '@bedside/clinical/medications';
+import {
+  type DoseCheck,
+  type Finding,
+  type FindingCode,
+  isCaution,
+  isStop,
+  type Overrides,
+} from '@bedside/clinical/medications';
 import type { ReactNode } from 'react';
 import { type Destination, useOpen } from '../../../shell/routes';
 import { Button } from '../../../ui/button';
@@ -10,19 +17,43 @@ import { adviceOn, headlineOf, reasonsFor } from '../finding-words';
 import { t } from '../strings';
 
 /** The card has a field or a prompt for each of these. */
-const askedElsewhere: FindingCode[] = ['no-pack', 'no-dose', 'no-route', 'no-site', 'no-indication', 'no-witness'];
+const askedElsewhere: FindingCode[] = [
+  'no-pack',
+  'no-dose',
+  'no-route',
+  'no-site',
+  'no-indication',
+  'no-witness',
+];
 
-function remedyFor({ code }: Finding, { order: { patientId }, lastPatch }: DoseCheck): { label: string; destination: Destination } | null {
+function remedyFor(
+  { code }: Finding,
+  { order: { patientId }, lastPatch }: DoseCheck,
+): { label: string; destination: Destination } | null {
   if (code === 'no-weight' || code === 'no-glucose') {
-    return { label: t('recordVitals'), destination: { name: 'DocumentCare', params: { patientId, form: 'vitals' } } };
+    return {
+      label: t('recordVitals'),
+      destination: { name: 'DocumentCare', params: { patientId, form: 'vitals' } },
+    };
   }
   return code === 'patch-on' && lastPatch
-    ? { label: t('removePatch'), destination: { name: 'PatchRemoval', params: { patientId, orderId: lastPatch.order.id } } }
+    ? {
+        label: t('removePatch'),
+        destination: { name: 'PatchRemoval', params: { patientId, orderId: lastPatch.order.id } },
+      }
     : null;
 }
 
 /** A caution with a single answer is only acknowledged. */
-function Answer({ reasons, value, onChange }: { reasons: string[]; value: string; onChange: (reason: string) => void }): ReactNode {
+function Answer({
+  reasons,
+  value,
+  onChange,
+}: {
+  reasons: string[];
+  value: string;
+  onChange: (reason: string) => void;
+}): ReactNode {
   const [first = ''] = reasons;
   return reasons.length === 1 ? (
     <Checkbox label={first} value={value !== ''} onChange={(isChecked) => onChange(isChecked ? first : '')} />

@@ -28,11 +28,23 @@ import { WhichDoseSheet } from './which-dose-sheet';
 function usePickedDose(pass: Pass, dose: DoseKey | undefined): void {
   const { newId } = useRuntime();
   useLayoutEffect(() => {
-    if (dose) pass.put(pass.lines.find((line) => isSameDose(line, dose)) ?? { ...dose, id: newId(), packs: [], overrides: {} });
+    if (dose)
+      pass.put(
+        pass.lines.find((line) => isSameDose(line, dose)) ?? {
+          ...dose,
+          id: newId(),
+          packs: [],
+          overrides: {},
+        },
+      );
   }, [pass, newId, dose]);
 }
 
-function MedPass({ chart, route: { params }, navigation }: ScreenProps<'MedPass'> & { chart: Chart }): ReactNode {
+function MedPass({
+  chart,
+  route: { params },
+  navigation,
+}: ScreenProps<'MedPass'> & { chart: Chart }): ReactNode {
   const { patientId } = params;
   const { clock } = useRuntime();
   const [pass] = useState(() => new Pass());
@@ -43,7 +55,8 @@ function MedPass({ chart, route: { params }, navigation }: ScreenProps<'MedPass'
 
   const band = useBedsideScans(chart, (scan, recognised) => {
     if (pass.state.getState().stage !== 'scanning') warnOfScan(t('confirming'));
-    else if (recognised && recognised.destination?.name !== 'MedPass') warnOfScan(t('notADrug', { what: recognised.what }));
+    else if (recognised && recognised.destination?.name !== 'MedPass')
+      warnOfScan(t('notADrug', { what: recognised.what }));
     else onPack(scan);
   });
   usePickedDose(pass, params.dose);

@@ -20,19 +20,30 @@ const isScanWanted = ({ code }: Finding): boolean => code === 'no-band' || code 
 /** What to scan next, and Confirm. While Confirm is off it says why, since the cause may be scrolled away. */
 export function PassFooter({ scanned, bedside, onConfirm }: PassFooterProps): ReactNode {
   const count = scanned.length;
-  const open = [...bedside, ...scanned.flatMap(({ findings, attempt }) => openFindings(findings, attempt.overrides))];
+  const open = [
+    ...bedside,
+    ...scanned.flatMap(({ findings, attempt }) => openFindings(findings, attempt.overrides)),
+  ];
   const scanWanted = open.find(isScanWanted);
   const cause = open.find(isStop) ?? open.find((finding) => !isScanWanted(finding));
   const line = cause && count > 1 ? scanned.find(({ findings }) => findings.includes(cause)) : undefined;
   return (
     <Footer>
-      <ScanPrompt prompt={scanWanted ? headlineOf(scanWanted) : t(count > 0 && open.length === 0 ? 'scanNext' : 'scanDrug')} />
+      <ScanPrompt
+        prompt={
+          scanWanted ? headlineOf(scanWanted) : t(count > 0 && open.length === 0 ? 'scanNext' : 'scanDrug')
+        }
+      />
       {cause && count > 0 && (
         <Text variant="label" color={isStop(cause) ? 'stop' : 'caution'} numberOfLines={1} center>
           {joinDetails(headlineOf(cause), isCaution(cause) && t('needs-reason'), line && nameOf(line.order))}
         </Text>
       )}
-      <Button label={count > 1 ? t('confirmAll', { count }) : t('confirm')} disabled={count === 0 || open.length > 0} onPress={onConfirm} />
+      <Button
+        label={count > 1 ? t('confirmAll', { count }) : t('confirm')}
+        disabled={count === 0 || open.length > 0}
+        onPress={onConfirm}
+      />
     </Footer>
   );
 }

@@ -1,6 +1,13 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Scan } from '@bedside/clinical/identification';
-import { type Attempt, checkDose, checkFreshness, type DoseCheck, type Finding, type Situation } from '@bedside/clinical/medications';
+import {
+  type Attempt,
+  checkDose,
+  checkFreshness,
+  type DoseCheck,
+  type Finding,
+  type Situation,
+} from '@bedside/clinical/medications';
 import { createStore } from 'zustand/vanilla';
 
 /** One dose on the pass. */
@@ -35,7 +42,9 @@ export class Pass {
   }
 
   change(id: Id, changes: Partial<Line>): void {
-    this.state.setState({ lines: this.lines.map((line) => (line.id === id ? { ...line, ...changes } : line)) });
+    this.state.setState({
+      lines: this.lines.map((line) => (line.id === id ? { ...line, ...changes } : line)),
+    });
   }
 
   remove(id: Id): void {

@@ -10,8 +10,16 @@ import { RightsStrip } from './rights-strip';
 export function StoppedScan({ finding, hasBand }: { finding: Finding; hasBand: boolean }): ReactNode {
   const failed = rightOf(finding);
   return (
-    <Notice tone="stop" title={t('scanStopped', { why: headlineOf(finding) })} message={adviceOn(finding, useTimes())}>
-      <RightsStrip stateOf={(right) => (right === failed ? 'failed' : right === 'patient' && hasBand ? 'passed' : 'waiting')} />
+    <Notice
+      tone="stop"
+      title={t('scanStopped', { why: headlineOf(finding) })}
+      message={adviceOn(finding, useTimes())}
+    >
+      <RightsStrip
+        stateOf={(right) =>
+          right === failed ? 'failed' : right === 'patient' && hasBand ? 'passed' : 'waiting'
+        }
+      />
     </Notice>
   );
 }

@@ -32,7 +32,9 @@ export function useClaim(pass: Pass, { attempt, order: { patientId }, findings }
     const giveUp = (): void => pass.change(id, { claim: 'unanswered' });
     const timer = setTimeout(giveUp, policy.medications.claimWaitSeconds * 1000);
     pass.change(id, { claim: isOnline ? undefined : 'unanswered' });
-    void inTurn(orderId, async () => keepChart(mutate, await session.call(claimDose, { patientId, orderId, dueAt }))).then((chart) => {
+    void inTurn(orderId, async () =>
+      keepChart(mutate, await session.call(claimDose, { patientId, orderId, dueAt })),
+    ).then((chart) => {
       clearTimeout(timer);
       if (isCurrent) pass.change(id, { claim: chart ? 'answered' : 'unanswered' });
     });

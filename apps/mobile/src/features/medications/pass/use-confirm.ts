@@ -20,7 +20,9 @@ export function useConfirm(pass: Pass, situationNow: () => Situation): () => Pro
     const lines = pass.lines.filter(isScanned).reverse();
     const drafts = checkLines(lines, situation).flatMap((check): Draft[] => {
       const body = doseBody(check, ordersReadAt(chart));
-      return body ? [{ kind: 'dose', id: check.attempt.id, patientId: chart.patient.id, band, occurredAt: now, body }] : [];
+      return body
+        ? [{ kind: 'dose', id: check.attempt.id, patientId: chart.patient.id, band, occurredAt: now, body }]
+        : [];
     });
     if (drafts.length < lines.length || checkBedside(situation, band, clock.isVerified).length > 0) {
       signal('stop');
@@ -28,7 +30,9 @@ export function useConfirm(pass: Pass, situationNow: () => Situation): () => Pro
     }
     await record(...drafts);
     const wasOffline = lines.some(({ claim }) => claim === 'unanswered');
-    toast.success(t('given', { count: drafts.length }), { description: wasOffline ? t('unclaimed') : undefined });
+    toast.success(t('given', { count: drafts.length }), {
+      description: wasOffline ? t('unclaimed') : undefined,
+    });
     return true;
   };
 

@@ -8,7 +8,8 @@ export function useNearMiss(patientId: Id): (finding: Finding, scan: Scan, order
   const audit = useAuditTrail();
   return (finding, scan, orderId) => {
     const right = rightOf(finding);
-    const check = finding.code === 'allergy' ? 'allergy' : right === 'patient' || right === 'drug' ? right : 'dose';
+    const check =
+      finding.code === 'allergy' ? 'allergy' : right === 'patient' || right === 'drug' ? right : 'dose';
     audit({ kind: 'mismatch', patientId, body: { check, cause: finding.code, scan, orderId } });
   };
 }

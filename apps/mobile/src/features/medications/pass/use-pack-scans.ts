@@ -59,7 +59,12 @@ function verdictOn({ findings, attempt }: DoseCheck, bedside: Finding[]): Parame
 /** Puts each scanned pack with its dose, or stops it. */
 export function usePackScans(pass: Pass, patientId: string, situationNow: () => Situation): PackScans {
   const { newId, clock } = useRuntime();
-  const [stop, nearMiss, times, charts] = [useStop(), useNearMiss(patientId), useTimes(), useAssignedCharts()];
+  const [stop, nearMiss, times, charts] = [
+    useStop(),
+    useNearMiss(patientId),
+    useTimes(),
+    useAssignedCharts(),
+  ];
   const [choice, setChoice] = useState<Choice | null>(null);
 
   const refuse = (finding: Finding, scan: Scan, orders: MedOrder[], situation: Situation): void => {
@@ -74,14 +79,21 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
   };
 
   const add = (scan: Scan, dose: DoseKey, situation: Situation): void => {
-    const before = pass.lines.find((line) => isSameDose(line, dose)) ?? { ...dose, id: newId(), packs: [], overrides: {} };
+    const before = pass.lines.find((line) => isSameDose(line, dose)) ?? {
+      ...dose,
+      id: newId(),
+      packs: [],
+      overrides: {},
+    };
     const line = { ...before, packs: [...before.packs, scan], witnessed: undefined };
-    const [check] = checkLines([line, ...pass.lines.filter(({ id }) => id !== line.id)], situation);
+    const [check] = checkLines([line], situation);
     if (!check) return;
     const finding = stopForLastPack(check);
     if (finding) return refuse(finding, scan, [check.order], situation);
     pass.put(line);
-    signal(verdictOn(check, checkFreshness(situation.chart, { now: situation.now, isVerified: clock.isVerified })));
+    signal(
+      verdictOn(check, checkFreshness(situation.chart, { now: situation.now, isVerified: clock.isVerified })),
+    );
   };
 
   const onPack = (scan: Scan): void => {
@@ -95,7 +107,12 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
     }
     if (doses[0]) return add(scan, doses[0], situation);
     const isAnothers = charts.some(({ orders }) => orders.some((order) => isLabelOf(order, scan.code)));
-    refuse(isAnothers ? { code: 'other-patient' } : strayPack(scanned), scan, ordersMeant(scanned, onPass, situation), situation);
+    refuse(
+      isAnothers ? { code: 'other-patient' } : strayPack(scanned),
+      scan,
+      ordersMeant(scanned, onPass, situation),
+      situation,
+    );
   };
 
   const choose = (dose: DoseKey | null): void => {
