@@ -12,6 +12,7 @@ export function aConcern(overrides: Partial<Concern> = {}): Concern {
     observedAt: NOW,
     reach: 'nurse',
     calledBy: null,
+    isNews: false,
     ...overrides,
   };
 }

@@ -8,7 +8,7 @@ export const ROUNDING = 'rounding';
 const prioritySchema = z.enum(['low', 'medium', 'high', 'critical']);
 export type AlertPriority = z.infer<typeof prioritySchema>;
 
-export const alertStateSchema = z.enum(['open', 'acknowledged', 'escalated', 'resolved']);
+const alertStateSchema = z.enum(['open', 'acknowledged', 'escalated', 'resolved']);
 export type AlertState = z.infer<typeof alertStateSchema>;
 
 /** Who is told: the patient's nurse, then the charge nurses too, then everyone on the unit. */

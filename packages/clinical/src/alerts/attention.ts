@@ -21,13 +21,13 @@ export function isSilent({ type, state }: Pick<Alert, 'type' | 'state'>): boolea
 export function soundsFor(
   alert: Alert,
   user: Pick<StaffMember, 'id' | 'role'>,
-  assignedPatientIds: readonly Id[],
+  ownPatientIds: readonly Id[],
 ): boolean {
   if (!isUnanswered(alert) || isSilent(alert) || alert.calledBy === user.id) return false;
   return (
     alert.reach === 'unit' ||
     (alert.reach === 'charge' && user.role === 'charge') ||
     alert.notifiedUserIds.includes(user.id) ||
-    assignedPatientIds.some((id) => id === alert.patientId)
+    ownPatientIds.some((id) => id === alert.patientId)
   );
 }

@@ -2,11 +2,16 @@ import type { ChartRecord } from '../records/index.ts';
 import type { Instant } from '../time/index.ts';
 import { type Alert, comparePriorities, HELP_CALL, ROUNDING } from './alert.ts';
 
-/** A reason for an alert. It opens one, or joins the patient's unresolved alert of the same type. */
-export type Concern = Pick<
+export type AlertContent = Pick<
   Alert,
   'type' | 'priority' | 'severity' | 'words' | 'recordId' | 'observedAt' | 'reach' | 'calledBy'
 >;
+
+/** A reason for an alert. It opens one, or joins the patient's unresolved alert of the same type. */
+export interface Concern extends AlertContent {
+  /** It asks for a new answer even if the alert has seen worse: a second call for help, or a relapse. */
+  isNews: boolean;
+}
 
 type Weighed = Pick<Concern, 'priority' | 'severity'>;
 
@@ -24,19 +29,22 @@ export function helpConcern({ id, body, occurredAt, userId, userName }: ChartRec
     observedAt: occurredAt,
     reach: 'unit',
     calledBy: userId,
+    isNews: true,
   };
 }
 
 export function flagConcerns({ id, flags, occurredAt }: ChartRecord): Concern[] {
   return flags.map(({ code, message }) => ({
     type: `flag:${code}`,
-    priority: 'high',
+    // A dose charted afterwards needs a review, and is no sign of harm.
+    priority: code === 'unscanned' ? 'medium' : 'high',
     severity: 0,
     words: message,
     recordId: id,
     observedAt: occurredAt,
     reach: 'charge',
     calledBy: null,
+    isNews: true,
   }));
 }
 
@@ -50,10 +58,6 @@ export function roundingConcern(dueAt: Instant): Concern {
     observedAt: dueAt,
     reach: 'nurse',
     calledBy: null,
+    isNews: false,
   };
-}
-
-/** A second call for help, or a second double dose, is news. A second reading is news only if it is worse. */
-export function isNews(concern: Concern, alert: Weighed): boolean {
-  return concern.type === HELP_CALL || concern.type.startsWith('flag:') || isWorse(concern, alert);
 }

@@ -63,6 +63,7 @@ function concernsIn({ record, limits }: Reading, later: Reading[] = []): Concern
       observedAt: record.occurredAt,
       reach: 'nurse',
       calledBy: null,
+      isNews: false,
     }));
 }
 
@@ -89,6 +90,9 @@ export function concernsFrom(set: ChartRecord<'vitals'>, chart: PatientRecords, 
   return standingConcerns(readingsIn(chart, zone)).filter(({ words, recordId }) => {
     const source = recordId === set.id ? set.correction?.of : recordId;
     return !known.some((concern) => concern.words === words && concern.recordId === source);
+  }).map((concern) => {
+    const before = known.findLast(({ type }) => type === concern.type);
+    return { ...concern, isNews: !before || isWorse(concern, before) };
   });
 }
 

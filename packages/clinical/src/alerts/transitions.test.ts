@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { aConcern, anAlert } from '../../../../test/support/alerts.ts';
-import { NOW } from '../../../../test/support/samples.ts';
+import { aRecord, NOW } from '../../../../test/support/samples.ts';
 import { addMinutes } from '../time/index.ts';
 import {
   afterAction,
@@ -10,6 +10,7 @@ import {
   afterDeadline,
   afterTransfer,
   byUrgency,
+  flagConcerns,
   opening,
   soundsFor,
 } from './index.ts';
@@ -38,6 +39,12 @@ test('only a critical alert opens with a deadline, five minutes on', () => {
   expect(opening(aConcern({ priority: 'high' }), NOW).changes.deadline).toBeNull();
 });
 
+test('a flag is a high alert, and a medium one for a dose that was only charted afterwards', () => {
+  const flags = ['double-dose', 'unscanned'].map((code) => ({ code, message: code }));
+  const concerns = flagConcerns({ ...aRecord('dose', {}), flags });
+  expect(concerns.map(({ priority }) => priority)).toEqual(['high', 'medium']);
+});
+
 describe('another reading of the same cause', () => {
   const acknowledged = anAlert({ state: 'acknowledged', ackBy: 'user' });
 
@@ -57,6 +64,11 @@ describe('another reading of the same cause', () => {
     },
   );
 
+  test('never lowers the priority of an alert that nobody has answered', () => {
+    const open = anAlert({ priority: 'critical' });
+    expect(afterConcern(open, aConcern({ isNews: true }), 'unit', NOW).changes).toEqual({});
+  });
+
   test('never takes an escalated alert back from the charge nurse', () => {
     const escalated = anAlert({ state: 'escalated', reach: 'charge', deadline: addMinutes(NOW, 1) });
     expect(after(escalated, afterConcern(escalated, aConcern({ priority: 'critical' }), 'unit', NOW))).toMatchObject({
@@ -70,7 +82,7 @@ describe('another reading of the same cause', () => {
 
 test('whatever happens, an open critical alert has a deadline, and nothing but an answer puts it off', async () => {
   const concerns = fc
-    .record({ priority: fc.constantFrom('medium', 'high', 'critical'), severity: fc.nat(3) })
+    .record({ priority: fc.constantFrom('medium', 'high', 'critical'), severity: fc.nat(3), isNews: fc.boolean() })
     .map(aConcern);
   const steps = fc.oneof(
     fc.constantFrom('acknowledge', 'escalate').map((action) => (alert, now) => afterAction(alert, action, 'user', now)),

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import type { Id } from '../fields/index.ts';
 import { policy } from '../policy/index.ts';
 import { addMinutes, type Instant } from '../time/index.ts';
-import { type Alert, type AlertEvent, type AlertPriority, type AlertState, isUnanswered } from './alert.ts';
-import { type Concern, isNews, isWorse } from './concerns.ts';
+import { type Alert, type AlertEvent, type AlertPriority, type AlertState, comparePriorities, isUnanswered } from './alert.ts';
+import { type AlertContent, type Concern, isWorse } from './concerns.ts';
 
 export const alertActionSchema = z.enum(['acknowledge', 'escalate', 'resolve']);
 export type AlertAction = z.infer<typeof alertActionSchema>;
@@ -16,7 +16,7 @@ export const allowedActions: Record<AlertState, readonly AlertAction[]> = {
   resolved: [],
 };
 
-type Changes = Partial<Concern & Pick<Alert, 'state' | 'ackBy' | 'deadline' | 'unitId'>>;
+type Changes = Partial<AlertContent & Pick<Alert, 'state' | 'ackBy' | 'deadline' | 'unitId'>>;
 
 /** One step in an alert's life. */
 export interface Transition {
@@ -78,8 +78,10 @@ export function afterDeadline(alert: Alert, now: Instant): Transition {
 }
 
 /** The same cause has come up again, on `unitId`, while its alert is unresolved. */
-export function afterConcern(alert: Alert, concern: Concern, unitId: Id, now: Instant): Transition {
-  if (!isNews(concern, alert)) return { action: 'repeated', changes: {}, note: concern.words };
+export function afterConcern(alert: Alert, { isNews, ...concern }: Concern, unitId: Id, now: Instant): Transition {
+  const isOutranked = isUnanswered(alert) && comparePriorities(alert.priority, concern.priority) > 0;
+  const needsAnswer = isWorse(concern, alert) || (isNews && !isOutranked);
+  if (!needsAnswer) return { action: 'repeated', changes: {}, note: concern.words };
   const changes = { ...concern, unitId, ...reopened(alert, concern.priority, now) };
   return { action: 'raised-again', changes, note: concern.words, notifies: true };
 }

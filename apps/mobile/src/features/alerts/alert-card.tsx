@@ -1,4 +1,4 @@
-import { type Alert, allowedActions, isSilent } from '@bedside/clinical/alerts';
+import { type Alert, allowedActions, isSilent, ROUNDING } from '@bedside/clinical/alerts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useOpen } from '../../shell/routes';
@@ -32,6 +32,8 @@ export function AlertActions({ alert, act, pausedStyle }: AnswerProps): ReactNod
 
 export function AlertCard({ alert, ...answering }: AnswerProps): ReactNode {
   const open = useOpen();
+  const { patientId } = alert;
+  const isActive = alert.state !== 'resolved';
   return (
     <Card role="article" aria-label={alert.words}>
       <Tappable onPress={() => open({ name: 'Alert', params: { alertId: alert.id } })}>
@@ -42,7 +44,10 @@ export function AlertCard({ alert, ...answering }: AnswerProps): ReactNode {
           <Icon of={ChevronRight} color="muted" size={20} />
         </Row>
       </Tappable>
-      {alert.state !== 'resolved' && <AlertActions alert={alert} {...answering} />}
+      {isActive && patientId && alert.type === ROUNDING && (
+        <Button label={t('chartRound')} onPress={() => open({ name: 'DocumentCare', params: { patientId, form: 'rounding' } })} />
+      )}
+      {isActive && <AlertActions alert={alert} {...answering} />}
     </Card>
   );
 }

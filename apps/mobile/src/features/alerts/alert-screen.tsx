@@ -34,17 +34,16 @@ function Notified({ alert: { notifiedAt, notifiedUserIds } }: { alert: Alert }):
 
 function Links({ alert: { id, patientId, recordId, type, words } }: { alert: Alert }): ReactNode {
   const open = useOpen();
-  if (!patientId) return null;
   const tab = type === ROUNDING ? 'rounding' : 'vitals';
   const thread = { patientId, contextType: 'alert', contextId: id, subject: words } as const;
   return (
     <Stack gap="s">
-      <LinkCard
+      {patientId && (<LinkCard
         icon={ClipboardList}
         title={t('openChart')}
         onPress={() => open({ name: 'Chart', params: { patientId, tab } })}
-      />
-      {recordId && type !== HELP_CALL && (
+      />)}
+      {patientId && recordId && type !== HELP_CALL && (
         <LinkCard
           icon={FileText}
           title={t('openRecord')}

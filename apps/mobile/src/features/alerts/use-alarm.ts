@@ -1,17 +1,17 @@
 import { type Alert, type AlertPriority, soundsFor } from '@bedside/clinical/alerts';
 import { useEffect, useMemo, useRef } from 'react';
-import { Vibration } from 'react-native';
 import critical from '../../../assets/sounds/alert_critical.wav';
 import high from '../../../assets/sounds/alert_high.wav';
 import medium from '../../../assets/sounds/alert_medium.wav';
 import { playSound } from '../../platform/signal';
+import { vibrate } from '../../platform/vibrate';
 import { useIsOnline } from '../../shell/runtime-context';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { toast } from '../../ui/toasts';
+import { useResponsiblePatientIds } from '../assignments/use-duty';
 import { t } from './strings';
 import { useAlertsQuery } from './use-alerts';
 
-/** A vibration is pauses and buzzes in turn, in milliseconds. */
 const alarms: Record<AlertPriority, { sound?: number; vibration: number[]; repeatMs?: number }> = {
   critical: { sound: critical, vibration: [0, 500, 150, 500, 150, 500, 150, 500], repeatMs: 15_000 },
   high: { sound: high, vibration: [0, 400, 200, 400], repeatMs: 60_000 },
@@ -23,8 +23,8 @@ const alarms: Record<AlertPriority, { sound?: number; vibration: number[]; repea
 function ring(priority: AlertPriority): void {
   const { sound, vibration } = alarms[priority];
   if (sound !== undefined) playSound(sound).catch(() => undefined);
-  Vibration.vibrate(vibration);
-  toast.warning(t(`toast.${priority}`), { id: 'alarm', description: t('toastHint') });
+  vibrate(vibration);
+  toast.warning(t(`toast.${priority}`));
 }
 
 function notificationOf({ id, notifiedAt }: Alert): string {
@@ -33,11 +33,11 @@ function notificationOf({ id, notifiedAt }: Alert): string {
 
 /** Keeps the alert list fresh, and rings for each alert that is for this user until someone answers it. */
 export function useAlarm(): void {
-  const [{ me, assignedPatientIds }, isOnline] = [useWorkingSet(), useIsOnline()];
+  const [{ me }, ownPatientIds, isOnline] = [useWorkingSet(), useResponsiblePatientIds(), useIsOnline()];
   const alerts = useAlertsQuery({}).data?.alerts;
   const sounding = useMemo(
-    () => alerts?.filter((alert) => soundsFor(alert, me, assignedPatientIds)) ?? [],
-    [alerts, me, assignedPatientIds],
+    () => alerts?.filter((alert) => soundsFor(alert, me, ownPatientIds)) ?? [],
+    [alerts, me, ownPatientIds],
   );
   const heard = useRef<string[]>([]);
 

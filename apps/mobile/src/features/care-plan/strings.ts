@@ -12,7 +12,7 @@ export const t = defineStrings('care-plan', {
   save: 'Save',
 
   goal: 'Goal',
-  goalExample: 'Walks to the door unaided by Friday',
+  goalExample: 'For example: walks to the door unaided by Friday',
   goalSaved: 'Goal added',
   howGoalEnded: 'Close this goal',
   'goal.met': 'Goal met',
@@ -20,7 +20,7 @@ export const t = defineStrings('care-plan', {
   'goal.dropped': 'No longer a goal',
 
   task: 'Task',
-  taskExample: 'Turn and check skin',
+  taskExample: 'For example: turn and check skin',
   taskSaved: 'Task added',
   due: 'Due',
   repeat: 'Repeat every',

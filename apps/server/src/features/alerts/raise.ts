@@ -21,10 +21,12 @@ export async function raiseAlert(
     return applyTransition(ctx, earlier, afterConcern(earlier, concern, unitId, ctx.now), actor);
   }
 
+  const { type, priority, severity, words, recordId, observedAt, reach, calledBy } = concern;
+  const content = { type, priority, severity, words, recordId, observedAt, reach, calledBy };
   const facilityId = ctx.db.selectFrom('units').select('facilityId').where('id', '=', unitId);
   await ctx.db
     .insertInto('alerts')
-    .values({ ...concern, facilityId, unitId, patientId, subjectId, createdAt: ctx.now })
+    .values({ ...content, facilityId, unitId, patientId, subjectId, createdAt: ctx.now })
     .execute();
   return applyTransition(ctx, await unresolved.executeTakeFirstOrThrow(), opening(concern, ctx.now), actor);
 }

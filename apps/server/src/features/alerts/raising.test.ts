@@ -56,6 +56,16 @@ describe('vitals', () => {
     expect((await alert()).notifiedAt > notifiedAt).toBe(true);
   });
 
+  test('a relapse reopens an alert that was acknowledged at a worse reading', async ({ ward }) => {
+    const { patient, alert, act } = await staffWard(ward);
+    await ward.as('nurse').record(patient, 'vitals', { spo2: 70 });
+    for (const [better, worse] of [[97, 78], [88, 83]]) {
+      await act('nurse', await alert(), 'acknowledge');
+      for (const spo2 of [better, worse]) await ward.as('nurse').record(patient, 'vitals', { spo2 });
+      expect(await alert()).toMatchObject({ state: 'open', words: expect.stringContaining(`${worse}%`) });
+    }
+  });
+
   test('a corrected reading takes its alert down with it', async ({ ward }) => {
     const { patient, alert, reread } = await staffWard(ward);
     const typed = await ward.as('nurse').record(patient, 'vitals', { spo2: 58 });

@@ -1,11 +1,11 @@
-import type { AlertEvent, AlertState, Concern } from '@bedside/clinical/alerts';
+import type { AlertContent, AlertEvent, AlertState } from '@bedside/clinical/alerts';
 import type { Id } from '@bedside/clinical/fields';
 import type { Instant } from '@bedside/clinical/time';
 import type { ColumnType, Generated } from 'kysely';
 
 declare module '../../db/tables.ts' {
   interface Tables {
-    alerts: Concern & {
+    alerts: AlertContent & {
       id: Generated<Id>;
       facilityId: Id;
       unitId: Id;
