@@ -16,7 +16,10 @@ async function listenTo({ page }) {
   return () => page.evaluate(() => window.played.join(' '));
 }
 
-test('Acceptance 11: a critical alert that nobody acknowledges escalates to the charge nurse', async ({ ward, openPhone }) => {
+test('Acceptance 11: a critical alert that nobody acknowledges escalates to the charge nurse', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   const [nurse, charge] = [await openPhone('nurse'), await openPhone('charge')];
   const [nurseHeard, chargeHeard] = [await listenTo(nurse), await listenTo(charge)];
@@ -52,7 +55,10 @@ test('Acceptance 11: a critical alert that nobody acknowledges escalates to the 
   await expect(charge.byRole('article')).toContainText('Resolved by Amara Okafor');
 });
 
-test('one tap calls for help, and offline the phone says that nobody has heard it', async ({ ward, openPhone }) => {
+test('one tap calls for help, and offline the phone says that nobody has heard it', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   const [nurse, colleague] = [await openPhone('nurse'), await openPhone('colleague')];
   await colleague.openTab('Alerts');
@@ -74,10 +80,15 @@ test('one tap calls for help, and offline the phone says that nobody has heard i
   await colleague.tap('Get help');
   await colleague.field('Place').fill('East corridor');
   await colleague.tap('Tell the team');
-  await expect(colleague.byRole('article', 'Ben Castillo needs help: East corridor')).toContainText('4 West Medical');
+  await expect(colleague.byRole('article', 'Ben Castillo needs help: East corridor')).toContainText(
+    '4 West Medical',
+  );
 });
 
-test('an administrator sets the push gateway, and pushes start to go through it', async ({ ward, openPhone }) => {
+test('an administrator sets the push gateway, and pushes start to go through it', async ({
+  ward,
+  openPhone,
+}) => {
   const gateway = await startPushGateway();
   const admin = await openPhone('admin');
   await admin.openTab('More');

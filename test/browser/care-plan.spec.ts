@@ -2,7 +2,10 @@ import { addMinutes } from '@bedside/clinical/time';
 import { expect, test } from '../support/browser-test.ts';
 import { NOW } from '../support/samples.ts';
 
-test('a plan is made and charted offline, and its outcome corrected afterwards', async ({ ward, openPhone }) => {
+test('a plan is made and charted offline, and its outcome corrected afterwards', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   const phone = await openPhone('nurse');
   await phone.openChart(patient);
@@ -42,9 +45,14 @@ test('a plan is made and charted offline, and its outcome corrected afterwards',
 });
 
 test("the timeline lists the shift across a nurse's patients, overdue first", async ({ ward, openPhone }) => {
-  const [rosa, walter] = [await ward.admit(), await ward.admit({ admittedAt: addMinutes(NOW, -30) })];
+  const [rosa, walter] = [
+    await ward.admit({ admittedAt: NOW }),
+    await ward.admit({ admittedAt: addMinutes(NOW, -30) }),
+  ];
   const plan = (patient, title, minutes, everyMinutes = null) =>
-    ward.as('charge').record(patient, 'care-task', { title, dueAt: addMinutes(NOW, minutes), everyMinutes, goalId: null });
+    ward
+      .as('charge')
+      .record(patient, 'care-task', { title, dueAt: addMinutes(NOW, minutes), everyMinutes, goalId: null });
   await plan(rosa, 'Walk', 120, 240);
   await plan(rosa, 'Weigh', 22 * 60);
   await plan(walter, 'Change dressing', -45);

@@ -14,7 +14,8 @@ export async function staffWard(ward: Ward, signedIn: Who[] = ['nurse', 'colleag
     /** The one unresolved alert. */
     alert: async (who: Who = 'nurse') => {
       const [only, ...others] = await alerts(who);
-      if (!only || others.length > 0) throw new Error(`Expected one alert, found ${only ? 'several' : 'none'}`);
+      if (!only || others.length > 0)
+        throw new Error(`Expected one alert, found ${only ? 'several' : 'none'}`);
       return only;
     },
     reread: ({ id }: Alert) => ward.as('nurse').call(getAlert, { alertId: id }),

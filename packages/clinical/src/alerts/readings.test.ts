@@ -10,13 +10,17 @@ const corrected = (old, body) =>
     occurredAt: old.occurredAt,
     correction: { of: old.id, reason: 'Typing error', enteredInError: body === null },
   });
-const concerns = (latest, ...others) => concernsFrom(latest, { patient, records: [...others, latest] }, newYork);
+const concerns = (latest, ...others) =>
+  concernsFrom(latest, { patient, records: [...others, latest] }, newYork);
 const causes = (latest, ...others) => concerns(latest, ...others).map(({ type }) => type);
 const left = (latest, ...others) =>
   concernAfterCorrection('spo2', latest, { patient, records: [...others, latest] }, newYork);
 
 test('a back-dated value alerts unless that sign has been measured since', () => {
-  expect(causes(set(30, { spo2: 85, temperature: 39.5 }), set(10, { spo2: 97 }))).toEqual(['temperature', 'news2']);
+  expect(causes(set(30, { spo2: 85, temperature: 39.5 }), set(10, { spo2: 97 }))).toEqual([
+    'temperature',
+    'news2',
+  ]);
 });
 
 test('only a complete score supersedes an earlier NEWS2', () => {
@@ -49,7 +53,9 @@ test('an alert outlives the withdrawal of its reading only if another one suppor
 
 test('correcting another value of the set leaves its alert standing, even after a good reading', () => {
   const first = set(20, { spo2: 85, pain: 2 });
-  expect(left(corrected(first, { spo2: 85, pain: 3 }), first, set(10, { spo2: 97 }))).toMatchObject({ priority: 'high' });
+  expect(left(corrected(first, { spo2: 85, pain: 3 }), first, set(10, { spo2: 97 }))).toMatchObject({
+    priority: 'high',
+  });
 });
 
 test.each([

@@ -87,13 +87,15 @@ function standingConcerns(readings: Reading[]): Concern[] {
 export function concernsFrom(set: ChartRecord<'vitals'>, chart: PatientRecords, zone: Zone): Concern[] {
   const without = { ...chart, records: chart.records.filter(({ id }) => id !== set.id) };
   const known = standingConcerns(readingsIn(without, zone));
-  return standingConcerns(readingsIn(chart, zone)).filter(({ words, recordId }) => {
-    const source = recordId === set.id ? set.correction?.of : recordId;
-    return !known.some((concern) => concern.words === words && concern.recordId === source);
-  }).map((concern) => {
-    const before = known.findLast(({ type }) => type === concern.type);
-    return { ...concern, isNews: !before || isWorse(concern, before) };
-  });
+  return standingConcerns(readingsIn(chart, zone))
+    .filter(({ words, recordId }) => {
+      const source = recordId === set.id ? set.correction?.of : recordId;
+      return !known.some((concern) => concern.words === words && concern.recordId === source);
+    })
+    .map((concern) => {
+      const before = known.findLast(({ type }) => type === concern.type);
+      return { ...concern, isNews: !before || isWorse(concern, before) };
+    });
 }
 
 /** What an alert still rests on once its reading has been replaced by `corrected`, if anything. */

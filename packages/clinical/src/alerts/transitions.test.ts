@@ -71,7 +71,9 @@ describe('another reading of the same cause', () => {
 
   test('never takes an escalated alert back from the charge nurse', () => {
     const escalated = anAlert({ state: 'escalated', reach: 'charge', deadline: addMinutes(NOW, 1) });
-    expect(after(escalated, afterConcern(escalated, aConcern({ priority: 'critical' }), 'unit', NOW))).toMatchObject({
+    expect(
+      after(escalated, afterConcern(escalated, aConcern({ priority: 'critical' }), 'unit', NOW)),
+    ).toMatchObject({
       state: 'escalated',
       priority: 'critical',
       reach: 'charge',
@@ -82,10 +84,16 @@ describe('another reading of the same cause', () => {
 
 test('whatever happens, an open critical alert has a deadline, and nothing but an answer puts it off', async () => {
   const concerns = fc
-    .record({ priority: fc.constantFrom('medium', 'high', 'critical'), severity: fc.nat(3), isNews: fc.boolean() })
+    .record({
+      priority: fc.constantFrom('medium', 'high', 'critical'),
+      severity: fc.nat(3),
+      isNews: fc.boolean(),
+    })
     .map(aConcern);
   const steps = fc.oneof(
-    fc.constantFrom('acknowledge', 'escalate').map((action) => (alert, now) => afterAction(alert, action, 'user', now)),
+    fc
+      .constantFrom('acknowledge', 'escalate')
+      .map((action) => (alert, now) => afterAction(alert, action, 'user', now)),
     concerns.map((concern) => (alert, now) => afterConcern(alert, concern, 'unit', now)),
     concerns.map((concern) => (alert, now) => afterCorrection(alert, concern, now)),
     fc.constant((alert, now) => afterTransfer(alert, 'other', now)),
@@ -98,7 +106,8 @@ test('whatever happens, an open critical alert has a deadline, and nothing but a
       for (const [minute, step] of later.entries()) {
         const now = addMinutes(NOW, minute + 1);
         const next = after(alert, step(alert, now));
-        if (isOpenCritical(next)) expect(next.deadline).toBe(isOpenCritical(alert) ? alert.deadline : addMinutes(now, 5));
+        if (isOpenCritical(next))
+          expect(next.deadline).toBe(isOpenCritical(alert) ? alert.deadline : addMinutes(now, 5));
         else if (next.state !== 'escalated') expect(next.deadline).toBeNull();
         expect(next.ackBy !== null).toBe(next.state === 'acknowledged');
         alert = next;

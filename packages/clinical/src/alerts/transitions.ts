@@ -2,7 +2,14 @@ import { z } from 'zod';
 import type { Id } from '../fields/index.ts';
 import { policy } from '../policy/index.ts';
 import { addMinutes, type Instant } from '../time/index.ts';
-import { type Alert, type AlertEvent, type AlertPriority, type AlertState, comparePriorities, isUnanswered } from './alert.ts';
+import {
+  type Alert,
+  type AlertEvent,
+  type AlertPriority,
+  type AlertState,
+  comparePriorities,
+  isUnanswered,
+} from './alert.ts';
 import { type AlertContent, type Concern, isWorse } from './concerns.ts';
 
 export const alertActionSchema = z.enum(['acknowledge', 'escalate', 'resolve']);
@@ -78,7 +85,12 @@ export function afterDeadline(alert: Alert, now: Instant): Transition {
 }
 
 /** The same cause has come up again, on `unitId`, while its alert is unresolved. */
-export function afterConcern(alert: Alert, { isNews, ...concern }: Concern, unitId: Id, now: Instant): Transition {
+export function afterConcern(
+  alert: Alert,
+  { isNews, ...concern }: Concern,
+  unitId: Id,
+  now: Instant,
+): Transition {
   const isOutranked = isUnanswered(alert) && comparePriorities(alert.priority, concern.priority) > 0;
   const needsAnswer = isWorse(concern, alert) || (isNews && !isOutranked);
   if (!needsAnswer) return { action: 'repeated', changes: {}, note: concern.words };

@@ -15,22 +15,36 @@ import {
 const at = (minutes) => addMinutes(NOW, minutes);
 const turns = { dueAt: NOW, everyMinutes: 120 };
 const patient = aPatient();
-const aTask = (schedule, rest = {}) => aRecord('care-task', { title: 'Turn', goalId: null, ...schedule }, rest);
-const done = (task) => ({ taskId: task.id, title: 'Turn', dueAt: NOW, repeats: false, state: 'done', note: null });
+const aTask = (schedule, rest = {}) =>
+  aRecord('care-task', { title: 'Turn', goalId: null, ...schedule }, rest);
+const done = (task) => ({
+  taskId: task.id,
+  title: 'Turn',
+  dueAt: NOW,
+  repeats: false,
+  state: 'done',
+  note: null,
+});
 const replacing = ({ id }, enteredInError) => ({ correction: { of: id, reason: 'Mistake', enteredInError } });
 
 test('a one-off task stays until it is charted, however late, and comes back if that was an error', () => {
   const task = aTask({ dueAt: NOW, everyMinutes: null });
   const outcome = aRecord('task-outcome', done(task));
   const withdrawn = aRecord('task-outcome', done(task), replacing(outcome, true));
-  expect(openTasks({ patient, records: [task] }, at(9000))).toMatchObject([{ next: { dueAt: NOW, overdueAt: at(30) } }]);
+  expect(openTasks({ patient, records: [task] }, at(9000))).toMatchObject([
+    { next: { dueAt: NOW, overdueAt: at(30) } },
+  ]);
   expect(openTasks({ patient, records: [task, outcome] }, NOW)).toEqual([]);
   expect(openTasks({ patient, records: [task, outcome, withdrawn] }, NOW)).toHaveLength(1);
 });
 
 test('a corrected task keeps what was charted on it', () => {
   const task = aTask(turns);
-  const records = [task, aRecord('task-outcome', done(task)), aTask({ ...turns, everyMinutes: 240 }, replacing(task, false))];
+  const records = [
+    task,
+    aRecord('task-outcome', done(task)),
+    aTask({ ...turns, everyMinutes: 240 }, replacing(task, false)),
+  ];
   expect(openTasks({ patient, records }, at(5))).toMatchObject([{ id: task.id, next: { dueAt: at(240) } }]);
 });
 

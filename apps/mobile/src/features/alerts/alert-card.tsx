@@ -45,7 +45,10 @@ export function AlertCard({ alert, ...answering }: AnswerProps): ReactNode {
         </Row>
       </Tappable>
       {isActive && patientId && alert.type === ROUNDING && (
-        <Button label={t('chartRound')} onPress={() => open({ name: 'DocumentCare', params: { patientId, form: 'rounding' } })} />
+        <Button
+          label={t('chartRound')}
+          onPress={() => open({ name: 'DocumentCare', params: { patientId, form: 'rounding' } })}
+        />
       )}
       {isActive && <AlertActions alert={alert} {...answering} />}
     </Card>

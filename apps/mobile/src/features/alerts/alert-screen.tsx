@@ -38,11 +38,13 @@ function Links({ alert: { id, patientId, recordId, type, words } }: { alert: Ale
   const thread = { patientId, contextType: 'alert', contextId: id, subject: words } as const;
   return (
     <Stack gap="s">
-      {patientId && (<LinkCard
-        icon={ClipboardList}
-        title={t('openChart')}
-        onPress={() => open({ name: 'Chart', params: { patientId, tab } })}
-      />)}
+      {patientId && (
+        <LinkCard
+          icon={ClipboardList}
+          title={t('openChart')}
+          onPress={() => open({ name: 'Chart', params: { patientId, tab } })}
+        />
+      )}
       {patientId && recordId && type !== HELP_CALL && (
         <LinkCard
           icon={FileText}

@@ -8,7 +8,8 @@ import { aChart, colleague, me, openApp, problem, reply, unreachable } from '../
 import { anAlert } from '../../../../../test/support/alerts.ts';
 import { NOW } from '../../../../../test/support/samples.ts';
 
-const tap = async (name: string | RegExp, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const tap = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
 const charts = [aChart()];
 const patientId = charts[0].patient.id;
 const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => undefined);
@@ -44,7 +45,12 @@ test('the slower of two nurses sees who has the alert', async () => {
   reply(getAlerts, () => ({ alerts: [alert] }));
   reply(actOnAlert, () => {
     alert.state = 'acknowledged';
-    alert.history.push({ action: 'acknowledged', at: NOW, by: { userId: colleague.id, ...colleague }, note: null });
+    alert.history.push({
+      action: 'acknowledged',
+      at: NOW,
+      by: { userId: colleague.id, ...colleague },
+      note: null,
+    });
     return problem('conflict', 'Ben Castillo has already acknowledged this alert.');
   });
   await openApp({ charts });
@@ -61,7 +67,8 @@ test.each([
   reply(getAlerts, () => ({ alerts }));
   await openApp({ charts });
   reply(submitFact, ({ fact: { id, kind } }) => {
-    if (kind === 'help-call') alerts.push(anAlert({ type: kind, recordId: id, calledBy: me.id, notifiedUserIds }));
+    if (kind === 'help-call')
+      alerts.push(anAlert({ type: kind, recordId: id, calledBy: me.id, notifiedUserIds }));
     return { receivedAt: NOW };
   });
   await tap(/Alvarez/);

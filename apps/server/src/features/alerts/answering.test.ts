@@ -11,9 +11,12 @@ async function withCriticalAlert(ward, signedIn?) {
   return staffed;
 }
 
-const alertAudit = async (ward) => (await ward.auditTrail()).filter(({ action }) => action.startsWith('alert-'));
+const alertAudit = async (ward) =>
+  (await ward.auditTrail()).filter(({ action }) => action.startsWith('alert-'));
 
-test('each step keeps who took it and when, in the history, the audit trail and the columns for reports', async ({ ward }) => {
+test('each step keeps who took it and when, in the history, the audit trail and the columns for reports', async ({
+  ward,
+}) => {
   const { alert, alerts, act } = await withCriticalAlert(ward);
   const acknowledged = await act('nurse', await alert(), 'acknowledge');
   expect(acknowledged).toMatchObject({ state: 'acknowledged', ackBy: ward.facility.userIds.nurse });
@@ -27,13 +30,20 @@ test('each step keeps who took it and when, in the history, the audit trail and 
     ['acknowledged', 'charge'],
     ['resolved', 'charge'],
   ];
-  expect(history).toMatchObject(steps.map(([action, who]) => ({ action, by: { displayName: people[who].name } })));
+  expect(history).toMatchObject(
+    steps.map(([action, who]) => ({ action, by: { displayName: people[who].name } })),
+  );
   expect(history[2].note).toBe('Not improving');
   expect(await alertAudit(ward)).toMatchObject(
     steps.map(([action, who]) => ({ action: `alert-${action}`, userId: ward.facility.userIds[who] })),
   );
   expect(await ward.db.selectFrom('alerts').selectAll().execute()).toMatchObject([
-    { createdAt: history[0].at, acknowledgedAt: history[1].at, escalatedAt: history[2].at, resolvedAt: history[4].at },
+    {
+      createdAt: history[0].at,
+      acknowledgedAt: history[1].at,
+      escalatedAt: history[2].at,
+      resolvedAt: history[4].at,
+    },
   ]);
   expect(await alerts()).toEqual([]);
 });
@@ -59,11 +69,18 @@ test('every forbidden step is refused with its cause, and changes nothing', asyn
 test('of two nurses who acknowledge at once, one succeeds and the other is told who', async ({ ward }) => {
   const { alert, act } = await withCriticalAlert(ward);
   const seen = await alert();
-  const results = await Promise.allSettled(['nurse', 'colleague'].map((who) => act(who, seen, 'acknowledge')));
+  const results = await Promise.allSettled(
+    ['nurse', 'colleague'].map((who) => act(who, seen, 'acknowledge')),
+  );
   const { history } = await alert();
   expect(history.map(({ action }) => action)).toEqual(['raised', 'acknowledged']);
   expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
-    { reason: { code: 'conflict', message: `${history[1].by.displayName} has already acknowledged this alert.` } },
+    {
+      reason: {
+        code: 'conflict',
+        message: `${history[1].by.displayName} has already acknowledged this alert.`,
+      },
+    },
   ]);
 });
 
@@ -89,7 +106,9 @@ test('an alert goes to the charge nurse at once if the nurse is not signed in', 
 });
 
 describe('escalation', () => {
-  test('goes to the charge nurse after five minutes, and to the whole unit after five more', async ({ ward }) => {
+  test('goes to the charge nurse after five minutes, and to the whole unit after five more', async ({
+    ward,
+  }) => {
     const { alert, notified, wait } = await withCriticalAlert(ward);
     const standing = async () => [(await alert()).state, ...notified(await alert())];
     await wait(4.5);
@@ -125,7 +144,9 @@ describe('escalation', () => {
     const { alert } = await withCriticalAlert(ward);
     const second = await createServer(ward.deps);
     ward.clock.advanceMinutes(5);
-    await Promise.all([ward.server, second, ward.server, second].map((node) => node.sweep())).finally(second.close);
+    await Promise.all([ward.server, second, ward.server, second].map((node) => node.sweep())).finally(
+      second.close,
+    );
     expect((await alert()).history.map(({ action }) => action)).toEqual(['raised', 'escalated']);
     expect(await alertAudit(ward)).toMatchObject([{}, { action: 'alert-escalated', userId: null }]);
   });

@@ -13,13 +13,20 @@ const replacing = ({ id, occurredAt }, enteredInError = false) => ({
 });
 
 describe('vitals', () => {
-  test("SpO2 85 is a high alert for the patient's nurse, and the unit's phones hear of it", async ({ ward }) => {
+  test("SpO2 85 is a high alert for the patient's nurse, and the unit's phones hear of it", async ({
+    ward,
+  }) => {
     const { patient, alert, alerts, notified } = await staffWard(ward);
     const feed = await listenToFeed(ward.url, (await ward.tokensOf('charge')).access_token);
     await ward.as('colleague').record(patient, 'vitals', { spo2: 96 });
     expect(await alerts()).toEqual([]);
     await ward.as('colleague').record(patient, 'vitals', { spo2: 85 });
-    expect(await alert()).toMatchObject({ patientId: patient.id, type: 'spo2', priority: 'high', state: 'open' });
+    expect(await alert()).toMatchObject({
+      patientId: patient.id,
+      type: 'spo2',
+      priority: 'high',
+      state: 'open',
+    });
     expect(notified(await alert())).toEqual(['nurse']);
     expect(await alerts('maternityNurse')).toEqual([]);
     await expect.poll(() => feed.hints).toContain(ALERTS);
@@ -27,39 +34,57 @@ describe('vitals', () => {
 
   test('pulse 140 alerts in a 40-year-old and not in a two-day-old', async ({ ward }) => {
     const { alert } = await staffWard(ward);
-    const [adult, baby] = [await ward.admit({ birthDate: '1987-01-01' }), await ward.admit({ birthDate: '2027-02-07' })];
+    const [adult, baby] = [
+      await ward.admit({ birthDate: '1987-01-01' }),
+      await ward.admit({ birthDate: '2027-02-07' }),
+    ];
     for (const patient of [adult, baby]) await ward.as('nurse').record(patient, 'vitals', { heartRate: 140 });
     expect(await alert()).toMatchObject({ patientId: adult.id, type: 'pulse' });
   });
 
   test('NEWS2 alerts where no single value does', async ({ ward }) => {
     const { patient, alert } = await staffWard(ward);
-    await ward.as('nurse').record(patient, 'vitals', { heartRate: 115, respiratoryRate: 22, spo2: 93, temperature: 38.5 });
+    await ward
+      .as('nurse')
+      .record(patient, 'vitals', { heartRate: 115, respiratoryRate: 22, spo2: 93, temperature: 38.5 });
     expect(await alert()).toMatchObject({ type: 'news2', priority: 'critical' });
   });
 
   test('a reading within prescribed limits raises nothing', async ({ ward }) => {
     const { patient, alerts } = await staffWard(ward);
-    await ward.as('charge').record(patient, 'prescribed-limits', { prescriber: 'Dr Rao', spo2Scale: 2, limits: {} });
+    await ward
+      .as('charge')
+      .record(patient, 'prescribed-limits', { prescriber: 'Dr Rao', spo2Scale: 2, limits: {} });
     await ward.as('nurse').record(patient, 'vitals', { spo2: 89 });
     expect(await alerts()).toEqual([]);
   });
 
   test('readings share one alert, which only a worse one reopens', async ({ ward }) => {
     const { patient, alert, act } = await staffWard(ward);
-    await Promise.all(['nurse', 'colleague'].map((who) => ward.as(who).record(patient, 'vitals', { spo2: 85 })));
+    await Promise.all(
+      ['nurse', 'colleague'].map((who) => ward.as(who).record(patient, 'vitals', { spo2: 85 })),
+    );
     const { id, notifiedAt } = await act('nurse', await alert(), 'acknowledge');
     await ward.as('nurse').record(patient, 'vitals', { spo2: 88 });
     expect(await alert()).toMatchObject({ id, state: 'acknowledged', notifiedAt });
     await ward.as('nurse').record(patient, 'vitals', { spo2: 78 });
-    expect(await alert()).toMatchObject({ id, state: 'open', priority: 'critical', ackBy: null, deadline: expect.any(String) });
+    expect(await alert()).toMatchObject({
+      id,
+      state: 'open',
+      priority: 'critical',
+      ackBy: null,
+      deadline: expect.any(String),
+    });
     expect((await alert()).notifiedAt > notifiedAt).toBe(true);
   });
 
   test('a relapse reopens an alert that was acknowledged at a worse reading', async ({ ward }) => {
     const { patient, alert, act } = await staffWard(ward);
     await ward.as('nurse').record(patient, 'vitals', { spo2: 70 });
-    for (const [better, worse] of [[97, 78], [88, 83]]) {
+    for (const [better, worse] of [
+      [97, 78],
+      [88, 83],
+    ]) {
       await act('nurse', await alert(), 'acknowledge');
       for (const spo2 of [better, worse]) await ward.as('nurse').record(patient, 'vitals', { spo2 });
       expect(await alert()).toMatchObject({ state: 'open', words: expect.stringContaining(`${worse}%`) });
@@ -71,12 +96,21 @@ describe('vitals', () => {
     const typed = await ward.as('nurse').record(patient, 'vitals', { spo2: 58 });
     const fixed = await ward.as('nurse').record(patient, 'vitals', { spo2: 85 }, replacing(typed));
     const lowered = await alert();
-    expect(lowered).toMatchObject({ priority: 'high', deadline: null, history: [{}, { action: 'corrected' }] });
+    expect(lowered).toMatchObject({
+      priority: 'high',
+      deadline: null,
+      history: [{}, { action: 'corrected' }],
+    });
     await ward.as('nurse').record(patient, 'vitals', fixed.body, replacing(fixed, true));
-    expect((await reread(lowered)).history.at(-1)).toMatchObject({ action: 'resolved', note: 'The reading was corrected' });
+    expect((await reread(lowered)).history.at(-1)).toMatchObject({
+      action: 'resolved',
+      note: 'The reading was corrected',
+    });
   });
 
-  test('a reading that waited offline alerts with its own time, unless it has been overtaken', async ({ ward }) => {
+  test('a reading that waited offline alerts with its own time, unless it has been overtaken', async ({
+    ward,
+  }) => {
     const { patient, alert } = await staffWard(ward);
     const occurredAt = ward.clock.now();
     ward.clock.advanceMinutes(40);
@@ -89,7 +123,10 @@ describe('vitals', () => {
 test('a flagged record is a high alert for the nurse and the charge nurse', async ({ ward }) => {
   const { patient, alert, notified } = await staffWard(ward);
   const fact = await ward.as('colleague').record(patient, 'intake', { route: 'oral', volumeMl: 100 });
-  const record = { ...aRecord('intake', fact.body, fact), flags: [{ code: 'double-dose', message: 'Given twice.' }] };
+  const record = {
+    ...aRecord('intake', fact.body, fact),
+    flags: [{ code: 'double-dose', message: 'Given twice.' }],
+  };
   const caller = { userId: ward.facility.userIds.colleague, displayName: 'Ben Castillo' };
   await ward.run(async (ctx) => {
     const facility = await loadFacility(ctx, ward.facility.id);
@@ -107,17 +144,27 @@ describe('a call for help', () => {
     expect(first).toMatchObject({ priority: 'critical', words: 'Amara Okafor needs help' });
     expect(notified(first)).toEqual(['colleague', 'charge']);
     await ward.as('colleague').record(patient, 'help-call', { note: 'Fallen' });
-    expect(await alert()).toMatchObject({ id: first.id, state: 'open', words: 'Ben Castillo needs help: Fallen' });
+    expect(await alert()).toMatchObject({
+      id: first.id,
+      state: 'open',
+      words: 'Ben Castillo needs help: Fallen',
+    });
     expect(notified(await alert())).toEqual(['nurse', 'charge']);
   });
 
   test("without a patient is the caller's own alert, on their own unit only", async ({ ward }) => {
     const { alerts } = await staffWard(ward);
     const { medical: unitId, maternity } = ward.facility.unitIds;
-    for (const who of ['nurse', 'nurse', 'colleague']) await ward.as(who).record(null, 'help-call', { unitId });
-    expect(await alerts()).toMatchObject([{ patientId: null, unitId }, { patientId: null, unitId }]);
+    for (const who of ['nurse', 'nurse', 'colleague'])
+      await ward.as(who).record(null, 'help-call', { unitId });
+    expect(await alerts()).toMatchObject([
+      { patientId: null, unitId },
+      { patientId: null, unitId },
+    ]);
     for (const body of [{}, { unitId: maternity }]) {
-      await expect(ward.as('nurse').record(null, 'help-call', body)).rejects.toMatchObject({ code: 'refused' });
+      await expect(ward.as('nurse').record(null, 'help-call', body)).rejects.toMatchObject({
+        code: 'refused',
+      });
     }
   });
 });
@@ -168,7 +215,9 @@ test('a transfer hands an acknowledged alert to the new unit, to be answered afr
   const { patient, alert, alerts, act, notified } = await staffWard(ward, ['nurse', 'maternityCharge']);
   await ward.as('nurse').record(patient, 'vitals', { spo2: 85 });
   await act('nurse', await alert(), 'acknowledge');
-  await ward.run((ctx) => movePatient(ctx, patient, { unitId: ward.facility.unitIds.maternity, room: '210' }));
+  await ward.run((ctx) =>
+    movePatient(ctx, patient, { unitId: ward.facility.unitIds.maternity, room: '210' }),
+  );
   expect(await alerts('nurse')).toEqual([]);
   const moved = await alert('maternityCharge');
   expect(moved).toMatchObject({ state: 'open', ackBy: null, patient: { room: '210' } });

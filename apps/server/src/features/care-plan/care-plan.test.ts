@@ -25,7 +25,9 @@ test('care_tasks shows what was charted and what is waited for', async ({ ward }
   await chart('task-outcome', outcome(turn));
   await chart('task-stop', { taskId: wash.id, title: 'Wash' });
   const mistake = await chart('task-outcome', outcome(weigh));
-  await chart('task-outcome', mistake.body, { correction: { of: mistake.id, reason: 'Wrong patient', enteredInError: true } });
+  await chart('task-outcome', mistake.body, {
+    correction: { of: mistake.id, reason: 'Wrong patient', enteredInError: true },
+  });
 
   const { rows } = await sql`select * from care_tasks order by title, due_at`.execute(ward.db);
   expect(rows).toMatchObject([
@@ -44,10 +46,16 @@ test("an outcome for another patient's task is refused", async ({ ward }) => {
   });
 });
 
-test('days later a repeating task is still in the chart, and a finished one has not come back', async ({ ward }) => {
+test('days later a repeating task is still in the chart, and a finished one has not come back', async ({
+  ward,
+}) => {
   const [patient, nurse] = [await ward.admit(), ward.as('nurse')];
   await nurse.record(patient, 'care-task', task('Turn', 120));
-  await nurse.record(patient, 'task-outcome', outcome(await nurse.record(patient, 'care-task', task('Walk'))));
+  await nurse.record(
+    patient,
+    'task-outcome',
+    outcome(await nurse.record(patient, 'care-task', task('Walk'))),
+  );
   ward.clock.advanceMinutes(5 * 24 * 60);
   expect(openTasks(await nurse.chart(patient), ward.clock.now())).toMatchObject([{ title: 'Turn' }]);
 });

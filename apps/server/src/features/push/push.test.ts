@@ -27,7 +27,9 @@ test('pushes are off, with no address, until an administrator sets one', async (
   expect(await ward.db.selectFrom('pushes').selectAll().execute()).toEqual([]);
 });
 
-test('a set with several critical values is one push, which holds nothing about the patient', async ({ ward }) => {
+test('a set with several critical values is one push, which holds nothing about the patient', async ({
+  ward,
+}) => {
   const { gateway, chart, wait } = await withGateway(ward);
   await chart({ spo2: 70, heartRate: 160, respiratoryRate: 40 });
   await Promise.all([wait(0), wait(0)]);
@@ -112,15 +114,26 @@ test('a phone that the gateway no longer knows is forgotten', async ({ ward }) =
   expect(await status()).toMatchObject({ deviceCount: 1, lastFailure: null });
 });
 
-test('the setting is for administrators, version-checked, and never gives its credential back', async ({ ward }) => {
+test('the setting is for administrators, version-checked, and never gives its credential back', async ({
+  ward,
+}) => {
   const { status } = await withGateway(ward);
   const off = { address: null, credential: null, version: 1 };
-  const stored = [await status(), await ward.auditTrail(), await ward.db.selectFrom('pushGateways').selectAll().execute()];
+  const stored = [
+    await status(),
+    await ward.auditTrail(),
+    await ward.db.selectFrom('pushGateways').selectAll().execute(),
+  ];
   expect(JSON.stringify(stored)).not.toContain(GATEWAY_CREDENTIAL);
   await expect(ward.as('charge').call(setPushGateway, off)).rejects.toMatchObject({ status: 403 });
-  await expect(ward.as('admin').call(setPushGateway, { ...off, version: 0 })).rejects.toMatchObject({ status: 409 });
+  await expect(ward.as('admin').call(setPushGateway, { ...off, version: 0 })).rejects.toMatchObject({
+    status: 409,
+  });
   for (const address of ['push.test', 'http://push.test/send', 'https://user:secret@push.test/send']) {
     await expect(ward.as('admin').call(setPushGateway, { ...off, address })).rejects.toThrow(/https:\/\//);
   }
-  expect(await ward.as('admin').call(setPushGateway, off)).toMatchObject({ address: null, hasCredential: false });
+  expect(await ward.as('admin').call(setPushGateway, off)).toMatchObject({
+    address: null,
+    hasCredential: false,
+  });
 });
