@@ -34,7 +34,9 @@ export function fhirHandlers(base: string, behaviour: Behaviour, repository: Rep
   const includedMedications = async ({ entry = [] }: Bundle) => {
     const named = entry.map(({ resource }) => (resource as MedicationRequest).medicationReference?.reference);
     const found = await Promise.all(
-      [...new Set(named)].flatMap((path) => (path?.startsWith('Medication/') ? route('GET', path) : [])),
+      [...new Set(named)].flatMap((path) =>
+        typeof path === 'string' && path.startsWith('Medication/') ? route('GET', path) : [],
+      ),
     );
     return found.flatMap(({ status, resource }) =>
       status === 200 ? { resource, search: { mode: 'include' as const } } : [],

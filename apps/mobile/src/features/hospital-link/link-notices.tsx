@@ -3,12 +3,15 @@ import { minutesBetween } from '@bedside/clinical/time';
 import type { UnitLink } from '@bedside/contract/hospital-link';
 import Unplug from 'lucide-react-native/icons/unplug';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useOpen } from '../../shell/routes';
+import { useNow } from '../../shell/runtime-context';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { LinkCard } from '../../ui/card';
 import { useTimes } from '../../ui/format';
+import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { space } from '../../ui/theme';
 import { DeclareDowntime, EndDowntime } from './downtime-buttons';
 import { t } from './strings';
 import { useUnitLinks } from './use-link';
@@ -18,7 +21,7 @@ const GRACE_MINUTES = 1;
 
 function OutageNotice({ unit, titled }: { unit: UnitLink; titled: (title: string) => string }): ReactNode {
   const role = useWorkingSet().me.role === 'charge' ? 'charge' : 'nurse';
-  const { now, when } = useTimes();
+  const { when } = useTimes();
   const { downSince, downtimeSince } = unit;
   const ending = role === 'charge' && <EndDowntime unit={unit} />;
 
@@ -41,7 +44,7 @@ function OutageNotice({ unit, titled }: { unit: UnitLink; titled: (title: string
       </Notice>
     );
   }
-  if (!downSince || minutesBetween(downSince, now) < GRACE_MINUTES) return null;
+  if (!downSince) return null;
   return (
     <Notice
       tone="caution"
@@ -57,12 +60,15 @@ function OutageNotice({ unit, titled }: { unit: UnitLink; titled: (title: string
 export function LinkNotices(): ReactNode {
   const units = useUnitLinks();
   const open = useOpen();
+  const now = useNow();
   return units.map((unit) => {
-    const { unitId, name, addsByBand } = unit;
+    const { unitId, name, downSince, downtimeSince, addsByBand } = unit;
+    const hasNews = downtimeSince !== null || minutesBetween(downSince ?? now, now) >= GRACE_MINUTES;
+    if (!hasNews && !addsByBand) return null;
     const titled = (title: string): string => (units.length > 1 ? t('onUnit', { unit: name, title }) : title);
     return (
-      <Fragment key={unitId}>
-        <OutageNotice unit={unit} titled={titled} />
+      <Stack key={unitId} gap="s" style={{ paddingBottom: space.s }}>
+        {hasNews && <OutageNotice unit={unit} titled={titled} />}
         {addsByBand && (
           <LinkCard
             icon={UserPlus}
@@ -70,7 +76,7 @@ export function LinkNotices(): ReactNode {
             onPress={() => open({ name: 'AddPatientByBand', params: { unitId } })}
           />
         )}
-      </Fragment>
+      </Stack>
     );
   });
 }

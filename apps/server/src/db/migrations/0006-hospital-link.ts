@@ -29,7 +29,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (facility_id, external_id)
     );
     create index on hospital_reads (due_at);
-    create index on hospital_reads (facility_id) where is_outage;
 
     create index on stays (external_id) where discharged_at is null;
 

@@ -2,6 +2,7 @@ import type { Id } from '@bedside/clinical/fields';
 import type { Instant } from '@bedside/clinical/time';
 import { WORKING_SET } from '@bedside/contract/feed';
 import { LINK_FOR_UNITS, type UnitLink } from '@bedside/contract/hospital-link';
+import { sql } from 'kysely';
 import type { CallerContext } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
 import { hintChart } from '../../feed/audiences.ts';
@@ -11,7 +12,7 @@ import { audit } from '../audit/audit.ts';
 import { listAdmitted } from '../patients/queries.ts';
 import { findLink } from './settings.ts';
 
-/** The link is down for a unit while the hospital fails its polls, or any of the unit's patients' reads. */
+/** The link is down for a unit while the hospital fails its polls, or the reads of most of its patients. */
 export async function unitLinks(ctx: CallerContext, unitIds: Id[]): Promise<UnitLink[]> {
   const facilityId = ctx.caller.facility.id;
   const link = await findLink(ctx, facilityId);
@@ -24,12 +25,12 @@ export async function unitLinks(ctx: CallerContext, unitIds: Id[]): Promise<Unit
         .selectFrom('hospitalReads as reads')
         .innerJoin('patients', 'patients.externalId', 'reads.externalId')
         .innerJoin('stays', 'stays.id', 'patients.stayId')
-        .select((read) => read.fn.min('failingSince').as('since'))
+        .select((read) => read.fn.min('failingSince').filterWhere('isOutage', '=', true).as('since'))
         .where('reads.facilityId', '=', facilityId)
         .where('patients.facilityId', '=', facilityId)
-        .where((read) => read.ref('isOutage'))
         .where('dischargedAt', 'is', null)
         .whereRef('stays.unitId', '=', 'units.id')
+        .having(sql<boolean>`avg(is_outage::int) > 0.5`)
         .as('failingSince'),
     )
     .where('id', '=', anyOf(unitIds))

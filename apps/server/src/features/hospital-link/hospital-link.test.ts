@@ -7,6 +7,7 @@ import {
   getUnitLinks,
   offerSchema,
   removeLink,
+  retryLinkFailure,
   saveLink,
   testLink,
 } from '@bedside/contract/hospital-link';
@@ -182,3 +183,19 @@ test.for(['full', 'epic-like', 'oracle-like'])(
     ]);
   },
 );
+
+test('one patient who cannot be read is a failure in Admin, and not an outage', async ({ ward }) => {
+  const hospital = await linkHospital(ward);
+  const [{ patient }] = [await hospital.admit(), await hospital.admit()];
+  const mend = hospital.fail(new RegExp(`Patient/${patient.externalId}`), faults.status(500));
+  await hospital.sync();
+  expect((await ward.as('nurse').call(getUnitLinks, {})).units).toMatchObject([{ downSince: null }]);
+  const { failures } = await statusOf(ward);
+  expect(failures).toMatchObject([{ kind: null, count: 1, cause: { code: 'hospital-error' } }]);
+  expect(JSON.stringify(failures)).not.toContain(patient.externalId);
+
+  mend();
+  await ward.as('admin').call(retryLinkFailure, { kind: null, code: 'hospital-error' });
+  await hospital.sweep();
+  expect((await statusOf(ward)).failures).toEqual([]);
+});

@@ -127,7 +127,7 @@ export class FhirClient {
       const from = new URL(isPrivate ? type : request.url, this.session.base);
       request = { method: 'GET', url: new URL(next.url, from).href, what };
     }
-    throw incomplete('too-many', `The hospital gave more results for ${what} than Bedside reads.`);
+    throw new HospitalFailure('too-many', `The hospital gave more results for ${what} than Bedside reads.`);
   }
 
   /** Gives the new id, where the reply's body or Location holds one. */

@@ -78,6 +78,7 @@ export async function noticeChanges(
 
   const look = async (type: (typeof WATCHED)[number], patient?: string): Promise<string[]> => {
     const search = fhir.search(type, { patient, _lastUpdated }, { mayShift: true });
+    // Changes that are refused, or too many to list, are left to the complete reads.
     const changed = (await search.catch(unlessRefused)) ?? [];
     const news = changed.filter(
       (resource) => !seenBefore.has(versionKey(resource)) && !ourRecordIdOf(resource),
