@@ -20,7 +20,7 @@ const doubts = {
   'odd-range': 'The dose could be a range or the strengths of a combination.',
   'per-area': 'The dose is by body surface area, and has to be worked out.',
   'daily-total': 'The dose is a total for the day, not the amount to give each time.',
-  'doses-differ': 'The order gives more than one dose.',
+  'doses-differ': 'The order gives doses or rates that do not agree.',
   'no-rate': 'The infusion has no rate.',
   'rate-without-amount': 'The order gives a rate and a schedule, but no amount to give each time.',
   'unread-limit': 'The order sets a limit that cannot be checked as it is written.',
@@ -39,11 +39,13 @@ export type Doubt = keyof typeof doubts;
 
 /** Thrown wherever going on would mean guessing. The order then waits for a charge nurse. */
 export class Uncertain extends Error {
+  readonly doubt: Doubt;
   readonly review: Cause;
 
   constructor(code: Doubt, quoted?: string) {
     super(code);
     const message = quoted ? doubts[code].replace(/\.$/, () => `: “${quoted}”.`) : doubts[code];
+    this.doubt = code;
     this.review = { code, message };
   }
 }

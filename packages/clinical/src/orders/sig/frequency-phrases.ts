@@ -95,8 +95,8 @@ export const frequencyPhrases: Phrase[] = [
   phrase(/once|1[ -]?time|onetime|1 ?x ?(?:only)?|(?:as a )?single dose/, { count: 1 }),
   phrase(/stat|now|immediately/, { hasFirstDoseAtStart: true }),
   phrase(/cont(?:inuous(?:ly)?)?(?: inf(?:usion)?)?|titrated?(?: to(?: [a-z]+)?)?/, { isContinuous: true }),
-  phrase(/on[ -]?call(?: to [a-z]+)?/, { isAsNeeded: true, indication: 'on call' }),
-  phrase(/pre[ -]?(?:op|procedure)/, { isAsNeeded: true, count: 1, indication: 'before the procedure' }),
+  phrase(/on[ -]?call(?: to [a-z]+)?/, { isOnCall: true, indication: 'on call' }),
+  phrase(/(pre|intra|post)[ -]?(op|proc)(?:edure)?/, (when, what) => ({ occasion: `${when}-${what === 'op' ? what : 'procedure'}` })),
 
   phrase(/(\d{1,2})(?::(\d{2}))? ?(am|pm)/, atTime),
   phrase(/(\d{1,2}):(\d{2})/, atTime),
@@ -105,10 +105,10 @@ export const frequencyPhrases: Phrase[] = [
   at(`${AROUND}?lunch`, 'lunch'),
   at(`${AROUND}?(?:dinner|supper|(?:the )?evening meal)`, 'dinner'),
   at(`${AROUND}?(?:each |every )?meals?|q?[ap]c|w[cm]`, 'meals'),
-  at(`${EACH}?(?:morning|am)|mane`, 'morning'),
+  at(`${EACH}?morning|${EACH}am|mane`, 'morning'),
   at(`${EACH}?(?:noon|midday)`, 'noon'),
   at(`${EACH}?afternoon`, 'afternoon'),
-  at(`${EACH}?(?:evening|pm)`, 'evening'),
+  at(`${EACH}?evening|${EACH}pm`, 'evening'),
   at(`${EACH}?(?:bedtime|night|hs)|before (?:bed(?:time)?|sleep)|nightly|nocte`, 'bedtime'),
   phrase(/mwf/, { weekdays: [1, 3, 5] }),
   ...WEEKDAYS.map((day, index) =>

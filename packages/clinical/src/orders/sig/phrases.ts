@@ -21,7 +21,7 @@ const READ = ',';
 export function phrase(pattern: RegExp | string, meaning: Statement | Meaning = {}): Phrase {
   const source = typeof pattern === 'string' ? pattern : pattern.source;
   return {
-    pattern: new RegExp(`(?<![a-z\\d]|\\d[.,:])(?:${source})(?![a-z\\d]|[.:]\\d)`, 'g'),
+    pattern: new RegExp(`(?<![a-z\\d]|\\d[.,:/])(?:${source})(?![a-z\\d]|[.:]\\d)`, 'g'),
     meaning: typeof meaning === 'function' ? meaning : () => meaning,
   };
 }

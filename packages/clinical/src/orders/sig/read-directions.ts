@@ -92,10 +92,12 @@ export interface Directions {
 const PACK =
   /(?<![a-z])(vial|bag|syringe|syr|bottle|amp(ule)?|premix|cup|udcup|tube|kit|jar|cassette|diskus|inhaler|urojet)\b|\d ?(mg|mcg|g|gm|meq|units?|ml|%)\W*(\d[\d.]* ?)?[a-z. ]*(tab|cap|supp|patch|packet|neb|ointment|spray|ml\b)/;
 
+const DIRECTS = /\b(tab(let)?s|cap(sule)?s|po|by mouth|orally)\b|\b(iv|im)$/;
+
 /** Some hospitals put the product where the directions belong: "325 mg Tablet". */
 export function describesPack(text: string): boolean {
   const words = normalise(text);
-  if (words.length > 100 || COMMAND.test(words) || !PACK.test(words)) return false;
+  if (words.length > 100 || COMMAND.test(words) || DIRECTS.test(words) || !PACK.test(words)) return false;
   return !statesFrequency(readSentence(words, '').sig);
 }
 

@@ -5,6 +5,8 @@ import { normalise, phrase, type Reading, readPhrases } from './phrases.ts';
 const fieldPhrases = [
   phrase(/q ?(2|3|4|6|8|12|24|48|72)/, (hours) => ({ everyMinutes: Number(hours) * 60 })),
   phrase(/drip|gtt|infusion/, { isContinuous: true }),
+  phrase(/am/, { moments: ['morning'] }),
+  phrase(/pm/, { moments: ['evening'] }),
   phrase(/bed/, { moments: ['bedtime'] }),
   phrase(/wk/, { everyDays: 7 }),
   phrase(`${AS_NEEDED}|on ?dem(?:and)?`, { isAsNeeded: true }),
@@ -17,6 +19,7 @@ function separate(code: string): string {
   return code
     .replace(/\.(?!\d)/g, ' ')
     .replace(/\b(\d{2}):?(\d{2})\b,?/g, '$1:$2 ')
+    .replace(/\(\d{2}(?:[ ,-]\d{2})+\)/g, (hours) => hours.replace(/(\d{2})\W/g, '$1:00 '))
     .replace(/(?<=[a-z\d])prn\b|(?<=\bq\d{1,2}h|\b[btq]id)p\b/g, ' prn')
     .replace(/\b(rt?|re?sp)(?=q\d|[btq]id)/g, 'rt ')
     .replace(/\b([btq]id|daily|qam)(?=ac|pc|w[cm]|meal|hs)/g, '$1 ')

@@ -42,7 +42,7 @@ const shortSpellings: [Route, string][] = [
   ['intradermal', 'id'],
   ['epidural', 'ed'],
   ['inhaled', 'ih|nebu?|svn'],
-  ['nasal', '^in$|nas|nu'],
+  ['nasal', 'nas|nu'],
   ['ophthalmic', 'oph|eyes?'],
   ['otic', 'ears?'],
   ['topical', 'to?p'],

@@ -32,6 +32,10 @@ export interface Statement {
   weekdays?: number[];
   isContinuous?: true;
   isAsNeeded?: boolean;
+  /** It has no due time, but is given when someone calls for it. */
+  isOnCall?: true;
+  /** "pre-op" */
+  occasion?: string;
   indication?: string;
 
   count?: number;
@@ -86,7 +90,7 @@ export function statesRepeats(sig: Sig): boolean {
 }
 
 export function statesFrequency(sig: Sig): boolean {
-  return statesRepeats(sig) || sig.some((said) => said.count === 1 || said.isAsNeeded || said.isContinuous);
+  return statesRepeats(sig) || sig.some((said) => said.count === 1 || said.isAsNeeded || said.isOnCall || said.isContinuous);
 }
 
 export function statesDose(sig: Sig): boolean {

@@ -80,7 +80,11 @@ function onTheClock(sig: Sig, times: readonly ClockTime[] | undefined): Schedule
 }
 
 export function toSchedule(sig: Sig, ward: WardTimes): Schedule {
-  const [isAsNeeded, repeats] = [stated(sig, 'isAsNeeded'), statesRepeats(sig)];
+  const [repeats, occasion] = [statesRepeats(sig), stated(sig, 'occasion')];
+  const isOnCall = stated(sig, 'isOnCall') ?? (occasion !== undefined && stated(sig, 'count') === 1);
+  const isAsNeeded = stated(sig, 'isAsNeeded') || isOnCall;
+  // "Every 8 hours post-op" starts at a time that the order does not give.
+  if (occasion && !isAsNeeded) throw new Uncertain('unclear-dates');
   const hasOnlyRate = sig.some(({ rate }) => rate) && !repeats && stated(sig, 'count') === undefined;
   if (stated(sig, 'isContinuous') ?? (hasOnlyRate && !isAsNeeded)) {
     if (repeats) throw new Uncertain('frequencies-differ');
@@ -94,7 +98,7 @@ export function toSchedule(sig: Sig, ward: WardTimes): Schedule {
     if (stated(sig, 'weekdays')) throw new Uncertain('unread-limit');
     return {
       kind: 'as-needed',
-      indication: allStated(sig, 'indication')[0] ?? null,
+      indication: allStated(sig, 'indication')[0] ?? occasion ?? null,
       minIntervalMinutes: minutes ? Math.floor(minutes) : null,
       maxDosesPerDay: agreed(allStated(sig, 'maxDosesPerDay'), 'unread-limit') ?? null,
     };
