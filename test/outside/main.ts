@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import type { Check, Measure } from './check.ts';
 import { checkOrders } from './orders.ts';
+import { checkPacks } from './packs.ts';
 
-const checks = new Map<string, Check>([['orders', checkOrders]]);
+const checks = new Map<string, Check>([['orders', checkOrders], ['packs', checkPacks]]);
 
 function isMet({ count, of, target }: Measure): boolean {
   if (!target) return true;

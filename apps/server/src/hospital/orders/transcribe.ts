@@ -108,7 +108,7 @@ export function writeUnreadable({ dosageInstruction }: MedicationRequest, drugNa
 
 /** Codes that say more than a route and a time can hold: "IV push", "before meals", "while awake". */
 const SAYS_HOW =
-  /push|bolus|piggy|pb\b|ivp|neb|swish|swab|[gj].?tube|meal|breakfast|lunch|dinner|[ap]c(b|hs)?\b|w[acm]\b|awake/i;
+  /push|bolus|drip|infusion|flush|piggy|pb\b|ivp|neb|swish|swab|[gj].?tube|meal|breakfast|lunch|dinner|[ap]c(b|hs)?\b|w[acm]\b|awake/i;
 
 /** What the nurse must still read at the bedside. */
 export function writeInstructions(request: Request, sig: Sig, drugName: string): string | null {

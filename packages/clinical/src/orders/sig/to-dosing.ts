@@ -86,10 +86,11 @@ export function toDosing(sig: Sig, schedule: Schedule | null, routes: Route[], d
   if (rate && (schedule?.kind === 'continuous' || !dose)) {
     checkRange(rate);
     // A patch is named by what it releases in an hour.
-    if (routes.join() === 'transdermal' && schedule?.kind !== 'continuous')
+    if (drug.form === 'patch' || routes.includes('transdermal')) {
+      if (schedule?.kind === 'continuous') throw new Uncertain('no-frequency');
       return { kind: 'amount', ...rate };
+    }
     if (schedule && schedule.kind !== 'continuous') throw new Uncertain('rate-without-amount');
-    if (routes.includes('transdermal')) throw new Uncertain('no-frequency');
     return { kind: 'infusion', ...rate };
   }
   if (!dose) throw new Uncertain('no-dose');
