@@ -3,6 +3,7 @@ import {
   attempt,
   describesPack,
   hasUnrelatedDoses,
+  mayConcernTiming,
   type PlanSetting,
   readDirections,
   type Reading,
@@ -37,20 +38,27 @@ function confirmOnly(step: Step, { sig, unread }: Reading, setting: PlanSetting)
   const [without, withWords] = [harmless, sig].map((added) =>
     attempt(() => toPlan([{ ...step, sig: [...step.sig, ...added] }], setting)),
   );
-  if (without instanceof Uncertain && withWords instanceof Uncertain && without.doubt === withWords.doubt) {
-    return [...sig, { doubt: without.doubt }];
+  // Where the coded fields are in doubt for a reason of their own, that is the more useful one to give.
+  if (withWords instanceof Uncertain && !/^no-(dose|route|frequency)$/.test(withWords.doubt)) {
+    return [...sig, { doubt: withWords.doubt }];
   }
-  const isSettled =
-    withWords instanceof Uncertain ? !(without instanceof Uncertain) : isDeepStrictEqual(without, withWords);
-  return isSettled ? sig : [...sig, { doubt: 'unread-words', quoted: unread.slice(0, 12).join(' ') }];
+  const quoted = unread.join(' ');
+  const isConfirmed = !(without instanceof Uncertain) && isDeepStrictEqual(without, withWords);
+  return isConfirmed && !mayConcernTiming(quoted) ? sig : [...sig, { doubt: 'unread-words', quoted }];
 }
 
 function withWords(step: Step, words: Reading, remarks: Remarks, setting: PlanSetting): Step {
   const sig = [...step.sig, ...(words.unread.length > 0 ? confirmOnly(step, words, setting) : words.sig)];
   // A note such as "With meals" can refine an order, but cannot stand in for its dose or frequency.
-  if (statesDose(sig) && statesFrequency(sig)) sig.push(...remarks.details, ...remarks.hints);
-  if (!statesDose(step.sig) && (remarks.mentionsDoses || hasUnrelatedDoses(sig, setting.drug))) {
-    sig.push({ doubt: 'doses-differ' });
+  if (statesDose(sig) && statesFrequency(sig)) {
+    const hints = remarks.hints.map(({ dose, rate, perDay, perWeek, everyDays, everyMinutes }) =>
+      statesRepeats(sig) ? { dose, rate, perDay, perWeek, everyDays, everyMinutes } : { dose, rate },
+    );
+    sig.push(...remarks.details, ...hints);
+  }
+  if (!statesDose(step.sig)) {
+    if (remarks.mayChangeOrder) sig.push({ doubt: 'conditional' });
+    if (hasUnrelatedDoses(sig, setting.drug)) sig.push({ doubt: 'doses-differ' });
   }
   const runsAtRate = words.sig.some(({ rate }) => rate) && !statesFrequency(words.sig);
   if (runsAtRate && statesRepeats(step.sig) && step.sig.some(({ dose }) => dose)) {

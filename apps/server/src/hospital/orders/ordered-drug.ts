@@ -34,6 +34,9 @@ function withPack(
   return isSameDrug ? full : bare;
 }
 
+/** A pharmacy's stock entry may name only a container: "Send Vial". */
+const PACKAGING = /(?<![a-z])(send|empty|floor|stock|vial|bag|syringe|amp|bottle|soln?|solution|premix|ml)\b/gi;
+
 function find(resource: MedicationRequest, request: Request | undefined, setting: DrugSetting): OrderedDrug {
   const {
     medicationCodeableConcept: code,
@@ -49,7 +52,7 @@ function find(resource: MedicationRequest, request: Request | undefined, setting
   if (medication?.resourceType !== 'Medication')
     return { ...readMedication({}, sources), doubt: 'medication-missing' };
   const read = withPack(medication, request?.dosageInstruction?.[0]?.text, sources);
-  return read.name ? read : { ...read, doubt: 'no-drug' };
+  return /\p{L}/u.test(read.name.replace(PACKAGING, '')) ? read : { ...read, doubt: 'no-drug' };
 }
 
 /** What JSON writes for a NUL or half of a surrogate pair, neither of which PostgreSQL can store. */

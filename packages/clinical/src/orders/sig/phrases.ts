@@ -66,7 +66,7 @@ export function readPhrases(text: string, phrases: Phrase[]): Reading {
       return statement ? ` ${READ} ` : words;
     });
   }
-  return { sig: joinLists(sig), unread: rest.match(/[\p{L}\p{N}<>≤≥=%+]+/gu) ?? [] };
+  return { sig: joinLists(sig), unread: rest.match(/[\p{L}\p{N}<>≤≥=%+?]+/gu) ?? [] };
 }
 
 /** Within one text, "Monday" and "Friday" add up. Between two texts they would disagree. */

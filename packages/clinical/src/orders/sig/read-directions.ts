@@ -8,6 +8,14 @@ const VERBS = 'takes?|give|administer|inject|infuse|apply|insert|instill?|place|
 const CONDITIONS =
   'if|unless|except|when|not|alternat[a-z]+|(?:in|de)creas[a-z]+|reduce|taper[a-z]*|wean|double|skip|divided|cycle';
 
+const TIMING =
+  /\b((min(ute)?|h(ou)?r|day|night|w(ee)?k|weekend|month|year|time|dose|shift)s?|[a-z]*(week|month|year)ly|every|other|until|stop|start(ing)?|only|today|tomorrow|repeat|od)\b/;
+
+/** Whether words that were not read may bear on when a dose is given. */
+export function mayConcernTiming(words: string): boolean {
+  return TIMING.test(words);
+}
+
 const slidingScale = phrase(/(?:sliding|correction(?:al)?) scale|ssi/, { doubt: 'sliding-scale' });
 
 const sentencePhrases = [
@@ -22,12 +30,14 @@ const sentencePhrases = [
   ...routePhrases,
   phrase(`(?:${AS_NEEDED})(?:[ ,:]+(?:for )?([a-z][^,]*))?`, asNeededFor),
   phrase(CONDITIONS, { doubt: 'conditional' }),
-  phrase(/(?:with|after) food|with (?:a (?:full )?glass of )?water|on an empty stomach|while awake/),
+  phrase(/for ([a-z ]+)$/, (reason = '') => (mayConcernTiming(reason) ? null : { indication: reason.slice(0, 400) })),
+  phrase(/total(?=\))|(?:with|after) food|with (?:a (?:full )?glass of )?water|on an empty stomach|while awake/),
   phrase(`${VERBS}|to (?:the )?affected areas?|scheduled|slowly|an?|the|of|and|at|on|in|into|by|via|per`),
 ];
 
 function asNeededFor(indication?: string): Sig[number] {
-  return { isAsNeeded: true, indication: indication?.trim().slice(0, 500) };
+  if (indication && mayConcernTiming(indication)) return { doubt: 'unread-words', quoted: indication.trim() };
+  return { isAsNeeded: true, indication: indication?.trim().slice(0, 400) };
 }
 
 function readSentence(sentence: string, drugName: string): Reading {
@@ -55,16 +65,17 @@ export interface Remarks {
   details: Sig;
   /** From plain commands that were read in part. They may contradict the order, but add nothing to it. */
   hints: Sig;
-  mentionsDoses: boolean;
+  /** A sentence that was read only in part speaks of doses or of time. */
+  mayChangeOrder: boolean;
 }
 
 const COMMAND = new RegExp(`^(?:${VERBS})\\b`);
 const DAILY_LIMIT = new RegExp(`\\b(?:${LIMIT})\\b.{0,80}(?:\\bday\\b|daily|24 ?h)`);
-const CHANGE = /^(?:then|followed by|thereafter|taper|wean|(?:in|de)crease|reduce)\b|\bexcept\b/;
+const CHANGE = /^(?:then|followed by|thereafter|taper|wean|(?:in|de)crease|reduce|(?:stop|discontinue|start|begin) (?:after|on|in|tomorrow))\b|\b(?:except|days? only|only on)\b/;
 
 /** Reads what stands beside the directions: their later sentences, and notes. */
 export function readRemarks(texts: string[], drugName: string): Remarks {
-  const remarks: Remarks = { limits: [], details: [], hints: [], mentionsDoses: false };
+  const remarks: Remarks = { limits: [], details: [], hints: [], mayChangeOrder: false };
   for (const sentence of texts.flatMap(toSentences)) {
     const limits = readPhrases(sentence, [slidingScale, ...limitPhrases]).sig;
     const { sig, unread } = readSentence(sentence, drugName);
@@ -75,8 +86,9 @@ export function readRemarks(texts: string[], drugName: string): Remarks {
       remarks.limits.push({ doubt: 'conditional' });
     if (isPlain && unread.length === 0) remarks.details.push(...sig);
     else {
-      if (isPlain && COMMAND.test(sentence)) remarks.hints.push(...sig.filter((said) => statesDose([said])));
-      remarks.mentionsDoses ||= statesDose(sig);
+      const isDirection = isPlain && statesDose(sig) && (COMMAND.test(sentence) || /^\d/.test(sentence));
+      if (isDirection) remarks.hints.push(...sig);
+      remarks.mayChangeOrder ||= statesDose(sig) || statesFrequency(sig) || mayConcernTiming(unread.join(' '));
     }
   }
   return remarks;
