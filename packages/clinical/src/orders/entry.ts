@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { decimalSchema } from '../amounts/index.ts';
 import { noteSchema } from '../fields/index.ts';
 import type { Patient } from '../patients/index.ts';
-import { type Dosing, type MedOrder, orderContentSchema, phaseSchema, routeSchema } from './order.ts';
+import { type Dosing, type MedOrder, MOST_PHASES, orderContentSchema, phaseSchema, routeSchema } from './order.ts';
 
 /** The hospital is the one source of its patients' orders, except while it is down. */
 export function takesOrdersByHand({ externalId, downtimeSince, dischargedAt }: Patient): boolean {
@@ -51,7 +51,7 @@ export const enteredOrderSchema = orderContentSchema
   .pick({ drugName: true, ndcBarcode: true, maxPerDay: true, isStat: true, highAlert: true })
   .extend({
     routes: z.array(routeSchema).min(1, 'Choose a route').max(5, 'At most 5 routes'),
-    phases: z.array(enteredPhaseSchema).min(1).max(30),
+    phases: z.array(enteredPhaseSchema).min(1).max(MOST_PHASES),
     windowMinutes: z.int().min(5, 'At least 5 minutes').max(720, 'At most 720 minutes'),
     instructions: noteSchema.nullable(),
   });

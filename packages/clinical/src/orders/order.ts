@@ -114,6 +114,8 @@ const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
+export const MOST_PHASES = 30;
+
 /** An order as its source states it: the hospital link, or a charge nurse's form. */
 export const orderContentSchema = z.object({
   drugName: text(300),
@@ -126,7 +128,7 @@ export const orderContentSchema = z.object({
   /** The schedule in words: "Every 6 hours". */
   frequency: z.string().max(300),
   /** Empty for an order that waits for review. */
-  phases: z.array(phaseSchema).max(30),
+  phases: z.array(phaseSchema).max(MOST_PHASES),
   maxPerDay: amountSchema.nullable(),
   windowMinutes: z.int().positive(),
   status: z.enum(['active', 'on-hold', 'discontinued']),

@@ -50,7 +50,7 @@ describe('the hospital’s orders', () => {
   test('reading an order again changes nothing, even one with no date', async ({ ward }) => {
     const patient = await ward.admit();
     const first = await receive(ward, patient);
-    ward.clock.advance({ minutes: 90 });
+    ward.clock.advanceMinutes(90);
     expect(await receive(ward, patient)).toEqual(first);
     expect(await receive(ward, patient, { route: { text: 'NG' } })).toMatchObject({ id: first.id, version: 2, phases: first.phases });
   });
@@ -59,7 +59,7 @@ describe('the hospital’s orders', () => {
     const patient = await ward.admit();
     await receive(ward, patient);
     const held = await receive(ward, patient, {}, { status: 'on-hold' });
-    ward.clock.advance({ minutes: 90 });
+    ward.clock.advanceMinutes(90);
     const resumed = await receive(ward, patient);
     expect(resumed).toMatchObject({ inactiveSince: null, pauses: [{ from: held.changedAt, to: resumed.changedAt }] });
   });
@@ -85,7 +85,7 @@ describe('history', () => {
   test('an order can be read as of a version or an instant, but only through its own patient', async ({ ward }) => {
     const [patient, other] = [await ward.admit(), await ward.admit()];
     const order = await placeOrder(ward, patient);
-    ward.clock.advance({ minutes: 120 });
+    ward.clock.advanceMinutes(120);
     const stopped = await amendOrder(ward, patient, order, { status: 'discontinued' });
     await ward.run(async (ctx) => {
       expect(await orderAsOf(ctx, seen(order), addHours(NOW, 1))).toEqual(order);

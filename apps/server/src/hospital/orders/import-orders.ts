@@ -4,7 +4,7 @@ import type { Facility } from '@bedside/clinical/facility';
 import type { OrderContent } from '@bedside/clinical/orders';
 import type { Patient } from '@bedside/clinical/patients';
 import type { Medication, MedicationRequest, Reference } from '@medplum/fhirtypes';
-import { stringify } from 'safe-stable-stringify';
+import { configure } from 'safe-stable-stringify';
 import type { Context } from '../../context.ts';
 import { loadFormulary } from '../../features/formulary/queries.ts';
 import { saveProducts } from '../../features/formulary/store.ts';
@@ -24,6 +24,8 @@ export interface HospitalOrder {
   /** It is still active, but belongs to a stay that has ended. */
   isFromEarlierStay?: boolean;
 }
+
+const stringify = configure({ maximumDepth: 20 });
 
 /** Of what a prescriber decides. It leaves out our own reading, which changes as the facility teaches us. */
 function digestOf(request: MedicationRequest, { drugName, ndcBarcode }: OrderContent): string {

@@ -2,7 +2,7 @@ import { convert } from '../../amounts/index.ts';
 import type { Drug } from '../../drugs/index.ts';
 import type { Facility } from '../../facility/index.ts';
 import type { Instant } from '../../time/index.ts';
-import type { Draft, OrderContent, Phase, Route } from '../order.ts';
+import { type Draft, MOST_PHASES, type OrderContent, type Phase, type Route } from '../order.ts';
 import { clash, earlierEnd, endAfter, startAfter, withFirstDoseAtStart } from '../steps.ts';
 import { attempt, type Doubt, Uncertain } from './doubts.ts';
 import { agreed, allStated, type Sig, stated } from './sig.ts';
@@ -87,6 +87,7 @@ export function toPlan(steps: Step[], setting: PlanSetting): Plan {
   const whole = steps.flatMap(({ sig }) => sig);
   for (const { doubt, quoted } of whole) if (doubt) throw new Uncertain(doubt, quoted);
   if (steps.length === 0) throw new Uncertain('no-dose');
+  if (steps.length > MOST_PHASES) throw new Uncertain('unclear-steps');
   const routes = toRoutes(whole);
   const phases: Phase[] = [];
   let beside: Phase[] = [];
