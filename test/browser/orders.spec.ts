@@ -1,14 +1,24 @@
 import { expect, test } from '../support/browser-test.ts';
 import { placeOrder } from '../support/place-order.ts';
 
-test('a charge nurse completes a sliding scale, and its frequency is remembered', async ({ ward, openPhone }) => {
+test('a charge nurse completes a sliding scale, and its frequency is remembered', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   const phone = await openPhone('charge');
   await phone.openTab('More');
   await phone.tap('Orders to review');
   await expect(phone.text('No orders to review')).toBeVisible();
 
-  const draft = { dosing: null, schedule: null, startsAt: null, endsAt: null, count: null, unknown: { frequency: 'TID15AC' } };
+  const draft = {
+    dosing: null,
+    schedule: null,
+    startsAt: null,
+    endsAt: null,
+    count: null,
+    unknown: { frequency: 'TID15AC' },
+  };
   await placeOrder(ward, patient, {
     externalId: 'rx-1',
     drugName: 'insulin lispro',
@@ -33,7 +43,19 @@ test('a charge nurse completes a sliding scale, and its frequency is remembered'
 
   await expect(phone.text('No orders to review')).toBeVisible();
   expect((await ward.as('nurse').chart(patient)).orders).toMatchObject([
-    { review: null, phases: [{ dosing: { steps: [{ fromGlucose: 150, dose: '2' }, { fromGlucose: 200, dose: '4' }] } }] },
+    {
+      review: null,
+      phases: [
+        {
+          dosing: {
+            steps: [
+              { fromGlucose: 150, dose: '2' },
+              { fromGlucose: 200, dose: '4' },
+            ],
+          },
+        },
+      ],
+    },
   ]);
   await phone.tap('Remembered spellings');
   await expect(phone.text('Daily at 08:00, 12:00, 17:00')).toBeVisible();

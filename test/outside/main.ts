@@ -3,7 +3,10 @@ import type { Check, Measure } from './check.ts';
 import { checkOrders } from './orders.ts';
 import { checkPacks } from './packs.ts';
 
-const checks = new Map<string, Check>([['orders', checkOrders], ['packs', checkPacks]]);
+const checks = new Map<string, Check>([
+  ['orders', checkOrders],
+  ['packs', checkPacks],
+]);
 
 function isMet({ count, of, target }: Measure): boolean {
   if (!target) return true;

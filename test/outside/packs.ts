@@ -26,7 +26,8 @@ function toReplay(row: Record<string, string>) {
   const dose = phases[0]?.dosing;
   if (dose?.kind !== 'amount') return [];
   const [fewest = 0, most = fewest] = String(row.form_val_disp).split('-').map(Number.parseFloat);
-  const packs = (count: number) => Array.from({ length: Math.ceil(count) }, () => ({ drug, isOrderedProduct: true }));
+  const packs = (count: number) =>
+    Array.from({ length: Math.ceil(count) }, () => ({ drug, isOrderedProduct: true }));
   const tenfold = Number(dose.high) * 10;
   const overdose = addUpPacks(packs(most * 10), drug, dose);
   return {
@@ -51,9 +52,25 @@ export const checkPacks: Check = (folder) => {
       count: counted.length - failed.length,
       of: counted.length + rows.length - replays.length,
       target: { atLeast: 0.95 },
-      notes: [`${rows.length - replays.length} × waits for review`, ...commonest(failed.map(({ label, result }) => `${result}: ${label}`), 25)],
+      notes: [
+        `${rows.length - replays.length} × waits for review`,
+        ...commonest(
+          failed.map(({ label, result }) => `${result}: ${label}`),
+          25,
+        ),
+      ],
     },
-    { source, name: 'need a typed dose, and are counted apart', count: replays.length - counted.length, of: rows.length,
-      notes: commonest(replays.filter(({ result }) => result === 'unknown').map(({ row }) => `${row.drug} ${row.prod_strength}, in ${row.dose_unit_rx}`), 25) },
+    {
+      source,
+      name: 'need a typed dose, and are counted apart',
+      count: replays.length - counted.length,
+      of: rows.length,
+      notes: commonest(
+        replays
+          .filter(({ result }) => result === 'unknown')
+          .map(({ row }) => `${row.drug} ${row.prod_strength}, in ${row.dose_unit_rx}`),
+        25,
+      ),
+    },
   ];
 };

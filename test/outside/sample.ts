@@ -15,7 +15,9 @@ if (!folder || !seed) {
 }
 
 const shuffled = (await loadOrders(folder))
-  .flatMap(({ requests, ...rest }) => requests.map((request) => ({ ...rest, request, key: hash('sha1', `${seed} ${request.id}`) })))
+  .flatMap(({ requests, ...rest }) =>
+    requests.map((request) => ({ ...rest, request, key: hash('sha1', `${seed} ${request.id}`) })),
+  )
   .sort((a, b) => a.key.localeCompare(b.key));
 
 let printed = 0;
@@ -25,7 +27,11 @@ for (const { source, request, findMedication } of shuffled) {
   const { originalText, drug, phases, routes, frequency, instructions } = reading.content;
   const from = String(phases[0]?.startsAt);
   const zone = zoneAround(newYork.name, from);
-  const doses = scheduledDoses({ phases, firstSeenAt: from, pauses: [] }, { from, to: addHours(from, 24) }, zone);
+  const doses = scheduledDoses(
+    { phases, firstSeenAt: from, pauses: [] },
+    { from, to: addHours(from, 24) },
+    zone,
+  );
   const parts = [
     drug.ingredients.map(({ name }) => name).join('+'),
     phases.map(({ dosing }) => writeDosing(dosing)).join(', '),

@@ -3,7 +3,15 @@ import { z } from 'zod';
 import { decimalSchema } from '../amounts/index.ts';
 import { noteSchema } from '../fields/index.ts';
 import type { Patient } from '../patients/index.ts';
-import { type Dosing, type MedOrder, MOST_PHASES, orderContentSchema, phaseSchema, routeSchema } from './order.ts';
+import {
+  type Dosing,
+  type MedOrder,
+  MOST_PHASES,
+  orderContentSchema,
+  phaseSchema,
+  routeSchema,
+  type Schedule,
+} from './order.ts';
 
 /** The hospital is the one source of its patients' orders, except while it is down. */
 export function takesOrdersByHand({ externalId, downtimeSince, dischargedAt }: Patient): boolean {
@@ -56,3 +64,10 @@ export const enteredOrderSchema = orderContentSchema
     instructions: noteSchema.nullable(),
   });
 export type EnteredOrder = z.infer<typeof enteredOrderSchema>;
+
+/** What the order's frequency means, leaving aside a STAT first dose. Undefined for an order with several steps. */
+export function soleSchedule({ phases, isStat }: EnteredOrder): Schedule | undefined {
+  const steps =
+    isStat && phases.length === 2 && phases[0]?.schedule.kind === 'once' ? phases.slice(1) : phases;
+  return steps.length === 1 ? steps[0]?.schedule : undefined;
+}

@@ -8,6 +8,7 @@ import { Bound } from '../../ui/form';
 import { Row } from '../../ui/layout';
 import { ReasonField } from '../../ui/reason-field';
 import { TextField } from '../../ui/text-field';
+import { Folded } from './folded';
 import type { OrderControl } from './order-values';
 import { emptyRow, type StepValues } from './step-values';
 import { t } from './strings';
@@ -72,7 +73,9 @@ export function DosingFields({ control, step }: StepProps): ReactNode {
   };
   return (
     <>
-      <ChoiceField label={t('kind')} options={kinds} value={kind} onChange={choose} />
+      <Folded label={t('kind')} answer={t(`kind.${kind}`)}>
+        <ChoiceField label={t('kind')} options={kinds} value={kind} onChange={choose} />
+      </Folded>
       {kind === 'sliding-scale' ? (
         <ScaleFields control={control} step={step} />
       ) : (
@@ -87,13 +90,15 @@ export function DosingFields({ control, step }: StepProps): ReactNode {
           </Row>
           <Bound control={control} name={`${step}.unit`}>
             {(field) => (
-              <ReasonField
-                key={kind}
-                {...field}
-                label={t('unit')}
-                otherLabel={t('otherUnit')}
-                reasons={usualUnits[kind]}
-              />
+              <Folded label={t('unit')} answer={field.value} error={field.error}>
+                <ReasonField
+                  key={kind}
+                  {...field}
+                  label={t('unit')}
+                  otherLabel={t('otherUnit')}
+                  reasons={usualUnits[kind]}
+                />
+              </Folded>
             )}
           </Bound>
         </>

@@ -6,6 +6,7 @@ import { NewOrderScreen } from './new-order-screen';
 import { OrderReviewsScreen } from './order-reviews-screen';
 import { PatientOrdersScreen } from './patient-orders-screen';
 import { ReviewOrderScreen } from './review-order-screen';
+import { ReviewsNotice } from './reviews-notice';
 import { SpellingsScreen } from './spellings-screen';
 import { t } from './strings';
 
@@ -27,6 +28,7 @@ export const orders: AppFeature = {
     PatientOrders: PatientOrdersScreen,
     NewOrder: NewOrderScreen,
   },
+  HomeNotice: ReviewsNotice,
   menu: [
     { label: t('reviews'), icon: ClipboardPen, roles: ['charge'], destination: { name: 'OrderReviews' } },
   ],

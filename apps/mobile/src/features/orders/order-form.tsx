@@ -8,13 +8,16 @@ import { useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
 import { Bound, LeaveGuard } from '../../ui/form';
 import { Body, Footer } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { useFormulary } from '../formulary/use-formulary';
 import { DrugFields } from './drug-fields';
+import { Folded } from './folded';
 import { DetailFields, RouteField, StepsFields } from './order-fields';
 import { emptyOrder, orderResolver, reviewValues } from './order-values';
 import { ReadBackSheet, type SaveOrder } from './read-back-sheet';
 import { t } from './strings';
+import { writeRoutes } from './wording';
 
 interface OrderFormProps {
   chart: Chart;
@@ -56,13 +59,22 @@ export function OrderForm({
         {children}
         {namesDrug && <DrugFields control={control} />}
         <Bound control={control} name="routes">
-          {(field) => <RouteField {...field} label={t('routes')} />}
+          {(field) => (
+            <Folded label={t('routes')} answer={writeRoutes(field.value)}>
+              <RouteField {...field} label={t('routes')} />
+            </Folded>
+          )}
         </Bound>
         <StepsFields control={control} />
         <DetailFields control={control} isHighAlert={isHighAlert({ ...drug, routes }, terms)} />
       </Body>
       <Footer>
-        <Button label={t('check')} onPress={handleSubmit(setChecked, () => toast.warning(t('incomplete')))} />
+        {Object.keys(formState.errors).length > 0 && (
+          <Text variant="label" color="stop" center>
+            {t('incomplete')}
+          </Text>
+        )}
+        <Button label={t('check')} onPress={handleSubmit((order) => setChecked(order))} />
       </Footer>
       {checked && (
         <ReadBackSheet

@@ -9,7 +9,7 @@ import { Card } from '../../ui/card';
 import { useTimes } from '../../ui/format';
 import { Row } from '../../ui/layout';
 import { Pill } from '../../ui/pill';
-import { Footer, Header, List, Screen } from '../../ui/screen';
+import { Body, Footer, Header, Screen } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { t } from './strings';
@@ -47,15 +47,14 @@ export function OrderReviewsScreen({ route }: ScreenProps<'OrderReviews'>): Reac
       />
       <Loaded query={query}>
         {(orders) => (
-          <List
-            data={orders}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <WaitingOrder order={item} />}
-            onRefresh={query.refresh}
-            ListEmptyComponent={
+          <Body onRefresh={query.refresh}>
+            {orders.length === 0 && (
               <EmptyState icon={ClipboardCheck} title={t('noReviews')} message={t('noReviewsHelp')} />
-            }
-          />
+            )}
+            {orders.map((order) => (
+              <WaitingOrder key={order.id} order={order} />
+            ))}
+          </Body>
         )}
       </Loaded>
       <Footer>

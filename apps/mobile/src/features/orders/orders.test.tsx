@@ -10,7 +10,8 @@ const type = (label: string, text: string) => fireEvent.changeText(screen.getByL
 
 async function openOrders(chart = aChart()) {
   const app = await openApp({ role: 'charge', charts: [chart] });
-  for (const button of [new RegExp(chart.patient.name), 'More for this patient', 'Medication orders']) await tap(button);
+  for (const button of [new RegExp(chart.patient.name), 'More for this patient', 'Medication orders'])
+    await tap(button);
   return app;
 }
 
@@ -53,20 +54,32 @@ test('the read-back warns of an allergy, and a failed save is sent again as the 
 test.each([
   [null, false],
   [NOW, true],
-])('with downtime since %s, a hospital patient takes orders by hand: %s', async (downtimeSince, isOffered) => {
-  await openOrders(aChart(aPatient({ externalId: 'p-1', downtimeSince })));
-  await screen.findByText('No medication orders');
-  expect(screen.queryByRole('button', { name: 'New order' }) !== null).toBe(isOffered);
-});
+])(
+  'with downtime since %s, a hospital patient takes orders by hand: %s',
+  async (downtimeSince, isOffered) => {
+    await openOrders(aChart(aPatient({ externalId: 'p-1', downtimeSince })));
+    await screen.findByText('No medication orders');
+    expect(screen.queryByRole('button', { name: 'New order' }) !== null).toBe(isOffered);
+  },
+);
 
 test('a review starts from what was read, asks for the rest, and remembers only if told to', async () => {
   const patient = aPatient();
   const dosing = { kind: 'amount', low: '12.5', high: '25', unit: 'mg' } as const;
-  const draft = { dosing, schedule: null, startsAt: NOW, endsAt: null, count: null, unknown: { frequency: 'H8' } };
+  const draft = {
+    dosing,
+    schedule: null,
+    startsAt: NOW,
+    endsAt: null,
+    count: null,
+    unknown: { frequency: 'H8' },
+  };
   const review = { code: 'unknown-frequency', message: 'The frequency is not known.', draft };
   const sent = [];
   reply(completeOrder, (input) => sent.push(input) && {});
-  await openOrders(aChart(patient, { orders: [anOrder({ patientId: patient.id, externalId: 'rx-1', review })] }));
+  await openOrders(
+    aChart(patient, { orders: [anOrder({ patientId: patient.id, externalId: 'rx-1', review })] }),
+  );
   for (const button of [/^Review /, 'Check order']) await tap(button);
   expect(await screen.findByText('Choose how often')).toBeOnTheScreen();
   await choose('Every…');

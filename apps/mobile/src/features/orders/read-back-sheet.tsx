@@ -3,6 +3,7 @@ import {
   type Draft,
   type EnteredOrder,
   scheduledDoses,
+  soleSchedule,
   type Spelling,
   spellingKindSchema,
 } from '@bedside/clinical/orders';
@@ -83,7 +84,7 @@ function Warnings({ chart, order, drug }: Pick<ReadBackProps, 'chart' | 'order' 
 /** Says the order back before it is saved, as a nurse does with one taken by phone. */
 export function ReadBackSheet({ chart, order, drug, unknown, onSave, onClose }: ReadBackProps): ReactNode {
   const teachable = spellingKindSchema.options.filter(
-    (kind) => unknown[kind] && (kind === 'route' || order.phases.length === 1),
+    (kind) => unknown[kind] && (kind === 'route' || soleSchedule(order)),
   );
   const [remember, setRemember] = useState(teachable);
   return (

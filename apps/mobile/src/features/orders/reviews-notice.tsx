@@ -11,7 +11,11 @@ export function ReviewsNotice(): ReactNode {
   const open = useOpen();
   if (orders.length === 0) return null;
   return (
-    <LinkCard icon={ClipboardPen} title={t('toReview', { count: orders.length })} onPress={() => open({ name: 'OrderReviews' })}>
+    <LinkCard
+      icon={ClipboardPen}
+      title={t('toReview', { count: orders.length })}
+      onPress={() => open({ name: 'OrderReviews' })}
+    >
       {orders.some(({ isStat }) => isStat) && <Pill solid tone="urgent" label={t('stat')} />}
     </LinkCard>
   );

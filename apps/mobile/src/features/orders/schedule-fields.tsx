@@ -7,6 +7,7 @@ import { Bound } from '../../ui/form';
 import { Row } from '../../ui/layout';
 import { TextField } from '../../ui/text-field';
 import type { StepProps } from './dosing-fields';
+import { Folded } from './folded';
 import { wardSchedules } from './step-values';
 import { t } from './strings';
 
@@ -78,7 +79,15 @@ export function ScheduleFields({ control, step }: StepProps): ReactNode {
     <>
       {schedule !== 'continuous' && (
         <Bound control={control} name={`${step}.schedule`}>
-          {(field) => <ChoiceField {...field} label={t('schedule')} hint={hint} options={schedules} />}
+          {(field) => (
+            <Folded
+              label={t('schedule')}
+              answer={schedule ? t(`schedule.${schedule}`) : ''}
+              error={field.error}
+            >
+              <ChoiceField {...field} label={t('schedule')} hint={hint} options={schedules} />
+            </Folded>
+          )}
         </Bound>
       )}
       {schedule === 'interval' && <IntervalFields control={control} step={step} label={t('every')} />}

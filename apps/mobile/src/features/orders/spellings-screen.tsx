@@ -7,7 +7,7 @@ import { useQuery } from '../../sync/use-query';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row, Stack } from '../../ui/layout';
-import { Header, List, Screen } from '../../ui/screen';
+import { Body, Header, Screen } from '../../ui/screen';
 import { Question } from '../../ui/sheet';
 import { EmptyState, Loaded } from '../../ui/states';
 import { Text } from '../../ui/text';
@@ -50,15 +50,18 @@ export function SpellingsScreen(): ReactNode {
       <Header title={t('spellings')} />
       <Loaded query={query}>
         {({ spellings }) => (
-          <List
-            data={spellings}
-            keyExtractor={({ kind, spelling }) => kind + spelling}
-            renderItem={({ item }) => <SpellingCard taught={item} onForget={() => setChosen(item)} />}
-            onRefresh={query.refresh}
-            ListEmptyComponent={
+          <Body onRefresh={query.refresh}>
+            {spellings.length === 0 && (
               <EmptyState icon={SpellCheck} title={t('noSpellings')} message={t('noSpellingsHelp')} />
-            }
-          />
+            )}
+            {spellings.map((taught) => (
+              <SpellingCard
+                key={taught.kind + taught.spelling}
+                taught={taught}
+                onForget={() => setChosen(taught)}
+              />
+            ))}
+          </Body>
         )}
       </Loaded>
       {chosen && (

@@ -24,7 +24,10 @@ const bundle = {
   resourceType: 'Bundle',
   entry: [
     { fullUrl: 'urn:uuid:rosa', resource: { resourceType: 'Patient', id: '1' } },
-    { fullUrl: 'urn:uuid:drug', resource: { resourceType: 'Medication', code: { text: 'Amoxicillin 250 mg capsule' } } },
+    {
+      fullUrl: 'urn:uuid:drug',
+      resource: { resourceType: 'Medication', code: { text: 'Amoxicillin 250 mg capsule' } },
+    },
     { resource: aRequest('a', 'urn:uuid:rosa', '250-500 mg PO daily at 14:00') },
   ],
 };
@@ -64,7 +67,9 @@ test('preview --json gives one object for each request, with no database', async
 
 test('preview prints a table in facility time', async () => {
   const { stdout } = await preview();
-  expect(stdout).toMatch(/^a +ready +Amoxicillin 250 mg capsule +250 to 500 mg +oral +03-13 14:00, 03-14 14:00 +stop$/m);
+  expect(stdout).toMatch(
+    /^a +ready +Amoxicillin 250 mg capsule +250 to 500 mg +oral +03-13 14:00, 03-14 14:00 +stop$/m,
+  );
   expect(stdout).toContain('1 ready, 1 for review, 1 skipped');
 });
 

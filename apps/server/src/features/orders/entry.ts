@@ -5,6 +5,7 @@ import {
   lacksDrug,
   type MedOrder,
   type OrderContent,
+  soleSchedule,
   takesOrdersByHand,
   writeDosing,
   writeFrequency,
@@ -139,10 +140,8 @@ export async function complete(
     await rememberSpelling(ctx, { kind: 'route', spelling: route, meaning: entered.routes });
   }
   if (frequency && remember.includes('frequency')) {
-    const [phase, ...others] = entered.phases;
-    if (!phase || others.length > 0)
-      throw new Problem('invalid', 'A frequency cannot be remembered from several steps.');
-    const { schedule } = phase;
+    const schedule = soleSchedule(entered);
+    if (!schedule) throw new Problem('invalid', 'A frequency cannot be remembered from several steps.');
     // The indication is this patient's own.
     const meaning = schedule.kind === 'as-needed' ? { ...schedule, indication: null } : schedule;
     await rememberSpelling(ctx, { kind: 'frequency', spelling: frequency, meaning });
@@ -155,8 +154,10 @@ export async function reopen(ctx: CallerContext, seen: SeenOrder): Promise<Recor
   const [phase, ...others] = order.phases;
   if (order.externalId === null) throw new Problem('refused', 'Stop this order, and enter it again.');
   if (!phase) throw new Problem('conflict', 'This order already waits for review.');
-  const draft = others.length === 0 ? { draft: { ...phase, unknown: {} } } : {};
-  const review = { code: 'reopened', message: 'A charge nurse sent this order back to review.', ...draft };
+  // The start is always kept, so that doses already given keep their instants.
+  const blank = { dosing: null, schedule: null, startsAt: phase.startsAt, endsAt: null, count: null };
+  const draft = { ...(others.length === 0 ? phase : blank), unknown: {} };
+  const review = { code: 'reopened', message: 'A charge nurse sent this order back to review.', draft };
   await auditOrder(
     ctx,
     'order-reopened',

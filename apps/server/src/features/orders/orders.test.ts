@@ -32,17 +32,31 @@ const seen = ({ patientId, id, version }: MedOrder) => ({ patientId, orderId: id
 const stored = (ward: Ward, patient: Patient) => ward.run((ctx) => ordersOf(ctx, [patient]));
 const unknownSpellings: Dosage = { route: { text: 'GULLET' }, timing: { code: { text: 'QDAYDIG' } } };
 
-async function receive(ward: Ward, patient: Patient, dosage: Dosage = {}, changes: Partial<MedicationRequest> = {}) {
+async function receive(
+  ward: Ward,
+  patient: Patient,
+  dosage: Dosage = {},
+  changes: Partial<MedicationRequest> = {},
+) {
   const request = {
     ...({ resourceType: 'MedicationRequest', status: 'active', intent: 'order', subject: {} } as const),
     medicationCodeableConcept: { text: 'digoxin 125 mcg tablet' },
     dosageInstruction: [
-      { route: { text: 'PO' }, timing: { code: { text: 'Q6H' } }, doseAndRate: [{ doseQuantity: { value: 125, unit: 'mcg' } }], ...dosage },
+      {
+        route: { text: 'PO' },
+        timing: { code: { text: 'Q6H' } },
+        doseAndRate: [{ doseQuantity: { value: 125, unit: 'mcg' } }],
+        ...dosage,
+      },
     ],
     ...changes,
     id: changes.id ?? 'rx-1',
   };
-  await ward.run(async (ctx) => importOrders(ctx, await loadFacility(ctx, ward.facility.id), patient, [{ request, medication: undefined }]));
+  await ward.run(async (ctx) =>
+    importOrders(ctx, await loadFacility(ctx, ward.facility.id), patient, [
+      { request, medication: undefined },
+    ]),
+  );
   return (await stored(ward, patient)).find(({ externalId }) => externalId === request.id) as MedOrder;
 }
 
@@ -52,7 +66,11 @@ describe('the hospital’s orders', () => {
     const first = await receive(ward, patient);
     ward.clock.advanceMinutes(90);
     expect(await receive(ward, patient)).toEqual(first);
-    expect(await receive(ward, patient, { route: { text: 'NG' } })).toMatchObject({ id: first.id, version: 2, phases: first.phases });
+    expect(await receive(ward, patient, { route: { text: 'NG' } })).toMatchObject({
+      id: first.id,
+      version: 2,
+      phases: first.phases,
+    });
   });
 
   test('a hold is remembered once it ends', async ({ ward }) => {
@@ -61,14 +79,19 @@ describe('the hospital’s orders', () => {
     const held = await receive(ward, patient, {}, { status: 'on-hold' });
     ward.clock.advanceMinutes(90);
     const resumed = await receive(ward, patient);
-    expect(resumed).toMatchObject({ inactiveSince: null, pauses: [{ from: held.changedAt, to: resumed.changedAt }] });
+    expect(resumed).toMatchObject({
+      inactiveSince: null,
+      pauses: [{ from: held.changedAt, to: resumed.changedAt }],
+    });
   });
 
   test('an order that vanishes is ended, and one entered by hand is left alone', async ({ ward }) => {
     const patient = await ward.admit();
     for (const externalId of ['kept', 'gone', null]) await placeOrder(ward, patient, { externalId });
     await ward.run((ctx) => endVanishedOrders(ctx, patient, ['kept']));
-    expect((await stored(ward, patient)).filter(({ status }) => status !== 'active')).toMatchObject([{ externalId: 'gone' }]);
+    expect((await stored(ward, patient)).filter(({ status }) => status !== 'active')).toMatchObject([
+      { externalId: 'gone' },
+    ]);
   });
 
   test('a discharge ends orders, and the next stay starts without them', async ({ ward }) => {
@@ -82,7 +105,9 @@ describe('the hospital’s orders', () => {
 });
 
 describe('history', () => {
-  test('an order can be read as of a version or an instant, but only through its own patient', async ({ ward }) => {
+  test('an order can be read as of a version or an instant, but only through its own patient', async ({
+    ward,
+  }) => {
     const [patient, other] = [await ward.admit(), await ward.admit()];
     const order = await placeOrder(ward, patient);
     ward.clock.advanceMinutes(120);
@@ -124,19 +149,39 @@ describe('review', () => {
   const complete = (ward: Ward, order: MedOrder, remember: ('frequency' | 'route')[] = []) =>
     ward.as('charge').call(completeOrder, { ...seen(order), order: entered(), remember });
 
-  test('a completed review survives re-imports and follows the hospital’s status, until the order changes', async ({ ward }) => {
+  test('a completed review survives re-imports and follows the hospital’s status, until the order changes', async ({
+    ward,
+  }) => {
     const patient = await ward.admit();
     const waiting = await receive(ward, patient, unknownSpellings);
-    expect(await ward.as('charge').call(getOrderReviews, {})).toMatchObject({ orders: [{ id: waiting.id, unitId: patient.unitId }] });
+    expect(await ward.as('charge').call(getOrderReviews, {})).toMatchObject({
+      orders: [{ id: waiting.id, unitId: patient.unitId }],
+    });
     await complete(ward, waiting);
 
     const { phases } = entered();
-    expect(await receive(ward, patient, unknownSpellings)).toMatchObject({ version: 2, review: null, phases, drugName: waiting.drugName, ndcBarcode: null });
+    expect(await receive(ward, patient, unknownSpellings)).toMatchObject({
+      version: 2,
+      review: null,
+      phases,
+      drugName: waiting.drugName,
+      ndcBarcode: null,
+    });
     expect(await ward.as('charge').call(getOrderReviews, {})).toEqual({ orders: [] });
-    expect(await receive(ward, patient, unknownSpellings, { status: 'on-hold' })).toMatchObject({ status: 'on-hold', phases });
-    expect(await receive(ward, patient, { ...unknownSpellings, text: 'Crush it' })).toMatchObject({ phases: [], review: { code: 'unknown-frequency' } });
-    expect(await receive(ward, patient, unknownSpellings, { doNotPerform: true })).toMatchObject({ status: 'discontinued' });
-    expect(await ward.auditTrail()).toContainEqual(expect.objectContaining({ action: 'order-reviewed', patientId: patient.id }));
+    expect(await receive(ward, patient, unknownSpellings, { status: 'on-hold' })).toMatchObject({
+      status: 'on-hold',
+      phases,
+    });
+    expect(await receive(ward, patient, { ...unknownSpellings, text: 'Crush it' })).toMatchObject({
+      phases: [],
+      review: { code: 'unknown-frequency' },
+    });
+    expect(await receive(ward, patient, unknownSpellings, { doNotPerform: true })).toMatchObject({
+      status: 'discontinued',
+    });
+    expect(await ward.auditTrail()).toContainEqual(
+      expect.objectContaining({ action: 'order-reviewed', patientId: patient.id }),
+    );
   });
 
   test('a decision on a spelling holds for other patients, until it is forgotten', async ({ ward }) => {
@@ -149,14 +194,21 @@ describe('review', () => {
       phases: [{ dosing: { low: '125', unit: 'mcg' } }],
     });
     await ward.as('charge').call(forgetOrderSpelling, { kind: 'frequency', spelling: 'qdaydig' });
-    expect(await ward.as('charge').call(getOrderSpellings, {})).toMatchObject({ spellings: [{ kind: 'route' }] });
+    expect(await ward.as('charge').call(getOrderSpellings, {})).toMatchObject({
+      spellings: [{ kind: 'route' }],
+    });
     expect((await receive(ward, other, unknownSpellings)).review?.code).toBe('unknown-frequency');
   });
 
-  test.for(['as directed', 'Other', '3X/WEEK', 'PER PHARMACY'])('"%s" means something else on each order, so it is never remembered', async (text, { ward }) => {
-    await complete(ward, await receive(ward, await ward.admit(), { timing: { code: { text } } }), ['frequency']);
-    expect(await ward.as('charge').call(getOrderSpellings, {})).toEqual({ spellings: [] });
-  });
+  test.for(['as directed', 'Other', '3X/WEEK', 'PER PHARMACY'])(
+    '"%s" means something else on each order, so it is never remembered',
+    async (text, { ward }) => {
+      await complete(ward, await receive(ward, await ward.admit(), { timing: { code: { text } } }), [
+        'frequency',
+      ]);
+      expect(await ward.as('charge').call(getOrderSpellings, {})).toEqual({ spellings: [] });
+    },
+  );
 
   test('a review of a version that the hospital has replaced is refused', async ({ ward }) => {
     const patient = await ward.admit();
@@ -168,12 +220,17 @@ describe('review', () => {
   test('a misread order goes back to review, and the next import does not undo that', async ({ ward }) => {
     const patient = await ward.admit();
     await ward.as('charge').call(reopenOrderReview, seen(await receive(ward, patient)));
-    expect(await receive(ward, patient)).toMatchObject({ phases: [], review: { code: 'reopened', draft: { dosing: { low: '125' } } } });
+    expect(await receive(ward, patient)).toMatchObject({
+      phases: [],
+      review: { code: 'reopened', draft: { dosing: { low: '125' } } },
+    });
   });
 
   test('only a charge nurse reviews, and only on their own units', async ({ ward }) => {
     const waiting = await receive(ward, await ward.admit(), unknownSpellings);
-    await expect(ward.as('nurse').call(completeOrder, { ...seen(waiting), order: entered(), remember: [] })).rejects.toMatchObject({ status: 403 });
+    await expect(
+      ward.as('nurse').call(completeOrder, { ...seen(waiting), order: entered(), remember: [] }),
+    ).rejects.toMatchObject({ status: 403 });
     await ward.db.deleteFrom('unitMembers').where('userId', '=', ward.facility.userIds.charge).execute();
     await expect(complete(ward, waiting)).rejects.toMatchObject({ status: 403 });
     expect(await ward.as('charge').call(getOrderReviews, {})).toEqual({ orders: [] });
@@ -184,12 +241,21 @@ describe('orders by hand', () => {
   const enter = (ward: Ward, patient: Patient, order = entered(), orderId = randomUUID()) =>
     ward.as('charge').call(enterOrder, { patientId: patient.id, orderId, order });
 
-  test('an order is entered once however often it is sent, knows its drug, and can be stopped', async ({ ward }) => {
+  test('an order is entered once however often it is sent, knows its drug, and can be stopped', async ({
+    ward,
+  }) => {
     const [patient, orderId] = [await ward.admit(), randomUUID()];
     const morphine = entered({ drugName: 'Morphine 15 mg tablet' });
-    await Promise.allSettled([enter(ward, patient, morphine, orderId), enter(ward, patient, morphine, orderId)]);
-    expect(await stored(ward, patient)).toMatchObject([{ highAlert: true, drug: { ingredients: [{ name: 'morphine' }] } }]);
-    await ward.as('charge').call(stopOrder, { patientId: patient.id, orderId, version: 1, reason: 'Entered in error' });
+    await Promise.allSettled([
+      enter(ward, patient, morphine, orderId),
+      enter(ward, patient, morphine, orderId),
+    ]);
+    expect(await stored(ward, patient)).toMatchObject([
+      { highAlert: true, drug: { ingredients: [{ name: 'morphine' }] } },
+    ]);
+    await ward
+      .as('charge')
+      .call(stopOrder, { patientId: patient.id, orderId, version: 1, reason: 'Entered in error' });
     expect(await stored(ward, patient)).toMatchObject([{ status: 'discontinued' }]);
     expect((await ward.auditTrail()).filter(({ action }) => action.startsWith('order'))).toMatchObject([
       { action: 'order-entered' },
@@ -197,19 +263,25 @@ describe('orders by hand', () => {
     ]);
   });
 
-  test('a patient of the hospital takes them only in downtime, and its own orders are never stopped here', async ({ ward }) => {
+  test('a patient of the hospital takes them only in downtime, and its own orders are never stopped here', async ({
+    ward,
+  }) => {
     const patient = await ward.admit({ externalId: 'p-1' });
     await expect(enter(ward, patient)).rejects.toMatchObject({ code: 'refused' });
     await ward.db.updateTable('units').set({ downtimeSince: NOW }).execute();
     await enter(ward, patient);
     const theirs = await receive(ward, patient);
-    await expect(ward.as('charge').call(stopOrder, { ...seen(theirs), reason: 'No' })).rejects.toMatchObject({ code: 'refused' });
+    await expect(ward.as('charge').call(stopOrder, { ...seen(theirs), reason: 'No' })).rejects.toMatchObject({
+      code: 'refused',
+    });
   });
 
   test('another drug’s barcode is refused', async ({ ward }) => {
     const metformin = { ...emptyEntry, name: 'Metformin 500 mg tablet', barcodes: ['12345-6789-0'] };
     await ward.run((ctx) => saveProducts(ctx, ward.facility.id, [metformin]));
-    await expect(enter(ward, await ward.admit())).rejects.toThrow('That barcode is for Metformin 500 mg tablet');
+    await expect(enter(ward, await ward.admit())).rejects.toThrow(
+      'That barcode is for Metformin 500 mg tablet',
+    );
   });
 
   test('an order that makes no sense is refused', async ({ ward }) => {
@@ -224,7 +296,9 @@ describe('orders by hand', () => {
       aPhase({ schedule: { kind: 'continuous' } }),
       aPhase({ endsAt: addHours(NOW, -9) }),
     ]) {
-      await expect(enter(ward, patient, { ...entered(), phases: [phase] })).rejects.toMatchObject({ status: 400 });
+      await expect(enter(ward, patient, { ...entered(), phases: [phase] })).rejects.toMatchObject({
+        status: 400,
+      });
     }
   });
 });

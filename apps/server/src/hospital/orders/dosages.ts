@@ -32,7 +32,9 @@ export interface DosageSetting extends PlanSetting {
 /** Words that were read only in part may confirm the coded fields, but never complete or change them. */
 function confirmOnly(step: Step, { sig, unread }: Reading, setting: PlanSetting): Sig {
   const harmless = sig.map(({ indication, maxPerDay, maxDosesPerDay, isDated, hasFirstDoseAtStart }) => ({
-    indication, maxPerDay, maxDosesPerDay,
+    indication,
+    maxPerDay,
+    maxDosesPerDay,
     hasFirstDoseAtStart: isDated && hasFirstDoseAtStart,
   }));
   const [without, withWords] = [harmless, sig].map((added) =>
@@ -116,7 +118,8 @@ function readDosage(dosage: Dosage, index: number, request: Request, setting: Do
     : directions.steps;
   const step = withWords(coded, first, remarks, setting);
   // "1 Tablet" is how some hospitals name a product that has no one strength.
-  if (!statesDose(amounts) && /^1 (tablet|capsule|lozenge|suppository|enema|kit)$/i.test(text)) step.sig.push({ doubt: 'no-dose' });
+  if (!statesDose(amounts) && /^1 (tablet|capsule|lozenge|suppository|enema|kit)$/i.test(text))
+    step.sig.push({ doubt: 'no-dose' });
   if (priority === 'stat' && index === 0 && statesFrequency(step.sig))
     step.sig.push({ hasFirstDoseAtStart: true });
   step.sig.push(...readDuration(dosage, step, setting));

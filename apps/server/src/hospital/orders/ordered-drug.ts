@@ -35,7 +35,8 @@ function withPack(
 }
 
 /** A pharmacy's stock entry may name only a container: "Send Vial". */
-const PACKAGING = /(?<![a-z])(send|empty|floor|stock|vial|bag|syringe|amp|bottle|soln?|solution|premix|ml)\b/gi;
+const PACKAGING =
+  /(?<![a-z])(send|empty|floor|stock|vial|bag|syringe|amp|bottle|soln?|solution|premix|ml)\b/gi;
 
 function find(resource: MedicationRequest, request: Request | undefined, setting: DrugSetting): OrderedDrug {
   const {

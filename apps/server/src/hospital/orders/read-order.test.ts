@@ -15,7 +15,11 @@ const coded = (changes: Dosage = {}): Dosage => ({
   ...changes,
 });
 
-function read(dosageInstruction: Dosage[], changes: Partial<MedicationRequest> = {}, medication?: Medication) {
+function read(
+  dosageInstruction: Dosage[],
+  changes: Partial<MedicationRequest> = {},
+  medication?: Medication,
+) {
   const request: MedicationRequest = {
     resourceType: 'MedicationRequest',
     status: 'active',
@@ -27,7 +31,13 @@ function read(dosageInstruction: Dosage[], changes: Partial<MedicationRequest> =
     ...changes,
   };
   const formulary = { products: [], terms: [] };
-  return readOrder(request, { ...sampleFacility, spellings: [], formulary, firstSeenAt: NOW, findMedication: () => medication });
+  return readOrder(request, {
+    ...sampleFacility,
+    spellings: [],
+    formulary,
+    firstSeenAt: NOW,
+    findMedication: () => medication,
+  });
 }
 
 function orderOf(...given: Parameters<typeof read>) {
@@ -37,7 +47,10 @@ function orderOf(...given: Parameters<typeof read>) {
 /** The order in a line, or the cause of its review. */
 function said(...given: Parameters<typeof read>) {
   const { review, phases, routes, frequency } = orderOf(...given);
-  return review?.code ?? `${phases.map(({ dosing }) => writeDosing(dosing)).join(', ')} ${routes.join('/')}: ${frequency}`;
+  return (
+    review?.code ??
+    `${phases.map(({ dosing }) => writeDosing(dosing)).join(', ')} ${routes.join('/')}: ${frequency}`
+  );
 }
 
 /** The next nine days' doses, as day of the month, time and amount. */
@@ -157,7 +170,9 @@ describe('coded timing', () => {
   });
 
   test('a rescue drug that is only "PRN" is not held to the once a day that Epic fills in', () => {
-    expect(said([coded({ asNeededBoolean: true, timing: { repeat: daily, code: { text: 'PRN' } } })])).toBe('20 mg oral: As needed');
+    expect(said([coded({ asNeededBoolean: true, timing: { repeat: daily, code: { text: 'PRN' } } })])).toBe(
+      '20 mg oral: As needed',
+    );
   });
 });
 
@@ -182,17 +197,26 @@ describe('coded doses', () => {
 
   test('a volume over a time is an hourly rate', () => {
     const rateRatio = { numerator: { value: 1000, code: 'mL' }, denominator: { value: 8, code: 'h' } };
-    expect(said([{ route: { text: 'IV' }, doseAndRate: [{ rateRatio }] }])).toBe('125 mL/h intravenous: Continuous');
+    expect(said([{ route: { text: 'IV' }, doseAndRate: [{ rateRatio }] }])).toBe(
+      '125 mL/h intravenous: Continuous',
+    );
   });
 
   test('a range of insulin is a sliding scale, whose schedule is kept for the review', () => {
     const doseRange = { low: { value: 2, unit: 'Units' }, high: { value: 10, unit: 'Units' } };
-    const { review } = orderOf([coded({ doseAndRate: [{ doseRange }] })], { medicationCodeableConcept: { text: 'insulin lispro' } });
-    expect(review).toMatchObject({ code: 'sliding-scale', draft: { dosing: null, schedule: { kind: 'clock' } } });
+    const { review } = orderOf([coded({ doseAndRate: [{ doseRange }] })], {
+      medicationCodeableConcept: { text: 'insulin lispro' },
+    });
+    expect(review).toMatchObject({
+      code: 'sliding-scale',
+      draft: { dosing: null, schedule: { kind: 'clock' } },
+    });
   });
 
   test('a daily maximum is kept, and any other limit waits for review', () => {
-    const limited = (value: number) => [coded({ maxDosePerPeriod: { numerator: mg(60), denominator: { value, unit: 'h' } } })];
+    const limited = (value: number) => [
+      coded({ maxDosePerPeriod: { numerator: mg(60), denominator: { value, unit: 'h' } } }),
+    ];
     expect(orderOf(limited(24)).maxPerDay).toEqual({ value: '60', unit: 'mg' });
     expect(said(limited(4))).toBe('unread-limit');
   });
@@ -200,17 +224,26 @@ describe('coded doses', () => {
 
 describe('several steps', () => {
   const step = (sequence: number, dose: number, repeat: TimingRepeat) =>
-    coded({ sequence, doseAndRate: [{ doseQuantity: mg(dose) }], timing: { repeat: { ...daily, ...repeat } } });
+    coded({
+      sequence,
+      doseAndRate: [{ doseQuantity: mg(dose) }],
+      timing: { repeat: { ...daily, ...repeat } },
+    });
   const taper = ['10 09:00 40 mg', '11 09:00 40 mg', '12 09:00 20 mg', '13 09:00 20 mg', '14 09:00 10 mg'];
 
   test('a coded taper and one in words give the same doses', () => {
     const days = (value: number) => ({ boundsDuration: { value, code: 'd' } });
     expect(doses([step(2, 20, { count: 2 }), step(1, 40, days(2)), step(3, 10, days(1))])).toEqual(taper);
-    expect(doses([{ text: '40 mg PO daily x 2 days, then 20 mg daily x 2 doses. Then 10 mg daily for one day' }])).toEqual(taper);
+    expect(
+      doses([{ text: '40 mg PO daily x 2 days, then 20 mg daily x 2 doses. Then 10 mg daily for one day' }]),
+    ).toEqual(taper);
   });
 
   test('a morning and an evening dose run side by side', () => {
-    expect(doses([step(1, 20, { when: ['MORN'] }), step(1, 10, { when: ['HS'] })]).slice(0, 2)).toEqual(['09 21:00 10 mg', '10 09:00 20 mg']);
+    expect(doses([step(1, 20, { when: ['MORN'] }), step(1, 10, { when: ['HS'] })]).slice(0, 2)).toEqual([
+      '09 21:00 10 mg',
+      '10 09:00 20 mg',
+    ]);
   });
 
   test('steps that overlap, or follow one that never ends, wait for review', () => {
@@ -221,12 +254,18 @@ describe('several steps', () => {
 
 describe('directions in words alone', () => {
   test.each([
-    ['Take 2 tablets (20 mg total) by mouth 2 (two) times a day for asthma.', '2 tablets oral: Daily at 09:00, 21:00'],
+    [
+      'Take 2 tablets (20 mg total) by mouth 2 (two) times a day for asthma.',
+      '2 tablets oral: Daily at 09:00, 21:00',
+    ],
     ['1½ tabs p.o. q.h.s.', '1.5 tablets oral: Daily at 21:00'],
     ['half a tablet by mouth every morning', '0.5 tablet oral: Daily at 09:00'],
     ['.5 mg po at 0800 and 2000', '0.5 mg oral: Daily at 08:00, 20:00'],
     ['1,500 mg IV over 90 min q12h', '1,500 mg intravenous: Every 12 hours'],
-    ['one to two tablets po or NG q4-6h prn pain', '1 to 2 tablets oral/enteral-tube: Every 4 hours as needed (pain)'],
+    [
+      'one to two tablets po or NG q4-6h prn pain',
+      '1 to 2 tablets oral/enteral-tube: Every 4 hours as needed (pain)',
+    ],
     ['Inhale 2 puffs by mouth qid', '2 puffs inhaled: Daily at 09:00, 13:00, 17:00, 21:00'],
     ['Prednisone 1 mg/kg PO STAT', '1 mg/kg oral: Once'],
     ['5-20 mcg/kg/min IV', '5 to 20 mcg/kg/min intravenous: Continuous'],
@@ -254,19 +293,29 @@ describe('directions in words alone', () => {
     '1 patch transdermal daily for 12 hours',
     'Do not give 20 mg po daily',
   ])('"%s" waits for review with its text', (text) => {
-    expect(read([{ text }])).toMatchObject({ outcome: 'review', content: { phases: [], originalText: expect.stringContaining(text) } });
+    expect(read([{ text }])).toMatchObject({
+      outcome: 'review',
+      content: { phases: [], originalText: expect.stringContaining(text) },
+    });
   });
 
   test('limits are read, and hold parameters reach the nurse', () => {
     const text = '20 mg po q4h prn pain. Do not exceed 0.1 g in 24 hours. Hold if pulse < 60.';
-    expect(orderOf([{ text }])).toMatchObject({ review: null, maxPerDay: { value: '0.1', unit: 'g' }, instructions: text });
+    expect(orderOf([{ text }])).toMatchObject({
+      review: null,
+      maxPerDay: { value: '0.1', unit: 'g' },
+      instructions: text,
+    });
   });
 });
 
 describe('words beside a coded 20 mg by mouth daily', () => {
-  test.each(['2 tablets daily', '0.02 g once a day, crushed in apple sauce', '10mg Tablet'])('"%s" agrees', (text) => {
-    expect(said([coded({ text })])).toBe('20 mg oral: Daily at 09:00');
-  });
+  test.each(['2 tablets daily', '0.02 g once a day, crushed in apple sauce', '10mg Tablet'])(
+    '"%s" agrees',
+    (text) => {
+      expect(said([coded({ text })])).toBe('20 mg oral: Daily at 09:00');
+    },
+  );
 
   test.each([
     '40 mg',
@@ -308,11 +357,22 @@ describe('the request itself', () => {
 
   test('a Medication is found inside the request or beside it, and takes a pack that the dosage names', () => {
     const coding = [{ system: 'http://hl7.org/fhir/sid/ndc', code: '12345-6789-0' }];
-    const medication: Medication = { resourceType: 'Medication', id: 'm', code: { text: 'Oxycodone', coding } };
+    const medication: Medication = {
+      resourceType: 'Medication',
+      id: 'm',
+      code: { text: 'Oxycodone', coding },
+    };
     const dosages = [coded({ text: '10mg ER Tablet' })];
     const contained = orderOf(dosages, { medicationReference: { reference: '#m' }, contained: [medication] });
-    expect(contained).toMatchObject({ review: null, ndcBarcode: '12345-6789-0', highAlert: true, drug: { release: 'extended' } });
-    expect(orderOf(dosages, { medicationReference: { reference: 'Medication/m' } }, medication)).toEqual(contained);
+    expect(contained).toMatchObject({
+      review: null,
+      ndcBarcode: '12345-6789-0',
+      highAlert: true,
+      drug: { release: 'extended' },
+    });
+    expect(orderOf(dosages, { medicationReference: { reference: 'Medication/m' } }, medication)).toEqual(
+      contained,
+    );
   });
 });
 
@@ -327,12 +387,17 @@ describe('whatever the hospital sends', () => {
   };
 
   test('any words give an order that can be stored and scheduled', () => {
-    const words = '0 1 2 999 1/2 - . , mg tab mL/h po iv q h x daily weekly for days then prn max at 2500 mon stat once \0 \ud800'.split(' ');
+    const words =
+      '0 1 2 999 1/2 - . , mg tab mL/h po iv q h x daily weekly for days then prn max at 2500 mon stat once \0 \ud800'.split(
+        ' ',
+      );
     const text = fc.array(fc.constantFrom(...words), { maxLength: 8 }).map((some) => some.join(' '));
     return fc.assert(
       fc.property(text, (words) => {
         expectStorable([{ text: `20 mg po ${words}` }]);
-        expectStorable([coded({ timing: { code: { text: words } } })], { medicationCodeableConcept: { text: `x ${words}` } });
+        expectStorable([coded({ timing: { code: { text: words } } })], {
+          medicationCodeableConcept: { text: `x ${words}` },
+        });
       }),
       { numRuns: 150 },
     );
@@ -343,7 +408,14 @@ describe('whatever the hospital sends', () => {
     const unit = fc.constantFrom('s', 'min', 'h', 'd', 'wk', 'mo');
     const repeat = fc.record(
       {
-        ...{ frequency: number, period: number, periodUnit: unit, count: number, duration: number, durationUnit: unit },
+        ...{
+          frequency: number,
+          period: number,
+          periodUnit: unit,
+          count: number,
+          duration: number,
+          durationUnit: unit,
+        },
         boundsDuration: fc.record({ value: number, code: unit }),
         dayOfWeek: fc.subarray(['mon', 'sun']),
       },
@@ -351,14 +423,17 @@ describe('whatever the hospital sends', () => {
     );
     return fc.assert(
       fc.property(fc.array(repeat, { maxLength: 2 }), (repeats) =>
-        expectStorable(repeats.map((one, sequence) => coded({ sequence, timing: { repeat: one as TimingRepeat } }))),
+        expectStorable(
+          repeats.map((one, sequence) => coded({ sequence, timing: { repeat: one as TimingRepeat } })),
+        ),
       ),
       { numRuns: 150 },
     );
   });
 
   test('any JSON in any field does', () => {
-    const fields = 'status category authoredOn identifier note contained medicationReference medicationCodeableConcept dosageInstruction text timing route doseAndRate';
+    const fields =
+      'status category authoredOn identifier note contained medicationReference medicationCodeableConcept dosageInstruction text timing route doseAndRate';
     return fc.assert(
       fc.property(fc.constantFrom(...fields.split(' ')), fc.jsonValue(), (field, value) =>
         expectStorable([coded({ [field]: value })], { [field]: value }),
@@ -367,8 +442,11 @@ describe('whatever the hospital sends', () => {
     );
   });
 
-  test.each(['1 ', 'max ', 'po/', 'prn for ', '1,000', '1mg', 'then ', 'a. ', 'see '])('"%s" over and over is answered', (words) => {
-    const text = words.repeat(9000 / words.length);
-    expectStorable([coded({ text, route: { text }, timing: { code: { text } } })]);
-  });
+  test.each(['1 ', 'max ', 'po/', 'prn for ', '1,000', '1mg', 'then ', 'a. ', 'see '])(
+    '"%s" over and over is answered',
+    (words) => {
+      const text = words.repeat(9000 / words.length);
+      expectStorable([coded({ text, route: { text }, timing: { code: { text } } })]);
+    },
+  );
 });

@@ -44,7 +44,9 @@ export class Uncertain extends Error {
 
   constructor(code: Doubt, quoted?: string) {
     super(code);
-    const message = quoted ? doubts[code].replace(/\.$/, () => `: “${quoted.slice(0, 100).replace(/\p{Surrogate}/u, '')}”.`) : doubts[code];
+    const message = quoted
+      ? doubts[code].replace(/\.$/, () => `: “${quoted.slice(0, 100).replace(/\p{Surrogate}/u, '')}”.`)
+      : doubts[code];
     this.doubt = code;
     this.review = { code, message };
   }

@@ -96,7 +96,9 @@ export const frequencyPhrases: Phrase[] = [
   phrase(/stat|now|immediately/, { hasFirstDoseAtStart: true }),
   phrase(/cont(?:inuous(?:ly)?)?(?: inf(?:usion)?)?|titrated?(?: to(?: [a-z]+)?)?/, { isContinuous: true }),
   phrase(/on[ -]?call(?: to [a-z]+)?/, { isOnCall: true, indication: 'on call' }),
-  phrase(/(pre|intra|post)[ -]?(op|proc)(?:edure)?/, (when, what) => ({ occasion: `${when}-${what === 'op' ? what : 'procedure'}` })),
+  phrase(/(pre|intra|post)[ -]?(op|proc)(?:edure)?/, (when, what) => ({
+    occasion: `${when}-${what === 'op' ? what : 'procedure'}`,
+  })),
 
   phrase(/(\d{1,2})(?::(\d{2}))? ?(am|pm)/, atTime),
   phrase(/(\d{1,2}):(\d{2})/, atTime),

@@ -30,8 +30,12 @@ const sentencePhrases = [
   ...routePhrases,
   phrase(`(?:${AS_NEEDED})(?:[ ,:]+(?:for )?([a-z][^,]*))?`, asNeededFor),
   phrase(CONDITIONS, { doubt: 'conditional' }),
-  phrase(/for ([a-z ]+)$/, (reason = '') => (mayConcernTiming(reason) ? null : { indication: reason.slice(0, 400) })),
-  phrase(/total(?=\))|(?:with|after) food|with (?:a (?:full )?glass of )?water|on an empty stomach|while awake/),
+  phrase(/for ([a-z ]+)$/, (reason = '') =>
+    mayConcernTiming(reason) ? null : { indication: reason.slice(0, 400) },
+  ),
+  phrase(
+    /total(?=\))|(?:with|after) food|with (?:a (?:full )?glass of )?water|on an empty stomach|while awake/,
+  ),
   phrase(`${VERBS}|to (?:the )?affected areas?|scheduled|slowly|an?|the|of|and|at|on|in|into|by|via|per`),
 ];
 
@@ -71,7 +75,8 @@ export interface Remarks {
 
 const COMMAND = new RegExp(`^(?:${VERBS})\\b`);
 const DAILY_LIMIT = new RegExp(`\\b(?:${LIMIT})\\b.{0,80}(?:\\bday\\b|daily|24 ?h)`);
-const CHANGE = /^(?:then|followed by|thereafter|taper|wean|(?:in|de)crease|reduce|(?:stop|discontinue|start|begin) (?:after|on|in|tomorrow))\b|\b(?:except|days? only|only on)\b/;
+const CHANGE =
+  /^(?:then|followed by|thereafter|taper|wean|(?:in|de)crease|reduce|(?:stop|discontinue|start|begin) (?:after|on|in|tomorrow))\b|\b(?:except|days? only|only on)\b/;
 
 /** Reads what stands beside the directions: their later sentences, and notes. */
 export function readRemarks(texts: string[], drugName: string): Remarks {
@@ -88,7 +93,8 @@ export function readRemarks(texts: string[], drugName: string): Remarks {
     else {
       const isDirection = isPlain && statesDose(sig) && (COMMAND.test(sentence) || /^\d/.test(sentence));
       if (isDirection) remarks.hints.push(...sig);
-      remarks.mayChangeOrder ||= statesDose(sig) || statesFrequency(sig) || mayConcernTiming(unread.join(' '));
+      remarks.mayChangeOrder ||=
+        statesDose(sig) || statesFrequency(sig) || mayConcernTiming(unread.join(' '));
     }
   }
   return remarks;

@@ -90,7 +90,10 @@ export function statesRepeats(sig: Sig): boolean {
 }
 
 export function statesFrequency(sig: Sig): boolean {
-  return statesRepeats(sig) || sig.some((said) => said.count === 1 || said.isAsNeeded || said.isOnCall || said.isContinuous);
+  return (
+    statesRepeats(sig) ||
+    sig.some((said) => said.count === 1 || said.isAsNeeded || said.isOnCall || said.isContinuous)
+  );
 }
 
 export function statesDose(sig: Sig): boolean {

@@ -58,7 +58,10 @@ function meanMinutes(sig: Sig, times: ClockTime[] | undefined): number | undefin
     'frequencies-differ',
   );
   const [everyMinutes, perWeek] = [stated(sig, 'everyMinutes'), stated(sig, 'perWeek')];
-  const days = agreed([...allStated(sig, 'everyDays'), ...(perWeek ? [7 / perWeek] : [])], 'frequencies-differ');
+  const days = agreed(
+    [...allStated(sig, 'everyDays'), ...(perWeek ? [7 / perWeek] : [])],
+    'frequencies-differ',
+  );
   // "Every 48 hours at 09:00" names a time, but not a number of doses a day.
   const isDayStated = days !== undefined || stated(sig, 'perDay') !== undefined;
   if (everyMinutes && everyMinutes % DAY_MINUTES === 0 && perDay === 1 && !isDayStated) return everyMinutes;
@@ -99,7 +102,10 @@ export function toSchedule(sig: Sig, ward: WardTimes): Schedule {
     const when = allStated(sig, 'moments').map(distinctMoments)[0] ?? times;
     return {
       kind: 'as-needed',
-      indication: [allStated(sig, 'indication')[0], occasion, when && `at ${when.join(', ')}`].filter(Boolean).join(', ') || null,
+      indication:
+        [allStated(sig, 'indication')[0], occasion, when && `at ${when.join(', ')}`]
+          .filter(Boolean)
+          .join(', ') || null,
       minIntervalMinutes: minutes ? Math.floor(minutes) : null,
       maxDosesPerDay: agreed(allStated(sig, 'maxDosesPerDay'), 'unread-limit') ?? null,
     };
