@@ -1,11 +1,24 @@
 import { addHours } from '@bedside/clinical/time';
 import { expect, test } from '../support/browser-test.ts';
+import { linkHospital } from '../support/hospital.ts';
 import { NOW } from '../support/samples.ts';
 
 async function openFluids(phone, patient) {
   await phone.openChart(patient);
   await phone.openTab('Vitals/I&O');
   await phone.choose('Fluids');
+}
+
+async function saveCorrection(phone) {
+  await phone.tap('Save');
+  await phone.choose('Typing mistake');
+  await phone.tap('Save correction');
+}
+
+async function withdraw(phone) {
+  await phone.tap('Entered in error');
+  await phone.choose('Wrong patient');
+  await phone.tap('Mark as entered in error');
 }
 
 test('a correction made offline strikes the old version through, and totals follow it and its withdrawal', async ({
@@ -25,9 +38,7 @@ test('a correction made offline strikes the old version through, and totals foll
   await phone.tap(/Intake 2,400 mL/);
   await phone.tap('Correct');
   await phone.field('Volume').fill('240');
-  await phone.tap('Save');
-  await phone.choose('Typing mistake');
-  await phone.tap('Save correction');
+  await saveCorrection(phone);
   await expect(phone.byRole('article', 'Record')).toContainText(
     /Intake 240 mL.*Corrected: Typing mistake.*Not yet/,
   );
@@ -37,9 +48,7 @@ test('a correction made offline strikes the old version through, and totals foll
   await expect(intake).toHaveText('240');
 
   await phone.tap(/Intake 240 mL/);
-  await phone.tap('Entered in error');
-  await phone.choose('Wrong patient');
-  await phone.tap('Mark as entered in error');
+  await withdraw(phone);
   await expect(phone.text('Entered in error: Wrong patient')).toBeVisible();
   await phone.tap('Back');
   await expect(intake).toHaveText('0');
@@ -70,4 +79,28 @@ test('a charge nurse adds an addendum to a record from last week, and it shows w
   await expect(phone.byRole('article', 'Addendum')).toContainText('Sent');
   await phone.tap('Back');
   await expect(phone.byRole('article', 'Output 900 mL')).toContainText('The drain chart says 90 mL.');
+});
+
+test('the hospital gets a corrected pulse as amended, and a withdrawn one as entered in error', async ({
+  ward,
+  openPhone,
+}) => {
+  const hospital = await linkHospital(ward);
+  const { patient } = await hospital.admit();
+  await ward.as('nurse').record(patient, 'vitals', { heartRate: 87 });
+  const there = expect.poll(() =>
+    hospital.all('Observation').map(({ status, valueQuantity }) => `${valueQuantity.value} ${status}`),
+  );
+  const phone = await openPhone('nurse');
+  await phone.openChart(patient);
+  await phone.openTab('Vitals/I&O');
+  await phone.byRole('region', 'Flowsheet').getByText('87').click();
+  await expect(phone.byRole('article', 'Record')).toContainText('in the hospital record');
+
+  await phone.tap('Correct');
+  await phone.field('Pulse').fill('78');
+  await saveCorrection(phone);
+  await there.toEqual(['78 amended']);
+  await withdraw(phone);
+  await there.toEqual(['78 entered-in-error']);
 });

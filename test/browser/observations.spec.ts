@@ -2,16 +2,21 @@ import { addHours } from '@bedside/clinical/time';
 import { expect, test } from '../support/browser-test.ts';
 import { NOW } from '../support/samples.ts';
 
-async function openChartAt(tab, { ward, openPhone }, who = {}) {
+async function startShift({ ward, openPhone }, who = {}) {
   const patient = await ward.admit(who);
   const phone = await openPhone('nurse');
-  await phone.openChart(patient);
-  await phone.openTab(tab);
   const charted = async (kind) =>
     (await ward.as('charge').chart(patient)).records
       .filter((record) => record.kind === kind)
       .map(({ body }) => body);
   return { patient, phone, charted };
+}
+
+async function openChartAt(tab, fixtures, who) {
+  const shift = await startShift(fixtures, who);
+  await shift.phone.openChart(shift.patient);
+  await shift.phone.openTab(tab);
+  return shift;
 }
 
 /** On the vitals keypad. A space is Next. */
@@ -122,10 +127,12 @@ test('a refused pulse that is real raises a critical alert at once, and is then 
   openPhone,
 }) => {
   const { phone, charted } = await openChartAt('Vitals/I&O', { ward, openPhone });
+  await ward.tokensOf('colleague');
   await phone.tap('Add vitals');
   await press(phone, '15 ');
   await expect(phone.text('Pulse: Must be from 20 to 250')).toBeVisible();
   await phone.tap('The reading is real: raise a critical alert');
+  await expect(phone.text('Pulse: Must be from')).toBeHidden();
   await expect
     .poll(() => ward.db.selectFrom('alerts').select('priority').execute())
     .toEqual([{ priority: 'critical' }]);
@@ -153,12 +160,13 @@ test('a routine round is three taps from My Patients, and rounds pause off the u
   ward,
   openPhone,
 }) => {
-  // The patient's card and the tab are the first two taps.
-  const { phone, charted } = await openChartAt(
-    'Rounding',
+  const { patient, phone, charted } = await startShift(
     { ward, openPhone },
     { admittedAt: addHours(NOW, -1.1) },
   );
+  await phone.openChart(patient);
+  await expect(phone.byRole('tab', 'Rounding'), 'No swipe is needed').toBeInViewport({ ratio: 0.5 });
+  await phone.openTab('Rounding');
   await expect(phone.text(/Round was due \d+ min ago/)).toBeVisible();
   await phone.tap('Chart routine round');
   await expect(phone.text(/Next round in (59 min|1 h)/)).toBeVisible();

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { noteSchema, text } from '../fields/index.ts';
 import { type Judgement, refused } from '../records/index.ts';
 import {
-  type AssessmentFormId,
   assessmentFormIds,
   assessmentForms,
   type Choice,

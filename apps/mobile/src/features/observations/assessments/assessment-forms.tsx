@@ -12,7 +12,6 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../../ui/button';
-import { ChoiceField } from '../../../ui/chips';
 import { Bound } from '../../../ui/form';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';

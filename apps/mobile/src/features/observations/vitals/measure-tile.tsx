@@ -1,12 +1,14 @@
 import { type Measure, measures } from '@bedside/clinical/observations';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentRef, ReactNode, Ref } from 'react';
-import { Pressable, StyleSheet, TextInput } from 'react-native';
+import { Pressable, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { useScanProofInput } from '../../../scanning/keyboard-scanner';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { radius, space, typeScale, useTheme } from '../../../ui/theme';
+
+const NARROWEST = 88;
 
 interface MeasureTileProps {
   measure: Measure;
@@ -27,6 +29,8 @@ export function MeasureTile(props: MeasureTileProps): ReactNode {
   const { measure, unit, value, error, isActive, wouldAlert, onChange, onActivate, onNext, inputRef } = props;
   const { colors, tones } = useTheme();
   const input = useScanProofInput(value, onChange, onNext);
+  // With large text a row wraps, where squeezing it would hide digits.
+  const minWidth = NARROWEST * useWindowDimensions().fontScale;
   const { name } = measures[measure];
   const backgroundColor = wouldAlert ? tones.urgent.soft : colors.surface;
   const borderColor = error ? tones.stop.ink : isActive ? colors.action : colors.outline;
@@ -38,7 +42,7 @@ export function MeasureTile(props: MeasureTileProps): ReactNode {
       style={[
         styles.tile,
         isActive && styles.active,
-        { backgroundColor, borderColor, outlineColor: borderColor },
+        { minWidth, backgroundColor, borderColor, outlineColor: borderColor },
       ]}
     >
       <Text variant="label" color={isActive ? 'action' : 'muted'} aria-hidden>

@@ -2,10 +2,10 @@ import { evaluateVitals, type Finding, limitsFor } from '@bedside/clinical/obser
 import type { Fact } from '@bedside/clinical/records';
 import type { Zone } from '@bedside/clinical/time';
 import type { Chart } from '@bedside/contract/patients';
-import { type ReactNode, useEffect, useState } from 'react';
-import { useIsOnline } from '../../../shell/runtime-context';
+import { type ReactNode, useState } from 'react';
 import type { QueueEntry } from '../../../sync/queue-entry';
 import { useChart } from '../../../sync/use-chart';
+import { useIsStuck } from '../../../sync/use-is-stuck';
 import { useQueued } from '../../../sync/use-queue';
 import { useWorkingSet } from '../../../sync/use-working-set';
 import { Button } from '../../../ui/button';
@@ -13,9 +13,6 @@ import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { t } from '../strings';
-
-/** A phone can look online while nothing gets through. */
-const PATIENCE_MS = 3000;
 
 function isUnsentSet({ fact, receivedAt }: QueueEntry): boolean {
   return fact.kind === 'vitals' && !receivedAt && !fact.correction?.enteredInError;
@@ -29,15 +26,10 @@ function urgentFindings(fact: Fact, chart: Chart, zone: Zone): Finding[] {
 }
 
 /** What the team has not heard of, in words. Empty while the set may still be on its way. */
-function useUnheard({ fact, failure }: QueueEntry, chart: Chart | undefined): string {
-  const [{ facility }, isOnline] = [useWorkingSet(), useIsOnline()];
-  const [hasWaited, setWaited] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setWaited(true), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!chart || (isOnline && !hasWaited && !failure)) return '';
-  return urgentFindings(fact, chart, facility.zone)
+function useUnheard(entry: QueueEntry, chart: Chart | undefined): string {
+  const [{ facility }, isStuck] = [useWorkingSet(), useIsStuck(entry)];
+  if (!chart || !isStuck) return '';
+  return urgentFindings(entry.fact, chart, facility.zone)
     .map(({ words }) => words)
     .join(' · ');
 }
@@ -53,7 +45,7 @@ function Interruption({ entry }: { entry: QueueEntry }): ReactNode {
     <Sheet
       title={t('notNotified')}
       onClose={dismiss}
-      footer={<Button label={t('understood')} onPress={dismiss} />}
+      footer={<Button tone="urgent" label={t('understood')} onPress={dismiss} />}
     >
       <Notice tone="urgent" title={unheard} message={t('who', { name, room })} />
       <Text>{t('notNotifiedHelp')}</Text>

@@ -84,7 +84,7 @@ function Message({ form, measure }: PartProps): ReactNode {
 function TileRow({ form, row }: { form: VitalsFormState; row: Measure[] }): ReactNode {
   return (
     <Stack gap="xs">
-      <Row top>
+      <Row top wrap>
         {row.map((measure) => (
           <Tile key={measure} form={form} measure={measure} />
         ))}
@@ -100,7 +100,7 @@ function TileRow({ form, row }: { form: VitalsFormState; row: Measure[] }): Reac
 function Switches({ form }: { form: VitalsFormState }): ReactNode {
   return (
     <>
-      <Row>
+      <Row wrap>
         <Segmented
           label={t('oxygen')}
           options={oxygenOptions}

@@ -60,7 +60,7 @@ export function VitalsTab({ chart }: { chart: Chart }): ReactNode {
   };
   return (
     <>
-      <Body key={view}>
+      <Body topKey={view}>
         <NotNotifiedNotices chart={chart} />
         <Segmented label={t('view')} options={viewOptions} value={view} onChange={setView} />
         <View chart={chart} />
