@@ -1,9 +1,13 @@
 import { existsSync } from 'node:fs';
+import { checkBarcodes } from './barcodes.ts';
 import type { Check, Measure } from './check.ts';
+import { checkIngredients } from './ingredients.ts';
 import { checkOrders } from './orders.ts';
 import { checkPacks } from './packs.ts';
 
 const checks = new Map<string, Check>([
+  ['barcodes', checkBarcodes],
+  ['ingredients', checkIngredients],
   ['orders', checkOrders],
   ['packs', checkPacks],
 ]);

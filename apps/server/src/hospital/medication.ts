@@ -127,7 +127,11 @@ export function readMedication(
     ingredients: items
       .map((item) => (isMix ? item.name : withStrength(item.name, item.ingredient, sources)))
       .join(' + '),
-    form: nameOf({ code: medication.form }).slice(0, 100),
+    // The name's own form stands, where it gives more than "solution".
+    form:
+      (readDrug(name, sources.terms).form ?? 'liquid') === 'liquid'
+        ? nameOf({ code: medication.form }).slice(0, 100)
+        : '',
     barcodes: codes,
     rxNormCodes: codesIn(medication, RXNORM_SYSTEM)
       .filter((code) => /^\d{1,20}$/.test(code))

@@ -70,7 +70,7 @@ export function readPackCode(text: string): PackReading {
   if (/^\(\d/.test(code)) return fromElements(readBracketed(code));
   if (DIGITAL_LINK.test(code)) return fromElements(readDigitalLink(code));
   if (scanned.startsWith(']E')) {
-    return /^\]E(?:0\d{12,13}|4\d{8})$/.test(scanned) ? fromGtin(code) : fromElements(null);
+    return /^\]E(?:0\d{13}|4\d{8})$/.test(scanned) ? fromGtin(code) : fromElements(null);
   }
   if (/^\d{12,14}$/.test(code)) return fromGtin(code);
   if (GS1_SYMBOLOGY.test(scanned) || code.includes(SEPARATOR) || /^(?:1[17]\d{6})*01\d{13}/.test(code)) {

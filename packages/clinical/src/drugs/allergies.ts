@@ -1,4 +1,5 @@
 import type { Allergy, AllergyList } from '../patients/index.ts';
+import { isFullyRead, readNamePhrases } from './name-phrases.ts';
 import { namesOf, type Phrase, readPhrases, unreadRuns } from './phrases.ts';
 import type { Drug } from './product.ts';
 import { allergyWords } from './table/allergens.ts';
@@ -45,7 +46,7 @@ export interface Allergen {
 
 interface Contents {
   name: string;
-  /** The name's words between spaces, without what it claims to be free of. */
+  /** The name's words between spaces, with brands written out and without what it is free of. */
   words: string;
   ingredients: string[];
   isResolved: boolean;
@@ -62,14 +63,14 @@ function finding(
 }
 
 /** With the facility's names and without them, so that a facility's name can add a meaning but never hide one. */
-function readTwice(text: string, terms: Terms): [own: Phrase[], builtIn: Phrase[]] {
-  const builtIn = readPhrases(text, vocabularyWith());
-  return [terms?.length ? readPhrases(text, vocabularyWith(terms)) : builtIn, builtIn];
+function readTwice(terms: Terms, read: (terms?: Terms) => Phrase[]): [own: Phrase[], builtIn: Phrase[]] {
+  const builtIn = read();
+  return [terms?.length ? read(terms) : builtIn, builtIn];
 }
 
 /** What a recorded allergy is to. */
 export function readAllergen(substance: string, terms?: Terms): Allergen {
-  const [own, builtIn] = readTwice(substance, terms);
+  const [own, builtIn] = readTwice(terms, (known) => readPhrases(substance, vocabularyWith(known)));
   const { classesOf } = vocabularyWith(terms);
   const ingredients = namesOf([...own, ...builtIn], 'ingredient');
   const classes = [
@@ -86,16 +87,16 @@ export function readAllergen(substance: string, terms?: Terms): Allergen {
 
 /** The name is read afresh, since the facility may have learned it after the drug was stored. */
 function contentsOf({ name, drug }: { name: string; drug: Drug }, terms: Terms): Contents {
-  const [own, builtIn] = readTwice(name, terms);
+  const [own, builtIn] = readTwice(terms, (known) => readNamePhrases(name, known));
   const named = namesOf([...own, ...builtIn], 'ingredient');
   const stored = [...drug.ingredients, ...(drug.diluents ?? [])].map((ingredient) => ingredient.name);
-  const isLearned =
-    named.length > 0 &&
-    unreadRuns(builtIn).length > 0 &&
-    !own.some(({ kind }) => kind === 'unknown' || kind === 'class');
+  const isLearned = isFullyRead(own) && !isFullyRead(builtIn);
   return {
     name,
-    words: ` ${keyOf(name).replace(/\S+ free\b/g, '')} `,
+    words: ` ${builtIn
+      .map((phrase) => phrase.name)
+      .join(' ')
+      .replace(/\S+ free\b/g, '')} `,
     ingredients: [...new Set([...stored, ...named])],
     isResolved: drug.isFullyResolved || isLearned,
   };
@@ -109,7 +110,7 @@ function areRelated(a: readonly string[], b: readonly string[]): boolean {
 
 function findingsFor({ substance, category }: Allergy, drugs: Contents[], terms: Terms): AllergyFinding[] {
   const { ingredients, classes, others, unread } = readAllergen(substance, terms);
-  const plainNames = [...ingredients, ...others, ...unread].map(keyOf).filter((name) => name.length > 2);
+  const plainNames = [...others, ...unread].map(keyOf).filter((name) => name.length > 2);
   const findings = drugs.flatMap((drug) => {
     const matches = drug.ingredients.flatMap((name) => {
       const own = vocabularyWith(terms).classesOf.get(name) ?? [];

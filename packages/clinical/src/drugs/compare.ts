@@ -1,7 +1,8 @@
-import { COUNTED_FORMS, formsAgree, formSuitsRoute } from './forms.ts';
-import type { Drug, Ingredient, Strength } from './product.ts';
+import { isDangerousSwap } from './dangerous-swaps.ts';
+import { formCovers, formSuitsRoute } from './forms.ts';
+import type { Drug, Ingredient } from './product.ts';
 import { isAboutOne, strengthRatio } from './strengths.ts';
-import { ALWAYS_COATED, FLUIDS } from './table/classes.ts';
+import { ALWAYS_COATED, WITHOUT_STRENGTH } from './table/classes.ts';
 
 export type Difference =
   | 'unresolved'
@@ -19,13 +20,6 @@ export type Comparison =
   { result: 'same' | 'other-concentration' } | { result: 'different'; why: Difference };
 
 type Pair = [ordered: Ingredient, held: Ingredient];
-
-const perMl = (value: string, unit: string): Strength => ({
-  amount: { value, unit },
-  per: { value: '1', unit: 'mL' },
-});
-export const NORMAL_SALINE = perMl('9', 'mg');
-const HUNDRED_UNITS = perMl('100', 'units');
 
 const different = (why: Difference): Comparison => ({ result: 'different', why });
 
@@ -48,6 +42,18 @@ function ratioOf([ordered, held]: Pair): number | null {
   return ordered.strength && held.strength && strengthRatio(held.strength, ordered.strength);
 }
 
+/** Whatever the amounts are per: 5 to 325 is not 10 to 325 in a tablet or in a liquid. */
+function proportionsAgree(pairs: Pair[]): boolean {
+  const [first = 1, ...others] = pairs.flatMap(
+    ([{ strength: ordered }, { strength: held }]) =>
+      (ordered &&
+        held &&
+        strengthRatio({ ...held, per: { ...held.per, unit: ordered.per.unit } }, ordered)) ??
+      [],
+  );
+  return others.every((ratio) => isAboutOne(ratio / first));
+}
+
 function diluentsAgree({ diluents: ordered }: Drug, { diluents: held }: Drug): boolean {
   if (!ordered || !held) return true;
   return pairUp(ordered, held)?.every((pair) => isAboutOne(ratioOf(pair) ?? 1)) ?? false;
@@ -67,52 +73,40 @@ function releasesAgree(ordered: Drug, product: Drug): boolean {
   return releaseOf(ordered) === releaseOf(product);
 }
 
-/** The mix-ups of concentration that have killed patients. */
-function isDangerousSwap([ordered, held]: Pair): boolean {
-  const against = (strength: Strength): number =>
-    (held.strength && strengthRatio(held.strength, strength)) ?? 1;
-  const stated = ordered.strength?.per.unit === 'mL' ? ordered.strength : null;
-  if (ordered.name.startsWith('insulin'))
-    return stated ? !isAboutOne(against(stated)) : against(HUNDRED_UNITS) > 1;
-  if (ordered.name === 'sodium chloride') return !isAboutOne(against(stated ?? NORMAL_SALINE));
-  if (FLUIDS.has(ordered.name)) return stated !== null && !isAboutOne(against(stated));
-  if (ordered.name !== 'heparin') return false;
-  const isFlush = ordered.variant === 'flush' || held.variant === 'flush';
-  if (stated)
-    return (isFlush || (strengthRatio(stated, HUNDRED_UNITS) ?? 2) <= 1) && !isAboutOne(against(stated));
-  return ordered.variant === 'flush'
-    ? against(HUNDRED_UNITS) > 1 || held.strength?.per.unit !== 'mL'
-    : isFlush;
-}
-
 function compareStrengths(pairs: Pair[], ordered: Drug, product: Drug): Comparison {
-  const needsStrength = product.ingredients.some(
-    ({ name }) => !/^(water|lactated ringers|multivitamin)$/.test(name),
-  );
-  if (needsStrength && !product.totalStrength && pairs.some(([, held]) => !held.strength))
-    return different('strength-unknown');
-  if (pairs.some(isDangerousSwap)) return different('concentration');
+  if (gapIn(product) === 'strength') return different('strength-unknown');
+  if (pairs.some((pair) => isDangerousSwap(...pair, product.form))) return different('concentration');
   const totals =
     ordered.totalStrength &&
     product.totalStrength &&
     strengthRatio(product.totalStrength, ordered.totalStrength);
   const ratios = [...pairs.map(ratioOf), totals].filter((ratio) => typeof ratio === 'number');
   const [first = 1] = ratios;
-  if (!ratios.every((ratio) => isAboutOne(ratio / first))) return different('proportions');
+  if (!proportionsAgree(pairs)) return different('proportions');
   const per = (product.totalStrength ?? product.ingredients[0]?.strength)?.per.unit ?? '';
   // Strengths in units that do not convert, such as % and mEq/mL, cannot be shown to be equal.
   const isUncompared = ratios.length === 0 && pairs.some(([{ strength }]) => strength?.per.unit === 'mL');
   if (isUncompared && per === 'mL') return { result: 'other-concentration' };
   if (isAboutOne(first) || !/^(mL|g|mg|puff|spray)$/.test(per)) return { result: 'same' };
-  const isMeasuredOut = per === 'mL' && /^((oral |inhalation )?liquid|injection|)$/.test(product.form ?? '');
+  const isMeasuredOut = per === 'mL' && /^((oral |inhalation )?liquid|injection)$/.test(product.form ?? '');
   return isMeasuredOut ? { result: 'other-concentration' } : different('concentration');
 }
 
-function formFits(ordered: Drug, { form, ingredients }: Drug, routes: readonly string[]): boolean {
-  if (!form) return !COUNTED_FORMS.has(ordered.form ?? '') || ingredients[0]?.strength?.per.unit !== 'mL';
+function formFits(ordered: Drug, { form }: Drug, routes: readonly string[]): boolean {
+  if (!form) return false;
   if (ordered.form === form) return true;
-  if (ordered.form && !formsAgree(ordered.form, form)) return false;
+  if (ordered.form && !formCovers(ordered.form, form)) return false;
   return routes.length === 0 || routes.some((route) => formSuitsRoute(form, route));
+}
+
+/** What keeps a product from standing in for an ordered drug. It still passes for an order with its own barcode. */
+export function gapIn(product: Drug): 'ingredients' | 'strength' | 'form' | null {
+  if (!product.isFullyResolved) return 'ingredients';
+  const needsStrength = product.ingredients.some(
+    ({ name, strength }) => !strength && !WITHOUT_STRENGTH.has(name),
+  );
+  if (needsStrength && !product.totalStrength) return 'strength';
+  return product.form ? null : 'form';
 }
 
 /** Whether a product may be given for an ordered drug. The order's routes decide the form where its name gives none. */

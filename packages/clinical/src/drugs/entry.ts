@@ -3,6 +3,7 @@ import { text } from '../fields/index.ts';
 import type { Drug, Ingredient, Strength } from './product.ts';
 import { readDrug, unreadInName } from './read-drug.ts';
 import type { DrugTerm } from './terms.ts';
+import { keyOf } from './tokens.ts';
 
 const optionalText = (max: number): z.ZodString => z.string().trim().max(max, `At most ${max} characters`);
 
@@ -59,6 +60,13 @@ export function readProductEntry(entry: ProductEntry, terms?: readonly DrugTerm[
     isFullyResolved: whole.isFullyResolved || (listed.isFullyResolved && isWhole(listed)),
     rxNormCodes,
   };
+}
+
+/** The name with whatever tells the product from its namesakes, which a file may keep in other columns. */
+export function fullNameOf({ name, strength, release, form, packSize }: ProductEntry): string {
+  const parts = [strength, release && `${release} release`, form, /[a-z]/i.test(packSize) ? packSize : ''];
+  const unsaid = parts.filter((part) => !` ${keyOf(name)} `.includes(` ${keyOf(part)} `));
+  return [name, ...unsaid].filter(Boolean).join(' ').slice(0, 300).trim();
 }
 
 export function unreadInEntry(

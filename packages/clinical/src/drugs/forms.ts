@@ -7,8 +7,7 @@ interface Form {
   name: string;
   /** A name has this form when it holds one descriptor from each list. */
   needs: string[][];
-  /** Null where the form says nothing about the route. */
-  routes: string[] | null;
+  routes: string[];
 }
 
 const SEMISOLID = ['cream', 'ointment', 'gel'];
@@ -32,6 +31,8 @@ const forms: Form[] = [
   { name: 'eye ointment', needs: [['eye'], SEMISOLID], routes: ['ophthalmic'] },
   { name: 'eye drops', needs: [['eye']], routes: ['ophthalmic', 'otic', 'sublingual'] },
   { name: 'ear drops', needs: [['ear']], routes: ['otic'] },
+  { name: 'vaginal cream', needs: [['vaginal'], SEMISOLID], routes: ['vaginal', 'topical'] },
+  { name: 'pad', needs: [['pad']], routes: APPLIED },
   { name: 'cream', needs: [['cream']], routes: APPLIED },
   { name: 'ointment', needs: [['ointment']], routes: APPLIED },
   { name: 'gel', needs: [['gel']], routes: [...APPLIED, ...BY_MOUTH] },
@@ -48,16 +49,19 @@ const forms: Form[] = [
   { name: 'oral liquid', needs: [['oral', 'cup'], LIQUID], routes: [...BY_MOUTH, 'rectal', 'topical'] },
   { name: 'injection', needs: [['injection', 'vial', 'ampule', 'syringe', 'bag']], routes: INJECTED },
   { name: 'powder', needs: [['powder']], routes: [...SWALLOWED, ...APPLIED] },
-  { name: 'liquid', needs: [['liquid', 'drop']], routes: null },
+  { name: 'liquid', needs: [['liquid', 'drop']], routes: [...BY_MOUTH, ...APPLIED] },
 ];
-
-export const formNames = [...new Set(forms.map((form) => form.name))].sort();
 
 /** Forms that are counted, so that a strength is per one of them. */
 export const COUNTED_FORMS = new Map([
   ['sublingual tablet', 'tablet'],
   ...['tablet', 'capsule', 'lozenge', 'patch', 'film', 'suppository'].map((form) => [form, form] as const),
 ]);
+
+const SAME_FORMS = [
+  ['liquid', 'oral liquid'],
+  ['powder', 'topical powder'],
+];
 
 export function formOf(descriptors: readonly string[]): string | null {
   const fits = ({ needs }: Form): boolean =>
@@ -67,13 +71,11 @@ export function formOf(descriptors: readonly string[]): string | null {
 
 /** False only where the form rules the route out: a tablet is never intravenous. */
 export function formSuitsRoute(form: string | null, route: string): boolean {
-  return forms.find(({ name }) => name === form)?.routes?.includes(route) ?? true;
+  return forms.find(({ name }) => name === form)?.routes.includes(route) ?? true;
 }
 
-/** A bare "solution" may be any liquid, and a bare "powder" either powder. */
-export function formsAgree(a: string, b: string): boolean {
-  const covers = (general: string, form: string): boolean =>
-    (general === 'liquid' && /liquid|drops|spray|injection|irrigation/.test(form)) ||
-    (['powder', 'spray', 'ointment'].includes(general) && form.endsWith(general));
-  return a === b || covers(a, b) || covers(b, a);
+/** An order for a bare "solution" may be filled with any liquid. A pack that says no more is never taken for a sterile one. */
+export function formCovers(ordered: string, held: string): boolean {
+  if (ordered === 'liquid') return /liquid|drops|spray|injection|irrigation/.test(held);
+  return SAME_FORMS.some((forms) => forms.includes(ordered) && forms.includes(held));
 }

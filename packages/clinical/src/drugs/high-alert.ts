@@ -1,4 +1,4 @@
-import { NORMAL_SALINE } from './compare.ts';
+import { NORMAL_SALINE } from './dangerous-swaps.ts';
 import { formSuitsRoute } from './forms.ts';
 import type { Drug, Ingredient, Strength } from './product.ts';
 import { strengthRatio } from './strengths.ts';
@@ -30,7 +30,7 @@ export function isHighAlert(
   const { classesOf } = vocabularyWith(terms);
   const { routes = [] } = drug;
   const mayBeInjected =
-    formSuitsRoute(drug.form, 'intravenous') &&
+    (drug.form === 'liquid' || formSuitsRoute(drug.form, 'intravenous')) &&
     (routes.length === 0 || routes.some((route) => formSuitsRoute('injection', route)));
   const isListed = (ingredient: Ingredient): boolean =>
     (classesOf.get(ingredient.name) ?? []).some((name) => HIGH_ALERT_CLASSES.has(name)) ||

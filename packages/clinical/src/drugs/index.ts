@@ -1,5 +1,5 @@
 export * from './allergies.ts';
-export { compareDrugs, type Comparison, type Difference } from './compare.ts';
+export { compareDrugs, type Comparison, type Difference, gapIn } from './compare.ts';
 export * from './entry.ts';
 export { formSuitsRoute } from './forms.ts';
 export * from './formulary.ts';

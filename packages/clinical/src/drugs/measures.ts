@@ -22,7 +22,7 @@ function letterOf({ kind, name }: Phrase): string {
 }
 
 /** Numbers, their total in brackets, a unit, then what it is per. Or a volume alone. */
-const MEASURE = /(n(?:[-/]n)*)(?:\(n\))?(m?)([ug%])(?:\/(n?[vgt]|u))?|nv/g;
+const MEASURE = /(n(?:[-/]n)*)(?:\(n_?\))?(m?)([ug%])(?:\/(n?[vgt]|u))?|nv/g;
 
 function amountOf(value: string, unit: string, scale = 1): Amount {
   const inLitres = unit === 'L';
@@ -36,6 +36,8 @@ export function readMeasures(phrases: readonly Phrase[]): Measure[] {
     const [whole, numbers = 'n', million, , per = ''] = match;
     const start = match.index;
     const end = start + whole.length;
+    // "2 500 units" is not 500.
+    if (/^\d{1,3} \d{3}$/.test(`${nameAt(start - 1)} ${nameAt(start)}`)) return [];
     const unitAt = end - (per ? per.length + 2 : 1);
     const amounts = phrases
       .slice(start, start + numbers.length)

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { amountSchema } from '../amounts/index.ts';
 import { idSchema, text } from '../fields/index.ts';
+import { NOT_COUNTED_IN_DOSE } from './table/classes.ts';
 
 /** 25 mg per 1 tablet, or 5,000 units per 1 mL. */
 const strengthSchema = z.object({ amount: amountSchema, per: amountSchema });
@@ -48,5 +49,6 @@ export type Product = z.infer<typeof productSchema>;
 
 /** The strength that a dose by weight or units counts in. Most combinations have none: they are dosed in tablets or mL. */
 export function doseStrength({ ingredients, totalStrength }: Drug): Strength | null {
-  return totalStrength ?? (ingredients.length === 1 ? (ingredients[0]?.strength ?? null) : null);
+  const counted = ingredients.filter(({ name }) => !NOT_COUNTED_IN_DOSE.has(name));
+  return totalStrength ?? (counted.length === 1 ? (counted[0]?.strength ?? null) : null);
 }

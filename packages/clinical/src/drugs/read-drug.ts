@@ -1,16 +1,49 @@
 import Big from 'big.js';
 import { convert } from '../amounts/index.ts';
+import { fluidMeasures } from './fluids.ts';
 import { formOf } from './forms.ts';
-import { type Measure, readMeasures } from './measures.ts';
-import { namesOf, type Phrase, readPhrases, unreadRuns } from './phrases.ts';
+import { readMeasures } from './measures.ts';
+import { isFullyRead, LONGEST_NAME, readNamePhrases } from './name-phrases.ts';
+import { namesOf, type Phrase, unreadRuns } from './phrases.ts';
 import type { Drug, Ingredient, Strength } from './product.ts';
 import { type Packaging, readPackSize, readStrengths, strengthRatio } from './strengths.ts';
-import { DOSED_BY_TOTAL, FLUIDS } from './table/classes.ts';
+import { DOSED_BY_TOTAL, FLUIDS, GENERAL_NAMES } from './table/classes.ts';
 import type { DrugTerm } from './terms.ts';
-import { vocabularyWith } from './vocabulary.ts';
 
-const LONGEST_NAME = 1000;
 const MOST_INGREDIENTS = 30;
+
+/** "Insulin (Lantus)" names one drug. */
+function withoutGeneralNames(phrases: Phrase[]): Phrase[] {
+  const names = namesOf(phrases, 'ingredient');
+  const isCovered = (general: string): boolean =>
+    names.some((name) => GENERAL_NAMES.get(general)?.test(name));
+  return phrases.filter(({ kind, name }) => kind !== 'ingredient' || !isCovered(name));
+}
+
+/** A combination's strengths often go without their unit: Percocet 5/325, Advair 250/50. */
+function withUnits(phrases: Phrase[]): Phrase[] {
+  const names = namesOf(phrases, 'ingredient');
+  const hasUnit = phrases.some(({ kind, name }) => kind === 'unit' && name !== 'mL');
+  if (hasUnit || names.length !== 2 || names.some((name) => FLUIDS.has(name) || /calci|vitamin/.test(name)))
+    return phrases;
+  const unit: Phrase = {
+    kind: 'unit',
+    name: names.some((name) => /(me|mo|an)terol$/.test(name)) ? 'mcg' : 'mg',
+  };
+  const endsPair = (at: number): boolean =>
+    phrases[at]?.kind === 'number' &&
+    /^[-/]$/.test(phrases[at - 1]?.name ?? '') &&
+    phrases[at - 2]?.kind === 'number';
+  return phrases.flatMap((phrase, at) => (endsPair(at) ? [phrase, unit] : [phrase]));
+}
+
+function releaseOf({ form, descriptors }: Packaging): Drug['release'] {
+  if (form === 'patch') return 'immediate';
+  const lastsHours = descriptors.includes('hour') && (form === 'tablet' || form === 'capsule');
+  if (descriptors.includes('extended')) return 'extended';
+  if (descriptors.includes('delayed')) return 'delayed';
+  return lastsHours ? 'extended' : 'immediate';
+}
 
 /** A salt belongs to the ingredient before it. A variant may also lead: "liposomal doxorubicin". */
 function readIngredients(phrases: readonly Phrase[]): Ingredient[] {
@@ -26,20 +59,6 @@ function readIngredients(phrases: readonly Phrase[]): Ingredient[] {
     const salt = [...new Set(namesOf(own, 'salt').join(' ').split(' '))].slice(0, 3).join(' ');
     return { name, salt: salt === '' ? null : salt, ...(variant && { variant }), strength: null };
   });
-}
-
-/** Each fluid's percentage, which may lead ("0.9% sodium chloride") or follow. */
-function fluidMeasures(phrases: readonly Phrase[], measures: readonly Measure[]): Map<Measure, string> {
-  const owners = new Map<Measure, string>();
-  const isBeside = (from: number, to: number): boolean =>
-    from <= to && phrases.slice(from, to).every(({ kind, name }) => kind === 'mark' && name !== '/');
-  for (const [at, { kind, name }] of phrases.entries()) {
-    if (kind !== 'ingredient' || !FLUIDS.has(name)) continue;
-    const free = measures.filter((measure) => measure.amounts[0]?.unit === '%' && !owners.has(measure));
-    const own = free.find(({ end }) => end === at) ?? free.find(({ start }) => isBeside(at + 1, start));
-    if (own) owners.set(own, name);
-  }
-  return owners;
 }
 
 function sum([first, second, third]: readonly Strength[]): Strength | undefined {
@@ -71,33 +90,37 @@ function withStrengths(
 
 /** Reads a drug's name as orders, formularies and labels write it. What it cannot read stays null. */
 export function readDrug(name: string, terms?: readonly DrugTerm[]): Drug {
-  const phrases = readPhrases(name.slice(0, LONGEST_NAME), vocabularyWith(terms));
+  const phrases = withUnits(withoutGeneralNames(readNamePhrases(name, terms)));
   const descriptors = namesOf(phrases, 'descriptor');
   const measures = readMeasures(phrases);
-  const percentages = fluidMeasures(phrases, measures);
+  const ofFluids = fluidMeasures(phrases, measures);
   const named = readIngredients(phrases);
   const hasFluid = named.some((ingredient) => FLUIDS.has(ingredient.name));
   const isMixed = (hasFluid && named.length > 1) || descriptors.includes('in') || descriptors.includes('bag');
-  const packaging: Packaging = { form: formOf(descriptors), descriptors, isMixed };
+  const isInjected =
+    descriptors.includes('flush') ||
+    (hasFluid && named.every((one) => one.name !== 'water') && phrases.some((one) => /^m?L$/.test(one.name)));
+  const packaging: Packaging = {
+    form: formOf(descriptors) ?? (isInjected ? 'injection' : null),
+    descriptors,
+    isMixed,
+  };
 
   const drugs = named.filter((ingredient) => !FLUIDS.has(ingredient.name)).slice(0, MOST_INGREDIENTS);
   const fluids = named
     .filter((fluid) => FLUIDS.has(fluid.name) && (fluid.name !== 'water' || named.length === 1))
     .map((fluid) => {
-      const own = measures.filter((measure) => percentages.get(measure) === fluid.name);
+      const own = measures.filter((measure) => ofFluids.get(measure) === fluid.name);
       return { ...fluid, strength: readStrengths(own, 1, packaging)[0] ?? null };
     });
   const active = drugs.length > 0 ? drugs : fluids;
-  const unowned = measures.filter((measure) => !percentages.has(measure));
-  const hasUnread = phrases.some(({ kind }) => kind === 'unknown' || kind === 'class');
+  const unowned = measures.filter((measure) => !ofFluids.has(measure));
   return {
     ...withStrengths(active, readStrengths(unowned, active.length, packaging)),
     ...(drugs.length > 0 && fluids.length > 0 && { diluents: fluids }),
-    isFullyResolved:
-      active.length > 0 && !hasUnread && name.length <= LONGEST_NAME && named.length <= MOST_INGREDIENTS,
+    isFullyResolved: isFullyRead(phrases) && name.length <= LONGEST_NAME && named.length <= MOST_INGREDIENTS,
     form: packaging.form,
-    release:
-      (['extended', 'delayed'] as const).find((release) => descriptors.includes(release)) ?? 'immediate',
+    release: releaseOf(packaging),
     packSize: readPackSize(measures, packaging),
     rxNormCodes: [],
   };
@@ -105,5 +128,5 @@ export function readDrug(name: string, terms?: readonly DrugTerm[]): Drug {
 
 /** The words of a name that a facility would have to explain. */
 export function unreadInName(name: string, terms?: readonly DrugTerm[]): string[] {
-  return unreadRuns(readPhrases(name.slice(0, LONGEST_NAME), vocabularyWith(terms)));
+  return unreadRuns(readNamePhrases(name, terms));
 }

@@ -1,4 +1,4 @@
-import { hasKnownStrength, isHighAlert, type Product, tallMan } from '@bedside/clinical/drugs';
+import { gapIn, isHighAlert, type Product, tallMan } from '@bedside/clinical/drugs';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/card';
 import { Row, Stack } from '../../ui/layout';
@@ -9,10 +9,10 @@ import { useFormulary } from './use-formulary';
 import { writePackaging } from './wording';
 
 export function ProductCard({ product, onPress }: { product: Product; onPress: () => void }): ReactNode {
+  const gap = gapIn(product);
   const flags = [
     isHighAlert(product, useFormulary().terms) && t('highAlert'),
-    !product.isFullyResolved && t('notRecognised'),
-    product.isFullyResolved && !hasKnownStrength(product) && t('noStrength'),
+    gap !== null && t(`gap.${gap}`),
   ].filter((flag) => flag !== false);
   const details = [writePackaging(product), t('barcodeCount', { count: product.barcodes.length })];
   return (

@@ -1,4 +1,4 @@
-import { type Drug, hasKnownStrength } from '@bedside/clinical/drugs';
+import { type Drug, gapIn } from '@bedside/clinical/drugs';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -13,6 +13,7 @@ import { writeContents, writePackaging } from './wording';
 export function ProductReading({ drug, unread = [] }: { drug: Drug; unread?: string[] }): ReactNode {
   const [explained, setExplained] = useState<string | null>(null);
   const packaging = writePackaging(drug);
+  const gap = gapIn(drug);
   const [words] = unread;
   return (
     <>
@@ -35,7 +36,7 @@ export function ProductReading({ drug, unread = [] }: { drug: Drug; unread?: str
           </Stack>
         </Card>
       )}
-      {!drug.isFullyResolved && (
+      {gap === 'ingredients' && (
         <Notice
           tone="caution"
           title={words ? t('unreadWords', { words: unread.join(', ') }) : t('noIngredient')}
@@ -51,8 +52,8 @@ export function ProductReading({ drug, unread = [] }: { drug: Drug; unread?: str
           ) : null}
         </Notice>
       )}
-      {drug.isFullyResolved && !hasKnownStrength(drug) && (
-        <Notice tone="caution" title={t('noStrength')} message={t('strengthHelp')} />
+      {gap !== null && gap !== 'ingredients' && (
+        <Notice tone="caution" title={t(`gap.${gap}`)} message={t('gapHelp')} />
       )}
       {explained !== null && <NameSheet spelling={explained} onClose={() => setExplained(null)} />}
     </>

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { readPackCode } from '@bedside/clinical/barcodes';
-import { type DrugTerm, hasKnownStrength, type ProductEntry, unreadInEntry } from '@bedside/clinical/drugs';
+import { type DrugTerm, gapIn, type ProductEntry, unreadInEntry } from '@bedside/clinical/drugs';
 import type { RowRemark } from '@bedside/contract/imports';
 import type { Importer } from '../../imports/import-route.ts';
 import type { TableRow } from '../../imports/read-table.ts';
@@ -84,11 +84,10 @@ function codeWarnings({ row, values: { ndcs, otherCodes } }: Row): RowRemark[] {
 }
 
 function readingWarnings({ row, entry, drug }: Listed, terms: DrugTerm[]): RowRemark[] {
-  if (drug.isFullyResolved && hasKnownStrength(drug)) return [];
+  const gap = gapIn(drug);
+  if (!gap) return [];
   const words = unreadInEntry(entry, terms).join('", "') || entry.name;
-  const cause = drug.isFullyResolved
-    ? 'Its strength is missing or unclear'
-    : `"${words}" is not a known drug name`;
+  const cause = gap === 'ingredients' ? `"${words}" is not recognised` : `Its ${gap} is missing or unclear`;
   return [{ row, message: `${cause}, so it passes only for an order with its own barcode.` }];
 }
 

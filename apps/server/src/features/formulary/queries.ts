@@ -1,4 +1,4 @@
-import type { Formulary, Product } from '@bedside/clinical/drugs';
+import { type Formulary, fullNameOf, type Product } from '@bedside/clinical/drugs';
 import type { Id } from '@bedside/clinical/fields';
 import type { Selectable } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -16,8 +16,8 @@ export interface StoredFormulary extends Formulary {
 const EMPTY: StoredFormulary = { version: 0, rows: [], products: [], terms: [] };
 const cache = new LRUCache<Id, StoredFormulary & { stamp: string }>({ max: 50 });
 
-export function productOf({ id, drug, entry: { name, barcodes, highAlert } }: ProductRow): Product {
-  return { ...drug, id, name, barcodes, highAlert };
+export function productOf({ id, drug, entry }: ProductRow): Product {
+  return { ...drug, id, name: fullNameOf(entry), barcodes: entry.barcodes, highAlert: entry.highAlert };
 }
 
 /** One small query while the formulary is unchanged. The result is shared, so it must not be altered. */

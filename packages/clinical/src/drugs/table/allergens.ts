@@ -17,6 +17,6 @@ export const allergyWords = new Set(
   rash hives urticaria itching itch pruritus swelling angioedema anaphylaxis anaphylactic nausea vomiting diarrhea
   cough wheezing upset gi severe moderate mild history hx causes caused by from all any other related class family
   drug drugs medication medications medicine medicines medicinal meds agent agents antibiotic antibiotics
-  antibacterial derivative derivatives analogue analogues analogs containing products substance disorder finding
+  antibacterial derived derivative derivatives analogue analogues analogs containing products substance disorder finding
   situation food foods`.split(/\s+/),
 );

@@ -22,7 +22,7 @@ const ANTICOAGULANTS = [
 ];
 
 /** An allergy to one class of a family is a caution for the others. */
-export const RELATED_CLASSES = [BETA_LACTAMS, OPIOID_FAMILIES];
+export const RELATED_CLASSES = [BETA_LACTAMS, [...OPIOID_FAMILIES, 'antidiarrheal opioids']];
 
 export const HIGH_ALERT_CLASSES = new Set(['insulins', ...ANTICOAGULANTS, ...OPIOID_FAMILIES]);
 
@@ -42,6 +42,29 @@ export const FLUIDS = new Set(['sodium chloride', 'dextrose', 'lactated ringers'
 
 /** A combination with one of these is ordered by the sum of its parts. */
 export const DOSED_BY_TOTAL = new Set(['tazobactam', 'sulbactam', 'avibactam', 'vaborbactam']);
+
+/** "Amoxicillin-clavulanate 875 mg" is 875 mg of amoxicillin. */
+export const NOT_COUNTED_IN_DOSE = new Set(['clavulanate', 'cilastatin']);
+
+/** Mixtures that are given by the tablet or by volume. */
+export const WITHOUT_STRENGTH = new Set(
+  'water, lactated ringers, balanced electrolytes, multivitamin, minerals, prenatal vitamin, renal vitamin, vitamin b complex, artificial tears'.split(
+    ', ',
+  ),
+);
+
+/** Names that say nothing more beside a particular drug of their kind. */
+export const GENERAL_NAMES = new Map([
+  ['insulin', /^insulin ./],
+  ['penicillin', /^penicillin ./],
+  ['calcium', /^calcium .|polycarbophil/],
+  ['magnesium', /^magnesium ./],
+  ['potassium', /^potassium ./],
+  ['iron', /^(iron .|ferr)/],
+  ['vitamin d', /calciferol$/],
+  ['pneumococcal vaccine', /^pneumococcal \w+ vaccine/],
+  ['artificial tears', /cellulose$|^hypromellose|^polyvinyl|^petrolatum/],
+]);
 
 /** Drugs with no immediate-release tablet or capsule, whose names often leave the release out. */
 export const ALWAYS_COATED = new Map([

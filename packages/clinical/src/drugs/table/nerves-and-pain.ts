@@ -13,7 +13,7 @@ naloxone: narcan; naltrexone: revia; methylnaltrexone: relistor; naloxegol: mova
 # NSAIDs, salicylates
 aspirin: asa, acetylsalicylic acid, bayer, bufferin; salsalate; diflunisal
 # salicylates
-mesalamine: asacol, pentasa, lialda, rowasa, canasa, mesalazine; balsalazide; bismuth subsalicylate: pepto bismol; salicylic acid; methyl salicylate
+mesalamine: asacol, pentasa, lialda, rowasa, canasa, mesalazine; balsalazide; bismuth subsalicylate: pepto bismol; salicylic acid: salicyclic acid; methyl salicylate
 # NSAIDs
 ibuprofen: motrin, advil, caldolor, neoprofen; naproxen: naprosyn, aleve, anaprox; ketorolac: toradol, acular; diclofenac: voltaren; indomethacin: indocin
 meloxicam: mobic; celecoxib: celebrex; etodolac; nabumetone: relafen; sulindac; piroxicam; ketoprofen; flurbiprofen; oxaprozin; mefenamic acid
@@ -51,7 +51,7 @@ benzocaine: hurricaine; tetracaine; procaine: novocain, novocaine; chloroprocain
 # neuromuscular blockers
 succinylcholine: anectine, quelicin, suxamethonium; rocuronium: zemuron; vecuronium: norcuron; cisatracurium: nimbex; atracurium; pancuronium
 #
-acetaminophen: tylenol, apap, paracetamol, mapap, panadol, feverall; caffeine: cafcit; capsaicin; menthol; camphor; phenol: chloraseptic; pramoxine; dibucaine
+acetaminophen: tylenol, apap, paracetamol, mapap, panadol, feverall; caffeine: caff, cafcit; capsaicin; menthol; camphor; phenol; pramoxine; dibucaine
 propofol: diprivan; etomidate: amidate; ketamine: ketalar; dexmedeTOMIDine: precedex; sevoflurane; isoflurane; desflurane
 sugammadex: bridion; neostigmine: bloxiverz; pyRIDostigmine: mestinon; PHYSostigmine; flumazenil: romazicon; dantrolene: dantrium, ryanodex
 levETIRAcetam: keppra; brivaracetam: briviact; lacosamide: vimpat; lamoTRIgine: lamictal; topiramate: topamax; zonisamide: zonegran; ethosuximide; perampanel; tiaGABine
