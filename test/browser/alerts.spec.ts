@@ -1,3 +1,4 @@
+import { addMinutes } from '@bedside/clinical/time';
 import { getAlerts } from '@bedside/contract/alerts';
 import { registerDevice } from '@bedside/contract/push';
 import { GATEWAY_CREDENTIAL, startPushGateway } from '../stand-ins/push-gateway.ts';
@@ -83,6 +84,34 @@ test('one tap calls for help, and offline the phone says that nobody has heard i
   await expect(colleague.byRole('article', 'Ben Castillo needs help: East corridor')).toContainText(
     '4 West Medical',
   );
+});
+
+test('a locked phone still sounds an alert, and shows nothing of the patient', async ({
+  ward,
+  openPhone,
+}) => {
+  const patient = await ward.admit();
+  const nurse = await openPhone('nurse');
+  const heard = await listenTo(nurse);
+  ward.clock.advanceMinutes(10);
+  await nurse.leaveIdle(10);
+  await expect(nurse.text('Scan your badge to unlock')).toBeVisible();
+  await ward.as('colleague').record(patient, 'vitals', { spo2: 85 });
+  await expect.poll(heard).toContain('alert_high');
+  expect(await nurse.page.locator('body').innerText()).not.toMatch(new RegExp(`${patient.name}|85%`));
+});
+
+test('charting the round from its alert resolves it', async ({ ward, openPhone }) => {
+  const admittedAt = addMinutes(ward.clock.now(), -80);
+  for (let bed = 0; bed < 2; bed++) await ward.admit({ admittedAt });
+  const nurse = await openPhone('nurse');
+  await nurse.openTab('Alerts');
+  for (const left of [2, 1]) {
+    await expect(nurse.byRole('article', 'Round overdue')).toHaveCount(left);
+    await nurse.button('Chart the round').first().click();
+    await nurse.tap(/^Save/);
+  }
+  await expect(nurse.text('No active alerts')).toBeVisible();
 });
 
 test('an administrator sets the push gateway, and pushes start to go through it', async ({
