@@ -22,13 +22,12 @@ function statesAll({ medicationCodeableConcept, medicationReference, dosageInstr
   );
 }
 
-/** A drip whose only "dose" is the size of its bag. No nurse could set a pump from it. */
-function isDripWithoutRate({ dosageInstruction }: MedicationRequest) {
+/** A drip that gives only the size of its bag, or a number whose unit is a local code, such as "25 3". */
+function hasUnusableDose({ dosageInstruction }: MedicationRequest) {
   const { doseAndRate: [amounts] = [], timing } = dosageInstruction?.[0] ?? {};
   const unit = (amounts?.doseQuantity ?? amounts?.doseRange?.high)?.unit;
-  return (
-    /titrat|^cont|infusion|drip/i.test(spelled(timing?.code)) && unit !== undefined && !unit.includes('/')
-  );
+  const isDrip = /titrat|^cont|infusion|drip/i.test(spelled(timing?.code));
+  return unit !== undefined && (/^\d+$/.test(unit) || (isDrip && !unit.includes('/')));
 }
 
 function measure({ source, requests, findMedication }: Source): Measure[] {
@@ -36,7 +35,7 @@ function measure({ source, requests, findMedication }: Source): Measure[] {
   const forWard = read.filter((one) => one.outcome !== 'skipped');
   const stating = forWard.filter(({ request }) => statesAll(request));
   const apart = forWard.filter(({ request }) => !statesAll(request));
-  const withRate = stating.filter(({ request }) => !isDripWithoutRate(request));
+  const usable = stating.filter(({ request }) => !hasUnusableDose(request));
   const ready = (some: typeof forWard) => ({
     source,
     count: some.filter(({ outcome }) => outcome === 'ready').length,
@@ -49,8 +48,8 @@ function measure({ source, requests, findMedication }: Source): Measure[] {
       target: { atLeast: 0.95 },
       notes: commonest(stating.flatMap(({ content }) => content.review?.message ?? [])),
     },
-    ...(withRate.length < stating.length
-      ? [{ ...ready(withRate), name: 'the same, without drips that give a bag but no rate' }]
+    ...(usable.length < stating.length
+      ? [{ ...ready(usable), name: 'the same, without drips that have no rate and doses that have no unit' }]
       : []),
     {
       ...ready(apart),
