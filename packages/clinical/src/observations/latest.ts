@@ -9,13 +9,17 @@ export interface Reading {
   at: Instant;
 }
 
-/** Sets can be partial, so the latest weight or glucose need not be in the latest set. */
-export function latestReading(records: readonly ChartRecord[], measure: Measure): Reading | undefined {
-  const readings = currentRecords(records, 'vitals').flatMap(({ body, occurredAt }) => {
+/** Every value of one measure, oldest first. */
+export function readingsOf(records: readonly ChartRecord[], measure: Measure): Reading[] {
+  return currentRecords(records, 'vitals').flatMap(({ body, occurredAt }) => {
     const value = body[measure];
     return value === undefined ? [] : [{ value, at: occurredAt }];
   });
-  return readings.at(-1);
+}
+
+/** Sets can be partial, so the latest weight or glucose need not be in the latest set. */
+export function latestReading(records: readonly ChartRecord[], measure: Measure): Reading | undefined {
+  return readingsOf(records, measure).at(-1);
 }
 
 const signs: Measure[] = ['heartRate', 'systolic', 'respiratoryRate', 'spo2', 'temperature'];
