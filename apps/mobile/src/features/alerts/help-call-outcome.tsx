@@ -1,8 +1,8 @@
 import type { Id } from '@bedside/clinical/fields';
 import { type ReactNode, useEffect, useState } from 'react';
 import { signal } from '../../platform/signal';
-import { useIsOnline } from '../../shell/runtime-context';
 import type { QueueEntry } from '../../sync/queue-entry';
+import { useIsStuck } from '../../sync/use-is-stuck';
 import { useQueued } from '../../sync/use-queue';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
@@ -11,9 +11,6 @@ import { Sheet } from '../../ui/sheet';
 import { toast } from '../../ui/toasts';
 import { t } from './strings';
 import { useAlerts, useRefreshAlerts } from './use-alerts';
-
-/** Dying Wi-Fi can look connected for far longer than someone who needs help can wait. */
-const PATIENCE_MS = 3000;
 
 function NotNotified({
   why,
@@ -35,21 +32,17 @@ function NotNotified({
 }
 
 function Outcome({
-  call: { fact, receivedAt, failure },
+  call,
   onSettled,
 }: {
   call: QueueEntry;
   onSettled: (callId: Id) => void;
 }): ReactNode {
-  const [isOnline, refresh] = [useIsOnline(), useRefreshAlerts()];
-  const [isSlow, setSlow] = useState(false);
+  const { fact, receivedAt, failure } = call;
+  const [isStuck, refresh] = [useIsStuck(call), useRefreshAlerts()];
   const [isDismissed, setDismissed] = useState(false);
   const count = useAlerts().find(({ recordId }) => recordId === fact.id)?.notifiedUserIds.length;
 
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, []);
   useEffect(() => {
     if (receivedAt) void refresh();
   }, [receivedAt, refresh]);
@@ -60,7 +53,6 @@ function Outcome({
   }, [count, fact.id, onSettled]);
 
   if (count === 0) return <NotNotified why="alone" onClose={() => onSettled(fact.id)} />;
-  const isStuck = !receivedAt && (failure !== null || !isOnline || isSlow);
   return (
     isStuck &&
     !isDismissed && <NotNotified why={failure ? 'refused' : 'unsent'} onClose={() => setDismissed(true)} />
