@@ -40,4 +40,5 @@ export const codeCell = z
     (cell) => !/\d([.,]\d+E\+?|E\+)\d+$/i.test(cell),
     'A spreadsheet has rounded this code. Format the column as text, and export the file again',
   )
-  .overwrite((cell) => cell.replace(/^(\d+)[.,]00?$/, '$1'));
+  .overwrite((cell) => cell.replace(/^(\d+)[.,]00?$/, '$1'))
+  .overwrite((cell) => (/^\d{1,3}([,. ]\d{3})+$/.test(cell) ? cell.replace(/\D/g, '') : cell));

@@ -6,8 +6,11 @@ import { type Vocabulary, vocabularyWith } from './vocabulary.ts';
 
 export const LONGEST_NAME = 1000;
 const SHORTEST_STUMP = 7;
+const MOST_UNKNOWN = 12;
+const MOST_REMEMBERED = 500;
 const JOINS = new Set(['/', '+', '&', 'with', 'w', 'and', 'plus', 'in']);
 
+const isUnknown = ({ kind }: Phrase): boolean => kind === 'unknown';
 const isDrug = ({ kind, name }: Phrase): boolean => kind === 'ingredient' && !FLUIDS.has(name);
 
 /** Pharmacy systems cut names short to fit a field: "acetamin/hydrocodon". */
@@ -42,18 +45,27 @@ function isAside(phrases: readonly Phrase[], at: number): boolean {
   );
 }
 
+function settleUnknown(phrases: Phrase[], vocabulary: Vocabulary): Phrase[] {
+  const asFiller = (phrase: Phrase): Phrase => ({ ...phrase, kind: 'filler' });
+  const worded = phrases.map((one) => (isUnknown(one) && wardWords.has(one.name) ? asFiller(one) : one));
+  if (worded.filter(isUnknown).length > MOST_UNKNOWN) return worded;
+  return worded
+    .map((one) => (isUnknown(one) && completed(one.name, vocabulary)) || one)
+    .map((one, at, all) => (isUnknown(one) && isAside(all, at) ? asFiller(one) : one));
+}
+
+/** Every scan checks the same few names again. */
+const remembered = new WeakMap<Vocabulary, Map<string, readonly Phrase[]>>();
+
 /** The phrases of a drug's name. What is left unknown might be an ingredient. */
-export function readNamePhrases(name: string, terms?: readonly DrugTerm[]): Phrase[] {
+export function readNamePhrases(name: string, terms?: readonly DrugTerm[]): readonly Phrase[] {
   const vocabulary = vocabularyWith(terms);
-  const phrases = readPhrases(name.slice(0, LONGEST_NAME), vocabulary).map((phrase): Phrase => {
-    if (phrase.kind !== 'unknown') return phrase;
-    return wardWords.has(phrase.name)
-      ? { ...phrase, kind: 'filler' }
-      : (completed(phrase.name, vocabulary) ?? phrase);
-  });
-  return phrases.map((phrase, at) =>
-    phrase.kind === 'unknown' && isAside(phrases, at) ? { ...phrase, kind: 'filler' } : phrase,
-  );
+  const text = name.slice(0, LONGEST_NAME);
+  const names = remembered.get(vocabulary) ?? new Map<string, readonly Phrase[]>();
+  const phrases = names.get(text) ?? settleUnknown(readPhrases(text, vocabulary), vocabulary);
+  if (names.size >= MOST_REMEMBERED) names.clear();
+  remembered.set(vocabulary, names.set(text, phrases));
+  return phrases;
 }
 
 export function isFullyRead(phrases: readonly Phrase[]): boolean {

@@ -13,7 +13,7 @@ import type { DrugTerm } from './terms.ts';
 const MOST_INGREDIENTS = 30;
 
 /** "Insulin (Lantus)" names one drug. */
-function withoutGeneralNames(phrases: Phrase[]): Phrase[] {
+function withoutGeneralNames(phrases: readonly Phrase[]): Phrase[] {
   const names = namesOf(phrases, 'ingredient');
   const isCovered = (general: string): boolean =>
     names.some((name) => GENERAL_NAMES.get(general)?.test(name));

@@ -1,7 +1,7 @@
 import { shortWords } from './table/words.ts';
 
 /** In "tab.5 mg" the point may end the word or start the number, so it stays with the word and is neither. */
-const TOKEN = /\d+(?:[.,]\d+)*|\.\d+|\p{L}+(?:\.\d+)?|[%/+&,;:()[\]-]/gu;
+const TOKEN = /\d+(?:[.,]\d+)*(?:e[-+]?\d+)?|\.\d+|\p{L}+(?:\.\d+)?|[%/+&,;:()[\]-]/gu;
 
 export const isNumber = (token: string): boolean => /^\d{1,9}(\.\d{1,10})?$/.test(token);
 export const isMark = (token: string): boolean => /^[/+&,;:()[\]-]$/.test(token);

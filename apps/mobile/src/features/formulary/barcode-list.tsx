@@ -4,7 +4,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactNode, useState } from 'react';
 import { LinkCard } from '../../ui/card';
 import { useTimes } from '../../ui/format';
-import { List } from '../../ui/screen';
+import { Body } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
 import { BarcodeSheet } from './barcode-sheet';
 import { t } from './strings';
@@ -28,15 +28,10 @@ export function BarcodeList(): ReactNode {
     <>
       <Loaded query={query}>
         {(barcodes) => (
-          <List
-            data={barcodes}
-            keyExtractor={({ code }) => code}
-            onRefresh={query.refresh}
-            renderItem={({ item }) => <BarcodeCard barcode={item} onPress={() => setReviewed(item)} />}
-            ListEmptyComponent={
-              <EmptyState icon={ScanBarcode} title={t('noBarcodes')} message={t('noBarcodesHelp')} />
-            }
-          />
+<Body onRefresh={query.refresh}>
+{barcodes.length === 0 && <EmptyState icon={ScanBarcode} title={t('noBarcodes')} message={t('noBarcodesHelp')} />}
+{barcodes.map((barcode) => <BarcodeCard key={barcode.code} barcode={barcode} onPress={() => setReviewed(barcode)} />)}
+</Body>
         )}
       </Loaded>
       {reviewed && <BarcodeSheet barcode={reviewed} onClose={() => setReviewed(null)} />}
