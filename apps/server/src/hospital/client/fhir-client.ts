@@ -102,7 +102,7 @@ export class FhirClient {
     const what = `a search of ${type}`;
     let request: FhirRequest = isPrivate
       ? { method: 'POST', url: `${type}/_search`, body: query, what }
-      : { method: 'GET', url: `${type}?${query}`, what };
+      : { method: 'GET', url: `${type}?${query.toString()}`, what };
     const found: object[] = [];
     const totals = new Set<number>();
 

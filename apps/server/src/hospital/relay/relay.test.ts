@@ -2,6 +2,8 @@ import { getLinkStatus, retryLinkFailure } from '@bedside/contract/hospital-link
 import { retryDelivery } from '@bedside/contract/records';
 import { describe, expect } from 'vitest';
 import { faults } from '../../../../../test/stand-ins/hospital/index.ts';
+import { aMedicationRequest } from '../../../../../test/stand-ins/hospital/resources.ts';
+import { giveDose } from '../../../../../test/support/give-dose.ts';
 import { linkHospital } from '../../../../../test/support/hospital.ts';
 import { listenToFeed, test } from '../../../../../test/support/server-test.ts';
 import { createServer } from '../../server.ts';
@@ -225,4 +227,19 @@ test('two nodes share the outbox and double nothing, with no conditional create'
   await second.close();
   expect(hospital.all('Observation')).toHaveLength(40);
   expect(hospital.all('Practitioner')).toHaveLength(1);
+});
+
+test.for([
+  ['full', { syncState: 'sent' }, 1],
+  ['epic-like', { syncState: 'failed', cause: { code: 'not-accepted' } }, 0],
+  ['oracle-like', { syncState: 'failed', cause: { code: 'not-accepted' } }, 0],
+])("a dose on a %s hospital's order goes back if it may, and never returns as another's", async ([behaviour, delivery, stored], { ward }) => {
+  const hospital = await linkHospital(ward, { behaviour });
+  const visit = await hospital.admit();
+  const chart = () => hospital.sync().then(() => ward.as('nurse').chart(visit.patient));
+  await hospital.put(aMedicationRequest(visit, { authoredOn: '2027-02-09T12:00:00Z' }));
+  await giveDose(ward, 'nurse', visit.patient, (await chart()).orders[0]);
+  await hospital.sync();
+  expect(await chart()).toMatchObject({ records: [{ kind: 'dose', delivery }], dosesElsewhere: [] });
+  expect(hospital.all('MedicationAdministration')).toHaveLength(stored);
 });
