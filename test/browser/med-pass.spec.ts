@@ -103,7 +103,7 @@ test("a band, a pack and one tap take a hospital's order to the hospital's recor
   openPhone,
 }) => {
   const hospital = await linkHospital(ward);
-  const visit = await hospital.admit();
+  const visit = await hospital.admit({ admittedAt: addHours(NOW, -3) });
   await hospital.put(aMedicationRequest(visit));
   await hospital.sync();
   const phone = await openPhone('nurse');
