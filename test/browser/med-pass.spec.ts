@@ -70,10 +70,10 @@ test('Acceptance 3: a dose two hours late needs a reason before it is saved', as
   await expect(phone.button('Confirm')).toBeDisabled();
   await phone.expectAccessible();
 
-  await phone.choose('Patient off the unit');
+  await phone.choose('Off the unit');
   await phone.tap('Confirm');
   await expectDoses(ward, patient).toMatchObject([
-    { flags: [], body: { overrides: { late: 'Patient off the unit' } } },
+    { flags: [], body: { overrides: { late: 'Off the unit' } } },
   ]);
   await expectAudited(ward, { action: 'dose', outcome: 'override' });
 });
@@ -133,6 +133,7 @@ test('five routine drugs are one band, five packs in any order and one tap', asy
 
   await scanAtBedside(phone, patient, ...[3, 0, 4, 2, 1].map((index) => packs[index]));
   await expect(phone.byRole('img', /^Right \w+: passed$/)).toHaveCount(35);
+  await expect(phone.byRole('img', 'Right reason: passed').last()).toBeInViewport({ ratio: 1 });
   await phone.tap('Confirm 5 doses');
   await expect(phone.text('No scheduled dose is due now.')).toBeVisible();
   await expectDoses(ward, patient).toMatchObject(

@@ -8,19 +8,30 @@ import { attest, checkFreshness, doseBody, sevenRights, stateOfRight, witnessSub
 
 const found = (...tried: Parameters<typeof tryDose>) => tryDose(...tried).findings.map(({ code }) => code);
 const scanning = (order, product) => found(order, { products: [product] }, { codes: product.barcodes });
-const allergicTo = (substance) => ({ patient: aPatient({ allergies: [{ substance, category: 'medication', reaction: null }] }) });
-const vitals = (body, minutesAgo = 5) => ({ records: [aRecord('vitals', body, { occurredAt: addMinutes(NOW, -minutesAgo) })] });
+const allergicTo = (substance) => ({
+  patient: aPatient({ allergies: [{ substance, category: 'medication', reaction: null }] }),
+});
+const vitals = (body, minutesAgo = 5) => ({
+  records: [aRecord('vitals', body, { occurredAt: addMinutes(NOW, -minutesAgo) })],
+});
 const iv = { routes: ['intravenous'] };
 
 describe('right drug', () => {
-  test.for(['12345-6789-0', '12345678900'])('an order for NDC %s matches its UPC-A, EAN-13 and GS1 codes', (ndcBarcode) => {
-    for (const code of ['312345678906', '0312345678906', '0100312345678906']) {
-      expect(found(anOrder({ ndcBarcode }), {}, { codes: [code] })).toEqual([]);
-    }
-  });
+  test.for(['12345-6789-0', '12345678900'])(
+    'an order for NDC %s matches its UPC-A, EAN-13 and GS1 codes',
+    (ndcBarcode) => {
+      for (const code of ['312345678906', '0312345678906', '0100312345678906']) {
+        expect(found(anOrder({ ndcBarcode }), {}, { codes: [code] })).toEqual([]);
+      }
+    },
+  );
 
   test.for([
-    ['a pack that expired at the end of December 2020 is blocked', '\u001d01003123456789061720120010A17\u001d2100003', { code: 'expired', day: '2020-12-31' }],
+    [
+      'a pack that expired at the end of December 2020 is blocked',
+      '\u001d01003123456789061720120010A17\u001d2100003',
+      { code: 'expired', day: '2020-12-31' },
+    ],
     ['a wrong check digit is unreadable, and never a match', '0100312345678907', { code: 'unreadable' }],
     ['an unknown code is blocked', packCode('55555-4444-3'), { code: 'unknown-code' }],
   ])('%s', ([, code, finding]) => {
@@ -61,7 +72,8 @@ describe('right drug', () => {
 
   test('one serial number cannot count as two packs', () => {
     const order = anOrder({ dosing: doseOf('50 mg') });
-    const withSerials = (...serials) => found(order, {}, { codes: serials.map((serial) => packCode(order.ndcBarcode, { serial })) });
+    const withSerials = (...serials) =>
+      found(order, {}, { codes: serials.map((serial) => packCode(order.ndcBarcode, { serial })) });
     expect([withSerials('1', '1'), withSerials('1', '2')]).toEqual([['same-pack'], []]);
   });
 });
@@ -86,7 +98,9 @@ describe('allergies', () => {
   });
 
   test('allergies that were never assessed must be acknowledged', () => {
-    expect(found(anOrder(), { patient: aPatient({ allergyStatus: 'not-assessed' }) })).toEqual(['allergy-unchecked']);
+    expect(found(anOrder(), { patient: aPatient({ allergyStatus: 'not-assessed' }) })).toEqual([
+      'allergy-unchecked',
+    ]);
   });
 });
 
@@ -97,50 +111,96 @@ describe('right dose and route', () => {
     expect(found(order, {}, { dose: '50' })).toEqual(['more-packs']);
   });
 
-  test.for([['1.99', true], ['2', false], ['3.5', false], ['4', false], ['4.01', true], ['40', true]])(
-    'for 2 to 4 mg, %s mg is wrong: %s',
-    ([dose, isWrong]) => {
-      expect(found(anOrder(ofDrug('ondansetron 4 mg/2 mL 2 mL vial', '2-4 mg', iv)), {}, { dose })).toEqual(isWrong ? ['wrong-dose'] : []);
-    },
-  );
+  test.for([
+    ['1.99', true],
+    ['2', false],
+    ['3.5', false],
+    ['4', false],
+    ['4.01', true],
+    ['40', true],
+  ])('for 2 to 4 mg, %s mg is wrong: %s', ([dose, isWrong]) => {
+    expect(found(anOrder(ofDrug('ondansetron 4 mg/2 mL 2 mL vial', '2-4 mg', iv)), {}, { dose })).toEqual(
+      isWrong ? ['wrong-dose'] : [],
+    );
+  });
 
   test('a dose by weight uses the latest weight, and with none there is no dose', () => {
-    const order = anOrder(ofDrug('gentamicin 10 mg/mL 2 mL vial', '', { ...iv, dosing: doseOf('4 mg', 'per-kilogram') }));
+    const order = anOrder(
+      ofDrug('gentamicin 10 mg/mL 2 mL vial', '', { ...iv, dosing: doseOf('4 mg', 'per-kilogram') }),
+    );
     expect(found(order, {}, { dose: '13.2' })).toEqual(['no-weight']);
-    expect(tryDose(order, vitals({ weight: 3.3 }))).toMatchObject({ findings: [], dose: { value: '13.2' }, measure: { value: '1.32' } });
+    expect(tryDose(order, vitals({ weight: 3.3 }))).toMatchObject({
+      findings: [],
+      dose: { value: '13.2' },
+      measure: { value: '1.32' },
+    });
   });
 
   test.for([
-    [149, 5, 'nothing-to-give'], [150, 5, '2'], [200, 29, '4'], [350, 5, '4'], [351, 5, 'off-the-scale'], [200, 30, 'no-glucose'],
-  ])('on a sliding scale, a glucose of %i taken %i minutes ago gives %s', ([glucose, minutesAgo, expected]) => {
-    const steps = [{ fromGlucose: 150, dose: '2' }, { fromGlucose: 200, dose: '4' }];
-    const dosing = { kind: 'sliding-scale', unit: 'units', steps, toGlucose: 350 };
-    const { dose, findings } = tryDose(anOrder(ofDrug('insulin lispro 100 units/mL 3 mL vial', '', { dosing })), vitals({ glucose }, minutesAgo));
-    expect(dose?.value ?? findings[0].code).toBe(expected);
-  });
+    [149, 5, 'nothing-to-give'],
+    [150, 5, '2'],
+    [200, 29, '4'],
+    [350, 5, '4'],
+    [351, 5, 'off-the-scale'],
+    [200, 30, 'no-glucose'],
+  ])(
+    'on a sliding scale, a glucose of %i taken %i minutes ago gives %s',
+    ([glucose, minutesAgo, expected]) => {
+      const steps = [
+        { fromGlucose: 150, dose: '2' },
+        { fromGlucose: 200, dose: '4' },
+      ];
+      const dosing = { kind: 'sliding-scale', unit: 'units', steps, toGlucose: 350 };
+      const { dose, findings } = tryDose(
+        anOrder(ofDrug('insulin lispro 100 units/mL 3 mL vial', '', { dosing })),
+        vitals({ glucose }, minutesAgo),
+      );
+      expect(dose?.value ?? findings[0].code).toBe(expected);
+    },
+  );
 
   test("a taper's late dose keeps its own amount after the next step has begun", () => {
     const stepDown = addHours(NOW, 1);
-    const order = anOrder({ phases: [aPhase({ endsAt: stepDown }), aPhase({ startsAt: stepDown, dosing: doseOf('12.5 mg') })] });
-    expect([3, 24].map((hours) => tryDose(order, { now: addHours(NOW, hours) }).dose.value)).toEqual(['25', '12.5']);
+    const order = anOrder({
+      phases: [aPhase({ endsAt: stepDown }), aPhase({ startsAt: stepDown, dosing: doseOf('12.5 mg') })],
+    });
+    expect([3, 24].map((hours) => tryDose(order, { now: addHours(NOW, hours) }).dose.value)).toEqual([
+      '25',
+      '12.5',
+    ]);
   });
 
   test('splitting an extended-release tablet needs a reason', () => {
-    expect(found(anOrder(ofDrug('metoprolol succinate ER 25 mg tablet', '12.5 mg')))).toEqual(['split-release']);
+    expect(found(anOrder(ofDrug('metoprolol succinate ER 25 mg tablet', '12.5 mg')))).toEqual([
+      'split-release',
+    ]);
   });
 
   test('of several routes one must be chosen, and no other passes', () => {
     const order = anOrder({ routes: ['oral', 'enteral-tube'] });
-    expect([undefined, 'enteral-tube', 'intravenous'].map((route) => found(order, {}, { route }))).toEqual([['no-route'], [], ['wrong-route']]);
+    expect([undefined, 'enteral-tube', 'intravenous'].map((route) => found(order, {}, { route }))).toEqual([
+      ['no-route'],
+      [],
+      ['wrong-route'],
+    ]);
   });
 });
 
 describe('right documentation', () => {
-  const heparin = anOrder(ofDrug('heparin 5,000 units/mL 1 mL vial', '2500-5000 units', { routes: ['subcutaneous'], highAlert: true }));
+  const heparin = anOrder(
+    ofDrug('heparin 5,000 units/mL 1 mL vial', '2500-5000 units', {
+      routes: ['subcutaneous'],
+      highAlert: true,
+    }),
+  );
 
   test('an injection needs a site, and a high-alert drug a witness whom a change of dose voids', () => {
     const id = crypto.randomUUID();
-    const witnessed = attest(crypto.randomUUID(), 'STAFF-1', witnessSubject(id, heparin.id, { value: '5000', unit: 'units' }));
+    const witnessed = attest(
+      crypto.randomUUID(),
+      'STAFF-1',
+      witnessSubject(id, heparin.id, { value: '5000', unit: 'units' }),
+    );
     expect(found(heparin)).toEqual(['no-site', 'no-witness']);
     expect(found(heparin, {}, { id, witnessed, site: 'Left arm' })).toEqual([]);
     expect(found(heparin, {}, { id, witnessed, site: 'Left arm', dose: '2500' })).toEqual(['no-witness']);
@@ -148,13 +208,21 @@ describe('right documentation', () => {
 
   test('the formulary can add the high-alert flag, or lift it', () => {
     const needsWitness = (order, highAlert) =>
-      tryDose(order, { products: [aProduct(order.drugName, { barcodes: [order.ndcBarcode], highAlert })] }).needs.witness;
-    expect([needsWitness(heparin, false), needsWitness(heparin, null), needsWitness(anOrder(), true)]).toEqual([false, true, true]);
+      tryDose(order, { products: [aProduct(order.drugName, { barcodes: [order.ndcBarcode], highAlert })] })
+        .needs.witness;
+    expect([
+      needsWitness(heparin, false),
+      needsWitness(heparin, null),
+      needsWitness(anOrder(), true),
+    ]).toEqual([false, true, true]);
   });
 
   test('a record says whether its packs were scanned or typed', () => {
     const packs = [{ method: 'typed', code: packOf(anOrder()), reason: 'Barcode damaged' }];
-    expect([aDose().body.identifiedBy, aDose(anOrder(), {}, { packs }).body.identifiedBy]).toEqual(['scan', 'typed']);
+    expect([aDose().body.identifiedBy, aDose(anOrder(), {}, { packs }).body.identifiedBy]).toEqual([
+      'scan',
+      'typed',
+    ]);
   });
 });
 
@@ -171,7 +239,10 @@ describe('right reason', () => {
   });
 
   const freshness = (phoneMinutes, patient = {}, isVerified = true) =>
-    checkFreshness(aSituation({ readAt: addMinutes(NOW, -phoneMinutes), patient: aPatient(patient) }).chart, { now: NOW, isVerified });
+    checkFreshness(aSituation({ readAt: addMinutes(NOW, -phoneMinutes), patient: aPatient(patient) }).chart, {
+      now: NOW,
+      isVerified,
+    });
   const lostTwoHoursAgo = { externalId: 'p1', hospitalReadAt: addHours(NOW, -2) };
 
   test('orders are good for 15 minutes', () => {
@@ -180,13 +251,19 @@ describe('right reason', () => {
 
   test('a phone that refreshed a minute ago is stale if the server lost the hospital, except in downtime', () => {
     expect(freshness(1, lostTwoHoursAgo)).toMatchObject([{ code: 'stale-hospital' }]);
-    expect(freshness(1, { externalId: 'p1', hospitalReadAt: null })).toMatchObject([{ code: 'stale-hospital' }]);
+    expect(freshness(1, { externalId: 'p1', hospitalReadAt: null })).toMatchObject([
+      { code: 'stale-hospital' },
+    ]);
     expect(freshness(1, { ...lostTwoHoursAgo, downtimeSince: NOW })).toEqual([]);
-    expect(freshness(16, { ...lostTwoHoursAgo, downtimeSince: NOW })).toMatchObject([{ code: 'stale-phone' }]);
+    expect(freshness(16, { ...lostTwoHoursAgo, downtimeSince: NOW })).toMatchObject([
+      { code: 'stale-phone' },
+    ]);
   });
 
   test('with the time unverified, no right that rests on it shows as passed', () => {
-    const passed = sevenRights.filter((right) => stateOfRight(right, freshness(1, {}, false), {}) === 'passed');
+    const passed = sevenRights.filter(
+      (right) => stateOfRight(right, freshness(1, {}, false), {}) === 'passed',
+    );
     expect(passed).toEqual(['patient', 'route', 'documentation']);
   });
 });

@@ -174,6 +174,9 @@ export function checkDose(order: MedOrder, attempt: Attempt, situation: Situatio
 
   const findings: Finding[] = [
     ...checkOrderInForce(order, situation.chart.patient, situation.now, check.slot),
+    ...((attempt.scannedVersion ?? order.version) < order.version
+      ? [{ code: 'changed-since-scan' } as const]
+      : []),
     ...checkDrugAllergies(order, scanned, situation),
     ...(scanned.length === 0 ? [{ code: 'no-pack' } as const] : []),
     ...scanned.filter((_, index) => !matches[index]).map(strayPack),

@@ -9,7 +9,8 @@ import { unscannedDoseBody } from './index.ts';
 const at = (hours) => addHours(NOW, hours);
 const forPain = { indication: 'pain' };
 const findings = (order, world, entries = {}) => tryDose(order, world, { ...forPain, ...entries }).findings;
-const prn = (drug, dose, limits = {}, rest = {}) => anOrder(ofDrug(drug, dose, { schedule: asNeeded(limits), ...rest }));
+const prn = (drug, dose, limits = {}, rest = {}) =>
+  anOrder(ofDrug(drug, dose, { schedule: asNeeded(limits), ...rest }));
 const mg = (value) => ({ value: `${value}`, unit: 'mg' });
 
 function chartedAfterwards(order, amount, hours) {
@@ -22,7 +23,9 @@ test('500 mg as needed, 2 h apart and 1,000 mg a day: 09:00 asks why, 10:00 pass
   const records = [aDose(order, { now: at(-2) }, forPain)];
   expect(findings(order, { records, now: at(-1) })).toMatchObject([{ code: 'too-soon' }]);
   records.push(aDose(order, { records }, forPain));
-  expect(findings(order, { records, now: at(2) })).toEqual([{ code: 'daily-maximum', amount: mg(1500), limit: mg(1000), at: at(22) }]);
+  expect(findings(order, { records, now: at(2) })).toEqual([
+    { code: 'daily-maximum', amount: mg(1500), limit: mg(1000), at: at(22) },
+  ]);
   expect(findings(order, { records, now: at(22) })).toEqual([]);
 });
 
@@ -33,12 +36,17 @@ test.for([
   ['a unit that the dose does not convert to', {}, { value: '10', unit: 'mL' }, 'limit-unchecked'],
 ])('a maximum in %s is never passed by a second dose', ([, limits, maxPerDay, code]) => {
   const records = [chartedAfterwards('Naprosyn', mg(500), -5)];
-  expect(findings(prn('naproxen 500 mg tablet', '500 mg', limits, { maxPerDay }), { records })).toMatchObject([{ code }]);
+  expect(findings(prn('naproxen 500 mg tablet', '500 mg', limits, { maxPerDay }), { records })).toMatchObject(
+    [{ code }],
+  );
 });
 
 test('acetaminophen is summed across products, up to 4 g', () => {
   const norco = prn('hydrocodone-acetaminophen 5-325 mg tablet', '1-2 tablet');
-  const records = [chartedAfterwards('Tylenol', { value: '3', unit: 'g' }, -20), chartedAfterwards(norco, { value: '2', unit: 'tablet' }, -5)];
+  const records = [
+    chartedAfterwards('Tylenol', { value: '3', unit: 'g' }, -20),
+    chartedAfterwards(norco, { value: '2', unit: 'tablet' }, -5),
+  ];
   const withTablets = (count) => findings(norco, { records }, { codes: Array(count).fill(packOf(norco)) });
   expect(withTablets(1)).toMatchObject([{ code: 'no-witness' }]);
   expect(withTablets(2)).toMatchObject([{ code: 'acetaminophen', amount: mg(4300) }, { code: 'no-witness' }]);
@@ -46,7 +54,9 @@ test('acetaminophen is summed across products, up to 4 g', () => {
 
 test('acetaminophen of unknown amount makes the total "not checked"', () => {
   const records = [chartedAfterwards('Percocet', { value: '2', unit: 'tablet' }, -5)];
-  expect(findings(prn('acetaminophen 500 mg tablet', '500 mg'), { records })).toMatchObject([{ code: 'limit-unchecked' }]);
+  expect(findings(prn('acetaminophen 500 mg tablet', '500 mg'), { records })).toMatchObject([
+    { code: 'limit-unchecked' },
+  ]);
 });
 
 test("a child's acetaminophen is also held against their weight", () => {
@@ -54,7 +64,9 @@ test("a child's acetaminophen is also held against their weight", () => {
   const patient = aPatient({ birthDate: '2025-02-01' });
   const records = [chartedAfterwards(order, mg(500), -6), aRecord('vitals', { weight: 12 })];
   expect(findings(order, { patient })).toMatchObject([{ code: 'limit-unchecked' }]);
-  expect(findings(order, { patient, records })).toMatchObject([{ code: 'child-acetaminophen', limit: mg(900) }]);
+  expect(findings(order, { patient, records })).toMatchObject([
+    { code: 'child-acetaminophen', limit: mg(900) },
+  ]);
 });
 
 test('in whatever order doses are checked, those that pass never exceed the maximum in any 24 hours', () => {
@@ -65,9 +77,12 @@ test('in whatever order doses are checked, those that pass never exceed the maxi
       for (const now of hours.map(at)) {
         if (findings(order, { records, now }).length === 0) records.push(aDose(order, { now }, forPain));
       }
-      const inDayFrom = (start) => records.filter(({ occurredAt }) => start <= occurredAt && occurredAt < addHours(start, 24));
+      const inDayFrom = (start) =>
+        records.filter(({ occurredAt }) => start <= occurredAt && occurredAt < addHours(start, 24));
       expect(records.length).toBeGreaterThanOrEqual(3);
-      expect(Math.max(...records.map(({ occurredAt }) => inDayFrom(occurredAt).length))).toBeLessThanOrEqual(3);
+      expect(Math.max(...records.map(({ occurredAt }) => inDayFrom(occurredAt).length))).toBeLessThanOrEqual(
+        3,
+      );
     }),
   );
 });

@@ -37,6 +37,7 @@ const stops = {
   'not-started': ['reason', 'The order had not started.'],
   ended: ['reason', 'The order had ended.'],
   'needs-review': ['reason', 'The order was waiting for review.'],
+  'changed-since-scan': ['reason', 'The order changed after the packs were scanned.'],
   'stale-phone': ['reason', 'The orders had not been refreshed in time.'],
   'stale-hospital': ['reason', 'The orders had not been read from the hospital in time.'],
 } as const satisfies Rules;

@@ -13,7 +13,7 @@ import { checkDose, type DoseCheck } from './check-dose.ts';
 import type { GivenDose, WithheldDose } from './facts.ts';
 import { type Finding, type FindingCode, isStop, messageOf, openFindings } from './findings.ts';
 import { isStale } from './freshness.ts';
-import { amountGiven } from './given.ts';
+import { amountGiven, type GivenRecord } from './given.ts';
 import { checkRate, rateNeedsWitness } from './infusion-change.ts';
 import type { Situation } from './situation.ts';
 import { witnessSubject } from './witness.ts';
@@ -40,12 +40,10 @@ const plainToThePhone: FindingCode[] = [
   'needs-review',
 ];
 
-/** What counts against a dose however it came to be charted. */
-const harms: FindingCode[] = [
-  'allergy',
+/** These follow from the amount and the route, so a correction can earn or lose them. */
+const ofEntries: FindingCode[] = [
   'wrong-dose',
   'wrong-route',
-  'double-dose',
   'daily-maximum',
   'daily-count',
   'acetaminophen',
@@ -110,18 +108,37 @@ export function judgeScannedDose(
   );
 }
 
-/** For a dose charted afterwards, or a corrected one. It says what happened, so it is flagged and never refused. */
-export function judgeHarms(id: Id, body: GivenDose, order: MedOrder, situation: Situation): Judgement {
-  const { findings } = recheck(id, body, order, situation);
-  return combineJudgements(...findings.filter(({ code }) => harms.includes(code)).map(flag));
+/** It says what happened, so no rule refuses it. `on` is missing where there was no order. */
+export function judgeUnscannedDose(
+  id: Id,
+  body: GivenDose,
+  on?: { order: MedOrder; situation: Situation },
+): Judgement {
+  if (body.reason === null || body.packs.length > 0)
+    return refused('no-reason', 'A dose charted afterwards has a reason and no scans.');
+  const harms: FindingCode[] = [...ofEntries, 'allergy', 'double-dose'];
+  const findings = on ? recheck(id, body, on.order, on.situation).findings : [];
+  return combineJudgements(
+    overridden('unscanned', body.reason),
+    flagged('unscanned', 'Charted afterwards, without a scan of the drug.'),
+    ...findings.filter(({ code }) => harms.includes(code)).map(flag),
+  );
 }
 
-export function judgeUnscanned({ reason, packs }: GivenDose): Judgement {
-  if (reason === null || packs.length > 0)
-    return refused('no-reason', 'A dose charted afterwards has a reason and no scans.');
+/** A dose keeps its flags through a correction, but for those that its new entries decide afresh. */
+export function judgeAmendedDose(
+  body: GivenDose,
+  previous: GivenRecord,
+  order: MedOrder,
+  situation: Situation,
+): Judgement {
+  const isOfEntries = ({ code }: { code: string }): boolean => ofEntries.some((each) => each === code);
   return combineJudgements(
-    overridden('unscanned', reason),
-    flagged('unscanned', 'Charted afterwards, without a scan of the drug.'),
+    { flags: previous.flags.filter((kept) => !isOfEntries(kept)) },
+    ...recheck(previous.id, body, order, situation).findings.filter(isOfEntries).map(flag),
+    previous.body.witness && !body.witness
+      ? flagged('witness-void', 'The dose was changed after it was witnessed.')
+      : {},
   );
 }
 

@@ -6,6 +6,11 @@ import { matchPack, type Scanned } from './right-drug.ts';
 import type { Situation } from './situation.ts';
 import { type DoseSlot, isDueNow, nearestDose, timetable } from './timetable.ts';
 
+/** Its order has changed, so its packs must be scanned afresh. */
+export function isOutdated({ findings }: DoseCheck): boolean {
+  return findings.some(({ code }) => code === 'changed-since-scan');
+}
+
 function isWaitingForPack({ findings }: DoseCheck): boolean {
   return findings.some(({ code }) => code === 'no-pack' || code === 'more-packs');
 }
@@ -43,7 +48,9 @@ export function dosesForPack(
 ): DoseKey[] {
   const { chart, now, zone } = situation;
   const orders = chart.orders.filter((order) => matchPack(scanned, order, situation));
-  const begun = onPass.filter(({ order }) => orders.some(({ id }) => id === order.id));
+  const begun = onPass.filter(
+    (check) => !isOutdated(check) && orders.some(({ id }) => id === check.order.id),
+  );
   const keyOf = ({ attempt: { orderId, dueAt } }: DoseCheck): DoseKey => ({ orderId, dueAt });
   const waiting = begun.find(isWaitingForPack);
   if (waiting) return [keyOf(waiting)];

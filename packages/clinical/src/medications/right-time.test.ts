@@ -1,23 +1,54 @@
 import { describe, expect, test } from 'vitest';
-import { aDose, aSituation, asNeeded, doseOf, ofDrug, packOf, tryDose } from '../../../../test/support/doses.ts';
+import {
+  aDose,
+  aSituation,
+  asNeeded,
+  doseOf,
+  ofDrug,
+  packOf,
+  tryDose,
+} from '../../../../test/support/doses.ts';
 import { anOrder, aPhase } from '../../../../test/support/orders.ts';
 import { aRecord, newYork, NOW } from '../../../../test/support/samples.ts';
 import { addHours, addMinutes } from '../time/index.ts';
-import { aboutOrder, dosesForPack, effectChecks, groupOrders, infusionsInPlace, lookUpCode, patchesInPlace, timetable } from './index.ts';
+import {
+  aboutOrder,
+  dosesForPack,
+  effectChecks,
+  groupOrders,
+  infusionsInPlace,
+  lookUpCode,
+  patchesInPlace,
+  timetable,
+} from './index.ts';
 
 const at = (hours) => addHours(NOW, hours);
 const found = (...tried: Parameters<typeof tryDose>) => tryDose(...tried).findings.map(({ code }) => code);
 const states = (world) => timetable(aSituation(world).chart, world.now, newYork).map(({ state }) => state);
-const every = (hours, rest = {}) => anOrder({ startsAt: NOW, schedule: { kind: 'interval', everyMinutes: hours * 60 }, ...rest });
+const every = (hours, rest = {}) =>
+  anOrder({ startsAt: NOW, schedule: { kind: 'interval', everyMinutes: hours * 60 }, ...rest });
 const forPain = { indication: 'pain' };
 
 function givenElsewhere(order, givenAt) {
   const { drugName, contents } = aDose().body;
-  return { externalId: 'ed-1', orderId: order?.id ?? null, drugName, contents, amount: null, givenAt, givenBy: null };
+  return {
+    externalId: 'ed-1',
+    orderId: order?.id ?? null,
+    drugName,
+    contents,
+    amount: null,
+    givenAt,
+    givenBy: null,
+  };
 }
 
 describe('windows', () => {
-  test.for([[-61, ['early']], [-60, []], [60, []], [61, ['late']]])('%i minutes from the due time finds %j', ([minutes, codes]) => {
+  test.for([
+    [-61, ['early']],
+    [-60, []],
+    [60, []],
+    [61, ['late']],
+  ])('%i minutes from the due time finds %j', ([minutes, codes]) => {
     expect(found(anOrder(), { now: addMinutes(NOW, minutes) })).toEqual(codes);
   });
 
@@ -35,7 +66,9 @@ describe('windows', () => {
   });
 
   test('at 00:10 the night nurse sees the dose of 07:15', () => {
-    const orders = [anOrder({ startsAt: NOW, schedule: { kind: 'clock', times: ['07:15'], everyDays: 1, weekdays: [] } })];
+    const orders = [
+      anOrder({ startsAt: NOW, schedule: { kind: 'clock', times: ['07:15'], everyDays: 1, weekdays: [] } }),
+    ];
     expect(timetable(aSituation({ orders }).chart, '2027-02-10T05:10:00.000Z', newYork)).toMatchObject([
       { dueAt: '2027-02-10T12:15:00.000Z', state: 'upcoming' },
     ]);
@@ -51,7 +84,9 @@ describe('double doses', () => {
 
   test('a dose entered in error is due again', () => {
     const dose = aDose(order);
-    const withdrawn = aRecord('dose', dose.body, { correction: { of: dose.id, reason: 'Not given', enteredInError: true } });
+    const withdrawn = aRecord('dose', dose.body, {
+      correction: { of: dose.id, reason: 'Not given', enteredInError: true },
+    });
     expect(found(order, { records: [dose, withdrawn] })).toEqual([]);
   });
 
@@ -66,12 +101,26 @@ describe('double doses', () => {
   });
 
   test('a dose that was refused can still be given, with a reason', () => {
-    const refusal = aRecord('dose', { ...aboutOrder(order), dueAt: NOW, status: 'refused', reason: 'Nausea' });
+    const refusal = aRecord('dose', {
+      ...aboutOrder(order),
+      dueAt: NOW,
+      status: 'refused',
+      reason: 'Nausea',
+    });
     expect(found(order, { records: [refusal] })).toEqual(['withheld-before']);
   });
 
   test("another nurse's claim stops a dose, and once lapsed needs a reason", () => {
-    const doseClaims = [{ orderId: order.id, dueAt: NOW, userId: 'ben', userName: 'Ben', claimedAt: NOW, lapsesAt: addMinutes(NOW, 5) }];
+    const doseClaims = [
+      {
+        orderId: order.id,
+        dueAt: NOW,
+        userId: 'ben',
+        userName: 'Ben',
+        claimedAt: NOW,
+        lapsesAt: addMinutes(NOW, 5),
+      },
+    ];
     expect(found(order, { doseClaims })).toEqual(['claimed']);
     expect(found(order, { doseClaims, now: addMinutes(NOW, 5) })).toEqual(['lapsed-claim']);
     expect(found(order, { doseClaims, userId: 'ben' })).toEqual([]);
@@ -79,23 +128,36 @@ describe('double doses', () => {
 });
 
 describe('too soon', () => {
-  test.for([[3, []], [3.1, ['too-soon']]])('on a six-hourly order, after a dose %d hours late, the next finds %j', ([hours, codes]) => {
+  test.for([
+    [3, []],
+    [3.1, ['too-soon']],
+  ])('on a six-hourly order, after a dose %d hours late, the next finds %j', ([hours, codes]) => {
     const order = every(6);
     const records = [aDose(order, { now: at(hours) }, { overrides: { late: 'Asleep' } })];
     expect(found(order, { records, now: at(6) })).toEqual(codes);
   });
 
   test('uneven ward times are measured by the gap before each dose', () => {
-    const order = anOrder({ schedule: { kind: 'clock', times: ['10:00', '13:00'], everyDays: 1, weekdays: [] } });
+    const order = anOrder({
+      schedule: { kind: 'clock', times: ['10:00', '13:00'], everyDays: 1, weekdays: [] },
+    });
     expect(found(order, { records: [aDose(order)], now: at(3) })).toEqual([]);
   });
 
-  test.for([[-1.9, ['same-ingredient']], [-2, []]])('the same ingredient given elsewhere at %d hours finds %j', ([hours, codes]) => {
+  test.for([
+    [-1.9, ['same-ingredient']],
+    [-2, []],
+  ])('the same ingredient given elsewhere at %d hours finds %j', ([hours, codes]) => {
     expect(found(anOrder(), { dosesElsewhere: [givenElsewhere(null, at(hours))] })).toEqual(codes);
   });
 
   test('"once, may repeat" opens its repeat after the first dose, and only once', () => {
-    const order = anOrder({ phases: [aPhase({ startsAt: NOW, schedule: { kind: 'once' } }), aPhase({ schedule: asNeeded(), count: 1 })] });
+    const order = anOrder({
+      phases: [
+        aPhase({ startsAt: NOW, schedule: { kind: 'once' } }),
+        aPhase({ schedule: asNeeded(), count: 1 }),
+      ],
+    });
     expect(found(order, {}, { ...forPain, dueAt: null })).toEqual(['first-dose-open']);
     const first = aDose(order);
     const repeat = aDose(order, { records: [first], now: at(3) }, forPain);
@@ -113,18 +175,32 @@ test('a pack that fits a due dose and an as-needed order leaves the choice to th
 });
 
 describe('what a dose leaves to follow up', () => {
-  test.for([['intravenous', 30], ['oral', 60]])('an as-needed %s dose has its effect checked after %i minutes', ([route, minutes]) => {
+  test.for([
+    ['intravenous', 30],
+    ['oral', 60],
+  ])('an as-needed %s dose has its effect checked after %i minutes', ([route, minutes]) => {
     const order = anOrder({ schedule: asNeeded(), routes: [route] });
     const dose = aDose(order, {}, forPain);
-    const check = aRecord('effect-check', { ...aboutOrder(order), effect: 'effective', note: null }, { occurredAt: at(1) });
-    expect(effectChecks({ orders: [order], records: [dose] })).toMatchObject([{ dueAt: addMinutes(NOW, minutes) }]);
+    const check = aRecord(
+      'effect-check',
+      { ...aboutOrder(order), effect: 'effective', note: null },
+      { occurredAt: at(1) },
+    );
+    expect(effectChecks({ orders: [order], records: [dose] })).toMatchObject([
+      { dueAt: addMinutes(NOW, minutes) },
+    ]);
     expect(effectChecks({ orders: [order], records: [dose, check] })).toEqual([]);
   });
 
   test('a patch outlives its order, and must come off before the next order puts one on', () => {
-    const patch = (mg) => anOrder(ofDrug(`nicotine ${mg} mg/24 hr patch`, '1 patch', { routes: ['transdermal'] }));
+    const patch = (mg) =>
+      anOrder(ofDrug(`nicotine ${mg} mg/24 hr patch`, '1 patch', { routes: ['transdermal'] }));
     const [old, next] = [patch(21), patch(14)];
-    const world = { orders: [{ ...old, status: 'discontinued' }, next], records: [aDose(old, {}, { site: 'Left arm' })], now: at(24) };
+    const world = {
+      orders: [{ ...old, status: 'discontinued' }, next],
+      records: [aDose(old, {}, { site: 'Left arm' })],
+      now: at(24),
+    };
     expect(patchesInPlace(world)).toHaveLength(1);
     expect(found(next, world)).toEqual(['patch-on', 'no-site']);
     world.records.push(aRecord('patch-removal', aboutOrder(old), { occurredAt: at(24) }));
@@ -132,10 +208,18 @@ describe('what a dose leaves to follow up', () => {
   });
 
   test('an infusion is listed, whatever becomes of its order, until it is stopped', () => {
-    const running = { dosing: doseOf('125 mL/h', 'infusion'), schedule: { kind: 'continuous' }, routes: ['intravenous'] };
+    const running = {
+      dosing: doseOf('125 mL/h', 'infusion'),
+      schedule: { kind: 'continuous' },
+      routes: ['intravenous'],
+    };
     const order = anOrder(ofDrug('sodium chloride 0.9% 1000 mL bag', '', running));
-    const change = (change, hours) => aRecord('infusion-change', { ...aboutOrder(order), change, reason: 'Done' }, { occurredAt: at(hours) });
-    const { chart } = aSituation({ orders: [{ ...order, status: 'discontinued' }], records: [aDose(order, {}, { dose: '125' }), change('pause', 1)] });
+    const change = (change, hours) =>
+      aRecord('infusion-change', { ...aboutOrder(order), change, reason: 'Done' }, { occurredAt: at(hours) });
+    const { chart } = aSituation({
+      orders: [{ ...order, status: 'discontinued' }],
+      records: [aDose(order, {}, { dose: '125' }), change('pause', 1)],
+    });
     expect(infusionsInPlace(chart)).toMatchObject([{ isPaused: true, rate: { value: '125', unit: 'mL/h' } }]);
     expect(groupOrders(chart, [], at(72)).infusions).toHaveLength(1);
     chart.records.push(change('stop', 2));

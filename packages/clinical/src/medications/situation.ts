@@ -22,6 +22,8 @@ export interface Attempt extends DoseKey {
   /** The id that its record will have. */
   id: Id;
   packs: Scan[];
+  /** The order's version when the first pack was scanned. */
+  scannedVersion?: number;
   /** Undefined takes the dose from the packs. Null is an entry that is not a number. */
   dose?: Decimal | null;
   /** Undefined takes the order's route, if it has only one. */

@@ -6,6 +6,8 @@ import {
   infusionsInPlace,
   unscheduledPhase,
 } from '@bedside/clinical/medications';
+import type { MedOrder } from '@bedside/clinical/orders';
+import type { Instant } from '@bedside/clinical/time';
 import type { Chart } from '@bedside/contract/patients';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
@@ -24,22 +26,23 @@ import { t } from './strings';
 import { useTimetable } from './use-timetable';
 import { nameOf } from './wording';
 
-/** An order in full, with all that can be done about one of its doses. */
-export function DoseSheet({
-  chart,
-  dose,
-  onClose,
-}: {
-  chart: Chart;
-  dose: DoseKey;
-  onClose: () => void;
-}): ReactNode {
-  const [open, times, { me }, slots] = [useOpen(), useTimes(), useWorkingSet(), useTimetable(chart)];
-  const { orderId, dueAt } = dose;
-  const order = chart.orders.find(({ id }) => id === orderId);
-  if (!order) return null;
+interface DoseView {
+  summary: ReactNode;
+  actions: ReactNode;
+  /** Missing where the dose cannot be given. */
+  give?: (scan?: Scan) => void;
+}
 
-  const { patientId } = order;
+/** An order in full, with all that can be done about one of its doses. */
+export function useDoseView(
+  chart: Chart,
+  order: MedOrder,
+  dueAt: Instant | null,
+  go: (to: Destination) => void,
+): DoseView {
+  const [times, { me }, slots] = [useTimes(), useWorkingSet(), useTimetable(chart)];
+  const { id: orderId, patientId } = order;
+  const dose = { orderId, dueAt };
   const drug = nameOf(order);
   const slot = slots.find((each) => each.order.id === orderId && each.dueAt === dueAt);
   const phase = slot?.phase ?? unscheduledPhase(order, times.now);
@@ -47,10 +50,6 @@ export function DoseSheet({
   const isRunning = infusionsInPlace(chart).some((infusion) => infusion.order.id === orderId);
   const isOpen = phase !== null && slot?.state !== 'given';
 
-  const go = (destination: Destination): void => {
-    onClose();
-    open(destination);
-  };
   const give = (scan?: Scan): void => go({ name: 'MedPass', params: { patientId, dose, scan } });
   const firstWords = dueAt
     ? t('missingWordsDue', { drug, when: times.when(dueAt) })
@@ -108,8 +107,8 @@ export function DoseSheet({
       )}
     </>
   );
-  return (
-    <Sheet title={drug} onClose={onClose} onScan={isOpen && !stop ? give : undefined} footer={actions}>
+  const summary = (
+    <>
       <Row wrap gap="xs">
         {slot && <SlotPill slot={slot} />}
         <OrderMarks order={order} />
@@ -118,6 +117,31 @@ export function DoseSheet({
       <OrderDetails order={order} />
       <Instructions order={order} chart={chart} />
       <LastDose dose={dosesTaken(chart).findLast((taken) => taken.orderId === orderId)} />
+    </>
+  );
+  return { summary, actions, give: isOpen && !stop ? give : undefined };
+}
+
+interface DoseSheetProps {
+  chart: Chart;
+  dose: DoseKey;
+  onClose: () => void;
+}
+
+function OrderSheet({ chart, order, dose, onClose }: DoseSheetProps & { order: MedOrder }): ReactNode {
+  const open = useOpen();
+  const { summary, actions, give } = useDoseView(chart, order, dose.dueAt, (destination) => {
+    onClose();
+    open(destination);
+  });
+  return (
+    <Sheet title={nameOf(order)} onClose={onClose} onScan={give} footer={actions}>
+      {summary}
     </Sheet>
   );
+}
+
+export function DoseSheet(props: DoseSheetProps): ReactNode {
+  const order = props.chart.orders.find(({ id }) => id === props.dose.orderId);
+  return order && <OrderSheet {...props} order={order} />;
 }

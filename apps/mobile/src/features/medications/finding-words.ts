@@ -33,6 +33,7 @@ const titleOf = defineStrings<FindingCode>('medication-findings', {
   'not-started': 'Order not started',
   ended: 'Order ended',
   'needs-review': 'Order needs review',
+  'changed-since-scan': 'Order changed',
   'stale-phone': 'Orders are out of date',
   'stale-hospital': 'Hospital link is behind',
 
@@ -95,6 +96,7 @@ const advice = defineStrings<FindingCode>('medication-advice', {
   'not-started': 'It starts {{at}}.',
   ended: 'Do not give it without a new order.',
   'needs-review': '{{what}} A charge nurse must complete it first.',
+  'changed-since-scan': 'It changed after you scanned. Read it, and scan the packs again.',
   'stale-phone': 'This phone last read them {{ago}}. No dose can be given until it reaches the server.',
   'stale-hospital':
     "The hospital link has not read this patient's orders in the last 15 minutes. No dose can be given. Tell the charge nurse.",
@@ -135,8 +137,8 @@ const reasons = defineStrings<CautionCode>('medication-reasons', {
   'split-release': 'Tablet is scored|Pharmacy approved',
   'limit-unchecked': 'I checked the total myself',
   'child-acetaminophen': 'Prescriber confirmed|Pharmacy confirmed',
-  early: 'Leaving the unit|Patient asked|Prescriber asked',
-  late: 'Patient off the unit|Drug not available|Patient asleep|Other urgent care',
+  early: 'Leaving unit|Patient asked|Prescriber asked',
+  late: 'Off the unit|Not available|Asleep|Urgent care',
   'too-soon': 'Prescriber approved|Last dose vomited|Back on schedule',
   'same-ingredient': 'Both are intended|Prescriber approved',
   'withheld-before': 'Patient now agrees|Reason has passed',

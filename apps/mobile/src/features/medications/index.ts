@@ -15,6 +15,7 @@ import { UnscannedDoseScreen } from './forms/unscanned-form';
 import { DoseWithheldScreen } from './forms/withheld-form';
 import { MedicationRecordScreen } from './medication-record-screen';
 import { MedsTab } from './meds-tab';
+import { OrderScreen } from './order-screen';
 import { MedPassScreen } from './pass/med-pass-screen';
 import { recordViews } from './record-views';
 import { t } from './strings';
@@ -25,6 +26,7 @@ declare module '../../shell/routes' {
     /** `dose` is one picked from a list, and `scan` the pack that opened the pass. */
     MedPass: { patientId: Id; dose?: DoseKey; scan?: Scan };
     MedicationRecord: { patientId: Id };
+    Order: AboutOrder;
     DoseWithheld: AboutOrder & DoseKey;
     InfusionChange: AboutOrder;
     PatchRemoval: AboutOrder;
@@ -52,6 +54,7 @@ export const medications: AppFeature = {
   screens: {
     MedPass: MedPassScreen,
     MedicationRecord: MedicationRecordScreen,
+    Order: OrderScreen,
     DoseWithheld: DoseWithheldScreen,
     InfusionChange: InfusionChangeScreen,
     PatchRemoval: PatchRemovalScreen,

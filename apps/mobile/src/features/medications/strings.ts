@@ -5,6 +5,7 @@ export const t = defineStrings('medications', {
   aPack: 'a medication',
   noOrders: 'No medication orders',
   noOrdersHelp: 'Orders appear here as soon as they are placed.',
+  order: 'Order',
   orderGone: 'This order is no longer in the chart',
   startPass: 'Start med pass',
   dueNow: 'Due now',
@@ -71,13 +72,13 @@ export const t = defineStrings('medications', {
   notADrug: 'That is {{what}}. Scan a medication.',
   ordered: 'Ordered',
   scanned: 'Scanned',
+  ndc: 'NDC {{ndc}}',
   andMore: 'and {{count}} more',
   nothingOrdered: 'Nothing that is due now',
   scanStopped: 'Scan stopped: {{why}}',
   possibleAgain: 'It is possible again at {{when}}.',
   callPrescriber: 'Call the prescriber.',
   whichOrder: 'Which order is this for?',
-  options: 'Options for {{drug}}',
   putBack: 'Put back',
 
   drawUp: 'Draw up {{amount}}',
@@ -94,7 +95,7 @@ export const t = defineStrings('medications', {
   'right.dose': 'Dose',
   'right.route': 'Route',
   'right.time': 'Time',
-  'right.documentation': 'Doc.',
+  'right.documentation': 'Record',
   'right.reason': 'Reason',
   'spoken.patient': 'Right patient: {{state}}',
   'spoken.drug': 'Right drug: {{state}}',
@@ -151,8 +152,7 @@ export const t = defineStrings('medications', {
   'witness.not-a-nurse': 'Only a nurse can witness a dose',
 
   whatHappened: 'What happened',
-  'reasons.held':
-    "Outside the order's limits|Nothing by mouth|Patient off the unit|Prescriber's instruction|Not available",
+  'reasons.held': "Order's limits|Not available|Nothing by mouth|Off the unit|Prescriber said so",
   'reasons.refused': 'Does not want it|Side effects|Nausea|Wants to ask the prescriber',
 
   infusion: 'Infusion',

@@ -9,16 +9,23 @@ async function aDueDose(ward, dueAt = NOW) {
   const patient = await ward.admit();
   const order = await placeOrder(ward, patient);
   const dose = { patientId: patient.id, orderId: order.id, dueAt };
-  const claim = async (who) => (await ward.as(who).call(claimDose, dose)).doseClaims.map(({ userName }) => userName);
+  const claim = async (who) =>
+    (await ward.as(who).call(claimDose, dose)).doseClaims.map(({ userName }) => userName);
   return { patient, order, dose, claim };
 }
 
-test.for([NOW, null])('of three nurses who claim the dose due at %s together, one gets it and all are told who', async (dueAt, { ward }) => {
-  const { claim } = await aDueDose(ward, dueAt);
-  const answers = await Promise.all(['nurse', 'colleague', 'charge'].map(claim));
-  expect(answers[0]).toHaveLength(1);
-  expect(answers).toEqual([answers[0], answers[0], answers[0]]);
-});
+test.for([
+  ['a scheduled', NOW],
+  ['an as-needed', null],
+])(
+  'of three nurses who claim %s dose together, one gets it and all are told who',
+  async ([, dueAt], { ward }) => {
+    const { claim } = await aDueDose(ward, dueAt);
+    const answers = await Promise.all(['nurse', 'colleague', 'charge'].map(claim));
+    expect(answers[0]).toHaveLength(1);
+    expect(answers).toEqual([answers[0], answers[0], answers[0]]);
+  },
+);
 
 test('only its holder releases a claim', async ({ ward }) => {
   const { dose, claim } = await aDueDose(ward);
@@ -37,7 +44,9 @@ test('a lapsed claim is taken over with an audited reason, and the record clears
   await expect(giveDose(ward, 'nurse', patient, order)).rejects.toThrow('claimed');
   await expect(giveDose(ward, 'colleague', patient, order)).rejects.toThrow('lapsed-claim');
 
-  const dose = await giveDose(ward, 'colleague', patient, order, { overrides: { 'lapsed-claim': 'Handed over' } });
+  const dose = await giveDose(ward, 'colleague', patient, order, {
+    overrides: { 'lapsed-claim': 'Handed over' },
+  });
   expect((await ward.as('nurse').chart(patient)).doseClaims).toEqual([]);
   expect((await ward.auditTrail()).find(({ recordId }) => recordId === dose.id)).toMatchObject({
     outcome: 'override',
@@ -49,5 +58,7 @@ test("a dose cannot be claimed from another unit, or through another patient's c
   const { dose, claim } = await aDueDose(ward);
   await expect(claim('maternityNurse')).rejects.toThrow('Not permitted');
   const { id: patientId } = await ward.admit({ unit: 'maternity' });
-  await expect(ward.as('maternityNurse').call(claimDose, { ...dose, patientId })).rejects.toThrow('no such order');
+  await expect(ward.as('maternityNurse').call(claimDose, { ...dose, patientId })).rejects.toThrow(
+    'no such order',
+  );
 });

@@ -19,7 +19,11 @@ const test = base.extend({
 });
 
 async function flagsOf(ward, { id }) {
-  const { flags } = await ward.db.selectFrom('records').select('flags').where('id', '=', id).executeTakeFirstOrThrow();
+  const { flags } = await ward.db
+    .selectFrom('records')
+    .select('flags')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
   return flags.map(({ code }) => code);
 }
 
@@ -64,17 +68,23 @@ test('a dose that no honest phone would pass is refused', async ({ ward, patient
   ]) {
     await expect(send(changes)).rejects.toThrow(message);
   }
-  await expect(ward.as('nurse').record(patient, 'dose', body, { band: null })).rejects.toThrow('No wristband');
+  await expect(ward.as('nurse').record(patient, 'dose', body, { band: null })).rejects.toThrow(
+    'No wristband',
+  );
   expect((await ward.as('nurse').chart(patient)).records).toEqual([]);
 });
 
 describe('when the world changed under an offline nurse', () => {
   const hold = ({ ward, patient, order }) => amendOrder(ward, patient, order, { status: 'on-hold' });
   const discharge = ({ ward, patient }) => ward.run((ctx) => dischargePatient(ctx, patient));
-  const halve = ({ ward, patient, order }) => amendOrder(ward, patient, order, { phases: [{ ...order.phases[0], dosing: doseOf('12.5 mg') }] });
-  const reword = ({ ward, patient, order }) => amendOrder(ward, patient, order, { instructions: 'With food' });
+  const halve = ({ ward, patient, order }) =>
+    amendOrder(ward, patient, order, { phases: [{ ...order.phases[0], dosing: doseOf('12.5 mg') }] });
+  const reword = ({ ward, patient, order }) =>
+    amendOrder(ward, patient, order, { instructions: 'With food' });
   const addAllergy = ({ ward, patient }) =>
-    ward.as('colleague').record(patient, 'allergy', { substance: 'Lopressor', category: 'medication', reaction: null });
+    ward
+      .as('colleague')
+      .record(patient, 'allergy', { substance: 'Lopressor', category: 'medication', reaction: null });
 
   test.for([
     ['a hold', hold, ['order-stopped']],
@@ -82,31 +92,44 @@ describe('when the world changed under an offline nurse', () => {
     ['a change of dose', halve, ['order-changed']],
     ['a new allergy', addAllergy, ['allergy']],
     ['a change of wording', reword, []],
-  ])('a dose given after %s is charted, with the flags that it earns', async ([, change, flags], { ward, patient, order }) => {
-    const { body } = await giveOffline(ward, 'nurse', patient, order);
-    await change({ ward, patient, order });
-    ward.clock.advanceMinutes(1);
-    expect(await flagsOf(ward, await ward.as('nurse').record(patient, 'dose', body))).toEqual(flags);
-  });
-
-  test.for([['a hold', hold], ['a discharge', discharge], ['a new allergy', addAllergy]])(
-    'a dose given before %s is kept, and clean',
-    async ([, change], { ward, patient, order }) => {
-      const { send } = await giveOffline(ward, 'nurse', patient, order);
-      ward.clock.advanceMinutes(1);
+  ])(
+    'a dose given after %s is charted, with the flags that it earns',
+    async ([, change, flags], { ward, patient, order }) => {
+      const { body } = await giveOffline(ward, 'nurse', patient, order);
       await change({ ward, patient, order });
-      expect(await flagsOf(ward, await send())).toEqual([]);
+      ward.clock.advanceMinutes(1);
+      expect(await flagsOf(ward, await ward.as('nurse').record(patient, 'dose', body))).toEqual(flags);
     },
   );
 
-  test('of one dose sent by two nurses at once, both are kept and one is flagged', async ({ ward, patient, order }) => {
-    const offline = [await giveOffline(ward, 'nurse', patient, order), await giveOffline(ward, 'colleague', patient, order)];
+  test.for([
+    ['a hold', hold],
+    ['a discharge', discharge],
+    ['a new allergy', addAllergy],
+  ])('a dose given before %s is kept, and clean', async ([, change], { ward, patient, order }) => {
+    const { send } = await giveOffline(ward, 'nurse', patient, order);
+    ward.clock.advanceMinutes(1);
+    await change({ ward, patient, order });
+    expect(await flagsOf(ward, await send())).toEqual([]);
+  });
+
+  test('of one dose sent by two nurses at once, both are kept and one is flagged', async ({
+    ward,
+    patient,
+    order,
+  }) => {
+    const offline = [
+      await giveOffline(ward, 'nurse', patient, order),
+      await giveOffline(ward, 'colleague', patient, order),
+    ];
     const flags = await Promise.all(offline.map(async ({ send }) => flagsOf(ward, await send())));
     expect(flags.sort()).toEqual([[], ['double-dose']]);
   });
 
   test('an as-needed dose that arrives after a later one is held against it', async ({ ward, patient }) => {
-    const order = await placeOrder(ward, patient, { schedule: asNeeded({ minIntervalMinutes: 240, maxDosesPerDay: 1 }) });
+    const order = await placeOrder(ward, patient, {
+      schedule: asNeeded({ minIntervalMinutes: 240, maxDosesPerDay: 1 }),
+    });
     const { send } = await giveOffline(ward, 'nurse', patient, order, { indication: 'pain' });
     ward.clock.advanceMinutes(5);
     await giveDose(ward, 'colleague', patient, order, { indication: 'pain' });
@@ -138,12 +161,23 @@ describe('a high-alert dose', () => {
   });
 });
 
-test("an infusion's rate must be the order's and witnessed, and it can be stopped whatever the order says", async ({ ward, patient }) => {
+test("an infusion's rate must be the order's and witnessed, and it can be stopped whatever the order says", async ({
+  ward,
+  patient,
+}) => {
   const dosing = doseOf('500-1500 units/h', 'infusion');
-  const order = await placeOrder(ward, patient, { dosing, schedule: { kind: 'continuous' }, highAlert: true });
+  const order = await placeOrder(ward, patient, {
+    dosing,
+    schedule: { kind: 'continuous' },
+    highAlert: true,
+  });
   const setRate = (value, isWitnessed) => {
     const [id, rate] = [randomUUID(), { value, unit: 'units/h' }];
-    const { witness } = attest(ward.facility.userIds.charge, people.charge.badge, witnessSubject(id, order.id, rate));
+    const { witness } = attest(
+      ward.facility.userIds.charge,
+      people.charge.badge,
+      witnessSubject(id, order.id, rate),
+    );
     const body = { ...aboutOrder(order), change: 'rate', rate, witness: isWitnessed ? witness : null };
     return ward.as('nurse').record(patient, 'infusion-change', body, { id });
   };
@@ -152,13 +186,24 @@ test("an infusion's rate must be the order's and witnessed, and it can be stoppe
   expect(await flagsOf(ward, await setRate('1000', true))).toEqual([]);
 
   const ended = await amendOrder(ward, patient, order, { status: 'discontinued' });
-  const stop = await ward.as('nurse').record(patient, 'infusion-change', { ...aboutOrder(ended), change: 'stop', reason: 'Order ended' });
+  const stop = await ward
+    .as('nurse')
+    .record(patient, 'infusion-change', { ...aboutOrder(ended), change: 'stop', reason: 'Order ended' });
   expect(await flagsOf(ward, stop)).toEqual([]);
 });
 
-test('a correction can change the amount but not the scans, and withdrawing a dose makes it due again', async ({ ward, patient, order }) => {
+test('a correction can change the amount but not the scans, and withdrawing a dose makes it due again', async ({
+  ward,
+  patient,
+  order,
+}) => {
   const correct = (of, body, enteredInError = false) =>
-    ward.as('nurse').record(patient, 'dose', body, { band: null, correction: { of: of.id, reason: 'Wrong value', enteredInError } });
+    ward
+      .as('nurse')
+      .record(patient, 'dose', body, {
+        band: null,
+        correction: { of: of.id, reason: 'Wrong value', enteredInError },
+      });
   const dose = await giveDose(ward, 'nurse', patient, order);
   await expect(correct(dose, { ...dose.body, packs: [] })).rejects.toThrow('cannot be changed');
 
@@ -175,23 +220,51 @@ test('a correction can change the amount but not the scans, and withdrawing a do
   expect((await sql`select * from med_administrations`.execute(ward.db)).rows).toEqual([]);
 });
 
-test('a weekly dose and a patch stay in the chart after a daily dose and its ended order have left it', async ({ ward, patient, order }) => {
+test('a weekly dose and a patch stay in the chart after a daily dose and its ended order have left it', async ({
+  ward,
+  patient,
+  order,
+}) => {
   const weekly = { startsAt: NOW, schedule: { kind: 'interval', everyMinutes: 7 * 24 * 60 } };
-  const methotrexate = await placeOrder(ward, patient, ofDrug('methotrexate 2.5 mg tablet', '2.5 mg', weekly));
-  const patch = await placeOrder(ward, patient, ofDrug('nicotine 21 mg/24 hr patch', '1 patch', { routes: ['transdermal'] }));
-  for (const each of [order, methotrexate, patch]) await giveDose(ward, 'nurse', patient, each, { site: 'Left arm' });
+  const methotrexate = await placeOrder(
+    ward,
+    patient,
+    ofDrug('methotrexate 2.5 mg tablet', '2.5 mg', weekly),
+  );
+  const patch = await placeOrder(
+    ward,
+    patient,
+    ofDrug('nicotine 21 mg/24 hr patch', '1 patch', { routes: ['transdermal'] }),
+  );
+  for (const each of [order, methotrexate, patch])
+    await giveDose(ward, 'nurse', patient, each, { site: 'Left arm' });
   for (const each of [order, patch]) await amendOrder(ward, patient, each, { status: 'discontinued' });
   ward.clock.advanceMinutes(3 * 24 * 60);
 
   const { orders, records } = await ward.as('nurse').chart(patient);
   const kept = new Set([methotrexate.id, patch.id]);
-  expect([new Set(orders.map(({ id }) => id)), new Set(records.map(({ body }) => body.orderId))]).toEqual([kept, kept]);
+  expect([new Set(orders.map(({ id }) => id)), new Set(records.map(({ body }) => body.orderId))]).toEqual([
+    kept,
+    kept,
+  ]);
 });
 
-test('acetaminophen given in the emergency department counts on the ward, until the hospital withdraws it', async ({ ward, patient }) => {
+test('acetaminophen given in the emergency department counts on the ward, until the hospital withdraws it', async ({
+  ward,
+  patient,
+}) => {
   const order = await placeOrder(ward, patient, ofDrug('acetaminophen 500 mg tablet', '500 mg'));
-  const stated = { orderExternalId: null, drugName: 'Ofirmev 1000 mg/100 mL injection', amount: { value: '100', unit: 'mL' }, givenBy: null };
-  const doses = [-19, -13, -7, -1].map((hours) => ({ ...stated, externalId: `ed${hours}`, givenAt: addHours(NOW, hours) }));
+  const stated = {
+    orderExternalId: null,
+    drugName: 'Ofirmev 1000 mg/100 mL injection',
+    amount: { value: '100', unit: 'mL' },
+    givenBy: null,
+  };
+  const doses = [-19, -13, -7, -1].map((hours) => ({
+    ...stated,
+    externalId: `ed${hours}`,
+    givenAt: addHours(NOW, hours),
+  }));
   const findingsAfter = async (listed) => {
     await ward.run((ctx) => saveDosesGivenElsewhere(ctx, patient, listed));
     return tryDose(order, await ward.as('nurse').chart(patient)).findings.map(({ code }) => code);

@@ -2,10 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   amendDose,
   amountGiven,
-  judgeHarms,
+  judgeAmendedDose,
   judgeInfusionChange,
   judgeScannedDose,
-  judgeUnscanned,
+  judgeUnscannedDose,
   judgeWithheldDose,
   type MedicationKind,
   witnessSubject,
@@ -16,7 +16,6 @@ import {
   type ChartRecord,
   combineJudgements,
   type Fact,
-  flagged,
   type Judgement,
   refused,
 } from '@bedside/clinical/records';
@@ -36,27 +35,26 @@ const notAmendable = refused(
 async function judgeDose(ctx: CallerContext, fact: Fact<'dose'>, patient: Patient): Promise<Judgement> {
   const { id, body } = fact;
   if (body.status === 'given' && body.identifiedBy === 'unscanned' && body.orderId === null)
-    return judgeUnscanned(body);
+    return judgeUnscannedDose(id, body);
   const versions = await findOrderVersions(ctx, fact, patient);
   if (!versions) return unknownOrder;
   const situation = await situationOf(ctx, fact, patient, versions.seen);
   if (body.status !== 'given') return judgeWithheldDose(id, body, versions.seen, situation);
   if (body.identifiedBy === 'unscanned')
-    return combineJudgements(judgeUnscanned(body), judgeHarms(id, body, versions.seen, situation));
+    return judgeUnscannedDose(id, body, { order: versions.seen, situation });
   return combineJudgements(
     judgeScannedDose(id, body, versions, situation),
     await judgeWitness(ctx, body.witness, witnessSubject(id, body.orderId, amountGiven(body))),
   );
 }
 
-/** A flag stays with a dose through its corrections, until the dose is withdrawn. */
 async function judgeCorrectedDose(
   ctx: CallerContext,
   fact: Fact<'dose'>,
   patient: Patient,
   previous: ChartRecord<'dose'>,
 ): Promise<Judgement> {
-  const [before, { id, body }] = [previous.body, fact];
+  const [before, { body }] = [previous.body, fact];
   if (before.status !== 'given' || body.status !== 'given') {
     const isAmendment =
       before.status !== 'given' &&
@@ -67,14 +65,13 @@ async function judgeCorrectedDose(
   if (fact.correction?.enteredInError) return {};
 
   const order = (await findOrderVersions(ctx, fact, patient))?.seen;
-  const { flags } = combineJudgements(
-    { flags: previous.flags },
-    order ? judgeHarms(id, body, order, await situationOf(ctx, fact, patient, order)) : {},
-    before.witness && !body.witness
-      ? flagged('witness-void', 'The dose was changed after it was witnessed.')
-      : {},
+  if (!order) return { flags: previous.flags };
+  return judgeAmendedDose(
+    body,
+    { ...previous, body: before },
+    order,
+    await situationOf(ctx, fact, patient, order),
   );
-  return { flags: [...new Map(flags.map((flag) => [flag.code, flag])).values()] };
 }
 
 const inChart: FactRule<'dose'>['inChart'] = ({ body, documentedAt }) => {

@@ -1,11 +1,18 @@
 import { readTypedDecimal } from '@bedside/clinical/amounts';
-import { givenRecords, isBag, isWitnessed, witnessSubject } from '@bedside/clinical/medications';
+import {
+  type FindingCode,
+  givenRecords,
+  isBag,
+  isWitnessed,
+  witnessSubject,
+} from '@bedside/clinical/medications';
 import type { Chart } from '@bedside/contract/patients';
 import type { ReactNode } from 'react';
 import { ReasonField } from '../../../ui/reason-field';
 import { TextField } from '../../../ui/text-field';
 import { writeRange } from '../../orders/wording';
 import { RouteField, SiteField } from '../dose-fields';
+import { headlineOf } from '../finding-words';
 import { chips, t } from '../strings';
 import { WitnessButton } from '../witness-button';
 import { joinDetails, writeAmount, writeMeasure } from '../wording';
@@ -22,13 +29,15 @@ function AmountEntry({ check, onChange }: EntryProps): ReactNode {
   const nearMiss = useNearMiss(order.patientId);
   if (!ordered?.range) return null;
   const typed = readTypedDecimal(attempt.typedDose ?? '');
+  const wrong = findings.find(({ code }) => code === 'wrong-dose');
+  const wanted = t('orderedAmount', { amount: writeRange(ordered.range) });
 
   const type = (typedDose: string): void => {
     const read = readTypedDecimal(typedDose);
     onChange({ typedDose, dose: 'value' in read ? read.value : null });
   };
   const leave = (): void => {
-    const [wrong, pack] = [findings.find(({ code }) => code === 'wrong-dose'), attempt.packs[0]];
+    const [pack] = attempt.packs;
     if (wrong && pack) nearMiss(wrong, pack, order.id);
   };
   return (
@@ -36,8 +45,12 @@ function AmountEntry({ check, onChange }: EntryProps): ReactNode {
       kind="decimal"
       label={t(isBag(check) ? 'rate' : 'dose')}
       unit={ordered.range.unit}
-      hint={t('orderedAmount', { amount: writeRange(ordered.range) })}
-      error={'problem' in typed && typed.problem !== 'empty' ? t(`amount.${typed.problem}`) : undefined}
+      hint={wanted}
+      error={
+        'problem' in typed && typed.problem !== 'empty'
+          ? t(`amount.${typed.problem}`)
+          : wrong && joinDetails(headlineOf(wrong), wanted)
+      }
       value={attempt.typedDose ?? dose?.value ?? ''}
       onChange={type}
       onBlur={leave}
@@ -54,20 +67,18 @@ export function DoseEntries({
   isEditing,
 }: EntryProps & { chart: Chart; isEditing: boolean }): ReactNode {
   const { attempt, order, phase, dose, measure, route, needs, findings } = check;
-  const has = (wanted: string): boolean => findings.some(({ code }) => code === wanted);
+  const has = (wanted: FindingCode): boolean => findings.some(({ code }) => code === wanted);
   const indication = phase?.schedule.kind === 'as-needed' ? phase.schedule.indication : null;
+  const isRange = check.ordered?.range?.low !== check.ordered?.range?.high;
+  const isAmountOpen = isRange || attempt.typedDose !== undefined || has('no-dose');
   return (
     <>
-      {(isEditing ||
-        attempt.typedDose !== undefined ||
-        has('no-dose') ||
-        check.ordered?.range?.low !== check.ordered?.range?.high) && (
-        <AmountEntry check={check} onChange={onChange} />
-      )}
+      {(isEditing || isAmountOpen) && <AmountEntry check={check} onChange={onChange} />}
       {(isEditing || order.routes.length !== 1 || has('wrong-route')) && (
         <RouteField
           ordered={order.routes}
           offersOthers={isEditing}
+          error={has('wrong-route') ? headlineOf({ code: 'wrong-route' }) : undefined}
           value={route}
           onChange={(chosen) => onChange({ route: chosen, site: undefined })}
         />
@@ -92,7 +103,7 @@ export function DoseEntries({
         <WitnessButton
           patient={chart.patient}
           order={order}
-          what={joinDetails(writeAmount(dose), measure && writeMeasure(measure))}
+          what={[writeAmount(dose), ...(measure ? [writeMeasure(measure)] : [])].join('\n')}
           subject={witnessSubject(attempt.id, order.id, dose)}
           witnessed={isWitnessed(check) ? attempt.witnessed : undefined}
           onWitness={(witnessed) => onChange({ witnessed })}

@@ -20,6 +20,8 @@ import { t } from '../strings';
 const askedElsewhere: FindingCode[] = [
   'no-pack',
   'no-dose',
+  'wrong-dose',
+  'wrong-route',
   'no-route',
   'no-site',
   'no-indication',
@@ -76,7 +78,10 @@ export function FindingNotice({ finding, check, onOverride }: FindingNoticeProps
   const remedy = remedyFor(finding, check);
   const tone = isStop(finding) ? 'stop' : finding.code === 'more-packs' ? 'info' : 'caution';
   return (
-    <Notice tone={tone} title={headlineOf(finding)} message={adviceOn(finding, times)}>
+    <>
+      <Notice tone={tone} title={headlineOf(finding)} message={adviceOn(finding, times)}>
+        {remedy && <Button kind="secondary" label={remedy.label} onPress={() => open(remedy.destination)} />}
+      </Notice>
       {isCaution(finding) && (
         <Answer
           reasons={reasonsFor(finding.code)}
@@ -84,7 +89,6 @@ export function FindingNotice({ finding, check, onOverride }: FindingNoticeProps
           onChange={(reason) => onOverride({ ...overrides, [finding.code]: reason })}
         />
       )}
-      {remedy && <Button kind="secondary" label={remedy.label} onPress={() => open(remedy.destination)} />}
-    </Notice>
+    </>
   );
 }

@@ -24,6 +24,9 @@ import { useConfirm } from './use-confirm';
 import { usePackScans } from './use-pack-scans';
 import { WhichDoseSheet } from './which-dose-sheet';
 
+/** From this many doses on, the cards tighten so that five fit on a small phone. */
+const CROWD = 4;
+
 /** A dose picked from a list waits on the pass for its pack. */
 function usePickedDose(pass: Pass, dose: DoseKey | undefined): void {
   const { newId } = useRuntime();
@@ -74,9 +77,16 @@ function MedPass({
         <FreshnessNotice chart={chart} />
         {stopped && <StoppedScan finding={stopped} hasBand={band !== null} />}
         {checks.length > 0 && (
-          <Stack gap="s">
+          <Stack gap={checks.length >= CROWD ? 'xs' : 's'}>
             {checks.map((check) => (
-              <DoseCard key={check.attempt.id} pass={pass} chart={chart} check={check} bedside={bedside} />
+              <DoseCard
+                key={check.attempt.id}
+                pass={pass}
+                chart={chart}
+                check={check}
+                bedside={bedside}
+                isCrowded={checks.length >= CROWD}
+              />
             ))}
           </Stack>
         )}

@@ -13,6 +13,10 @@ import { createStore } from 'zustand/vanilla';
 /** One dose on the pass. */
 export interface Line extends Attempt {
   typedDose?: string;
+  /** Its last scan left nothing to do or to read. */
+  isRoutine?: boolean;
+  /** Another pack has been scanned since it was touched, so its fields can be put away. */
+  isLeft?: boolean;
   /** Undefined while the server is being asked. */
   claim?: 'answered' | 'unanswered';
 }
@@ -22,7 +26,7 @@ export interface CheckedLine extends DoseCheck {
 }
 
 interface PassState {
-  /** The one scanned last comes first, so that its verdict is in view. */
+  /** The one scanned last comes first and routine ones last, so that what needs a look is in view. */
   lines: Line[];
   /** Why the last scan was stopped, until another is accepted. */
   stopped: Finding | null;
@@ -38,7 +42,11 @@ export class Pass {
   }
 
   put(line: Line): void {
-    this.state.setState({ lines: [line, ...this.lines.filter(({ id }) => id !== line.id)], stopped: null });
+    const others = this.lines
+      .filter(({ id }) => id !== line.id)
+      .map((other) => ({ ...other, isLeft: true }))
+      .sort((a, b) => Number(a.isRoutine ?? false) - Number(b.isRoutine ?? false));
+    this.state.setState({ lines: [{ ...line, isLeft: false }, ...others], stopped: null });
   }
 
   change(id: Id, changes: Partial<Line>): void {

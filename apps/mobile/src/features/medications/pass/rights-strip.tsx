@@ -16,11 +16,19 @@ const looks: Record<RightState, { icon: IconShape; color: Ink }> = {
   failed: { icon: toneIcons.stop, color: 'stop' },
 };
 
-const Mark = memo(function Mark({ right, state }: { right: Right; state: RightState }): ReactNode {
+const Mark = memo(function Mark({
+  right,
+  state,
+  hasIcon,
+}: {
+  right: Right;
+  state: RightState;
+  hasIcon: boolean;
+}): ReactNode {
   const { icon, color } = looks[state];
   return (
     <View accessible role="img" aria-label={t(`spoken.${right}`, { state: t(state) })} style={styles.mark}>
-      <Icon of={icon} color={color} size={18} />
+      {hasIcon && <Icon of={icon} color={color} size={18} />}
       <Text variant="caption" color={color}>
         {t(`right.${right}`)}
       </Text>
@@ -28,17 +36,23 @@ const Mark = memo(function Mark({ right, state }: { right: Right; state: RightSt
   );
 });
 
-export function RightsStrip({ stateOf }: { stateOf: (right: Right) => RightState }): ReactNode {
+interface RightsStripProps {
+  stateOf: (right: Right) => RightState;
+  /** False only where one icon beside the strip speaks for all seven. */
+  hasIcons?: boolean;
+}
+
+export function RightsStrip({ stateOf, hasIcons = true }: RightsStripProps): ReactNode {
   return (
     <View role="group" aria-label={t('rights')} style={styles.strip}>
       {sevenRights.map((right) => (
-        <Mark key={right} right={right} state={stateOf(right)} />
+        <Mark key={right} right={right} state={stateOf(right)} hasIcon={hasIcons} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 4 },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 2 },
   mark: { alignItems: 'center' },
 });

@@ -6,12 +6,14 @@ import {
   dosesForPack,
   type Finding,
   isLabelOf,
+  isOutdated,
   isSameDose,
   isStop,
   lookUpCode,
   openFindings,
   ordersMeant,
   checkFreshness,
+  type Scanned,
   type Situation,
   stopForLastPack,
   strayPack,
@@ -49,16 +51,24 @@ function nameOrders(orders: MedOrder[]): string {
   return [...orders.slice(0, MOST_NAMED).map(nameOf), ...more].join('\n') || t('nothingOrdered');
 }
 
-/** One sound says that nothing needs a look, so a nurse can scan on with her eyes on the patient. */
-function verdictOn({ findings, attempt }: DoseCheck, bedside: Finding[]): Parameters<typeof signal>[0] {
+function nameScanned({ product, reading }: Scanned): string | null {
+  if (product) return tallMan(product.name);
+  return reading.kind === 'pack' && reading.pack.ndc ? t('ndc', { ndc: reading.pack.ndc }) : null;
+}
+
+/** One sound says that nothing needs a look, so a nurse can scan on without looking down. */
+function verdictOn(
+  { findings, attempt, order, isPartial }: DoseCheck,
+  bedside: Finding[],
+): Parameters<typeof signal>[0] {
   const open = openFindings(findings, attempt.overrides);
   if (bedside.length > 0 || open.some(isStop)) return 'stop';
-  return open.length > 0 ? 'caution' : 'pass';
+  return findings.length > 0 || isPartial || order.instructions ? 'caution' : 'pass';
 }
 
 /** Puts each scanned pack with its dose, or stops it. */
 export function usePackScans(pass: Pass, patientId: string, situationNow: () => Situation): PackScans {
-  const { newId, clock } = useRuntime();
+  const { newId, clock, presence } = useRuntime();
   const [stop, nearMiss, times, charts] = [
     useStop(),
     useNearMiss(patientId),
@@ -68,10 +78,10 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
   const [choice, setChoice] = useState<Choice | null>(null);
 
   const refuse = (finding: Finding, scan: Scan, orders: MedOrder[], situation: Situation): void => {
-    const { product } = lookUpCode(scan.code, situation);
+    const name = nameScanned(lookUpCode(scan.code, situation));
     const details = [
       { label: t('ordered'), value: nameOrders(orders) },
-      ...(product ? [{ label: t('scanned'), value: tallMan(product.name) }] : []),
+      ...(name ? [{ label: t('scanned'), value: name }] : []),
     ];
     stop({ title: headlineOf(finding), details, advice: adviceOn(finding, times) });
     pass.state.setState({ stopped: finding });
@@ -79,6 +89,11 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
   };
 
   const add = (scan: Scan, dose: DoseKey, situation: Situation): void => {
+    const ofOrder = checkLines(
+      pass.lines.filter(({ orderId }) => orderId === dose.orderId),
+      situation,
+    );
+    for (const { attempt } of ofOrder.filter(isOutdated)) pass.remove(attempt.id);
     const before = pass.lines.find((line) => isSameDose(line, dose)) ?? {
       ...dose,
       id: newId(),
@@ -90,10 +105,12 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
     if (!check) return;
     const finding = stopForLastPack(check);
     if (finding) return refuse(finding, scan, [check.order], situation);
-    pass.put(line);
-    signal(
-      verdictOn(check, checkFreshness(situation.chart, { now: situation.now, isVerified: clock.isVerified })),
+    const verdict = verdictOn(
+      check,
+      checkFreshness(situation.chart, { now: situation.now, isVerified: clock.isVerified }),
     );
+    pass.put({ ...line, scannedVersion: check.order.version, isRoutine: verdict === 'pass' });
+    signal(verdict);
   };
 
   const onPack = (scan: Scan): void => {
@@ -106,6 +123,8 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
       return setChoice({ scan, doses });
     }
     if (doses[0]) return add(scan, doses[0], situation);
+    // A code of no known kind may be the band of a patient from another unit, so the right one is asked for again.
+    if (!scanned.product && scanned.reading.kind === 'other') presence.identify(null);
     const isAnothers = charts.some(({ orders }) => orders.some((order) => isLabelOf(order, scan.code)));
     refuse(
       isAnothers ? { code: 'other-patient' } : strayPack(scanned),
