@@ -30,9 +30,14 @@ const messages: Record<MilkProblem, string> = {
   frozen: 'The milk was marked as still frozen.',
 };
 
+export const codeInUse = refused('code-in-use', 'Another container has this code. Label the milk again.');
+
+function isKnown(containerId: Id, records: readonly ChartRecord[]): boolean {
+  return records.some((record) => containerIdsOf(record).includes(containerId));
+}
+
 function judgeContainer(id: Id, label: Scan | null, records: readonly ChartRecord[]): Judgement {
-  const isHers = records.some((record) => containerIdsOf(record).includes(id));
-  if (!isHers || (label && plainCode(label.code) !== ownCode('milk', id))) {
+  if (!isKnown(id, records) || (label && plainCode(label.code) !== ownCode('milk', id))) {
     return refused('wrong-milk', "The container scanned is not one of this mother's.");
   }
   return label ? judgeEntryMethod(label, 'label') : {};
@@ -88,6 +93,8 @@ function judgeEvent({ body }: Fact<'milk-event'>, records: readonly ChartRecord[
 
 /** `records` are all those of the milk of the mother whom the fact names. */
 export function judgeMilkFact(fact: Fact<MilkKind>, records: readonly ChartRecord[]): Judgement {
+  const isNew = (fact.kind === 'milk-label' || fact.kind === 'milk-transfer') && !fact.correction;
+  if (isNew && isKnown(fact.body.containerId, records)) return codeInUse;
   if (fact.kind === 'milk-label') return judgeLabelling(fact);
   if (fact.kind === 'milk-event') return judgeEvent(fact, records);
   if (fact.kind === 'milk-transfer') {

@@ -109,6 +109,15 @@ describe('volume', () => {
     expect(stateOf(pool, fresh, thawed, event(pool, 'freeze', 2)).expiresAt).toBe(hour(4));
   });
 
+  test('milk split and poured back sixty times is all still there', () => {
+    const records = [label()];
+    for (let round = 0; round < 60; round++) {
+      const part = transfer([[records.at(-1), '10']], 1);
+      records.push(part, transfer([[records.at(-1), '50'], [part, '10']], 1));
+    }
+    expect(stateOf(...records.reverse())).toMatchObject({ volumeMl: '60', expiresAt: hour(4) });
+  });
+
   test('after a split, warming one part leaves the other as it was', () => {
     const milk = label({ storage: 'refrigerated' });
     const part = transfer([[milk, '15']], 1);

@@ -46,25 +46,32 @@ function countsFrom({ body, occurredAt, documentedAt }: ChartRecord<'milk-event'
   return isChilling(body.action) ? documentedAt : earliest(occurredAt, documentedAt);
 }
 
-/** Null where its label, or that of any milk in it, was entered in error: nobody knows what it holds. */
-function lifeOf(id: Id, until: Instant, histories: Histories, expiries: Expiries): MilkLife | null {
-  const origin = originOf(id, histories);
-  if (!origin) return null;
-  const parts =
-    origin.kind === 'milk-label'
-      ? [lifeAtLabelling(origin.body)]
-      : origin.body.sources.map(({ containerId }) =>
-          lifeOf(containerId, origin.documentedAt, histories, expiries),
-        );
-  if (!parts.every((part) => part !== null)) return null;
+/** Tells a container's life as of a time. Null where its label, or that of any milk in it, was entered in error. */
+function lifeTeller(histories: Histories, expiries: Expiries): (id: Id, until: Instant) => MilkLife | null {
+  // Remembered, or milk that is split and pooled again and again would double the work each time.
+  const starts = new Map<Id, MilkLife | null>();
 
-  const start = parts.reduce((mix, part) => mixed(mix, part, origin.documentedAt));
-  const life = (histories.get(id) ?? [])
-    .filter((record) => record.kind === 'milk-event')
-    .filter((event) => countsFrom(event) <= until)
-    .sort((a, b) => compareInstants(countsFrom(a), countsFrom(b)))
-    .reduce((before, event) => afterAction(before, event.body.action, countsFrom(event)), start);
-  return { ...life, expiresAt: earliest(life.expiresAt, expiries.get(id) ?? END_OF_TIME) };
+  function startOf(id: Id): MilkLife | null {
+    const origin = originOf(id, histories);
+    if (!origin) return null;
+    if (origin.kind === 'milk-label') return lifeAtLabelling(origin.body);
+    const parts = origin.body.sources.map(({ containerId }) => lifeOf(containerId, origin.documentedAt));
+    if (!parts.every((part) => part !== null)) return null;
+    return parts.reduce((mix, part) => mixed(mix, part, origin.documentedAt));
+  }
+
+  function lifeOf(id: Id, until: Instant): MilkLife | null {
+    if (!starts.has(id)) starts.set(id, startOf(id));
+    const start = starts.get(id);
+    if (!start) return null;
+    const life = (histories.get(id) ?? [])
+      .filter((record) => record.kind === 'milk-event')
+      .filter((event) => countsFrom(event) <= until)
+      .sort((a, b) => compareInstants(countsFrom(a), countsFrom(b)))
+      .reduce((before, event) => afterAction(before, event.body.action, countsFrom(event)), start);
+    return { ...life, expiresAt: earliest(life.expiresAt, expiries.get(id) ?? END_OF_TIME) };
+  }
+  return lifeOf;
 }
 
 function volumeLeft(id: Id, history: ChartRecord<MilkKind>[]): Decimal {
@@ -84,8 +91,9 @@ function replay(records: readonly ChartRecord[], expiries: Expiries): MilkContai
   for (const record of currentRecords(records, ...milkKinds)) {
     for (const id of containerIdsOf(record)) histories.set(id, [...(histories.get(id) ?? []), record]);
   }
+  const lifeOf = lifeTeller(histories, expiries);
   return [...histories].flatMap(([id, history]) => {
-    const [origin, life] = [originOf(id, histories), lifeOf(id, END_OF_TIME, histories, expiries)];
+    const [origin, life] = [originOf(id, histories), lifeOf(id, END_OF_TIME)];
     if (!origin || !life) return [];
     const { motherId } = origin.body;
     return [

@@ -25,7 +25,7 @@ function widthOf(text: string): number {
   const widthOfOne = (letter: string): number => {
     if (/[ ijlI.,:']/.test(letter)) return 0.3;
     if (/[mwMW]/.test(letter)) return 0.95;
-    if (/[a-z\d()/-]/.test(letter)) return 0.56;
+    if (/[a-z\d()/]/.test(letter)) return 0.56;
     return /[A-Z]/.test(letter) ? 0.74 : 1;
   };
   const letters = [...text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')];
@@ -61,9 +61,13 @@ function layOutAt(label: Label, size: number): LabelLayout {
   return { rows: [...name, ...details], code: { x: MARGIN, y: y + MARGIN / 2, size: CODE_SIZE } };
 }
 
-/** The label in the largest type that holds all of it. Null if none does, since no word may be cut. */
+/** The label in the largest type that holds all of it. Null if none does, since nothing may be left off. */
 export function layOutLabel(label: Label): LabelLayout | null {
   const fits = ({ rows, code }: LabelLayout): boolean =>
     Math.max(code.y + code.size, ...rows.map(({ baseline }) => baseline)) <= LABEL_DOTS.height - MARGIN;
-  return TEXT_SIZES.map((size) => layOutAt(label, size)).find(fits) ?? null;
+  const words = label.name.normalize('NFC').split(/\s+/);
+  const keepsWordsWhole = ({ rows }: LabelLayout): boolean =>
+    words.every((word) => rows.some(({ text }) => text.includes(word)));
+  const fitting = TEXT_SIZES.map((size) => layOutAt(label, size)).filter(fits);
+  return fitting.find(keepsWordsWhole) ?? fitting[0] ?? null;
 }

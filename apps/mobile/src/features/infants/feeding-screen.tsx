@@ -7,10 +7,11 @@ import { useArrivingScan } from '../../scanning/use-arriving-scan';
 import { type Routes, type ScreenProps, useOpen } from '../../shell/routes';
 import { useRuntime } from '../../shell/runtime-context';
 import { Button } from '../../ui/button';
-import { ChoiceField } from '../../ui/chips';
+import { Section } from '../../ui/card';
 import { Bound, LeaveGuard } from '../../ui/form';
 import { Notice } from '../../ui/notice';
 import { Body, Footer } from '../../ui/screen';
+import { Segmented } from '../../ui/segmented';
 import { useSaveOrCorrect } from '../corrections/use-save-or-correct';
 import { PatientScreen } from '../patients/patient-screen';
 import { FeedingFields, useFeedingForm } from './feeding-form';
@@ -27,12 +28,8 @@ const sources = (['expressed', 'breast', 'formula'] as const).map((value) => ({
 function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart: Chart }): ReactNode {
   const [open, { clock }] = [useOpen(), useRuntime()];
   const { control, handleSubmit, setValue, setError, formState } = useFeedingForm(chart, original);
-  const {
-    feedingId: id,
-    band,
-    milk,
-    isStillGood,
-  } = useFeedingMilk(chart, original, () => setValue('source', 'expressed'));
+  const onScanned = (): void => setValue('source', 'expressed');
+  const { feedingId: id, band, milk, firstToUse, isStillGood } = useFeedingMilk(chart, original, onScanned);
   const { save, isSaved, reasonSheet } = useSaveOrCorrect(original);
   useArrivingScan(scan);
 
@@ -61,9 +58,14 @@ function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart:
       <Body>
         {!original && (
           <Bound control={control} name="source">
-            {(field) => <ChoiceField {...field} label={t('source')} options={sources} />}
+            {(field) => <Segmented {...field} label={t('source')} options={sources} />}
           </Bound>
         )}
+        {isExpressed && !milk && (firstToUse ? (
+          <Section title={t('useFirst')}><MilkCard container={firstToUse} /></Section>
+        ) : (
+          <Notice tone="info" title={t('noUsableMilk')} message={t('noMilkAdvice')} />
+        ))}
         {isExpressed && milk?.problem && (
           <Notice
             tone={milk.problem === 'frozen' ? 'caution' : 'stop'}

@@ -10,7 +10,7 @@ import OctagonX from 'lucide-react-native/icons/octagon-x';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import type { ReactNode } from 'react';
-import { useNow, useRuntime } from '../../shell/runtime-context';
+import { useRuntime } from '../../shell/runtime-context';
 import { Card } from '../../ui/card';
 import { formatDuration, useTimes } from '../../ui/format';
 import { Icon } from '../../ui/icon';
@@ -25,14 +25,15 @@ import { writeVolume } from './volume';
 const storageIcons = { fresh: Milk, refrigerated: Refrigerator, frozen: Snowflake, thawed: Droplet };
 
 function ExpiryPill({ container }: { container: MilkContainer }): ReactNode {
-  const [now, { clock }] = [useNow(), useRuntime()];
+  const [{ now, when }, { clock }] = [useTimes(), useRuntime()];
   const problem = milkProblem(container, now);
   if (problem === 'expired') return <Pill tone="stop" icon={OctagonX} label={t('state.expired')} />;
   if (problem && problem !== 'frozen') return <Pill label={t(`state.${problem}`)} />;
   if (!clock.isVerified) return <Pill tone="caution" icon={Clock} label={t('unverified')} />;
   const minutesLeft = minutesBetween(now, container.expiresAt);
   const tone = minutesLeft <= policy.milkHours.fresh * 60 ? 'caution' : 'neutral';
-  return <Pill tone={tone} icon={Clock} label={t('timeLeft', { duration: formatDuration(minutesLeft) })} />;
+  const label = t('timeLeft', { duration: formatDuration(minutesLeft), when: when(container.expiresAt) });
+  return <Pill tone={tone} icon={Clock} label={label} />;
 }
 
 interface MilkCardProps {
@@ -44,7 +45,7 @@ interface MilkCardProps {
 
 export function MilkCard({ container, isPassed, onPress }: MilkCardProps): ReactNode {
   const { when } = useTimes();
-  const { storage, volumeMl, barcode, expressedAt, expiresAt } = container;
+  const { storage, volumeMl, barcode, expressedAt } = container;
   return (
     <Card tone={isPassed ? 'pass' : undefined} onPress={onPress}>
       <Row gap="m">
@@ -59,9 +60,7 @@ export function MilkCard({ container, isPassed, onPress }: MilkCardProps): React
             <Text variant="strong">
               {t('left', { volume: writeVolume(volumeMl) })} · {writeState(container)}
             </Text>
-            <Text variant="caption" color="muted">
-              {t('milkTimes', { barcode, expressed: when(expressedAt), expires: when(expiresAt) })}
-            </Text>
+            {!isPassed && (<Text variant="caption" color="muted">{t('milkOrigin', { barcode, expressed: when(expressedAt) })}</Text>)}
           </Stack>
           <Row>
             <ExpiryPill container={container} />

@@ -1,6 +1,7 @@
 import type { Scan } from '@bedside/clinical/identification';
 import {
   containerWithLabel,
+  isInStock,
   type MilkContainer,
   milkProblem,
   type MilkProblem,
@@ -18,6 +19,8 @@ interface FeedingMilk {
   /** The id that the feeding is to be saved under. */
   feedingId: string;
   band: Scan | null;
+  /** Of the milk that can be fed or thawed, the first to expire. */
+  firstToUse: MilkContainer | undefined;
   milk: { label: Scan; container: MilkContainer; problem: MilkProblem | 'unverified' | null } | null;
   /** Checks the milk again at the moment of saving, and shows the stop if it fails. */
   isStillGood: () => boolean;
@@ -46,14 +49,10 @@ export function useFeedingMilk(
   });
 
   const container = label && containerWithLabel(label.code, stock);
-  if (!container) return { feedingId, band, milk: null, isStillGood: () => false };
-  if (original)
-    return { feedingId, band, milk: { label, container, problem: null }, isStillGood: () => true };
+  const firstToUse = stock.find((stored) => isInStock(stored) && now < stored.expiresAt);
+  const always = { feedingId, band, firstToUse };
+  if (!container) return { ...always, milk: null, isStillGood: () => false };
+  if (original) return { ...always, milk: { label, container, problem: null }, isStillGood: () => true };
   const problem = milkProblem(container, now) ?? (clock.isVerified ? null : 'unverified');
-  return {
-    feedingId,
-    band,
-    milk: { label, container, problem },
-    isStillGood: () => identifyUsable(label) !== undefined,
-  };
+  return { ...always, milk: { label, container, problem }, isStillGood: () => identifyUsable(label) !== undefined };
 }

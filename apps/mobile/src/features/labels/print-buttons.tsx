@@ -24,6 +24,7 @@ export function PrintButtons({ patientId, labels }: PrintJob): ReactNode {
   const [failure, setFailure] = useState<string>();
   const print = async (): Promise<void> => {
     setFailure(undefined);
+    toast.dismiss();
     try {
       await session.call(printLabels, { patientId, labels });
       toast.success(t('sent'));

@@ -23,13 +23,13 @@ const shapes: Partial<Record<ContainerKind, string>> = {
 
 /** A picture of the container. Its name always stands beside it. */
 export function Tube({ container }: { container: string | null }): ReactNode {
-  const { outline, line } = useTheme().colors;
+  const { outline } = useTheme().colors;
   const kind = containerKind(container);
   return (
     <View aria-hidden>
       <Svg width={24} height={40} stroke={outline} strokeWidth={1.5} strokeLinejoin="round">
         <Path d={(kind && shapes[kind]) ?? TUBE} fill="none" />
-        <Rect x={5} y={1} width={14} height={12} rx={3} fill={(kind && caps[kind]) ?? line} />
+        <Rect x={5} y={1} width={14} height={12} rx={3} fill={(kind && caps[kind]) ?? 'none'} />
       </Svg>
     </View>
   );

@@ -1,6 +1,7 @@
 import type { Id } from '@bedside/clinical/fields';
 import { judgeBand } from '@bedside/clinical/identification';
 import {
+  codeInUse,
   isBaby,
   judgeMilkCorrection,
   judgeMilkFact,
@@ -64,7 +65,7 @@ async function judgeNewContainer(
     .select('id')
     .where('barcode', '=', ownCode('milk', fact.body.containerId))
     .executeTakeFirst();
-  return taken ? refused('code-in-use', 'Another container has this code. Label the milk again.') : judgement;
+  return taken ? codeInUse : judgement;
 }
 
 async function judgeCorrection(

@@ -1,0 +1,85 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { aChart, me, openApp } from '../../../../../test/screens/app';
+import { feedingFrom, labelOf, someMilk } from '../../../../../test/support/infants.ts';
+import { aPatient, aRecord } from '../../../../../test/support/samples.ts';
+import { ServerClock } from '../../sync/server-clock';
+
+const mother = aPatient({ name: 'Osei, Maya' });
+const baby = aPatient({ name: 'Osei, Baby Boy', birthDate: '2027-02-07', isInfant: true, motherId: mother.id });
+
+async function press(...labels) {
+  for (const words of labels) await fireEvent.press((await screen.findAllByText(words)).at(-1));
+}
+
+/** The mother is on no list of this nurse's. */
+async function atTheCot(milk, records = []) {
+  const milkRecords = [aRecord('milk-label', milk, { patientId: mother.id }), ...records];
+  const relatives = [{ ...mother, relation: 'mother' }];
+  const app = await openApp({ charts: [aChart(baby, { relatives, milkRecords, records })] });
+  await app.scan(baby.wristbandCode);
+  await press('Infant Care');
+  return app;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a mother on another unit pairs, and the match is withdrawn when a stranger is scanned', async () => {
+  const app = await atTheCot(someMilk(mother.id));
+  await press('Check pairing');
+  await app.scan(mother.wristbandCode);
+  expect(screen.getByText('Mother and baby match')).toBeOnTheScreen();
+  await app.scan('BAND-OF-A-STRANGER');
+  expect(screen.getByText('Wrong mother')).toBeOnTheScreen();
+  await press('Go back');
+  expect(screen.getByText("Scan the mother's band")).toBeOnTheScreen();
+});
+
+test('frozen milk is fed only once its thaw is recorded', async () => {
+  const milk = someMilk(mother.id, { storage: 'frozen' });
+  await (await atTheCot(milk)).scan(labelOf(milk).code);
+  expect(await screen.findByText('Still frozen')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Record feeding' })).toBeDisabled();
+  await press(/60 mL left/, 'Thaw', 'Confirm');
+  await screen.findByText('Milk label');
+  await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await press('Feed this milk');
+  expect(await screen.findByText('Right milk for this baby')).toBeOnTheScreen();
+});
+
+test('a phone that cannot be sure of the time passes no milk', async () => {
+  jest.spyOn(ServerClock.prototype, 'isVerified', 'get').mockReturnValue(false);
+  const milk = someMilk(mother.id);
+  await (await atTheCot(milk)).scan(labelOf(milk).code);
+  expect(await screen.findByText('Expiry cannot be checked')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Record feeding' })).toBeDisabled();
+});
+
+test('a feeding that emptied its container can still have its volume corrected', async () => {
+  const milk = someMilk(mother.id);
+  const feeding = aRecord('feeding', feedingFrom(milk, '60'), { patientId: baby.id, userId: me.id });
+  const app = await atTheCot(milk, [feeding]);
+  await press('Expressed milk 60 mL', 'Correct');
+  await fireEvent.changeText(await screen.findByLabelText('Volume fed'), '6');
+  await press('Save correction', 'Typing mistake', 'Save correction');
+  await waitFor(() =>
+    expect(app.sent('feeding')).toMatchObject([{ body: feedingFrom(milk, '6'), correction: { of: feeding.id } }]),
+  );
+});
+
+test('stored milk needs its time expressed, and its label can be corrected afterwards', async () => {
+  const app = await atTheCot(someMilk(mother.id));
+  await press('Label milk', 'Refrigerated');
+  await fireEvent.changeText(screen.getByLabelText('Volume'), '300');
+  await press('Make label');
+  expect(await screen.findByText(/^Pick the time/)).toBeOnTheScreen();
+  await press('15 min ago', 'Make label');
+  await fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+
+  await press('Milk labelled: 300 mL', 'Correct');
+  await fireEvent.changeText(await screen.findByLabelText('Volume'), '30');
+  await press('Save correction', 'Typing mistake', 'Save correction');
+  expect(await screen.findByText('Milk label')).toBeOnTheScreen();
+  await waitFor(() => expect(app.sent('milk-label')).toHaveLength(2));
+  const [first, second] = app.sent('milk-label');
+  expect(second.body).toEqual({ ...first.body, volumeMl: '30' });
+});
