@@ -85,7 +85,7 @@ test('milk is labelled, the camera reads a picture of that label, and the feedin
   await expect.poll(volumes(ward)).toEqual(['32.5']);
   await phone.openTab('Vitals/I&O');
   await phone.choose('Fluids');
-  await expect(phone.text('+12.5').first()).toBeVisible();
+  await expect(phone.byRole('row', 'This shift 12.5 0 +12.5')).toBeVisible();
 });
 
 test("each twin's feeding is two scans, a volume and one tap, and another mother's milk is a stop", async ({ ward, openPhone }) => {

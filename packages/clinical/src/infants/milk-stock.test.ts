@@ -161,5 +161,5 @@ test('phones get the whole history of milk in stock, and none of milk finished d
   const [finished, source] = [label(), label()];
   const part = transfer([[source, '50']], 1);
   const kept = [source, feed(source, '10', 0.5), part, event(part, 'freeze', 2)];
-  expect(recordsStillNeeded(mother, [finished, feed(finished, '60', 1), ...kept], hour(100))).toEqual(kept);
+  expect(recordsStillNeeded([finished, feed(finished, '60', 1), ...kept], hour(100))).toEqual(kept);
 });

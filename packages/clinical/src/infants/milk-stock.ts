@@ -106,7 +106,8 @@ function replay(records: readonly ChartRecord[], expiries: Expiries): MilkContai
 export function milkStock(motherId: Id | null, records: readonly ChartRecord[]): MilkContainer[] {
   const hers = records.filter((record) => isMilkOf(motherId, record));
   const expiries: Expiries = new Map();
-  const correctionTimes = hers.flatMap(({ correction, documentedAt }) => (correction ? [documentedAt] : []));
+  // Correcting a feeding changes only a volume.
+  const correctionTimes = hers.filter(({ correction, kind }) => correction && kind !== 'feeding').map(({ documentedAt }) => documentedAt);
   for (const at of correctionTimes.sort(compareInstants)) {
     const known = hers.filter(({ correction, documentedAt }) =>
       correction ? documentedAt < at : documentedAt <= at,
@@ -122,13 +123,12 @@ export function isInStock({ isDiscarded, volumeMl }: MilkContainer): boolean {
 
 /** Of one mother's records, those that phones need: of milk in stock or lately handled, and of its sources. */
 export function recordsStillNeeded<Kept extends ChartRecord>(
-  motherId: Id,
   records: Kept[],
   now: Instant,
 ): Kept[] {
   const recently = addHours(now, -policy.records.recentHours);
   const needed = new Set([
-    ...milkStock(motherId, records)
+    ...replay(records, new Map())
       .filter(isInStock)
       .map(({ id }) => id),
     ...records.filter(({ documentedAt }) => documentedAt > recently).flatMap(containerIdsOf),

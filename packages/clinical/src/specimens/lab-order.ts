@@ -8,7 +8,6 @@ export const labTextSchema = text(MAX_LAB_TEXT);
 
 /** Most urgent first. */
 export const labPrioritySchema = z.enum(['stat', 'urgent', 'routine']);
-export type LabPriority = z.infer<typeof labPrioritySchema>;
 
 export const drawMethodSchema = z.enum(['venous', 'heel-stick']);
 export type DrawMethod = z.infer<typeof drawMethodSchema>;

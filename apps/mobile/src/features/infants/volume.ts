@@ -3,10 +3,10 @@ import { volumeMlSchema } from '@bedside/clinical/infants';
 import { z } from 'zod';
 import { t } from './strings';
 
-export const typedNumber = z.string().transform((typed, { addIssue }) => {
+export const typedNumber = z.string().transform((typed, context) => {
   const read = readTypedDecimal(typed);
   if ('value' in read) return read.value;
-  addIssue(t(`typed.${read.problem}`));
+  context.addIssue(t(`typed.${read.problem}`));
   return z.NEVER;
 });
 

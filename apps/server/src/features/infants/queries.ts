@@ -51,7 +51,7 @@ export async function loadInfantSections(
     return {
       relatives: relatives.map((relative) => ({ ...relative, relation })),
       // A twin's band is no part of this chart.
-      milkRecords: recordsStillNeeded(motherId, hers, ctx.now).map((record) => ({ ...record, band: null })),
+      milkRecords: recordsStillNeeded(hers, ctx.now).map((record) => ({ ...record, band: null })),
     };
   };
 }

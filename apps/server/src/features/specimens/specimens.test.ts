@@ -101,13 +101,8 @@ describe('a collection', () => {
 });
 
 function fromHospital(test) {
-  const {
-    id: _id,
-    version: _version,
-    requestStateSince: _since,
-    ...order
-  } = aLabOrder({ test, dueAt: null });
-  return { ...order, tube: 0 };
+  const unstated = { container: null, hospitalLabel: null, dueAt: null, instructions: null, hospitalCollectedAt: null };
+  return { ...unstated, externalId: test, tube: 0, test, priority: 'routine', requestState: 'active' };
 }
 
 test('an order that vanishes from the hospital is cancelled, and reading the rest again changes nothing', async ({
