@@ -1,1 +1,2 @@
 export * from './handoffs.ts';
+export * from './sbar.ts';

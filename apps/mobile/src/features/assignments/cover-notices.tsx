@@ -1,3 +1,4 @@
+import type { Patient } from '@bedside/clinical/patients';
 import type { BreakCover } from '@bedside/contract/assignments';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { type ReactNode, useState } from 'react';
@@ -5,10 +6,11 @@ import { Button } from '../../ui/button';
 import { useTimes } from '../../ui/format';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { Pill } from '../../ui/pill';
 import { Question } from '../../ui/sheet';
 import { space } from '../../ui/theme';
 import { t } from './strings';
-import { useCovers } from './use-duty';
+import { useCovers, useDuty } from './use-duty';
 
 function MyBreak({ cover }: { cover: BreakCover }): ReactNode {
   const [{ act }, { now, when }] = [useCovers(), useTimes()];
@@ -74,4 +76,12 @@ export function CoverNotices(): ReactNode {
       ))}
     </Stack>
   );
+}
+
+/** Tells a colleague's patients from the user's own. */
+export function CoveredPill({ patient }: { patient: Patient }): ReactNode {
+  const duty = useDuty().data;
+  const nurseId = duty?.coveredPatients.find(({ id }) => id === patient.id)?.nurseId;
+  const nurse = duty?.covers.find((cover) => cover.nurse.id === nurseId)?.nurse;
+  return nurse && <Pill icon={Coffee} label={t('coveredFor', { name: nurse.displayName })} />;
 }

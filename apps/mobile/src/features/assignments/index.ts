@@ -3,7 +3,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import { type AppFeature, NURSING_ROLES } from '../../shell/feature';
 import { AssignmentsScreen } from './assignments-screen';
 import { BreakCoverScreen } from './break-cover-screen';
-import { CoverNotices } from './cover-notices';
+import { CoveredPill, CoverNotices } from './cover-notices';
 import { DutyListener } from './duty-listener';
 import { t } from './strings';
 
@@ -17,6 +17,7 @@ declare module '../../shell/routes' {
 export const assignments: AppFeature = {
   screens: { Assignments: AssignmentsScreen, BreakCover: BreakCoverScreen },
   menu: [{ label: t('takeBreak'), icon: Coffee, roles: NURSING_ROLES, destination: { name: 'BreakCover' } }],
+  PatientPills: CoveredPill,
   HomeNotice: CoverNotices,
   Listener: DutyListener,
 };

@@ -71,5 +71,6 @@ export const t = defineStrings('assignments', {
   handBack: 'Hand back',
   handBackTitle: 'Is {{name}} back?',
   handBackHelp: 'Their alerts go to them again, and no longer to you.',
+  coveredFor: 'For {{name}}',
   coverEnded: 'Break cover has ended',
 });

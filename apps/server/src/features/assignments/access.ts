@@ -8,9 +8,9 @@ import type { Tables } from '../../db/tables.ts';
 /** Published assignments of these shifts, those that have been ended among them. */
 export function publishedIn(
   { db }: Context,
-  { ended, current, coming }: ShiftsInReach,
+  { ended, current, coming }: Partial<ShiftsInReach>,
 ): SelectQueryBuilder<Tables, 'assignments', object> {
-  const shifts = [ended, current, coming].filter((shift) => shift !== null);
+  const shifts = [ended, current, coming].flatMap((shift) => shift ?? []);
   return db
     .selectFrom('assignments')
     .where('published', '=', true)

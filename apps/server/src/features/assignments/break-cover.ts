@@ -45,7 +45,7 @@ async function unitsWorked(ctx: CallerContext, userId: Id): Promise<Id[]> {
 export async function coverCandidates(ctx: CallerContext): Promise<(Person & { patients: number })[]> {
   const { db, now, caller } = ctx;
   const unitIds = anyOf(await unitsWorked(ctx, caller.userId));
-  const working = publishedIn(ctx, { ended: null, current: shiftAt(now, caller.facility), coming: null })
+  const working = publishedIn(ctx, { current: shiftAt(now, caller.facility) })
     .where('unitId', '=', unitIds)
     .where('endedAt', 'is', null);
   const members = db.selectFrom('unitMembers').select('userId').where('unitId', '=', unitIds);

@@ -13,11 +13,9 @@ import { allow } from '../../access/policy.ts';
 import type { ServerFeature } from '../../feature.ts';
 import { hintCareTeam } from '../../feed/audiences.ts';
 import { command, query } from '../../http/route.ts';
-import { listAdmitted } from '../patients/queries.ts';
-import { assignedPatientIds } from './access.ts';
-import { answerCover, coverCandidates, coversOf, requestCover } from './break-cover.ts';
+import { answerCover, coverCandidates, requestCover } from './break-cover.ts';
+import { readMyDuty } from './my-duty.ts';
 import { countDosesDue, publishPlan, readShiftPlans, saveDraft } from './planning.ts';
-import { responsibleForEach } from './responsible.ts';
 
 export const assignments: ServerFeature = {
   routes: [
@@ -26,15 +24,7 @@ export const assignments: ServerFeature = {
     command(saveShiftDraft, allow.chargeNurses, saveDraft),
     command(publishShiftPlan, allow.chargeNurses, publishPlan),
 
-    query(getMyDuty, allow.nurses, async (ctx) => {
-      const { userId } = ctx.caller;
-      const [covers, patientIds] = await Promise.all([coversOf(ctx, userId), assignedPatientIds(ctx)]);
-      const responsible = await responsibleForEach(ctx, await listAdmitted(ctx, { unitIds: [], patientIds }));
-      return {
-        covers,
-        relievedPatientIds: patientIds.filter((id) => !responsible.get(id)?.includes(userId)),
-      };
-    }),
+    query(getMyDuty, allow.nurses, readMyDuty),
     query(getCoverCandidates, allow.nurses, async (ctx) => ({ colleagues: await coverCandidates(ctx) })),
     command(askForCover, allow.nurses, requestCover),
     command(actOnCover, allow.nurses, answerCover),
