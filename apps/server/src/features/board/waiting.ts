@@ -1,6 +1,6 @@
 import type { Id } from '@bedside/clinical/fields';
 import { type HeldFact, type ListedRecord, MOST_REVIEWS, type Reviews } from '@bedside/contract/board';
-import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { CallerContext } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
 import type { Tables } from '../../db/tables.ts';
@@ -12,7 +12,7 @@ const nameAndRoom = sql<ListedRecord['patient']>`json_build_object('name', patie
 /** Those of the records whose patients are, or last were, on the caller's units. */
 export async function listOnOwnUnits(
   ctx: CallerContext,
-  recordIds: Id[] | Expression<{ recordId: Id }>,
+  recordIds: Id[] | SelectQueryBuilder<Tables, never, { recordId: Id }>,
 ): Promise<ListedRecord[]> {
   const rows = await selectRecords(ctx)
     .innerJoin('patients', 'patients.id', 'records.patientId')

@@ -1,0 +1,95 @@
+import { type Alert, isSilent, isUnanswered } from '@bedside/clinical/alerts';
+import { latenessOf } from '@bedside/clinical/board';
+import { latestVitals, nextRound } from '@bedside/clinical/observations';
+import type { Patient } from '@bedside/clinical/patients';
+import { type Instant, minutesBetween } from '@bedside/clinical/time';
+import type { Staffing } from '@bedside/contract/board';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import PillIcon from 'lucide-react-native/icons/pill';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOpen } from '../../shell/routes';
+import { useNow } from '../../shell/runtime-context';
+import { useChart } from '../../sync/use-chart';
+import { useWorkingSet } from '../../sync/use-working-set';
+import { Card } from '../../ui/card';
+import { formatDuration } from '../../ui/format';
+import { Row, Stack } from '../../ui/layout';
+import { Pill } from '../../ui/pill';
+import { Text } from '../../ui/text';
+import { priorityLooks } from '../alerts/alert-pills';
+import { useAlerts } from '../alerts/use-alerts';
+import { News2Pill } from '../observations/vitals/news2-card';
+import { SimilarNamePill } from '../patients/patient-banner';
+import { RoomPlate } from '../patients/patient-card';
+import { t } from './strings';
+
+function ageOf(since: Instant, now: Instant): string {
+  return formatDuration(minutesBetween(since, now));
+}
+
+export function AgedAlertPill({ alert }: { alert: Alert }): ReactNode {
+  const words = { words: alert.words, age: ageOf(alert.createdAt, useNow()) };
+  const look = priorityLooks[alert.priority];
+  return isUnanswered(alert) ? (
+    <Pill {...look} label={t('alert', words)} />
+  ) : (
+    <Pill tone={look.tone} icon={Check} label={t('alertInHand', words)} />
+  );
+}
+
+function ChartPills({ patient }: { patient: Patient }): ReactNode {
+  const [chart, now, { facility }] = [useChart(patient.id).data, useNow(), useWorkingSet()];
+  if (!chart) return <Pill label={t('chartNotLoaded')} />;
+  const [{ doses, round }, next] = [latenessOf(chart, now, facility), nextRound(chart)];
+  return (
+    <>
+      <News2Pill chart={chart} />
+      {!latestVitals(chart.records) && <Pill label={t('noVitals')} />}
+      {doses[0] && (
+        <Pill tone="caution" icon={PillIcon} label={t('lateDoses', { count: doses.length, age: ageOf(doses[0], now) })} />
+      )}
+      {round && <Pill tone="caution" icon={Clock} label={t('lateRound', { age: ageOf(round, now) })} />}
+      {next.state === 'off-unit' && <Pill label={t('offUnit', { place: next.place })} />}
+    </>
+  );
+}
+
+function NurseLine({ patient, staffing }: { patient: Patient; staffing: Staffing }): ReactNode {
+  const { nurse, cover } = staffing.assignments.find(({ patientId }) => patientId === patient.id) ?? {};
+  const isUnreachable = staffing.unreachable.some(({ id }) => id === (cover ?? nurse)?.id);
+  const name =
+    nurse && cover ? t('covering', { nurse: nurse.displayName, cover: cover.displayName }) : nurse?.displayName;
+  return (
+    <Text variant="label" color={name && !isUnreachable ? 'muted' : 'caution'}>
+      {name && isUnreachable ? t('phoneUnreachable', { name }) : (name ?? t('noNurse'))}
+    </Text>
+  );
+}
+
+export function BedCard({ patient, staffing }: { patient: Patient; staffing: Staffing }): ReactNode {
+  const open = useOpen();
+  // A late round has a pill of its own.
+  const alerts = useAlerts().filter((alert) => alert.patientId === patient.id && !isSilent(alert));
+  return (
+    <Card onPress={() => open({ name: 'Chart', params: { patientId: patient.id } })} style={styles.card}>
+      <Row gap="m">
+        <RoomPlate room={patient.room} />
+        <Stack gap="none" grow>
+          <Text variant="heading">{patient.name}</Text>
+          <NurseLine patient={patient} staffing={staffing} />
+        </Stack>
+      </Row>
+      <Row wrap gap="xs">
+        {alerts.map((alert) => (
+          <AgedAlertPill key={alert.id} alert={alert} />
+        ))}
+        <ChartPills patient={patient} />
+        <SimilarNamePill patient={patient} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'flex-start' } });
