@@ -13,7 +13,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       subject text,
       roles text[] not null,
       last_sequence integer not null default 0,
-      last_urgent_sequence integer not null default 0,
       last_message_at timestamptz not null
     );
     create index on threads (unit_id, last_message_at);
@@ -23,6 +22,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       thread_id uuid not null references threads,
       sequence integer not null,
       record_id uuid not null references records,
+      user_id uuid not null references users,
+      is_urgent boolean not null,
       primary key (thread_id, sequence)
     );
 

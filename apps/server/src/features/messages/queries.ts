@@ -2,16 +2,16 @@ import type { Id } from '@bedside/clinical/fields';
 import type { Instant } from '@bedside/clinical/time';
 import type { Message, Thread } from '@bedside/contract/messages';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import type { Context } from '../../context.ts';
+import type { CallerContext, Context } from '../../context.ts';
 import type { Tables } from '../../db/tables.ts';
 import { person } from '../assignments/people.ts';
 
 const MESSAGE_PAGE = 30;
 
-export interface StoredThread extends Omit<Thread, 'unread' | 'hasUrgentUnread'> {
+/** Its unread count is the caller's, whether or not it is addressed to them. */
+export interface StoredThread extends Thread {
   /** Where the patient is at this moment. */
   unitId: Id;
-  lastUrgentSequence: number;
   lastMessageAt: Instant;
 }
 
@@ -39,12 +39,18 @@ const patient = sql<Thread['patient']>`(select json_build_object('name', name, '
 const unitId = sql<Id>`coalesce((select stays.unit_id ${itsStay}), threads.unit_id)`;
 
 /** Newest first. It checks no access. */
-export function selectThreads({ db }: Context): SelectQueryBuilder<Tables, 'threads', StoredThread> {
+export function selectThreads({ db, caller }: CallerContext): SelectQueryBuilder<Tables, 'threads', StoredThread> {
+  const unread = sql`
+    from messages
+    where thread_id = threads.id and user_id <> ${caller.userId} and sequence > coalesce(
+      (select read_sequence from thread_people where thread_id = threads.id and user_id = ${caller.userId}), 0)`;
   return db
     .selectFrom('threads')
     .select(['id', 'patientId', 'contextType', 'contextId', 'orderKind', 'subject', 'chatChannelId', 'roles'])
-    .select(['lastUrgentSequence', 'lastMessageAt', lastMessage, people])
+    .select(['lastMessageAt', lastMessage, people])
     .select([patient.as('patient'), unitId.as('unitId')])
+    .select(sql<number>`(select count(*)::integer ${unread})`.as('unread'))
+    .select(sql<boolean>`exists(select ${unread} and is_urgent)`.as('hasUrgentUnread'))
     .orderBy('lastMessageAt', 'desc');
 }
 

@@ -21,10 +21,8 @@ function isNamedIn({ people }: StoredThread, userId: Id): boolean {
 }
 
 function asSeenBy(userId: Id, thread: StoredThread, roleHolderIds: Id[]): Thread {
-  const last = thread.lastMessage.sequence;
   const isAddressed = isNamedIn(thread, userId) || roleHolderIds.includes(userId);
-  const read = isAddressed ? (thread.people.find(({ id }) => id === userId)?.readSequence ?? 0) : last;
-  return { ...thread, unread: last - read, hasUrgentUnread: thread.lastUrgentSequence > read };
+  return isAddressed ? thread : { ...thread, unread: 0, hasUrgentUnread: false };
 }
 
 /** Whoever may see the patient may see the thread. One that does not exist gets the same answer. */

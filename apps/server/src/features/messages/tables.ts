@@ -13,11 +13,10 @@ declare module '../../db/tables.ts' {
       chatChannelId: string;
       roles: ThreadRole[];
       lastSequence: Generated<number>;
-      lastUrgentSequence: Generated<number>;
       lastMessageAt: Instant;
     };
     /** The order of a thread. A message's words are in its record. */
-    messages: { threadId: Id; sequence: number; recordId: Id };
+    messages: { threadId: Id; sequence: number; recordId: Id; userId: Id; isUrgent: boolean };
     threadPeople: { threadId: Id; userId: Id; isNamed: boolean; readSequence: number };
   }
 }

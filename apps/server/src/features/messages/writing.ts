@@ -36,22 +36,15 @@ export async function appendMessage(
   threadId: Id,
   { id: recordId, userId, body }: ChartRecord<'thread' | 'message'>,
 ): Promise<void> {
-  const next = sql<number>`last_sequence + 1`;
   const { lastSequence: sequence } = await ctx.db
     .updateTable('threads')
-    .set({ lastSequence: next, lastMessageAt: ctx.now, ...(body.isUrgent && { lastUrgentSequence: next }) })
+    .set({ lastSequence: sql`last_sequence + 1`, lastMessageAt: ctx.now })
     .where('id', '=', threadId)
     .returning('lastSequence')
     .executeTakeFirstOrThrow();
-  await ctx.db.insertInto('messages').values({ threadId, sequence, recordId }).execute();
-
-  // A message written offline can land after others that its author has not seen. Those stay unread.
+  await ctx.db.insertInto('messages').values({ threadId, sequence, recordId, userId, isUrgent: body.isUrgent }).execute();
+  // Writing is not reading: a message written offline can land after others that its author has not seen.
   await notePeople(ctx, [{ threadId, userId, isNamed: true, readSequence: 0 }]);
-  await ctx.db
-    .updateTable('threadPeople')
-    .set({ readSequence: sequence })
-    .where((own) => own.and({ threadId, userId, readSequence: sequence - 1 }))
-    .execute();
 
   const thread = await selectThreads(ctx).where('id', '=', threadId).executeTakeFirstOrThrow();
   for (const hint of [THREADS, thread.chatChannelId]) hintThoseWhoSee(ctx, thread, hint);
