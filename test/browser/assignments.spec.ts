@@ -5,7 +5,7 @@ import { aPlan, patientIdsOf, unitShift } from '../support/team.ts';
 const tileOf = (phone, patient) => phone.byRole('checkbox', new RegExp(patient.name));
 
 async function openAssignments(phone) {
-  await phone.page.getByRole('tab', { name: /^Unit/ }).last().click();
+  await phone.byRole('tab', /^Unit/).click();
   await phone.tap('Assignments');
 }
 

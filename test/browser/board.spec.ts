@@ -19,7 +19,7 @@ test('the board follows the unit with no refresh, and leads to what waits for th
   const patient = await ward.admit({ admittedAt: addHours(NOW, -3) });
   await placeOrder(ward, patient, { schedule: { kind: 'clock', times: ['08:00'], everyDays: 1, weekdays: [] } });
   const charge = await openPhone('charge');
-  await charge.page.getByRole('tab', { name: /^Unit/ }).last().click();
+  await charge.byRole('tab', /^Unit/).click();
   const bed = charge.button(new RegExp(patient.name));
   await expect(bed).toContainText(/Amara Okafor.*1 dose overdue.*Round overdue/);
   await expect(charge.button(/Amara Okafor's phone is unreachable/)).toContainText('Not signed in');

@@ -39,6 +39,8 @@ export const t = defineStrings('board', {
   'waiting.undelivered_other': '{{count}}{{more}} failed deliveries',
   orders_one: '1 order for review',
   orders_other: '{{count}} orders for review',
+  names_one: '1 drug or allergy name not understood',
+  names_other: '{{count}} drug or allergy names not understood',
   barcodes_one: '1 unknown barcode',
   barcodes_other: '{{count}} unknown barcodes',
 

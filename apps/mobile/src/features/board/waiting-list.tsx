@@ -1,4 +1,5 @@
 import { handoffBefore } from '@bedside/clinical/assignments';
+import type { Id } from '@bedside/clinical/fields';
 import { shiftAt } from '@bedside/clinical/time';
 import type { Staffing } from '@bedside/contract/board';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -7,6 +8,8 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import Hand from 'lucide-react-native/icons/hand';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import SpellCheck from 'lucide-react-native/icons/spell-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -19,6 +22,7 @@ import type { IconShape } from '../../ui/icon';
 import { Notice } from '../../ui/notice';
 import { space } from '../../ui/theme';
 import { useAlertsQuery } from '../alerts/use-alerts';
+import { useUnknownBarcodes, useUnreadNames } from '../formulary/use-reviews';
 import { useOrderReviews } from '../orders/use-order-reviews';
 import { t } from './strings';
 import { countUnassigned, reviewLists, sizeOf, useReviews, useStaffing } from './use-board';
@@ -59,26 +63,33 @@ function useStaffingMatters(staffing: Staffing): Matter[] {
   ];
 }
 
+/** `hasGaps` where a list could not be read, so that an empty section is not taken for good news. */
+function useReviewMatters(unitId: Id): { matters: Matter[]; hasGaps: boolean } {
+  const reviews = useReviews();
+  const lists = { orders: useOrderReviews(unitId), barcodes: useUnknownBarcodes(), names: useUnreadNames() };
+  const counted = (list: keyof typeof lists, icon: IconShape, destination: Destination): Matter => {
+    const count = lists[list].data?.length ?? 0;
+    return { count, icon, title: t(list, { count }), destination };
+  };
+  const records = reviewLists.map((list): Matter => {
+    const size = sizeOf(reviews.data?.[list].filter((item) => (item.unitId ?? unitId) === unitId) ?? []);
+    const destination: Destination = { name: 'Reviews', params: { list } };
+    return { count: size.count, icon: reviewIcons[list], title: t(`waiting.${list}`, size), destination };
+  });
+  return {
+    hasGaps: [reviews, ...Object.values(lists), useAlertsQuery(), useStaffing()].some(({ error }) => error),
+    matters: [
+      counted('orders', ClipboardPen, { name: 'OrderReviews', params: { unitId } }),
+      ...records,
+      counted('barcodes', ScanBarcode, { name: 'Formulary', params: { tab: 'barcodes' } }),
+      counted('names', SpellCheck, { name: 'Formulary', params: { tab: 'names' } }),
+    ],
+  };
+}
+
 export function WaitingList({ staffing }: { staffing: Staffing }): ReactNode {
-  const { unitId } = staffing;
-  const [open, reviews, orders] = [useOpen(), useReviews(), useOrderReviews(unitId)];
-  const hasGaps = [reviews, orders, useAlertsQuery(), useStaffing()].some(({ error }) => error);
-  const orderCount = orders.data?.length ?? 0;
-  const all: Matter[] = [
-    ...useStaffingMatters(staffing),
-    {
-      count: orderCount,
-      icon: ClipboardPen,
-      title: t('orders', { count: orderCount }),
-      destination: { name: 'OrderReviews', params: { unitId } },
-    },
-    ...reviewLists.map((list): Matter => {
-      const size = sizeOf(reviews.data?.[list].filter((item) => (item.unitId ?? unitId) === unitId) ?? []);
-      const destination: Destination = { name: 'Reviews', params: { list } };
-      return { count: size.count, icon: reviewIcons[list], title: t(`waiting.${list}`, size), destination };
-    }),
-  ];
-  const matters = all.filter(({ count }) => count > 0);
+  const [open, { hasGaps, matters: reviews }] = [useOpen(), useReviewMatters(staffing.unitId)];
+  const matters = [...useStaffingMatters(staffing), ...reviews].filter(({ count }) => count > 0);
   if (matters.length === 0 && !hasGaps) return null;
   return (
     <Section title={t('waiting')}>

@@ -1,4 +1,4 @@
-import { writeAmount, writeDecimal } from '@bedside/clinical/amounts';
+import { writeDecimal } from '@bedside/clinical/amounts';
 import { openGoals, openTasks } from '@bedside/clinical/care-plan';
 import { tallMan } from '@bedside/clinical/drugs';
 import { type MedicationReport, medicationReport, shiftReported, vitalTrends } from '@bedside/clinical/handoff';
@@ -57,7 +57,7 @@ function background(chart: Chart, { now, when }: Times): Topic[] {
     t('line', { device: deviceNames[device], site, count: daysInPlace }),
   );
   const infusions = infusionsInPlace(chart).map(({ order, isPaused, rate, since }) =>
-    t(isPaused ? 'infusionPaused' : 'infusion', { drug: drugOf(order), rate: writeAmount(rate), when: when(since) }),
+    t(isPaused ? 'infusionPaused' : 'infusion', { drug: drugOf(order), rate: `${writeDecimal(rate.value)} ${rate.unit}`, when: when(since) }),
   );
   const patches = patchesInPlace(chart).map(({ order, dose }) =>
     [t('patch', { drug: drugOf(order), when: when(dose.occurredAt) }), dose.body.site].filter(Boolean).join(' · '),

@@ -63,10 +63,12 @@ interface RecordCardProps {
   /** Whose record it is, in a list that spans patients. */
   about?: string;
   addenda?: ChartRecord<'addendum'>[];
+  /** Buttons that act on the record. */
+  children?: ReactNode;
 }
 
 /** Any kind of record: what, when, by whom and how far delivered. Pressing one in the chart opens it. */
-export function RecordCard({ record, about, addenda }: RecordCardProps): ReactNode {
+export function RecordCard({ record, about, addenda, children }: RecordCardProps): ReactNode {
   const [open, times] = [useOpen(), useTimes()];
   const { id, patientId, correction, delivery } = record;
   const { title, detail } = useRecordViews()(record.kind).describe(record);
@@ -111,6 +113,7 @@ export function RecordCard({ record, about, addenda }: RecordCardProps): ReactNo
         </Text>
       ))}
       <DeliveryState record={record} />
+      {children}
     </Card>
   );
 }
