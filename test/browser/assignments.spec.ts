@@ -53,7 +53,7 @@ for (const [way, assign] of Object.entries(ways)) {
 
 test('a 30-bed unit is assigned and published in three taps, and copied to the next shift', async ({ ward, openPhone }) => {
   for (let bed = 0; bed < 30; bed++) await ward.admit({ nurse: null });
-  const charge = await openPhone('charge');
+  const charge = await openPhone('charge', { hasTouch: true });
   for (const button of [/30 patients have no nurse/, 'Suggest', 'Publish']) await charge.tap(button);
   await expect(charge.text(/Published by/)).toBeVisible();
   for (const who of ['nurse', 'colleague'] as const) expect(await patientIdsOf(ward, who)).toHaveLength(15);
@@ -73,7 +73,7 @@ test('a 30-bed unit is assigned and published in three taps, and copied to the n
   await charge.expectAccessible();
 
   const first = charge.byRole('checkbox').first();
-  await dragByTouch(charge, { x: 100, y: 450 }, { x: 104, y: 180 });
+  await dragByTouch(charge, { x: 100, y: 420 }, { x: 104, y: 180 });
   await expect(first, 'An upright stroke scrolls the patients').not.toBeInViewport();
 });
 

@@ -33,6 +33,10 @@ export class DragArea {
   readonly #frames = new Map<Host | null, Frame>();
   #area: Host | null = null;
 
+  get isDragging(): boolean {
+    return this.state.getState().label !== null;
+  }
+
   setArea(view: Host | null): void {
     this.#area = view;
   }
@@ -55,7 +59,8 @@ export class DragArea {
   }
 
   drop(point: Point): string | null {
-    this.state.setState({ label: null, over: null });
+    // A browser ends a mouse's drag with a click, which must still find the drag under way.
+    setTimeout(() => this.state.setState({ label: null, over: null }));
     return this.#targetAt(point);
   }
 

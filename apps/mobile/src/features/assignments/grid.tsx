@@ -37,6 +37,7 @@ export function Grid({ beds, plan, onChange }: GridProps): ReactNode {
     setPatientIds([]);
   };
   const tapPatient = (id: Id): void => {
+    if (area.isDragging) return;
     if (target) move([id], target);
     else
       setPatientIds(patientIds.includes(id) ? patientIds.filter((one) => one !== id) : [...patientIds, id]);
