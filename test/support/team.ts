@@ -61,5 +61,5 @@ export const unscannedDose: GivenDose = {
   packs: [],
   overrides: {},
   ...{ orderId: null, orderVersion: null, dueAt: null, site: null, indication: null },
-  ...{ witness: null, intervalMinutes: null, ordersReadAt: null },
+  ...{ witness: null, countsForMinutes: null, ordersReadAt: null },
 };

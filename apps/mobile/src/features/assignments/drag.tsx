@@ -86,6 +86,8 @@ export function Draggable({ area, label, onDrop, children }: DraggableProps): Re
   const pan = usePanGesture({
     runOnJS: true,
     activeOffsetX: SIDEWAYS,
+    // Here and not on the detector, whose value is lost whenever these callbacks change.
+    touchAction: 'pan-y',
     onBegin: () => area.measure(),
     onUpdate: (event) => area.move(label, event),
     onDeactivate: (event) => {
@@ -94,7 +96,7 @@ export function Draggable({ area, label, onDrop, children }: DraggableProps): Re
     },
   });
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={pan}>
       {children}
     </GestureDetector>
   );
@@ -106,7 +108,7 @@ export function DragGhost({ area }: { area: DragArea }): ReactNode {
   if (label === null) return null;
   return (
     <View aria-hidden style={[styles.ghost, { left, top }]}>
-      <Pill solid tone="info" label={label} />
+      <Pill solid label={label} />
     </View>
   );
 }

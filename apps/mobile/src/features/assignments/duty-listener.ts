@@ -11,6 +11,8 @@ import { toast } from '../../ui/toasts';
 import { t } from './strings';
 import { useDuty } from './use-duty';
 
+const NEWS_TOAST_MS = 6000;
+
 /** What changed in the user's break cover, for a toast. */
 function coverNews(before: BreakCover[], covers: BreakCover[], userId: Id): string | undefined {
   if (before.some((old) => old.state === 'covering' && !covers.some(({ id }) => id === old.id)))
@@ -48,7 +50,7 @@ export function DutyListener(): null {
     before.current = covers;
     if (!news) return;
     signal('caution');
-    toast.info(news);
+    toast.info(news, { duration: NEWS_TOAST_MS });
   }, [covers, userId]);
   return null;
 }

@@ -4,6 +4,7 @@ import { latestVitals, nextRound } from '@bedside/clinical/observations';
 import type { Patient } from '@bedside/clinical/patients';
 import { type Instant, minutesBetween } from '@bedside/clinical/time';
 import type { Staffing } from '@bedside/contract/board';
+import type { Chart } from '@bedside/contract/patients';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import PillIcon from 'lucide-react-native/icons/pill';
@@ -18,7 +19,9 @@ import { formatDuration } from '../../ui/format';
 import { Row, Stack } from '../../ui/layout';
 import { Pill } from '../../ui/pill';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { priorityLooks } from '../alerts/alert-pills';
+import { t as alertWords } from '../alerts/strings';
 import { useAlerts } from '../alerts/use-alerts';
 import { News2Pill } from '../observations/vitals/news2-card';
 import { SimilarNamePill } from '../patients/patient-banner';
@@ -30,7 +33,7 @@ function ageOf(since: Instant, now: Instant): string {
 }
 
 export function AgedAlertPill({ alert }: { alert: Alert }): ReactNode {
-  const words = { words: alert.words, age: ageOf(alert.createdAt, useNow()) };
+  const words = { priority: alertWords(`priority.${alert.priority}`), words: alert.words, age: ageOf(alert.createdAt, useNow()) };
   const look = priorityLooks[alert.priority];
   return isUnanswered(alert) ? (
     <Pill {...look} label={t('alert', words)} />
@@ -39,14 +42,16 @@ export function AgedAlertPill({ alert }: { alert: Alert }): ReactNode {
   );
 }
 
-function ChartPills({ patient }: { patient: Patient }): ReactNode {
-  const [chart, now, { facility }] = [useChart(patient.id).data, useNow(), useWorkingSet()];
-  if (!chart) return <Pill label={t('chartNotLoaded')} />;
+function VitalsPill({ chart }: { chart: Chart | undefined }): ReactNode {
+  if (!chart) return <Pill tone="caution" label={t('chartNotLoaded')} />;
+  return latestVitals(chart.records) ? <News2Pill chart={chart} /> : <Pill label={t('noVitals')} />;
+}
+
+function LatePills({ chart }: { chart: Chart }): ReactNode {
+  const [now, { facility }] = [useNow(), useWorkingSet()];
   const [{ doses, round }, next] = [latenessOf(chart, now, facility), nextRound(chart)];
   return (
     <>
-      <News2Pill chart={chart} />
-      {!latestVitals(chart.records) && <Pill label={t('noVitals')} />}
       {doses[0] && (
         <Pill tone="caution" icon={PillIcon} label={t('lateDoses', { count: doses.length, age: ageOf(doses[0], now) })} />
       )}
@@ -69,27 +74,33 @@ function NurseLine({ patient, staffing }: { patient: Patient; staffing: Staffing
 }
 
 export function BedCard({ patient, staffing }: { patient: Patient; staffing: Staffing }): ReactNode {
-  const open = useOpen();
+  const [open, chart] = [useOpen(), useChart(patient.id).data];
   // A late round has a pill of its own.
   const alerts = useAlerts().filter((alert) => alert.patientId === patient.id && !isSilent(alert));
   return (
     <Card onPress={() => open({ name: 'Chart', params: { patientId: patient.id } })} style={styles.card}>
-      <Row gap="m">
+      <Row top>
         <RoomPlate room={patient.room} />
         <Stack gap="none" grow>
-          <Text variant="heading">{patient.name}</Text>
-          <NurseLine patient={patient} staffing={staffing} />
+          <Text variant="strong">{patient.name}</Text>
+          <Row wrap gap="xs">
+            <Row wrap gap="xs" style={styles.firstLine}>
+              <NurseLine patient={patient} staffing={staffing} />
+              <VitalsPill chart={chart} />
+            </Row>
+            {alerts.map((alert) => (
+              <AgedAlertPill key={alert.id} alert={alert} />
+            ))}
+            {chart && <LatePills chart={chart} />}
+            <SimilarNamePill patient={patient} />
+          </Row>
         </Stack>
-      </Row>
-      <Row wrap gap="xs">
-        {alerts.map((alert) => (
-          <AgedAlertPill key={alert.id} alert={alert} />
-        ))}
-        <ChartPills patient={patient} />
-        <SimilarNamePill patient={patient} />
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'flex-start' } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: space.s + 2, paddingVertical: space.s + 2 },
+  firstLine: { width: '100%', justifyContent: 'space-between' },
+});

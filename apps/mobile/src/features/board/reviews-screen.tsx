@@ -5,7 +5,6 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../shell/routes';
-import { useRuntime } from '../../shell/runtime-context';
 import { Card } from '../../ui/card';
 import { useTimes } from '../../ui/format';
 import { Row, Stack } from '../../ui/layout';
@@ -17,20 +16,20 @@ import { Text } from '../../ui/text';
 import { RecordCard, useRecordViews } from '../records/record-card';
 import { ReviewButton } from './review-button';
 import { t } from './strings';
-import { reviewLists, sizeOf, useReviews } from './use-board';
+import { reviewLists, sizeOf, useReviews, useSettle } from './use-board';
 
 function placeOf({ patient }: HeldFact | ListedRecord): string | undefined {
   return patient ? t('patientInRoom', patient) : undefined;
 }
 
 function FlaggedCard({ item }: { item: ListedRecord }): ReactNode {
-  const [{ session }, viewOf, { record }] = [useRuntime(), useRecordViews(), item];
+  const [settle, viewOf, { record }] = [useSettle(), useRecordViews(), item];
   return (
     <RecordCard record={record} about={placeOf(item)}>
       <ReviewButton
         outcome="reviewed"
         subject={[placeOf(item), viewOf(record.kind).describe(record).title].join('\n')}
-        onConfirm={(note) => session.call(reviewFlaggedRecord, { recordId: record.id, note })}
+        onConfirm={(note) => settle(reviewFlaggedRecord, { recordId: record.id, note })}
       />
     </RecordCard>
   );
@@ -42,7 +41,7 @@ function asRecord({ fact, author, receivedAt }: HeldFact): ChartRecord {
 }
 
 function HeldCard({ item }: { item: HeldFact }): ReactNode {
-  const [{ session }, viewOf, { when }] = [useRuntime(), useRecordViews(), useTimes()];
+  const [settle, viewOf, { when }] = [useSettle(), useRecordViews(), useTimes()];
   const { fact, digest, author, refusals } = item;
   const { title, detail } = viewOf(fact.kind).describe(asRecord(item));
   const subject = [placeOf(item), title].filter(Boolean).join('\n');
@@ -66,7 +65,7 @@ function HeldCard({ item }: { item: HeldFact }): ReactNode {
             key={outcome}
             outcome={outcome}
             subject={subject}
-            onConfirm={(note) => session.call(reviewHeldFact, { factId: fact.id, digest, outcome, note })}
+            onConfirm={(note) => settle(reviewHeldFact, { factId: fact.id, digest, outcome, note })}
           />
         ))}
       </Row>

@@ -2,6 +2,7 @@ import type { Id } from '@bedside/clinical/fields';
 import type { Patient } from '@bedside/clinical/patients';
 import { TEAM } from '@bedside/contract/assignments';
 import { getReviews, getStaffing, getUnitCharts, MOST_REVIEWS, type Reviews, type Staffing } from '@bedside/contract/board';
+import type { Endpoint, InputOf } from '@bedside/contract/endpoint';
 import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
 import { useSWRConfig } from 'swr';
 import { useRuntime } from '../../shell/runtime-context';
@@ -38,6 +39,12 @@ export const reviewLists = ['flagged', 'held', 'undelivered'] as const;
 
 export function useReviews(): Query<Reviews> {
   return useQuery(RECORDS_FOR_REVIEW, getReviews, {});
+}
+
+/** Calls a review's endpoint, and reads the lists again whether or not someone else got there first. */
+export function useSettle(): <E extends Endpoint>(endpoint: E, input: InputOf<E>) => Promise<unknown> {
+  const [{ session }, { mutate }] = [useRuntime(), useSWRConfig()];
+  return (endpoint, input) => session.call(endpoint, input).finally(() => void mutate(RECORDS_FOR_REVIEW));
 }
 
 /** A full list may have been cut short. */

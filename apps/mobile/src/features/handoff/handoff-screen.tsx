@@ -5,6 +5,7 @@ import type { Chart } from '@bedside/contract/patients';
 import { useNavigation } from '@react-navigation/native';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { type ScreenProps, useOpen } from '../../shell/routes';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { Button, IconButton } from '../../ui/button';
@@ -31,37 +32,37 @@ function TopicLines({ title, lines, children }: PropsWithChildren<Topic>): React
         {isEmpty ? t('nothing', { title }) : title}
       </Text>
       {children}
-      {lines.map((line, index) =>
-        typeof line === 'string' ? (
-          <Text key={index}>{line}</Text>
-        ) : (
-          <Text key={index} variant="strong" color="caution">
-            {line.caution}
-          </Text>
-        ),
-      )}
+      {lines
+        .map((line) => (typeof line === 'string' ? { words: line } : line))
+        .map(({ at, words, isCaution }, index) => (
+          <Row key={index} top>
+            {at ? (
+              <Text variant="strong" color={isCaution ? 'caution' : 'action'} style={styles.time}>
+                {at}
+              </Text>
+            ) : null}
+            <Text grow variant={isCaution ? 'strong' : 'body'} color={isCaution ? 'caution' : 'ink'}>
+              {words}
+            </Text>
+          </Row>
+        ))}
     </Stack>
   );
 }
 
-function Condition({ chart }: { chart: Chart }): ReactNode {
+function OpenAlerts({ chart }: { chart: Chart }): ReactNode {
   const { data, error } = useAlertsQuery();
   const alerts = data?.alerts.filter(({ patientId }) => patientId === chart.patient.id) ?? [];
   return (
-    <>
-      <TopicLines title={t('alerts')} lines={data && !error ? [] : [{ caution: t('alertsNotChecked') }]}>
-        {alerts.length > 0 && (
-          <Row wrap gap="xs">
-            {alerts.map((alert) => (
-              <AgedAlertPill key={alert.id} alert={alert} />
-            ))}
-          </Row>
-        )}
-      </TopicLines>
-      <Row>
-        <News2Pill chart={chart} />
-      </Row>
-    </>
+    <TopicLines title={t('alerts')} lines={data && !error ? [] : [{ words: t('alertsNotChecked'), isCaution: true }]}>
+      {alerts.length > 0 && (
+        <Row wrap gap="xs">
+          {alerts.map((alert) => (
+            <AgedAlertPill key={alert.id} alert={alert} />
+          ))}
+        </Row>
+      )}
+    </TopicLines>
   );
 }
 
@@ -82,7 +83,8 @@ function Report({ chart }: { chart: Chart }): ReactNode {
         <Section key={part} title={t(part)}>
           <Card>
             <Stack>
-              {part === 'situation' && <Condition chart={chart} />}
+              {part === 'situation' && <OpenAlerts chart={chart} />}
+              {part === 'assessment' && (<Row><News2Pill chart={chart} /></Row>)}
               {sbar[part].map((topic) => (
                 <TopicLines key={topic.title} {...topic} />
               ))}
@@ -139,3 +141,5 @@ export function HandoffScreen({ route: { params } }: ScreenProps<'Handoff'>): Re
     </PatientScreen>
   );
 }
+
+const styles = StyleSheet.create({ time: { minWidth: 44, maxWidth: '30%' } });

@@ -17,29 +17,41 @@ import { labOrderStates, specimenOverdueAt } from '@bedside/clinical/specimens';
 import { addHours, type Instant, type ShiftCalendar } from '@bedside/clinical/time';
 import type { Chart } from '@bedside/contract/patients';
 import type { Times } from '../../ui/format';
+import { writeAmount } from '../medications/wording';
 import { writeDosing } from '../orders/wording';
 import { t } from './strings';
 
-/** One line of a report. An object is one that the next nurse must not miss. */
-export type Line = string | { caution: string };
+const NO_BREAK_SPACE = '\u00a0';
+
+interface Line {
+  words: string;
+  /** Stands in a column before the words. */
+  at?: string;
+  /** The next nurse must not miss it. */
+  isCaution?: boolean;
+}
 
 export interface Topic {
   title: string;
-  lines: Line[];
+  lines: (Line | string)[];
 }
 
 function drugOf({ drugName }: { drugName: string }): string {
   return tallMan(drugName);
 }
 
+function caution(words: string): Line {
+  return { words, isCaution: true };
+}
+
 function toDo(times: Times, { dueAt, overdueAt }: { dueAt: Instant; overdueAt: Instant }, what: string, late = t('overdue')): Line {
-  const words = `${times.when(dueAt)} ${what}`;
-  return overdueAt < times.now ? { caution: `${words} · ${late}` } : words;
+  const isCaution = overdueAt < times.now;
+  return { at: times.when(dueAt), words: isCaution ? `${what} · ${late}` : what, isCaution };
 }
 
 function situation(chart: Chart, times: Times): Topic[] {
   const round = nextRound(chart);
-  const away = round.state === 'off-unit' ? [{ caution: t('offUnit', { when: times.when(round.since), place: round.place }) }] : [];
+  const away = round.state === 'off-unit' ? [caution(t('offUnit', { when: times.when(round.since), place: round.place }))] : [];
   return [
     { title: t('admitted'), lines: [times.when(chart.patient.admittedAt), ...away] },
     { title: t('goals'), lines: openGoals(chart.records).map(({ title }) => title) },
@@ -49,15 +61,15 @@ function situation(chart: Chart, times: Times): Topic[] {
 function background(chart: Chart, { now, when }: Times): Topic[] {
   const { status, allergies } = allergyList(chart.patient, chart.records);
   const allergyLines = {
-    listed: allergies.map(({ substance, reaction }) => ({ caution: [substance, reaction].filter(Boolean).join(': ') })),
+    listed: allergies.map(({ substance, reaction }) => caution([substance, reaction].filter(Boolean).join(': '))),
     'none-known': [t('allergies.none-known')],
-    'not-assessed': [{ caution: t('allergies.not-assessed') }],
+    'not-assessed': [caution(t('allergies.not-assessed'))],
   };
   const lines = linesInPlace(chart.records, now).map(({ device, site, daysInPlace }) =>
     t('line', { device: deviceNames[device], site, count: daysInPlace }),
   );
   const infusions = infusionsInPlace(chart).map(({ order, isPaused, rate, since }) =>
-    t(isPaused ? 'infusionPaused' : 'infusion', { drug: drugOf(order), rate: `${writeDecimal(rate.value)} ${rate.unit}`, when: when(since) }),
+    t(isPaused ? 'infusionPaused' : 'infusion', { drug: drugOf(order), rate: writeAmount(rate), when: when(since) }),
   );
   const patches = patchesInPlace(chart).map(({ order, dose }) =>
     [t('patch', { drug: drugOf(order), when: when(dose.occurredAt) }), dose.body.site].filter(Boolean).join(' · '),
@@ -72,12 +84,17 @@ function background(chart: Chart, { now, when }: Times): Topic[] {
 function assessment({ records }: Chart, report: MedicationReport, { now, when }: Times, shiftStart: Instant): Topic[] {
   const latest = latestVitals(records);
   const trends = vitalTrends(records, now).map(
-    ({ measure, readings }) => `${measures[measure].name} ${readings.map(({ value }) => value).join(' → ')}`,
+    ({ measure, readings }) => `${measures[measure].name} ${readings.map(({ value }) => value).join(' → ')} ${measures[measure].unit}`,
   );
-  const fluids = [shiftStart, addHours(now, -24)].map((startsAt) => {
+  const periods = [
+    { period: t('since', { when: when(shiftStart) }), startsAt: shiftStart },
+    { period: t('lastDay'), startsAt: addHours(now, -24) },
+  ];
+  const fluids = periods.map(({ period, startsAt }) => {
     const { intakeMl, outputMl, balanceMl } = fluidTotals(records, { startsAt });
+    if (intakeMl + outputMl === 0) return t('noFluids', { period });
     const balance = (balanceMl < 0 ? '−' : '+') + writeDecimal(Math.abs(balanceMl));
-    return t('fluidsSince', { when: when(startsAt), intake: writeDecimal(intakeMl), output: writeDecimal(outputMl), balance });
+    return t('fluidTotals', { period, intake: writeDecimal(intakeMl), output: writeDecimal(outputMl), balance });
   });
   const withheld = report.withheld.flatMap(({ body, occurredAt }) =>
     body.status === 'given' ? [] : t(`withheld.${body.status}`, { when: when(occurredAt), drug: drugOf(body), reason: body.reason }),
@@ -92,14 +109,14 @@ function assessment({ records }: Chart, report: MedicationReport, { now, when }:
       : { title: t('vitals'), lines: [] },
     ...(trends.length > 0 ? [{ title: t('trend'), lines: trends }] : []),
     { title: t('fluids'), lines: fluids },
-    { title: t('withheld'), lines: [...withheld, ...blocked].map((caution) => ({ caution })) },
+    { title: t('withheld'), lines: [...withheld, ...blocked].map(caution) },
     { title: t('asNeeded'), lines: asNeeded },
   ];
 }
 
 function recommendation(chart: Chart, report: MedicationReport, times: Times): Topic[] {
   const doses = report.due.map(({ order, phase, dueAt, closesAt, state }) =>
-    toDo(times, { dueAt, overdueAt: closesAt }, `${drugOf(order)}: ${writeDosing(phase.dosing)}`, t(state === 'missed' ? 'missed' : 'overdue')),
+    toDo(times, { dueAt, overdueAt: closesAt }, `${drugOf(order)}: ${writeDosing(phase.dosing).replaceAll(' ', NO_BREAK_SPACE)}`, t(state === 'missed' ? 'missed' : 'overdue')),
   );
   const specimens = labOrderStates(chart)
     .filter(({ status }) => status === 'ordered')

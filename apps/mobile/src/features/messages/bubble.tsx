@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
-import Siren from 'lucide-react-native/icons/siren';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../shell/runtime-context';
@@ -57,7 +57,7 @@ export function Bubble({ message, people }: BubbleProps): ReactNode {
     <Stack gap="xs" role="article" style={isMine ? styles.mine : styles.theirs}>
       <View style={[styles.bubble, isMine ? styles.tailRight : styles.tailLeft, { backgroundColor }]}>
         <Row gap="xs">
-          {isUrgent && <Icon of={Siren} color="urgent" size={15} />}
+          {isUrgent && <Icon of={CircleAlert} color="urgent" size={15} />}
           <Text variant="label" color={isUrgent ? 'urgent' : 'muted'}>
             {byline.filter(Boolean).join(' · ')}
           </Text>

@@ -1,6 +1,6 @@
 import { type MessageWords, messageWordsSchema } from '@bedside/clinical/messages';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import Siren from 'lucide-react-native/icons/siren';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../ui/button';
@@ -48,7 +48,7 @@ export function Composer({ onSend, awaitsReply }: ComposerProps): ReactNode {
         <IconButton
           kind={isUrgent ? 'primary' : 'quiet'}
           tone={isUrgent ? 'urgent' : 'neutral'}
-          icon={Siren}
+          icon={CircleAlert}
           label={t(isUrgent ? 'markRoutine' : 'markUrgent')}
           onPress={() => setUrgent(!isUrgent)}
         />

@@ -1,7 +1,7 @@
 import type { Id } from '@bedside/clinical/fields';
 import Clock from 'lucide-react-native/icons/clock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Siren from 'lucide-react-native/icons/siren';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useOpen } from '../../shell/routes';
 import { useWorkingSet } from '../../sync/use-working-set';
@@ -31,7 +31,7 @@ function ThreadCard({ thread, isInChart }: { thread: ShownThread; isInChart: boo
     ? t('patientInRoom', { room: patient.room, name: patient.name })
     : tagLook(thread).label;
   const pills = [
-    thread.hasUrgentUnread && <Pill key="urgent" solid tone="urgent" icon={Siren} label={t('urgent')} />,
+    thread.hasUrgentUnread && <Pill key="urgent" solid tone="urgent" icon={CircleAlert} label={t('urgent')} />,
     unread > 0 && <Pill key="unread" solid tone="info" label={t('unread', { count: unread })} />,
     delivery?.syncState === 'pending' && <Pill key="pending" icon={Clock} label={t('pending')} />,
     delivery?.cause && (

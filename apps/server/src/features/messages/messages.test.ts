@@ -3,8 +3,10 @@ import { getAlerts } from '@bedside/contract/alerts';
 import { getShiftPlans } from '@bedside/contract/assignments';
 import { getUnitCharts } from '@bedside/contract/board';
 import { channelOf, getInbox, getPatientThreads, getThread, markThreadRead } from '@bedside/contract/messages';
+import { registerDevice, setPushGateway } from '@bedside/contract/push';
 import { submitFact } from '@bedside/contract/records';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
+import { GATEWAY_CREDENTIAL, startPushGateway } from '../../../../../test/stand-ins/push-gateway.ts';
 import { placeOrder } from '../../../../../test/support/place-order.ts';
 import { listenToFeed, test } from '../../../../../test/support/server-test.ts';
 import { publish, startBreak, unitShift } from '../../../../../test/support/team.ts';
@@ -130,4 +132,15 @@ test('an alert with no patient has a thread that stays on its unit', async ({ wa
   await expect(start(ward, 'maternityNurse', null, { to: ['charge'], tag })).rejects.toMatchObject({ code: 'refused' });
   await say(ward, 'colleague', null, await start(ward, 'nurse', null, { roles: ['charge-nurse'], tag }), 'Coming');
   expect(await inbox(ward, 'charge')).toMatchObject([{ patient: null, unread: 2 }]);
+});
+
+test('only an urgent message is pushed, and only to those in it who may see the patient', async ({ ward }) => {
+  const [patient, gateway] = [await ward.admit(), await startPushGateway()];
+  onTestFinished(gateway.close);
+  await ward.as('admin').call(setPushGateway, { address: gateway.address, credential: GATEWAY_CREDENTIAL, version: 0 });
+  for (const who of ['nurse', 'colleague', 'charge', 'maternityNurse']) await ward.as(who).call(registerDevice, { token: who });
+  await start(ward, 'nurse', patient, { to: ['colleague'] });
+  await start(ward, 'nurse', patient, { to: ['maternityNurse'], roles: ['charge-nurse'], isUrgent: true });
+  const queued = ward.db.selectFrom('pushes').innerJoin('sessions', 'sessions.id', 'sessionId').select(['userId', 'kind']);
+  expect(await queued.execute()).toEqual([{ userId: ward.facility.userIds.charge, kind: 'urgent-message' }]);
 });

@@ -6,6 +6,7 @@ import { channelOf, THREADS } from '@bedside/contract/messages';
 import { sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
 import type { Tables } from '../../db/tables.ts';
+import { nursesOfUnit, responsibleFor } from '../assignments/responsible.ts';
 import { queuePush } from '../push/queue.ts';
 import { selectThreads, type StoredThread } from './queries.ts';
 import { requireThread } from './reading.ts';
@@ -48,14 +49,20 @@ export async function appendMessage(
 
   const thread = await selectThreads(ctx).where('id', '=', threadId).executeTakeFirstOrThrow();
   for (const hint of [THREADS, thread.chatChannelId]) hintThoseWhoSee(ctx, thread, hint);
-  if (!body.isUrgent) return;
-  const named = thread.people.filter(({ isNamed }) => isNamed).map(({ id }) => id);
+  if (body.isUrgent) await pushUrgent(ctx, thread);
+}
+
+async function pushUrgent(ctx: CallerContext, thread: StoredThread): Promise<void> {
+  const { patientId, unitId, people } = thread;
   const holders = (await findRoleHolders(ctx, [thread]))(thread);
-  await queuePush(
-    ctx,
-    [...named, ...holders].filter((id) => id !== userId),
-    'urgent-message',
-  );
+  // Someone who is named in a thread may have no access to it, or no longer.
+  const careTeam = [
+    ...(await nursesOfUnit(ctx, unitId)),
+    ...(patientId ? await responsibleFor(ctx, { id: patientId, unitId }) : []),
+  ];
+  const named = careTeam.filter((userId) => people.some(({ id, isNamed }) => id === userId && isNamed));
+  const recipients = [...named, ...holders].filter((id) => id !== ctx.caller.userId);
+  await queuePush(ctx, recipients, 'urgent-message');
 }
 
 export async function startThread(
