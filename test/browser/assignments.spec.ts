@@ -20,7 +20,10 @@ async function dragByTouch({ page }, from, to) {
   const touch = (type, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', from);
   for (let step = 1; step <= 10; step++)
-    await touch('touchMove', { x: from.x + ((to.x - from.x) * step) / 10, y: from.y + ((to.y - from.y) * step) / 10 });
+    await touch('touchMove', {
+      x: from.x + ((to.x - from.x) * step) / 10,
+      y: from.y + ((to.y - from.y) * step) / 10,
+    });
   await touch('touchEnd');
 }
 
@@ -29,12 +32,16 @@ const ways = {
     await patient.click();
     await nurse.click();
   },
-  'drag with a finger': async (phone, patient, nurse) => dragByTouch(phone, await centreOf(patient), await centreOf(nurse)),
+  'drag with a finger': async (phone, patient, nurse) =>
+    dragByTouch(phone, await centreOf(patient), await centreOf(nurse)),
   'drag with a mouse': (_, patient, nurse) => patient.dragTo(nurse, { steps: 10 }),
 };
 
 for (const [way, assign] of Object.entries(ways)) {
-  test(`Acceptance 10: a patient assigned by ${way} and published appears on the nurse's My Patients`, async ({ ward, openPhone }) => {
+  test(`Acceptance 10: a patient assigned by ${way} and published appears on the nurse's My Patients`, async ({
+    ward,
+    openPhone,
+  }) => {
     const patient = await ward.admit({ nurse: null });
     const [nurse, charge] = [await openPhone('nurse'), await openPhone('charge', { hasTouch: true })];
     await openAssignments(charge);
@@ -51,7 +58,10 @@ for (const [way, assign] of Object.entries(ways)) {
   });
 }
 
-test('a 30-bed unit is assigned and published in three taps, and copied to the next shift', async ({ ward, openPhone }) => {
+test('a 30-bed unit is assigned and published in three taps, and copied to the next shift', async ({
+  ward,
+  openPhone,
+}) => {
   for (let bed = 0; bed < 30; bed++) await ward.admit({ nurse: null });
   const charge = await openPhone('charge', { hasTouch: true });
   for (const button of [/30 patients have no nurse/, 'Suggest', 'Publish']) await charge.tap(button);
@@ -77,7 +87,10 @@ test('a 30-bed unit is assigned and published in three taps, and copied to the n
   await expect(first, 'An upright stroke scrolls the patients').not.toBeInViewport();
 });
 
-test("a change that crosses someone else's is refused aloud, and theirs is shown", async ({ ward, openPhone }) => {
+test("a change that crosses someone else's is refused aloud, and theirs is shown", async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit({ nurse: null });
   const charge = await openPhone('charge');
   await openAssignments(charge);
@@ -92,7 +105,10 @@ test("a change that crosses someone else's is refused aloud, and theirs is shown
   expect((await ward.as('charge').call(getShiftPlans, unitShift(ward))).draft).toMatchObject(theirs);
 });
 
-test("a colleague who accepts break cover has the nurse's patients and alerts until she is back", async ({ ward, openPhone }) => {
+test("a colleague who accepts break cover has the nurse's patients and alerts until she is back", async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   const [nurse, colleague] = [await openPhone('nurse'), await openPhone('colleague')];
   const card = colleague.button(new RegExp(patient.name));

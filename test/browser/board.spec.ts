@@ -15,9 +15,14 @@ const septic = {
   consciousness: 'alert',
 } as const;
 
-test('the board follows the unit with no refresh, and leads to what waits for the charge nurse', async ({ ward, openPhone }) => {
+test('the board follows the unit with no refresh, and leads to what waits for the charge nurse', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit({ admittedAt: addHours(NOW, -3) });
-  await placeOrder(ward, patient, { schedule: { kind: 'clock', times: ['08:00'], everyDays: 1, weekdays: [] } });
+  await placeOrder(ward, patient, {
+    schedule: { kind: 'clock', times: ['08:00'], everyDays: 1, weekdays: [] },
+  });
   const charge = await openPhone('charge');
   await charge.byRole('tab', /^Unit/).click();
   const bed = charge.button(new RegExp(patient.name));

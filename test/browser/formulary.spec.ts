@@ -25,7 +25,10 @@ async function chooseFile(phone: Phone, csv: string) {
   await (await choosing).setFiles({ name: 'stock.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
 }
 
-test("an administrator imports the pharmacy's file, then edits and removes a product", async ({ ward, openPhone }) => {
+test("an administrator imports the pharmacy's file, then edits and removes a product", async ({
+  ward,
+  openPhone,
+}) => {
   const phone = await openPhone('admin');
   await openFormulary(phone);
   await phone.tap('Import');
@@ -57,9 +60,14 @@ test("an administrator imports the pharmacy's file, then edits and removes a pro
 
 /** Resolves once the phone has fetched a formulary that holds the text. */
 const formularyWith = (phone: Phone, text: string) =>
-  phone.page.waitForResponse(async (reply) => reply.url().includes('/api/formulary?') && (await reply.text()).includes(text));
+  phone.page.waitForResponse(
+    async (reply) => reply.url().includes('/api/formulary?') && (await reply.text()).includes(text),
+  );
 
-test('an unknown pack is stopped, approved by the charge nurse, and then given', async ({ ward, openPhone }) => {
+test('an unknown pack is stopped, approved by the charge nurse, and then given', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   await placeOrder(ward, patient, ofDrug('Amlodipine 5 mg tablet', '5 mg'));
   await stock(ward, 'Amlodipine besylate 5 mg tablet');
@@ -84,7 +92,9 @@ test('an unknown pack is stopped, approved by the charge nurse, and then given',
 });
 
 test('a misspelt allergy is explained once, and then stops the drug', async ({ ward, openPhone }) => {
-  const patient = await ward.admit({ allergies: [{ substance: 'Penicilin', category: 'medication', reaction: null }] });
+  const patient = await ward.admit({
+    allergies: [{ substance: 'Penicilin', category: 'medication', reaction: null }],
+  });
   const pack = packOf(await placeOrder(ward, patient, ofDrug('Amoxicillin 500 mg capsule', '500 mg')));
   const phone = await openPhone('charge');
   await openFormulary(phone);

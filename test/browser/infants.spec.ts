@@ -5,8 +5,11 @@ import { admitFamily, labelOf, someMilk } from '../support/infants.ts';
 import { NOW } from '../support/samples.ts';
 
 const volumes = (ward) => async () =>
-  (await ward.db.selectFrom('milkContainers').select('volumeMl').orderBy('volumeMl').execute()).map(({ volumeMl }) => volumeMl);
-const expectAudit = (ward, entry) => expect.poll(ward.auditTrail).toContainEqual(expect.objectContaining(entry));
+  (await ward.db.selectFrom('milkContainers').select('volumeMl').orderBy('volumeMl').execute()).map(
+    ({ volumeMl }) => volumeMl,
+  );
+const expectAudit = (ward, entry) =>
+  expect.poll(ward.auditTrail).toContainEqual(expect.objectContaining(entry));
 
 async function storeMilk(ward, mother, stored = {}) {
   const { body } = await ward.as('maternityNurse').record(mother, 'milk-label', someMilk(mother.id, stored));
@@ -46,7 +49,10 @@ test('Acceptance 6: refrigerated milk expressed 100 h ago cannot be fed', async 
   await expectAudit(ward, { action: 'milk-check', outcome: 'mismatch', patientId: baby.id });
 });
 
-test("Acceptance 7: another mother's band is a mismatch, and the baby's own mother's a match", async ({ ward, openPhone }) => {
+test("Acceptance 7: another mother's band is a mismatch, and the baby's own mother's a match", async ({
+  ward,
+  openPhone,
+}) => {
   const [{ mother, baby }, other] = [await admitFamily(ward, 'Lindqvist'), await admitFamily(ward, 'Osei')];
   const phone = await atTheCot(openPhone, baby);
   await phone.openTab('Infant Care');
@@ -64,11 +70,16 @@ test("Acceptance 7: another mother's band is a mismatch, and the baby's own moth
   await expectAudit(ward, { action: 'pairing', outcome: 'ok', patientId: baby.id });
 });
 
-test('milk is labelled, the camera reads a picture of that label, and the feeding counts as intake', async ({ ward, openPhone }) => {
+test('milk is labelled, the camera reads a picture of that label, and the feeding counts as intake', async ({
+  ward,
+  openPhone,
+}) => {
   const { mother, baby } = await admitFamily(ward, 'Lindqvist');
   const phone = await atTheCot(openPhone, baby);
   await labelFreshMilk(phone, '45');
-  await expect(phone.byRole('figure')).toContainText(new RegExp(`${mother.name}.*MRN ${mother.mrn}.*USE BY 9 Feb 2027 14:0`, 's'));
+  await expect(phone.byRole('figure')).toContainText(
+    new RegExp(`${mother.name}.*MRN ${mother.mrn}.*USE BY 9 Feb 2027 14:0`, 's'),
+  );
   await phone.expectAccessible();
   const picture = await phone.byRole('figure').screenshot();
   for (const button of ['Close', 'Back', 'Feed', 'Use the camera']) await phone.tap(button);
@@ -88,12 +99,21 @@ test('milk is labelled, the camera reads a picture of that label, and the feedin
   await expect(phone.byRole('row', 'This shift 12.5 0 +12.5')).toBeVisible();
 });
 
-test("each twin's feeding is two scans, a volume and one tap, and another mother's milk is a stop", async ({ ward, openPhone }) => {
+test("each twin's feeding is two scans, a volume and one tap, and another mother's milk is a stop", async ({
+  ward,
+  openPhone,
+}) => {
   const { mother, babies } = await admitFamily(ward, 'Lindqvist', ['Twin A', 'Twin B']);
-  const [ours, theirs] = [await storeMilk(ward, mother), await storeMilk(ward, (await admitFamily(ward, 'Osei')).mother)];
+  const [ours, theirs] = [
+    await storeMilk(ward, mother),
+    await storeMilk(ward, (await admitFamily(ward, 'Osei')).mother),
+  ];
   const phone = await openPhone('maternityNurse', { camera: true });
   await phone.setOffline(true);
-  for (const [twin, left] of [[babies[0], 60], [babies[1], 35]]) {
+  for (const [twin, left] of [
+    [babies[0], 60],
+    [babies[1], 35],
+  ]) {
     await phone.scan(twin.wristbandCode);
     await expect(phone.byRole('banner')).toContainText(twin.name);
     await phone.scan(ours);
@@ -112,7 +132,10 @@ test("each twin's feeding is two scans, a volume and one tap, and another mother
   await expect.poll(volumes(ward)).toEqual(['10', '60']);
 });
 
-test('milk labelled offline is chilled, frozen, thawed, pooled, fortified, split, warmed and discarded', async ({ ward, openPhone }) => {
+test('milk labelled offline is chilled, frozen, thawed, pooled, fortified, split, warmed and discarded', async ({
+  ward,
+  openPhone,
+}) => {
   const { mother } = await admitFamily(ward, 'Lindqvist');
   const older = await storeMilk(ward, mother, { storage: 'refrigerated', expressedAt: addHours(NOW, -90) });
   const phone = await atTheCot(openPhone, mother);
@@ -122,7 +145,11 @@ test('milk labelled offline is chilled, frozen, thawed, pooled, fortified, split
   await expect(phone.button('Refrigerate')).toBeDisabled();
   await phone.scan(code);
   await phone.expectAccessible();
-  for (const [action, expiry] of [['Refrigerate', '13 Feb'], ['Freeze', '8 Aug'], ['Thaw', '10 Feb']]) {
+  for (const [action, expiry] of [
+    ['Refrigerate', '13 Feb'],
+    ['Freeze', '8 Aug'],
+    ['Thaw', '10 Feb'],
+  ]) {
     await phone.tap(action);
     await phone.tap('Confirm');
     await expect(phone.byRole('figure')).toContainText(`USE BY ${expiry} 2027`);
@@ -136,7 +163,10 @@ test('milk labelled offline is chilled, frozen, thawed, pooled, fortified, split
   await phone.tap('Pool 2 containers');
   await expect(phone.byRole('figure')).toContainText('USE BY 9 Feb 2027 16:00');
   await phone.scan(await takeLabel(phone));
-  for (const [action, field, entry] of [['Fortify', /^Fortifier/, 'HMF 24 kcal/oz'], ['Split', /^Volume/, '0.3']]) {
+  for (const [action, field, entry] of [
+    ['Fortify', /^Fortifier/, 'HMF 24 kcal/oz'],
+    ['Split', /^Volume/, '0.3'],
+  ]) {
     await phone.tap(action);
     await phone.field(field).fill(entry);
     await phone.tap('Confirm');
@@ -153,7 +183,10 @@ test('milk labelled offline is chilled, frozen, thawed, pooled, fortified, split
   await expect.poll(volumes(ward)).toEqual(['0', '0', '0', '99.7']);
 });
 
-test('an unlinked baby has breast and formula feeds, until a charge nurse links the mother by both bands', async ({ ward, openPhone }) => {
+test('an unlinked baby has breast and formula feeds, until a charge nurse links the mother by both bands', async ({
+  ward,
+  openPhone,
+}) => {
   const mother = await ward.admit({ unit: 'maternity', birthDate: '1996-05-14' });
   const baby = await ward.admit({ unit: 'maternity', birthDate: '2027-02-08' });
   const phone = await atTheCot(openPhone, baby, 'maternityCharge');

@@ -16,7 +16,10 @@ async function startFromChart(phone, patient) {
   await phone.tap('New message');
 }
 
-test('two nurses talk about a patient, and each sees when the other has read', async ({ ward, openPhone }) => {
+test('two nurses talk about a patient, and each sees when the other has read', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   const [nurse, charge] = [await openPhone('nurse'), await openPhone('charge')];
   await startFromChart(nurse, patient);
@@ -41,7 +44,10 @@ test('two nurses talk about a patient, and each sees when the other has read', a
   await expect(charge.byRole('banner')).toContainText(patient.name);
 });
 
-test('a thread written offline goes once and in order, even when a reply is lost', async ({ ward, openPhone }) => {
+test('a thread written offline goes once and in order, even when a reply is lost', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   const nurse = await openPhone('nurse');
   await nurse.setOffline(true);
@@ -60,12 +66,17 @@ test('a thread written offline goes once and in order, even when a reply is lost
   await nurse.setOffline(false);
   await expect(bubble(nurse, 'Waiting to send')).toHaveCount(0, { timeout: 60_000 });
   const [{ id: threadId }] = (await ward.as('charge').call(getInbox, {})).threads;
-  expect((await ward.as('charge').call(getThread, { threadId })).messages.map(({ text }) => text)).toEqual(words);
+  expect((await ward.as('charge').call(getThread, { threadId })).messages.map(({ text }) => text)).toEqual(
+    words,
+  );
   await expect(nurse.byRole('article')).toHaveText(words.map((word) => new RegExp(word)));
   expect(hasLostOne).toBe(true);
 });
 
-test('a message that arrives under the lock shows only its sender, and is not read', async ({ ward, openPhone }) => {
+test('a message that arrives under the lock shows only its sender, and is not read', async ({
+  ward,
+  openPhone,
+}) => {
   const patient = await ward.admit();
   const nurse = await openPhone('nurse');
   await startFromChart(nurse, patient);
@@ -75,7 +86,9 @@ test('a message that arrives under the lock shows only its sender, and is not re
   await expect(nurse.text(patient.name)).toBeHidden();
 
   const unread = async () => (await ward.as('nurse').call(getInbox, {})).threads[0];
-  await ward.as('charge').record(patient, 'message', { threadId: (await unread()).id, text: 'Potassium 6.1', isUrgent: true });
+  await ward
+    .as('charge')
+    .record(patient, 'message', { threadId: (await unread()).id, text: 'Potassium 6.1', isUrgent: true });
   await expect(nurse.text('Urgent message from Chloe Nguyen')).toBeVisible();
   await expect(nurse.text('Potassium')).toBeHidden();
   expect(await unread()).toMatchObject({ unread: 1 });

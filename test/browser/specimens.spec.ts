@@ -36,15 +36,13 @@ test('Acceptance 5: band, label and Collect mark the order collected, with a tim
   await phone.scan(patient.wristbandCode);
   await phone.scan(order.hospitalLabel);
   await phone.tap('Collect 1 specimen');
-  await expect
-    .poll(labOrders(ward))
-    .toMatchObject([
-      {
-        status: 'collected',
-        collectedAt: expect.stringMatching(/^2027-02-09T15:0/),
-        collectedBy: ward.facility.userIds.nurse,
-      },
-    ]);
+  await expect.poll(labOrders(ward)).toMatchObject([
+    {
+      status: 'collected',
+      collectedAt: expect.stringMatching(/^2027-02-09T15:0/),
+      collectedBy: ward.facility.userIds.nurse,
+    },
+  ]);
   await expect(phone.byRole('article', 'Collected: CBC')).toContainText('Amara Okafor');
 });
 

@@ -81,7 +81,11 @@ export const getMyDuty = endpoint({
   summary:
     "The user's break cover, asked for or given, and those of their patients whom someone else answers for.",
   input: nothing,
-  output: z.object({ covers: z.array(breakCoverSchema), coveredPatients: z.array(z.object({ id: idSchema, nurseId: idSchema })), relievedPatientIds: z.array(idSchema) }),
+  output: z.object({
+    covers: z.array(breakCoverSchema),
+    coveredPatients: z.array(z.object({ id: idSchema, nurseId: idSchema })),
+    relievedPatientIds: z.array(idSchema),
+  }),
 });
 
 export const getCoverCandidates = endpoint({

@@ -20,7 +20,9 @@ const staffingSchema = z.object({
   chargeUserIds: z.array(idSchema),
   isNextShiftPublished: z.boolean(),
   /** This shift's. A patient who is not among them has no nurse. */
-  assignments: z.array(z.object({ patientId: idSchema, nurse: personSchema, cover: personSchema.nullable() })),
+  assignments: z.array(
+    z.object({ patientId: idSchema, nurse: personSchema, cover: personSchema.nullable() }),
+  ),
   /** `lastHeardAt` is null for a nurse who is not signed in. */
   unreachable: z.array(personSchema.extend({ lastHeardAt: instantSchema.nullable() })),
 });
@@ -85,7 +87,8 @@ export const reviewFlaggedRecord = endpoint({
 export const reviewHeldFact = endpoint({
   method: 'POST',
   path: '/api/reviews/held/:factId',
-  summary: "Dismiss a held fact, or accept one from a lost phone or a closed account under its author's name.",
+  summary:
+    "Dismiss a held fact, or accept one from a lost phone or a closed account under its author's name.",
   input: z.object({
     factId: idSchema,
     digest: z.hash('sha256'),

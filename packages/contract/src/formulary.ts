@@ -28,7 +28,6 @@ const storedProductSchema = z.object({
   source: z.enum(['hospital', 'file', 'form']),
   entry: productEntrySchema,
 });
-export type StoredProduct = z.infer<typeof storedProductSchema>;
 
 export const getProduct = endpoint({
   method: 'GET',

@@ -63,7 +63,10 @@ function finding(
 }
 
 /** With the facility's names and without them, so that a facility's name can add a meaning but never hide one. */
-function readTwice<Reading>(terms: Terms, read: (terms?: Terms) => Reading): [own: Reading, builtIn: Reading] {
+function readTwice<Reading>(
+  terms: Terms,
+  read: (terms?: Terms) => Reading,
+): [own: Reading, builtIn: Reading] {
   const builtIn = read();
   return [terms?.length ? read(terms) : builtIn, builtIn];
 }

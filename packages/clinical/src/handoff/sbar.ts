@@ -15,7 +15,15 @@ import { addHours, type Instant, nextShift, type Shift, shiftAt, type ShiftCalen
 
 const TREND_READINGS = 3;
 const TREND_HOURS = 24;
-const trendMeasures: Measure[] = ['heartRate', 'systolic', 'respiratoryRate', 'spo2', 'temperature', 'pain', 'glucose'];
+const trendMeasures: Measure[] = [
+  'heartRate',
+  'systolic',
+  'respiratoryRate',
+  'spo2',
+  'temperature',
+  'pain',
+  'glucose',
+];
 
 /** The shift that a handoff reports on, which stays the same on both sides of the change of shift. */
 export function shiftReported(now: Instant, calendar: ShiftCalendar): Shift {
@@ -23,7 +31,10 @@ export function shiftReported(now: Instant, calendar: ShiftCalendar): Shift {
 }
 
 /** The last day's latest readings, oldest first, of each measure that has more than one. */
-export function vitalTrends(records: readonly ChartRecord[], now: Instant): { measure: Measure; readings: Reading[] }[] {
+export function vitalTrends(
+  records: readonly ChartRecord[],
+  now: Instant,
+): { measure: Measure; readings: Reading[] }[] {
   return trendMeasures
     .map((measure) => ({
       measure,

@@ -113,7 +113,16 @@ describe('volume', () => {
     const records = [label()];
     for (let round = 0; round < 60; round++) {
       const part = transfer([[records.at(-1), '10']], 1);
-      records.push(part, transfer([[records.at(-1), '50'], [part, '10']], 1));
+      records.push(
+        part,
+        transfer(
+          [
+            [records.at(-1), '50'],
+            [part, '10'],
+          ],
+          1,
+        ),
+      );
     }
     expect(stateOf(...records.reverse())).toMatchObject({ volumeMl: '60', expiresAt: hour(4) });
   });

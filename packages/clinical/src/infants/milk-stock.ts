@@ -107,7 +107,9 @@ export function milkStock(motherId: Id | null, records: readonly ChartRecord[]):
   const hers = records.filter((record) => isMilkOf(motherId, record));
   const expiries: Expiries = new Map();
   // Correcting a feeding changes only a volume.
-  const correctionTimes = hers.filter(({ correction, kind }) => correction && kind !== 'feeding').map(({ documentedAt }) => documentedAt);
+  const correctionTimes = hers
+    .filter(({ correction, kind }) => correction && kind !== 'feeding')
+    .map(({ documentedAt }) => documentedAt);
   for (const at of correctionTimes.sort(compareInstants)) {
     const known = hers.filter(({ correction, documentedAt }) =>
       correction ? documentedAt < at : documentedAt <= at,
@@ -122,10 +124,7 @@ export function isInStock({ isDiscarded, volumeMl }: MilkContainer): boolean {
 }
 
 /** Of one mother's records, those that phones need: of milk in stock or lately handled, and of its sources. */
-export function recordsStillNeeded<Kept extends ChartRecord>(
-  records: Kept[],
-  now: Instant,
-): Kept[] {
+export function recordsStillNeeded<Kept extends ChartRecord>(records: Kept[], now: Instant): Kept[] {
   const recently = addHours(now, -policy.records.recentHours);
   const needed = new Set([
     ...replay(records, new Map())

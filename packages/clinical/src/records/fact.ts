@@ -15,7 +15,6 @@ const correctionSchema = z.object({
   reason: reasonSchema,
   enteredInError: z.boolean(),
 });
-export type Correction = z.infer<typeof correctionSchema>;
 
 export const factEnvelopeSchema = z.object({
   /** Chosen by the phone, so that sending a fact twice stores it once. */

@@ -31,13 +31,7 @@ function NotNotified({
   );
 }
 
-function Outcome({
-  call,
-  onSettled,
-}: {
-  call: QueueEntry;
-  onSettled: (callId: Id) => void;
-}): ReactNode {
+function Outcome({ call, onSettled }: { call: QueueEntry; onSettled: (callId: Id) => void }): ReactNode {
   const { fact, receivedAt, failure } = call;
   const [isStuck, refresh] = [useIsStuck(call), useRefreshAlerts()];
   const [isDismissed, setDismissed] = useState(false);

@@ -26,7 +26,10 @@ test('a baby goes with her mother, and a change made in a dead spot is kept for 
   await press('button', 'Publish');
   await waitFor(() => expect(published).toHaveBeenCalled());
   expect(published.mock.lastCall).toMatchObject([
-    { version: 0, plan: { assignments: [mother, baby].map(({ id }) => ({ patientId: id, userId: colleague.id })) } },
+    {
+      version: 0,
+      plan: { assignments: [mother, baby].map(({ id }) => ({ patientId: id, userId: colleague.id })) },
+    },
   ]);
 });
 
@@ -41,7 +44,10 @@ test('quick changes are saved in turn, each on the version before it', async () 
 test('a refused change takes with it the publish that was tapped on top of it', async () => {
   const [draft, publish] = [new Draft(), jest.fn()];
   const refuse = () => Promise.reject(new ServerProblem(409, { code: 'conflict', message: 'Changed' }));
-  expect(await Promise.all([draft.change('a', 0, refuse), draft.change('a', 0, publish)])).toEqual([false, false]);
+  expect(await Promise.all([draft.change('a', 0, refuse), draft.change('a', 0, publish)])).toEqual([
+    false,
+    false,
+  ]);
   expect(publish).not.toHaveBeenCalled();
   expect(changeToShow(draft.state.getState(), 0)).toBeNull();
 });

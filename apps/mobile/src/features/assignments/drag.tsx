@@ -86,8 +86,6 @@ export function Draggable({ area, label, onDrop, children }: DraggableProps): Re
   const pan = usePanGesture({
     runOnJS: true,
     activeOffsetX: SIDEWAYS,
-    // Here and not on the detector, whose value is lost whenever these callbacks change.
-    touchAction: 'pan-y',
     onBegin: () => area.measure(),
     onUpdate: (event) => area.move(label, event),
     onDeactivate: (event) => {
@@ -96,7 +94,7 @@ export function Draggable({ area, label, onDrop, children }: DraggableProps): Re
     },
   });
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={pan} touchAction="pan-y">
       {children}
     </GestureDetector>
   );

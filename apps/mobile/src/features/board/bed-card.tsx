@@ -33,7 +33,11 @@ function ageOf(since: Instant, now: Instant): string {
 }
 
 export function AgedAlertPill({ alert }: { alert: Alert }): ReactNode {
-  const words = { priority: alertWords(`priority.${alert.priority}`), words: alert.words, age: ageOf(alert.createdAt, useNow()) };
+  const words = {
+    priority: alertWords(`priority.${alert.priority}`),
+    words: alert.words,
+    age: ageOf(alert.createdAt, useNow()),
+  };
   const look = priorityLooks[alert.priority];
   return isUnanswered(alert) ? (
     <Pill {...look} label={t('alert', words)} />
@@ -53,7 +57,11 @@ function LatePills({ chart }: { chart: Chart }): ReactNode {
   return (
     <>
       {doses[0] && (
-        <Pill tone="caution" icon={PillIcon} label={t('lateDoses', { count: doses.length, age: ageOf(doses[0], now) })} />
+        <Pill
+          tone="caution"
+          icon={PillIcon}
+          label={t('lateDoses', { count: doses.length, age: ageOf(doses[0], now) })}
+        />
       )}
       {round && <Pill tone="caution" icon={Clock} label={t('lateRound', { age: ageOf(round, now) })} />}
       {next.state === 'off-unit' && <Pill label={t('offUnit', { place: next.place })} />}
@@ -65,7 +73,9 @@ function NurseLine({ patient, staffing }: { patient: Patient; staffing: Staffing
   const { nurse, cover } = staffing.assignments.find(({ patientId }) => patientId === patient.id) ?? {};
   const isUnreachable = staffing.unreachable.some(({ id }) => id === (cover ?? nurse)?.id);
   const name =
-    nurse && cover ? t('covering', { nurse: nurse.displayName, cover: cover.displayName }) : nurse?.displayName;
+    nurse && cover
+      ? t('covering', { nurse: nurse.displayName, cover: cover.displayName })
+      : nurse?.displayName;
   return (
     <Text variant="label" color={name && !isUnreachable ? 'muted' : 'caution'}>
       {name && isUnreachable ? t('phoneUnreachable', { name }) : (name ?? t('noNurse'))}
@@ -101,6 +111,11 @@ export function BedCard({ patient, staffing }: { patient: Patient; staffing: Sta
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: space.s + 2, paddingVertical: space.s + 2 },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'flex-start',
+    paddingHorizontal: space.s + 2,
+    paddingVertical: space.s + 2,
+  },
   firstLine: { width: '100%', justifyContent: 'space-between' },
 });

@@ -56,13 +56,25 @@ export function BoardScreen(): ReactNode {
   const name = staff.find(({ id }) => staffing?.chargeUserIds.includes(id))?.displayName;
   return (
     <Screen wide>
-      <Header isRoot title={unit.name} subtitle={staffing && (name ? t('inCharge', { name }) : t('nobodyInCharge'))} />
+      <Header
+        isRoot
+        title={unit.name}
+        subtitle={staffing && (name ? t('inCharge', { name }) : t('nobodyInCharge'))}
+      />
       {ownUnits.length > 1 && (
-        <Tabs options={ownUnits.map((one) => ({ value: one.id, label: one.name }))} value={unit.id} onChange={setChosenId} />
+        <Tabs
+          options={ownUnits.map((one) => ({ value: one.id, label: one.name }))}
+          value={unit.id}
+          onChange={setChosenId}
+        />
       )}
       {staffing ? <Board key={unit.id} staffing={staffing} /> : <Unloaded query={query} />}
       <Footer>
-        <Button icon={Users} label={t('assignments')} onPress={() => open({ name: 'Assignments', params: { unitId: unit.id } })} />
+        <Button
+          icon={Users}
+          label={t('assignments')}
+          onPress={() => open({ name: 'Assignments', params: { unitId: unit.id } })}
+        />
       </Footer>
     </Screen>
   );

@@ -8,7 +8,13 @@ const choose = async (role, name) => fireEvent.press(await screen.findByRole(rol
 const about = { unitId: sampleUnit.id, patient: aPatient() };
 
 async function openBoard(reviews) {
-  const staffing = { ...about, chargeUserIds: [], isNextShiftPublished: false, assignments: [], unreachable: [] };
+  const staffing = {
+    ...about,
+    chargeUserIds: [],
+    isNextShiftPublished: false,
+    assignments: [],
+    unreachable: [],
+  };
   reply(getStaffing, () => ({ units: [staffing] }));
   reply(getUnitCharts, () => ({ charts: [] }));
   if (reviews) reply(getReviews, () => ({ flagged: [], held: [], undelivered: [], ...reviews }));
@@ -40,11 +46,17 @@ test('only a record that was held for its sender can be accepted, and that takes
   await screen.findByText('Required');
   await choose('radio', 'Confirmed with the author');
   await choose('button', 'Accept into chart');
-  await waitFor(() => expect(settled.mock.calls).toMatchObject([[{ factId: held[0].fact.id, outcome: 'accept' }]]));
+  await waitFor(() =>
+    expect(settled.mock.calls).toMatchObject([[{ factId: held[0].fact.id, outcome: 'accept' }]]),
+  );
 });
 
 test('a failed delivery shows its cause, with Retry', async () => {
-  const delivery = { hop: 'hospital', syncState: 'failed', cause: { code: 'refused', message: 'Unknown encounter' } };
+  const delivery = {
+    hop: 'hospital',
+    syncState: 'failed',
+    cause: { code: 'refused', message: 'Unknown encounter' },
+  };
   const record = aRecord('vitals', { heartRate: 70 }, { patientId: about.patient.id, delivery });
   const retried = jest.fn(() => ({}));
   reply(retryDelivery, retried);

@@ -16,7 +16,14 @@ declare module '../../shell/routes' {
 export const board: AppFeature = {
   screens: { Reviews: ReviewsScreen },
   homeTabs: [
-    { name: 'Unit', label: t('tab'), icon: LayoutDashboard, roles: ['charge'], Screen: BoardScreen, useCount: useWaitingCount },
+    {
+      name: 'Unit',
+      label: t('tab'),
+      icon: LayoutDashboard,
+      roles: ['charge'],
+      Screen: BoardScreen,
+      useCount: useWaitingCount,
+    },
   ],
   HomeNotice: UnassignedNotice,
   Listener: CheckIns,

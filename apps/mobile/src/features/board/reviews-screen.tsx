@@ -1,6 +1,11 @@
 import { canBeVouchedFor } from '@bedside/clinical/board';
 import type { ChartRecord } from '@bedside/clinical/records';
-import { type HeldFact, type ListedRecord, reviewFlaggedRecord, reviewHeldFact } from '@bedside/contract/board';
+import {
+  type HeldFact,
+  type ListedRecord,
+  reviewFlaggedRecord,
+  reviewHeldFact,
+} from '@bedside/contract/board';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
@@ -60,14 +65,16 @@ function HeldCard({ item }: { item: HeldFact }): ReactNode {
         ))}
       </Row>
       <Row wrap>
-        {(canBeVouchedFor(refusals) ? (['dismiss', 'accept'] as const) : (['dismiss'] as const)).map((outcome) => (
-          <ReviewButton
-            key={outcome}
-            outcome={outcome}
-            subject={subject}
-            onConfirm={(note) => settle(reviewHeldFact, { factId: fact.id, digest, outcome, note })}
-          />
-        ))}
+        {(canBeVouchedFor(refusals) ? (['dismiss', 'accept'] as const) : (['dismiss'] as const)).map(
+          (outcome) => (
+            <ReviewButton
+              key={outcome}
+              outcome={outcome}
+              subject={subject}
+              onConfirm={(note) => settle(reviewHeldFact, { factId: fact.id, digest, outcome, note })}
+            />
+          ),
+        )}
       </Row>
     </Card>
   );
@@ -82,7 +89,10 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): Re
         {(reviews) => (
           <>
             <Tabs
-              options={reviewLists.map((value) => ({ value, label: t(`list.${value}`, sizeOf(reviews[value])) }))}
+              options={reviewLists.map((value) => ({
+                value,
+                label: t(`list.${value}`, sizeOf(reviews[value])),
+              }))}
               value={list}
               onChange={(chosen) => navigation.setParams({ list: chosen })}
             />
@@ -94,10 +104,13 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): Re
               ) : (
                 <EmptyState icon={ClipboardCheck} title={t(`empty.${list}`)} />
               )}
-              {list === 'flagged' && reviews.flagged.map((item) => <FlaggedCard key={item.record.id} item={item} />)}
+              {list === 'flagged' &&
+                reviews.flagged.map((item) => <FlaggedCard key={item.record.id} item={item} />)}
               {list === 'held' && reviews.held.map((item) => <HeldCard key={item.digest} item={item} />)}
               {list === 'undelivered' &&
-                reviews.undelivered.map((item) => <RecordCard key={item.record.id} record={item.record} about={placeOf(item)} />)}
+                reviews.undelivered.map((item) => (
+                  <RecordCard key={item.record.id} record={item.record} about={placeOf(item)} />
+                ))}
             </Body>
           </>
         )}

@@ -60,7 +60,8 @@ export const t = defineStrings('board', {
   'reviewed.reasons': 'Patient checked|Prescriber told|Discussed with the nurse|Incident report filed',
   'reviewed.done': 'Marked reviewed',
   'accept.button': 'Accept into chart',
-  'accept.help': "It is charted under its author's name and time, if it passes the usual checks. You are recorded as having vouched for it.",
+  'accept.help':
+    "It is charted under its author's name and time, if it passes the usual checks. You are recorded as having vouched for it.",
   'accept.reasons': 'Confirmed with the author|I saw the care given',
   'accept.done': 'Accepted into the chart',
   'dismiss.button': 'Dismiss',

@@ -1,7 +1,14 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Patient } from '@bedside/clinical/patients';
 import { TEAM } from '@bedside/contract/assignments';
-import { getReviews, getStaffing, getUnitCharts, MOST_REVIEWS, type Reviews, type Staffing } from '@bedside/contract/board';
+import {
+  getReviews,
+  getStaffing,
+  getUnitCharts,
+  MOST_REVIEWS,
+  type Reviews,
+  type Staffing,
+} from '@bedside/contract/board';
 import type { Endpoint, InputOf } from '@bedside/contract/endpoint';
 import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
 import { useSWRConfig } from 'swr';

@@ -28,10 +28,14 @@ export function BarcodeList(): ReactNode {
     <>
       <Loaded query={query}>
         {(barcodes) => (
-<Body onRefresh={query.refresh}>
-{barcodes.length === 0 && <EmptyState icon={ScanBarcode} title={t('noBarcodes')} message={t('noBarcodesHelp')} />}
-{barcodes.map((barcode) => <BarcodeCard key={barcode.code} barcode={barcode} onPress={() => setReviewed(barcode)} />)}
-</Body>
+          <Body onRefresh={query.refresh}>
+            {barcodes.length === 0 && (
+              <EmptyState icon={ScanBarcode} title={t('noBarcodes')} message={t('noBarcodesHelp')} />
+            )}
+            {barcodes.map((barcode) => (
+              <BarcodeCard key={barcode.code} barcode={barcode} onPress={() => setReviewed(barcode)} />
+            ))}
+          </Body>
         )}
       </Loaded>
       {reviewed && <BarcodeSheet barcode={reviewed} onClose={() => setReviewed(null)} />}

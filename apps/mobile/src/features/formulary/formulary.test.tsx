@@ -13,10 +13,16 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 
-const press = async (name: string | RegExp, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
+const press = async (name: string | RegExp, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }));
 
 async function openFormulary() {
-  reply(getFormulary, () => ({ version: 1, terms: [], retiredIds: [], products: [aProduct('Hydralazine 25 mg tablet')] }));
+  reply(getFormulary, () => ({
+    version: 1,
+    terms: [],
+    retiredIds: [],
+    products: [aProduct('Hydralazine 25 mg tablet')],
+  }));
   const app = await openApp({ role: 'charge' });
   await press(/More/, 'tab');
   await press('Formulary');
@@ -35,7 +41,9 @@ test('a new product shows how it is read, takes a scanned barcode, and survives 
   reply(addProduct, save);
   await app.scan(packCode('12345-6789-0'));
   await press('Save');
-  await waitFor(() => expect(save).toHaveBeenCalledWith({ entry: expect.objectContaining({ barcodes: ['1234567890'] }) }));
+  await waitFor(() =>
+    expect(save).toHaveBeenCalledWith({ entry: expect.objectContaining({ barcodes: ['1234567890'] }) }),
+  );
   expect(await screen.findByText('The barcode already belongs to another product.')).toBeOnTheScreen();
   expect(screen.getByText('NDC 1234567890')).toBeOnTheScreen();
 });
@@ -43,7 +51,15 @@ test('a new product shows how it is read, takes a scanned barcode, and survives 
 test("a file's errors are listed by row, and it cannot be imported", async () => {
   await openFormulary();
   const errors = [{ row: 4, message: 'Name: Required.' }];
-  const preview = jest.fn(() => ({ isImported: false, added: 1, updated: 0, unchanged: 0, errors, warnings: [], ignoredColumns: [] }));
+  const preview = jest.fn(() => ({
+    isImported: false,
+    added: 1,
+    updated: 0,
+    unchanged: 0,
+    errors,
+    warnings: [],
+    ignoredColumns: [],
+  }));
   reply(importProducts, preview);
   await press('Import');
   await press('Choose a CSV file');
@@ -53,7 +69,16 @@ test("a file's errors are listed by row, and it cannot be imported", async () =>
 });
 
 test('a charge nurse is not offered the approval of their own scan', async () => {
-  reply(getUnknownBarcodes, () => [{ code: '1234567890', scans: 1, lastScannedAt: NOW, scannedBy: ['Amara Okafor'], orderedNames: [], isOwn: true }]);
+  reply(getUnknownBarcodes, () => [
+    {
+      code: '1234567890',
+      scans: 1,
+      lastScannedAt: NOW,
+      scannedBy: ['Amara Okafor'],
+      orderedNames: [],
+      isOwn: true,
+    },
+  ]);
   await openFormulary();
   await press('Barcodes · 1', 'tab');
   await press(/NDC 1234567890/);

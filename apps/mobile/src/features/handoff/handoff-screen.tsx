@@ -54,7 +54,10 @@ function OpenAlerts({ chart }: { chart: Chart }): ReactNode {
   const { data, error } = useAlertsQuery();
   const alerts = data?.alerts.filter(({ patientId }) => patientId === chart.patient.id) ?? [];
   return (
-    <TopicLines title={t('alerts')} lines={data && !error ? [] : [{ words: t('alertsNotChecked'), isCaution: true }]}>
+    <TopicLines
+      title={t('alerts')}
+      lines={data && !error ? [] : [{ words: t('alertsNotChecked'), isCaution: true }]}
+    >
       {alerts.length > 0 && (
         <Row wrap gap="xs">
           {alerts.map((alert) => (
@@ -84,7 +87,11 @@ function Report({ chart }: { chart: Chart }): ReactNode {
           <Card>
             <Stack>
               {part === 'situation' && <OpenAlerts chart={chart} />}
-              {part === 'assessment' && (<Row><News2Pill chart={chart} /></Row>)}
+              {part === 'assessment' && (
+                <Row>
+                  <News2Pill chart={chart} />
+                </Row>
+              )}
               {sbar[part].map((topic) => (
                 <TopicLines key={topic.title} {...topic} />
               ))}
@@ -99,7 +106,11 @@ function Report({ chart }: { chart: Chart }): ReactNode {
 function Actions({ patientId }: { patientId: string }): ReactNode {
   const [open, navigation, { when }] = [useOpen(), useNavigation(), useTimes()];
   const handoff = useHandoffs().data?.find((one) => one.patientId === patientId);
-  const note = { icon: SquarePen, label: t('writeNote'), onPress: () => open({ name: 'HandoffNote', params: { patientId } }) };
+  const note = {
+    icon: SquarePen,
+    label: t('writeNote'),
+    onPress: () => open({ name: 'HandoffNote', params: { patientId } }),
+  };
   const accept = async (): Promise<void> => {
     await handoff?.accept();
     toast.success(t('accepted'));

@@ -8,7 +8,13 @@ import { aLabOrder } from '../../../../../test/support/specimens.ts';
 
 test('the SBAR page is built from the chart, and says what it does not know', async () => {
   const [scheduled, forPain] = [anOrder(), anOrder({ drugName: 'ibuprofen', schedule: asNeeded() })];
-  const held = { orderId: scheduled.id, orderVersion: 1, drugName: 'metoprolol', dueAt: NOW, reason: 'Pulse 52' };
+  const held = {
+    orderId: scheduled.id,
+    orderVersion: 1,
+    drugName: 'metoprolol',
+    dueAt: NOW,
+    reason: 'Pulse 52',
+  };
   const line = { action: 'placed', device: 'peripheral-iv', site: 'Left forearm' };
   const chart = aChart(aPatient({ allergyStatus: 'not-assessed' }), {
     orders: [scheduled, forPain],

@@ -40,7 +40,9 @@ export function HandoffsScreen(): ReactNode {
       <Loaded query={query}>
         {(handoffs) => (
           <Body onRefresh={query.refresh}>
-            {handoffs.length === 0 && <EmptyState icon={ArrowLeftRight} title={t('none')} message={t('noneHelp')} />}
+            {handoffs.length === 0 && (
+              <EmptyState icon={ArrowLeftRight} title={t('none')} message={t('noneHelp')} />
+            )}
             <Group title={t('incoming')} handoffs={handoffs.filter(({ isIncoming }) => isIncoming)} />
             <Group title={t('outgoing')} handoffs={handoffs.filter(({ isIncoming }) => !isIncoming)} />
           </Body>

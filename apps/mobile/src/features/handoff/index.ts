@@ -20,13 +20,18 @@ const row = { label: t('title'), icon: ArrowLeftRight, roles: NURSING_ROLES };
 export const handoff: AppFeature = {
   screens: { Handoffs: HandoffsScreen, Handoff: HandoffScreen, HandoffNote: NoteScreen },
   menu: [{ ...row, destination: { name: 'Handoffs' } }],
-  patientMenu: ({ patient }) => [{ ...row, destination: { name: 'Handoff', params: { patientId: patient.id } } }],
+  patientMenu: ({ patient }) => [
+    { ...row, destination: { name: 'Handoff', params: { patientId: patient.id } } },
+  ],
   PatientPills: HandoffPill,
   HomeNotice: HandoffNotice,
   records: {
     'handoff-note': {
       describe: ({ body }) => ({ title: t('note'), detail: body.note }),
-      correct: ({ id }, { patient }) => ({ name: 'HandoffNote', params: { patientId: patient.id, corrects: id } }),
+      correct: ({ id }, { patient }) => ({
+        name: 'HandoffNote',
+        params: { patientId: patient.id, corrects: id },
+      }),
     },
   },
   Listener: HandoffListener,

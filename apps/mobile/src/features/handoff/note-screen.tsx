@@ -14,13 +14,17 @@ import { PatientScreen } from '../patients/patient-screen';
 import { t } from './strings';
 
 function NoteForm({ chart, corrects }: { chart: Chart; corrects: string | undefined }): ReactNode {
-  const original = chart.records.filter((record) => isKind(record, 'handoff-note')).find(({ id }) => id === corrects);
+  const original = chart.records
+    .filter((record) => isKind(record, 'handoff-note'))
+    .find(({ id }) => id === corrects);
   const { save, isSaved, reasonSheet } = useSaveOrCorrect(original);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(assignmentFacts['handoff-note']),
     defaultValues: { note: original?.body.note ?? '' },
   });
-  const submit = handleSubmit((body) => save({ kind: 'handoff-note', patientId: chart.patient.id, body }, t('noteSaved')));
+  const submit = handleSubmit((body) =>
+    save({ kind: 'handoff-note', patientId: chart.patient.id, body }, t('noteSaved')),
+  );
   return (
     <>
       <Body>

@@ -39,7 +39,8 @@ export function useHandoffs(options: QueryOptions = FOLLOW): Query<OwnHandoff[]>
       isIncoming,
       isDue: opensAt <= times.now && acceptedAt === null,
       words: writeState(handoff, isIncoming, times),
-      accept: () => session.call(acceptHandoff, { patientId, assignmentId: to?.assignmentId ?? '' }).then(refresh),
+      accept: () =>
+        session.call(acceptHandoff, { patientId, assignmentId: to?.assignmentId ?? '' }).then(refresh),
     };
   });
   return { data: data && own, error, refresh };

@@ -61,11 +61,15 @@ function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart:
             {(field) => <Segmented {...field} label={t('source')} options={sources} />}
           </Bound>
         )}
-        {isExpressed && !milk && (firstToUse ? (
-          <Section title={t('useFirst')}><MilkCard container={firstToUse} /></Section>
-        ) : (
-          <Notice tone="info" title={t('noUsableMilk')} message={t('noMilkAdvice')} />
-        ))}
+        {isExpressed &&
+          !milk &&
+          (firstToUse ? (
+            <Section title={t('useFirst')}>
+              <MilkCard container={firstToUse} />
+            </Section>
+          ) : (
+            <Notice tone="info" title={t('noUsableMilk')} message={t('noMilkAdvice')} />
+          ))}
         {isExpressed && milk?.problem && (
           <Notice
             tone={milk.problem === 'frozen' ? 'caution' : 'stop'}

@@ -5,7 +5,12 @@ import { aPatient, aRecord } from '../../../../../test/support/samples.ts';
 import { ServerClock } from '../../sync/server-clock';
 
 const mother = aPatient({ name: 'Osei, Maya' });
-const baby = aPatient({ name: 'Osei, Baby Boy', birthDate: '2027-02-07', isInfant: true, motherId: mother.id });
+const baby = aPatient({
+  name: 'Osei, Baby Boy',
+  birthDate: '2027-02-07',
+  isInfant: true,
+  motherId: mother.id,
+});
 
 async function press(...labels) {
   for (const words of labels) await fireEvent.press((await screen.findAllByText(words)).at(-1));
@@ -62,7 +67,9 @@ test('a feeding that emptied its container can still have its volume corrected',
   await fireEvent.changeText(await screen.findByLabelText('Volume fed'), '6');
   await press('Save correction', 'Typing mistake', 'Save correction');
   await waitFor(() =>
-    expect(app.sent('feeding')).toMatchObject([{ body: feedingFrom(milk, '6'), correction: { of: feeding.id } }]),
+    expect(app.sent('feeding')).toMatchObject([
+      { body: feedingFrom(milk, '6'), correction: { of: feeding.id } },
+    ]),
   );
 });
 

@@ -60,7 +60,11 @@ export function MilkCard({ container, isPassed, onPress }: MilkCardProps): React
             <Text variant="strong">
               {t('left', { volume: writeVolume(volumeMl) })} · {writeState(container)}
             </Text>
-            {!isPassed && (<Text variant="caption" color="muted">{t('milkOrigin', { barcode, expressed: when(expressedAt) })}</Text>)}
+            {!isPassed && (
+              <Text variant="caption" color="muted">
+                {t('milkOrigin', { barcode, expressed: when(expressedAt) })}
+              </Text>
+            )}
           </Stack>
           <Row>
             <ExpiryPill container={container} />

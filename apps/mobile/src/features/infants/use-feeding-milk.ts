@@ -54,5 +54,9 @@ export function useFeedingMilk(
   if (!container) return { ...always, milk: null, isStillGood: () => false };
   if (original) return { ...always, milk: { label, container, problem: null }, isStillGood: () => true };
   const problem = milkProblem(container, now) ?? (clock.isVerified ? null : 'unverified');
-  return { ...always, milk: { label, container, problem }, isStillGood: () => identifyUsable(label) !== undefined };
+  return {
+    ...always,
+    milk: { label, container, problem },
+    isStillGood: () => identifyUsable(label) !== undefined,
+  };
 }

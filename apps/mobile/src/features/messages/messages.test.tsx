@@ -16,7 +16,14 @@ const labOrder = aLabOrder({ test: 'Troponin' });
 const alert = anAlert({ patientId: patient.id, words: 'SpO2 85%' });
 
 function aMessage(sequence: number) {
-  return { id: randomUUID(), sequence, text: `Words ${sequence}`, isUrgent: false, author: colleague, writtenAt: NOW };
+  return {
+    id: randomUUID(),
+    sequence,
+    text: `Words ${sequence}`,
+    isUrgent: false,
+    author: colleague,
+    writtenAt: NOW,
+  };
 }
 
 async function openThread(tag = {}, isReachable = true) {
@@ -27,7 +34,10 @@ async function openThread(tag = {}, isReachable = true) {
     ...{ people: [{ ...me, isNamed: true, readSequence: 0 }], unread: 2, hasUrgentUnread: false },
   };
   reply(getInbox, () => ({ threads: [thread] }));
-  reply(getThread, isReachable ? () => ({ thread, roleHolderIds: [], messages: [lastMessage] }) : unreachable);
+  reply(
+    getThread,
+    isReachable ? () => ({ thread, roleHolderIds: [], messages: [lastMessage] }) : unreachable,
+  );
   reply(getAlert, () => alert);
   reply(markThreadRead, () => ({}));
   await openApp({ charts: [aChart(patient, { orders: [order], labOrders: [labOrder] })] });
@@ -41,7 +51,11 @@ async function openThread(tag = {}, isReachable = true) {
 test.each([
   ['an alert', { contextType: 'alert', contextId: alert.id }, /SpO2 85%/],
   ['a lab order', { contextType: 'order', orderKind: 'lab', contextId: labOrder.id }, /Troponin/],
-  ['a medication order', { contextType: 'order', orderKind: 'medication', contextId: order.id }, /metoprolol/i],
+  [
+    'a medication order',
+    { contextType: 'order', orderKind: 'medication', contextId: order.id },
+    /metoprolol/i,
+  ],
 ])('the tag of a thread about %s opens it', async (_, tag, words) => {
   await openThread(tag);
   await tap(/The tag/);

@@ -31,7 +31,9 @@ function ThreadCard({ thread, isInChart }: { thread: ShownThread; isInChart: boo
     ? t('patientInRoom', { room: patient.room, name: patient.name })
     : tagLook(thread).label;
   const pills = [
-    thread.hasUrgentUnread && <Pill key="urgent" solid tone="urgent" icon={CircleAlert} label={t('urgent')} />,
+    thread.hasUrgentUnread && (
+      <Pill key="urgent" solid tone="urgent" icon={CircleAlert} label={t('urgent')} />
+    ),
     unread > 0 && <Pill key="unread" solid tone="info" label={t('unread', { count: unread })} />,
     delivery?.syncState === 'pending' && <Pill key="pending" icon={Clock} label={t('pending')} />,
     delivery?.cause && (

@@ -14,10 +14,19 @@ async function scanTube(order) {
 
 test('an order that names no container cannot be collected until the nurse has chosen one', async () => {
   const app = await scanTube(aLabOrder({ test: 'Magnesium', container: null }));
-  for (const words of ['Choose the container', 'Green (heparin)', 'Use this container', 'Collect 1 specimen']) {
+  for (const words of [
+    'Choose the container',
+    'Green (heparin)',
+    'Use this container',
+    'Collect 1 specimen',
+  ]) {
     await fireEvent.press(await screen.findByText(words));
   }
-  await waitFor(() => expect(app.sent('collection')).toMatchObject([{ body: { container: 'Green (heparin)', containerReason: null } }]));
+  await waitFor(() =>
+    expect(app.sent('collection')).toMatchObject([
+      { body: { container: 'Green (heparin)', containerReason: null } },
+    ]),
+  );
 });
 
 test('a tube scanned twice, or a milk label, is a slip, but an unknown number is a stop', async () => {

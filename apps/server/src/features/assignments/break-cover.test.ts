@@ -11,30 +11,39 @@ const ask = async (ward, who, cover) => {
 };
 const act = (ward, who, coverId, action) => ward.as(who).call(actOnCover, { coverId, action });
 
-test('patients and alerts pass to a colleague once he accepts, and come back with the nurse', async ({ ward }) => {
+test('patients and alerts pass to a colleague once he accepts, and come back with the nurse', async ({
+  ward,
+}) => {
   const patient = await ward.admit();
   const coverId = await ask(ward, 'nurse', 'colleague');
-  expect([await patientIdsOf(ward, 'colleague'), await whoAnswersFor(ward, patient)]).toEqual([[], ['nurse']]);
+  expect([await patientIdsOf(ward, 'colleague'), await whoAnswersFor(ward, patient)]).toEqual([
+    [],
+    ['nurse'],
+  ]);
 
   await act(ward, 'colleague', coverId, 'accept');
   await ward.as('charge').record(patient, 'vitals', { spo2: 85 });
   expect(await patientIdsOf(ward, 'colleague')).toEqual([patient.id]);
-  expect((await ward.as('nurse').call(getAlerts, {})).alerts[0].notifiedUserIds).toEqual([ward.facility.userIds.colleague]);
+  expect((await ward.as('nurse').call(getAlerts, {})).alerts[0].notifiedUserIds).toEqual([
+    ward.facility.userIds.colleague,
+  ]);
   expect((await ward.as('nurse').call(getMyDuty, {})).relievedPatientIds).toEqual([patient.id]);
 
   await act(ward, 'nurse', coverId, 'end');
-  expect([await patientIdsOf(ward, 'colleague'), await whoAnswersFor(ward, patient)]).toEqual([[], ['nurse']]);
-  expect((await ward.auditTrail()).map(({ action }) => action).filter((action) => action.endsWith('cover'))).toEqual([
-    'ask-break-cover',
-    'accept-break-cover',
-    'end-break-cover',
+  expect([await patientIdsOf(ward, 'colleague'), await whoAnswersFor(ward, patient)]).toEqual([
+    [],
+    ['nurse'],
   ]);
+  expect(
+    (await ward.auditTrail()).map(({ action }) => action).filter((action) => action.endsWith('cover')),
+  ).toEqual(['ask-break-cover', 'accept-break-cover', 'end-break-cover']);
 });
 
 test('only the colleague who was asked can accept, and not once he has declined', async ({ ward }) => {
   const patient = await ward.admit();
   const coverId = await ask(ward, 'nurse', 'colleague');
-  for (const who of ['nurse', 'charge']) await expect(act(ward, who, coverId, 'accept')).rejects.toThrow('Not permitted');
+  for (const who of ['nurse', 'charge'])
+    await expect(act(ward, who, coverId, 'accept')).rejects.toThrow('Not permitted');
   await act(ward, 'colleague', coverId, 'decline');
   await expect(act(ward, 'colleague', coverId, 'accept')).rejects.toMatchObject({ code: 'conflict' });
   expect(await whoAnswersFor(ward, patient)).toEqual(['nurse']);
@@ -59,7 +68,9 @@ test('two nurses who ask each other cannot both leave', async ({ ward }) => {
   await expect(ask(ward, stays, 'charge')).rejects.toThrow('Hand back first');
 });
 
-test('the charge nurse steps in if the cover signs out, and a forgotten cover lapses with the shift', async ({ ward }) => {
+test('the charge nurse steps in if the cover signs out, and a forgotten cover lapses with the shift', async ({
+  ward,
+}) => {
   const patient = await ward.admit();
   await startBreak(ward, 'nurse', 'colleague');
   await ward.as('colleague').call(signOut, {});

@@ -1,4 +1,10 @@
-import { checkIn, getReviews, getStaffing, reviewFlaggedRecord, reviewHeldFact } from '@bedside/contract/board';
+import {
+  checkIn,
+  getReviews,
+  getStaffing,
+  reviewFlaggedRecord,
+  reviewHeldFact,
+} from '@bedside/contract/board';
 import { retryDelivery } from '@bedside/contract/records';
 import { expect } from 'vitest';
 import { NOW } from '../../../../../test/support/samples.ts';
@@ -14,7 +20,9 @@ const audited = (ward, action) => expect.objectContaining({ action, userId: ward
 async function holdFromLostPhone(ward, patient, rest = {}) {
   await ward.tokensOf('nurse');
   await ward.db.updateTable('sessions').set({ endedAs: 'lost-phone' }).execute();
-  await expect(ward.as('nurse').record(patient, 'vitals', { heartRate: 70 }, { occurredAt: NOW, ...rest })).rejects.toThrow('lost');
+  await expect(
+    ward.as('nurse').record(patient, 'vitals', { heartRate: 70 }, { occurredAt: NOW, ...rest }),
+  ).rejects.toThrow('lost');
   return (await reviews(ward)).held[0];
 }
 
@@ -39,7 +47,9 @@ test("a flagged record waits until the unit's own charge nurse has reviewed it, 
   const patient = await ward.admit();
   const { id: recordId } = await ward.as('nurse').record(patient, 'dose', unscannedDose);
   const review = (who) => ward.as(who).call(reviewFlaggedRecord, { recordId, note: 'Prescriber told' });
-  expect((await reviews(ward)).flagged).toMatchObject([{ record: { id: recordId }, patient: { name: patient.name } }]);
+  expect((await reviews(ward)).flagged).toMatchObject([
+    { record: { id: recordId }, patient: { name: patient.name } },
+  ]);
   expect(await reviews(ward, 'maternityCharge')).toEqual(NOTHING);
   for (const who of ['nurse', 'maternityCharge']) await expect(review(who)).rejects.toThrow('Not permitted');
 
@@ -55,13 +65,17 @@ test("a record from a lost phone is accepted under its author's name and time", 
   expect(await reviews(ward, 'maternityCharge')).toEqual(NOTHING);
   await expect(settle(ward, held, 'accept', 'maternityCharge')).rejects.toThrow('Not permitted');
   await settle(ward, held, 'accept');
-  expect((await ward.as('charge').chart(patient)).records).toMatchObject([{ userName: 'Amara Okafor', occurredAt: NOW }]);
+  expect((await ward.as('charge').chart(patient)).records).toMatchObject([
+    { userName: 'Amara Okafor', occurredAt: NOW },
+  ]);
   expect(await reviews(ward)).toEqual(NOTHING);
   expect(await ward.auditTrail()).toContainEqual(audited(ward, 'accept-held-record'));
   await expect(settle(ward, held, 'dismiss')).rejects.toMatchObject({ code: 'conflict' });
 });
 
-test('a record made under the wrong band can only be dismissed, whichever phone it came from', async ({ ward }) => {
+test('a record made under the wrong band can only be dismissed, whichever phone it came from', async ({
+  ward,
+}) => {
   const patient = await ward.admit();
   const band = { method: 'scanner', code: 'SOMEONE-ELSE' };
   await holdFromLostPhone(ward, patient, { band });
@@ -80,8 +94,13 @@ test('a failed delivery is listed with its cause until it is retried', async ({ 
   const patient = await ward.admit({ externalId: 'hospital-1' });
   const { id: recordId } = await ward.as('nurse').record(patient, 'vitals', { heartRate: 70 });
   const cause = { code: 'refused', message: 'The hospital refused it.' };
-  await ward.db.updateTable('deliveries').set({ syncState: 'failed', cause: JSON.stringify(cause) }).execute();
-  expect((await reviews(ward)).undelivered).toMatchObject([{ record: { id: recordId, delivery: { cause } } }]);
+  await ward.db
+    .updateTable('deliveries')
+    .set({ syncState: 'failed', cause: JSON.stringify(cause) })
+    .execute();
+  expect((await reviews(ward)).undelivered).toMatchObject([
+    { record: { id: recordId, delivery: { cause } } },
+  ]);
   await ward.as('charge').call(retryDelivery, { patientId: patient.id, recordId });
   expect(await reviews(ward)).toEqual(NOTHING);
 });

@@ -26,7 +26,13 @@ export async function markReviewed(
     .where((review) => review.and({ recordId, reviewedAt: null }))
     .returning('recordId')
     .executeTakeFirstOrThrow(alreadyReviewed);
-  await audit(ctx, { action: 'review-flagged-record', patientId: record.patientId, unitId, recordId, detail: { reason: note } });
+  await audit(ctx, {
+    action: 'review-flagged-record',
+    patientId: record.patientId,
+    unitId,
+    recordId,
+    detail: { reason: note },
+  });
   ctx.hint(`unit:${unitId}`, RECORDS_FOR_REVIEW);
   return {};
 }
@@ -43,7 +49,10 @@ async function chartAsAuthor(ctx: CallerContext, { fact, author, refusals }: Hel
   const caller: Caller = { ...ctx.caller, ...user, standing: 'signed-out' };
   const result = await acceptFact({ ...ctx, caller }, fact);
   if ('refusals' in result)
-    throw new Problem('refused', `It cannot be charted: ${result.refusals.map(({ message }) => message).join(' ')}`);
+    throw new Problem(
+      'refused',
+      `It cannot be charted: ${result.refusals.map(({ message }) => message).join(' ')}`,
+    );
 }
 
 export async function settleHeldFact(
@@ -51,7 +60,10 @@ export async function settleHeldFact(
   { factId, digest, outcome, note }: InputOf<typeof reviewHeldFact>,
 ): Promise<Record<string, never>> {
   const { db, now, caller } = ctx;
-  const held = await heldOnOwnUnits(ctx).where('id', '=', factId).where('digest', '=', digest).executeTakeFirst();
+  const held = await heldOnOwnUnits(ctx)
+    .where('id', '=', factId)
+    .where('digest', '=', digest)
+    .executeTakeFirst();
   if (!held) throw new NotPermitted();
   await db
     .insertInto('heldFactReviews')

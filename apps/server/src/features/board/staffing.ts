@@ -61,6 +61,9 @@ export async function staffingOf(ctx: CallerContext, unitId: Id): Promise<Staffi
     chargeUserIds,
     isNextShiftPublished: next.published !== undefined,
     assignments,
-    unreachable: await unreachableAmong(ctx, assignments.map(({ nurse, cover }) => cover ?? nurse)),
+    unreachable: await unreachableAmong(
+      ctx,
+      assignments.map(({ nurse, cover }) => cover ?? nurse),
+    ),
   };
 }

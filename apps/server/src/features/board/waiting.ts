@@ -7,7 +7,9 @@ import type { Tables } from '../../db/tables.ts';
 import { person } from '../assignments/people.ts';
 import { selectRecords } from '../records/queries.ts';
 
-const nameAndRoom = sql<ListedRecord['patient']>`json_build_object('name', patients.name, 'room', stays.room)`;
+const nameAndRoom = sql<
+  ListedRecord['patient']
+>`json_build_object('name', patients.name, 'room', stays.room)`;
 
 /** Those of the records whose patients are, or last were, on the caller's units. */
 export async function listOnOwnUnits(
@@ -27,7 +29,10 @@ export async function listOnOwnUnits(
 }
 
 /** A held fact goes with its patient, as access does. One of no unit at all is any charge nurse's. */
-export function heldOnOwnUnits({ db, caller }: CallerContext): SelectQueryBuilder<Tables, 'heldFacts', HeldFact> {
+export function heldOnOwnUnits({
+  db,
+  caller,
+}: CallerContext): SelectQueryBuilder<Tables, 'heldFacts', HeldFact> {
   const itsStay = sql`
     from patients join stays on stays.id = patients.stay_id
     where patients.id = (fact ->> 'patientId')::uuid and patients.facility_id = held_facts.facility_id`;

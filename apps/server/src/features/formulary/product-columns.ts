@@ -71,7 +71,9 @@ export const productColumns = {
   },
   strength: {
     headings: ['Strength', 'Concentration'],
-    cell: shape.strength.max(70, 'At most 70 characters').refine((cell) => !/\dE[-+]?\d/i.test(cell), 'Write the number out in full'),
+    cell: shape.strength
+      .max(70, 'At most 70 characters')
+      .refine((cell) => !/\dE[-+]?\d/i.test(cell), 'Write the number out in full'),
   },
   strengthUnit: {
     headings: ['Strength unit', 'Strength units'],

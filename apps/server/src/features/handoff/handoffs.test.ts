@@ -6,14 +6,20 @@ import { patientIdsOf, publish, whoAnswersFor } from '../../../../../test/suppor
 
 const SEVEN_PM = '2027-02-10T00:00:00.000Z';
 const handoffsOf = async (ward, who) => (await ward.as(who).call(getHandoffs, {})).handoffs;
-const accept = (ward, who, { patientId, to }) => ward.as(who).call(acceptHandoff, { patientId, assignmentId: to.assignmentId });
+const accept = (ward, who, { patientId, to }) =>
+  ward.as(who).call(acceptHandoff, { patientId, assignmentId: to.assignmentId });
 
-test('both nurses get alerts until the handoff is accepted, and the outgoing one can then finish charting', async ({ ward }) => {
+test('both nurses get alerts until the handoff is accepted, and the outgoing one can then finish charting', async ({
+  ward,
+}) => {
   const patient = await ward.admit({ nurse: 'maternityNurse' });
   await publish(ward, 'next', [patient, 'colleague']);
   ward.clock.set(addMinutes(SEVEN_PM, 10));
   const [handoff] = await handoffsOf(ward, 'colleague');
-  expect(handoff).toMatchObject({ from: { displayName: 'Dana Whitfield' }, to: { displayName: 'Ben Castillo' } });
+  expect(handoff).toMatchObject({
+    from: { displayName: 'Dana Whitfield' },
+    to: { displayName: 'Ben Castillo' },
+  });
   expect(await whoAnswersFor(ward, patient)).toEqual(['colleague', 'maternityNurse']);
 
   await expect(accept(ward, 'maternityNurse', handoff)).rejects.toMatchObject({ code: 'conflict' });
@@ -38,7 +44,9 @@ test('a handoff can be accepted from an hour before the shift, and not sooner', 
   expect(await whoAnswersFor(ward, patient)).toEqual(['colleague']);
 });
 
-test('a reassignment in mid-shift is a handoff too, which survives publishing the shift again', async ({ ward }) => {
+test('a reassignment in mid-shift is a handoff too, which survives publishing the shift again', async ({
+  ward,
+}) => {
   const patient = await ward.admit();
   await publish(ward, 'this', [patient, 'colleague']);
   await accept(ward, 'colleague', (await handoffsOf(ward, 'colleague'))[0]);

@@ -139,15 +139,13 @@ test('a pairing is charted from either side, and refused with any other band', a
 
 describe('linking by bands', () => {
   const link = (ward, baby, mother, rest = {}) =>
-    ward
-      .as('maternityCharge')
-      .call(linkMother, {
-        patientId: baby.id,
-        infantBand: bandOf(baby),
-        motherBand: bandOf(mother),
-        replaces: null,
-        ...rest,
-      });
+    ward.as('maternityCharge').call(linkMother, {
+      patientId: baby.id,
+      infantBand: bandOf(baby),
+      motherBand: bandOf(mother),
+      replaces: null,
+      ...rest,
+    });
 
   test('finds a mother on another unit by a scan, but not by a typed code', async ({ ward }) => {
     const [baby, mother] = [

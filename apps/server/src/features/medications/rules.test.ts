@@ -198,12 +198,10 @@ test('a correction can change the amount but not the scans, and withdrawing a do
   order,
 }) => {
   const correct = (of, body, enteredInError = false) =>
-    ward
-      .as('nurse')
-      .record(patient, 'dose', body, {
-        band: null,
-        correction: { of: of.id, reason: 'Wrong value', enteredInError },
-      });
+    ward.as('nurse').record(patient, 'dose', body, {
+      band: null,
+      correction: { of: of.id, reason: 'Wrong value', enteredInError },
+    });
   const dose = await giveDose(ward, 'nurse', patient, order);
   await expect(correct(dose, { ...dose.body, packs: [] })).rejects.toThrow('cannot be changed');
 

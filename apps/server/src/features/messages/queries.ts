@@ -39,7 +39,10 @@ const patient = sql<Thread['patient']>`(select json_build_object('name', name, '
 const unitId = sql<Id>`coalesce((select stays.unit_id ${itsStay}), threads.unit_id)`;
 
 /** Newest first. It checks no access. */
-export function selectThreads({ db, caller }: CallerContext): SelectQueryBuilder<Tables, 'threads', StoredThread> {
+export function selectThreads({
+  db,
+  caller,
+}: CallerContext): SelectQueryBuilder<Tables, 'threads', StoredThread> {
   const unread = sql`
     from messages
     where thread_id = threads.id and user_id <> ${caller.userId} and sequence > coalesce(

@@ -43,7 +43,10 @@ export async function appendMessage(
     .where('id', '=', threadId)
     .returning('lastSequence')
     .executeTakeFirstOrThrow();
-  await ctx.db.insertInto('messages').values({ threadId, sequence, recordId, userId, isUrgent: body.isUrgent }).execute();
+  await ctx.db
+    .insertInto('messages')
+    .values({ threadId, sequence, recordId, userId, isUrgent: body.isUrgent })
+    .execute();
   // Writing is not reading: a message written offline can land after others that its author has not seen.
   await notePeople(ctx, [{ threadId, userId, isNamed: true, readSequence: 0 }]);
 

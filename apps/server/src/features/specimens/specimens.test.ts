@@ -101,7 +101,13 @@ describe('a collection', () => {
 });
 
 function fromHospital(test) {
-  const unstated = { container: null, hospitalLabel: null, dueAt: null, instructions: null, hospitalCollectedAt: null };
+  const unstated = {
+    container: null,
+    hospitalLabel: null,
+    dueAt: null,
+    instructions: null,
+    hospitalCollectedAt: null,
+  };
   return { ...unstated, externalId: test, tube: 0, test, priority: 'routine', requestState: 'active' };
 }
 

@@ -91,7 +91,9 @@ export async function readCapabilities(fhir: FhirClient, now: Instant): Promise<
   const known = { readAt: now, abilities: abilitiesOf(rest) };
   if (!can(known, 'MedicationRequest', '?_lastUpdated')) return { ...known, changes: 'none' };
   const query = toQuery({ _lastUpdated: `ge${now}`, _count: '1' });
-  const answer = await fhir.get(`MedicationRequest?${query.toString()}`, 'a search for changes').catch(unlessRefused);
+  const answer = await fhir
+    .get(`MedicationRequest?${query.toString()}`, 'a search for changes')
+    .catch(unlessRefused);
   return { ...known, changes: answer ? 'across-patients' : 'per-patient' };
 }
 

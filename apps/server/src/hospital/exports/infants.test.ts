@@ -8,8 +8,14 @@ const references = { subject: { reference: 'Patient/baby' }, performer: { displa
 
 test.each([
   [feedingFrom(someMilk('mother'), '0.3'), { value: 0.3, code: 'mL' }],
-  [{ source: 'formula', product: 'Term formula', volumeMl: '30' }, { value: 30, code: 'mL' }],
-  [{ source: 'breast', side: 'left', minutes: 20 }, { value: 20, code: 'min' }],
+  [
+    { source: 'formula', product: 'Term formula', volumeMl: '30' },
+    { value: 30, code: 'mL' },
+  ],
+  [
+    { source: 'breast', side: 'left', minutes: 20 },
+    { value: 20, code: 'min' },
+  ],
 ])('a $source feeding goes out as a valid Observation', async (body, valueQuantity) => {
   const { feeding } = await infantExporters.feeding(aRecord('feeding', body), references);
   expect(fhirProblems(feeding)).toEqual([]);

@@ -11,7 +11,9 @@ import { aRecord, NOW } from '../../../../../test/support/samples.ts';
 import { test } from '../../../../../test/support/server-test.ts';
 import { medicationExporters } from './medications.ts';
 
-test('a dose given at 10:00 and sent at 11:30 shows 10:00 in the chart and the hospital, and the audit keeps both', async ({ ward }) => {
+test('a dose given at 10:00 and sent at 11:30 shows 10:00 in the chart and the hospital, and the audit keeps both', async ({
+  ward,
+}) => {
   const hospital = await linkHospital(ward);
   const { patient, ...visit } = await hospital.admit({ admittedAt: addHours(NOW, -3) });
   await hospital.put(aMedicationRequest(visit));
@@ -26,7 +28,10 @@ test('a dose given at 10:00 and sent at 11:30 shows 10:00 in the chart and the h
   expect(await hospital.all('MedicationAdministration')).toMatchObject([
     { effectiveDateTime: occurredAt, request: { reference: `MedicationRequest/${order.externalId}` } },
   ]);
-  expect(await ward.as('nurse').chart(patient)).toMatchObject({ records: [{ occurredAt, flags: [] }], dosesElsewhere: [] });
+  expect(await ward.as('nurse').chart(patient)).toMatchObject({
+    records: [{ occurredAt, flags: [] }],
+    dosesElsewhere: [],
+  });
   const { at, receivedAt } = (await ward.auditTrail()).find(({ recordId }) => recordId === id);
   expect([at, Math.round(minutesBetween(at, receivedAt))]).toEqual([occurredAt, 90]);
 });
@@ -34,10 +39,18 @@ test('a dose given at 10:00 and sent at 11:30 shows 10:00 in the chart and the h
 test('every kind of medication record is valid R4', async ({ ward }) => {
   const patient = await ward.admit();
   const order = await placeOrder(ward, patient, { externalId: 'rx-1' });
-  const references = { subject: { reference: 'Patient/1' }, encounter: { reference: 'Encounter/1' }, performer: { display: 'Amara Okafor' } };
+  const references = {
+    subject: { reference: 'Patient/1' },
+    encounter: { reference: 'Encounter/1' },
+    performer: { display: 'Amara Okafor' },
+  };
   const exported = async (kind, body) => {
     const record = aRecord(kind, { ...aboutOrder(order), ...body }, { patientId: patient.id });
-    const [resource] = Object.values(JSON.parse(JSON.stringify(await ward.run(async (ctx) => medicationExporters[kind](record, references, ctx)))));
+    const [resource] = Object.values(
+      JSON.parse(
+        JSON.stringify(await ward.run(async (ctx) => medicationExporters[kind](record, references, ctx))),
+      ),
+    );
     expect(fhirProblems(resource)).toEqual([]);
     return resource;
   };
@@ -48,15 +61,27 @@ test('every kind of medication record is valid R4', async ({ ward }) => {
     status: 'completed',
     medicationCodeableConcept: { text: order.drugName },
     dosage: { dose: { value: 25, code: 'mg' }, route: { coding: [{ code: '26643006' }] } },
-    performer: [{ actor: { display: 'Amara Okafor' } }, { actor: { display: 'Ben Castillo' }, function: { coding: [{ code: 'witness' }] } }],
+    performer: [
+      { actor: { display: 'Amara Okafor' } },
+      { actor: { display: 'Ben Castillo' }, function: { coding: [{ code: 'witness' }] } },
+    ],
     note: [{ text: 'Override (late): Patient asleep' }],
   });
-  expect((await exported('dose', { ...body, doseGiven: '2', doseUnit: 'tablet' })).dosage.dose).toEqual({ value: 2, unit: 'tablet' });
+  expect((await exported('dose', { ...body, doseGiven: '2', doseUnit: 'tablet' })).dosage.dose).toEqual({
+    value: 2,
+    unit: 'tablet',
+  });
   for (const status of ['held', 'refused']) {
     const notGiven = await exported('dose', { status, dueAt: NOW, reason: 'Nausea' });
-    expect([notGiven.status, notGiven.statusReason, notGiven.dosage]).toEqual(['not-done', [{ text: `Dose ${status}: Nausea` }], undefined]);
+    expect([notGiven.status, notGiven.statusReason, notGiven.dosage]).toEqual([
+      'not-done',
+      [{ text: `Dose ${status}: Nausea` }],
+      undefined,
+    ]);
   }
-  expect(await exported('dose', { ...body, course: 'infusion-start', doseGiven: '0.05', doseUnit: 'mcg/kg/min' })).toMatchObject({
+  expect(
+    await exported('dose', { ...body, course: 'infusion-start', doseGiven: '0.05', doseUnit: 'mcg/kg/min' }),
+  ).toMatchObject({
     status: 'in-progress',
     dosage: { rateQuantity: { value: 0.05, code: 'ug/kg/min' } },
   });
@@ -67,5 +92,11 @@ test('every kind of medication record is valid R4', async ({ ward }) => {
     await exported('patch-removal', {}),
     await exported('effect-check', { effect: 'partly-effective', note: null }),
   ];
-  expect(others.map(({ status }) => status)).toEqual(['in-progress', 'on-hold', 'stopped', 'stopped', 'final']);
+  expect(others.map(({ status }) => status)).toEqual([
+    'in-progress',
+    'on-hold',
+    'stopped',
+    'stopped',
+    'final',
+  ]);
 });

@@ -18,14 +18,20 @@ async function anOrderAtTheHospital(ward) {
   return { hospital, patient: visit.patient, request, syncedOrders };
 }
 
-test("the hospital's laboratory order arrives without its X-ray, and its cancellation follows", async ({ ward }) => {
+test("the hospital's laboratory order arrives without its X-ray, and its cancellation follows", async ({
+  ward,
+}) => {
   const { hospital, request, syncedOrders } = await anOrderAtTheHospital(ward);
-  expect(await syncedOrders()).toMatchObject([{ status: 'ordered', labelBarcode: 'TUBE-1', container: 'Lavender (EDTA)' }]);
+  expect(await syncedOrders()).toMatchObject([
+    { status: 'ordered', labelBarcode: 'TUBE-1', container: 'Lavender (EDTA)' },
+  ]);
   await hospital.put({ ...request, status: 'revoked' });
   expect(await syncedOrders()).toMatchObject([{ status: 'cancelled' }]);
 });
 
-test('a collection goes out as a valid Specimen tied to its order, and is withdrawn there too', async ({ ward }) => {
+test('a collection goes out as a valid Specimen tied to its order, and is withdrawn there too', async ({
+  ward,
+}) => {
   const { hospital, patient, request, syncedOrders } = await anOrderAtTheHospital(ward);
   const [order] = await syncedOrders();
   const { id, body, occurredAt } = await ward.as('nurse').record(patient, 'collection', collectionOf(order));

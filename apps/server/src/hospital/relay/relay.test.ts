@@ -233,13 +233,16 @@ test.for([
   ['full', { syncState: 'sent' }, 1],
   ['epic-like', { syncState: 'failed', cause: { code: 'not-accepted' } }, 0],
   ['oracle-like', { syncState: 'failed', cause: { code: 'not-accepted' } }, 0],
-])("a dose on a %s hospital's order goes back if it may, and never returns as another's", async ([behaviour, delivery, stored], { ward }) => {
-  const hospital = await linkHospital(ward, { behaviour });
-  const visit = await hospital.admit();
-  const chart = () => hospital.sync().then(() => ward.as('nurse').chart(visit.patient));
-  await hospital.put(aMedicationRequest(visit, { authoredOn: '2027-02-09T12:00:00Z' }));
-  await giveDose(ward, 'nurse', visit.patient, (await chart()).orders[0]);
-  await hospital.sync();
-  expect(await chart()).toMatchObject({ records: [{ kind: 'dose', delivery }], dosesElsewhere: [] });
-  expect(hospital.all('MedicationAdministration')).toHaveLength(stored);
-});
+])(
+  "a dose on a %s hospital's order goes back if it may, and never returns as another's",
+  async ([behaviour, delivery, stored], { ward }) => {
+    const hospital = await linkHospital(ward, { behaviour });
+    const visit = await hospital.admit();
+    const chart = () => hospital.sync().then(() => ward.as('nurse').chart(visit.patient));
+    await hospital.put(aMedicationRequest(visit, { authoredOn: '2027-02-09T12:00:00Z' }));
+    await giveDose(ward, 'nurse', visit.patient, (await chart()).orders[0]);
+    await hospital.sync();
+    expect(await chart()).toMatchObject({ records: [{ kind: 'dose', delivery }], dosesElsewhere: [] });
+    expect(hospital.all('MedicationAdministration')).toHaveLength(stored);
+  },
+);
