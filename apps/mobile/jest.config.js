@@ -9,7 +9,6 @@ const transformed = [
   '@react-navigation',
   'standard-navigation',
   '@sentry',
-  '@shopify/flash-list',
   '@noble',
   'sonner-native',
   'lucide-react-native',

@@ -1,8 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ComponentRef, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  type FlatListProps,
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Row, Stack } from './layout';
@@ -96,20 +103,18 @@ function Gap(): ReactNode {
   return <View style={styles.gap} />;
 }
 
-/** A `Body` for lists that can grow long: it draws only the rows in view. */
+/** A virtualized `Body` for long lists. Rows are not recycled, so one patient's row state never reaches another's. */
 export function List<Item>({
   onRefresh,
   ...props
-}: Omit<FlashListProps<Item>, 'onRefresh'> & Refreshable): ReactNode {
+}: Omit<FlatListProps<Item>, 'onRefresh'> & Refreshable): ReactNode {
   const { run, isRunning } = useAction(() => onRefresh?.());
   return (
-    <FlashList
+    <FlatList
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Gap}
-      // FlashList would otherwise keep a new first row, often the most urgent, above the top edge.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRunning}
       onRefresh={onRefresh && run}
       {...props}

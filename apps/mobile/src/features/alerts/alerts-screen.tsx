@@ -50,7 +50,7 @@ function AlertList({
       renderItem={({ item }) => <AlertCard alert={item} {...answering} />}
       onRefresh={query.refresh}
       ListHeaderComponent={<Warning isStale={isStale} />}
-      ListEmptyComponent={isStale ? null : whenEmpty}
+      ListEmptyComponent={isStale ? undefined : whenEmpty}
     />
   );
 }

@@ -108,10 +108,10 @@ export function Timeline(): ReactNode {
         </Stack>
       )}
       ListHeaderComponent={
-        missing > 0 ? <Notice tone="caution" title={t('chartsMissing', { count: missing })} /> : null
+        missing > 0 ? <Notice tone="caution" title={t('chartsMissing', { count: missing })} /> : undefined
       }
       ListEmptyComponent={
-        missing > 0 ? null : (
+        missing > 0 ? undefined : (
           <EmptyState icon={CalendarCheck} title={t('nothingLeft')} message={t('nothingLeftHint')} />
         )
       }
