@@ -1,13 +1,11 @@
-import path from 'node:path';
 import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 import { people, type Who } from '../stand-ins/invented-facility.ts';
 import { fitCamera } from './camera.ts';
+import { WEB_BUILD } from './chromium.ts';
 import { holdPhone, type Phone } from './phone.ts';
 import { startWard, type Ward } from './ward.ts';
 
 export { expect };
-
-export const WEB_BUILD = path.join(import.meta.dirname, '../../apps/mobile/dist');
 
 /** What the browser itself says when a request fails, as many tests mean it to. */
 const NETWORK_NOISE = /Failed to load resource|WebSocket connection to/;

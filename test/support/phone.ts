@@ -76,11 +76,10 @@ export async function holdPhone(page: Page) {
     /** What someone who opened the device could read. */
     rawStorage: () =>
       page.evaluate(async () => {
-        const result = (request) =>
-          new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-        const entries = await result(
-          (await result(indexedDB.open('bedside'))).transaction('entries').objectStore('entries').getAll(),
-        );
+        const awaitResult = <Result>(request: IDBRequest<Result>) =>
+          new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const database = await awaitResult(indexedDB.open('bedside'));
+        const entries = await awaitResult(database.transaction('entries').objectStore('entries').getAll());
         return (
           entries.map(({ key, value }) => `${key} ${new TextDecoder().decode(value)}`).join() +
           JSON.stringify(localStorage)
