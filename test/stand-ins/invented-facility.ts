@@ -4,9 +4,11 @@ import { addDays } from '@bedside/clinical/time';
 import type { Context } from '@bedside/server/context';
 import { createFacility, createUnit } from '@bedside/server/features/facility/set-up';
 import { activateLicence } from '@bedside/server/features/licence/activate';
+import { verifyLicence } from '@bedside/server/features/licence/keys';
 import type { IdentityProviderSettings } from '@bedside/server/features/sign-in/identity-provider';
 import { createUser } from '@bedside/server/features/staff/users';
 import type { Account } from './identity-provider.ts';
+import { publisher } from './publisher.ts';
 
 export const FACILITY_CODE = 'ALDER';
 export const TIME_ZONE = 'America/New_York';
@@ -64,7 +66,12 @@ export async function setUpFacility(
     timeZone: TIME_ZONE,
     identityProvider,
   });
-  await activateLicence(ctx, id, addDays(ctx.now.slice(0, 10), 365));
+  const licenceKey = await publisher.issueLicence({
+    facilityCode: code.toUpperCase(),
+    serverOrigin: ctx.services.publicUrl,
+    expires: addDays(ctx.now.slice(0, 10), 365),
+  });
+  await activateLicence(ctx, id, await verifyLicence(licenceKey, publisher.publicKey));
   const unitIds = {
     medical: await createUnit(ctx, id, units.medical),
     maternity: await createUnit(ctx, id, units.maternity),

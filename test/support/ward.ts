@@ -16,6 +16,7 @@ import { createServer, type ServerDeps } from '@bedside/server/server';
 import { MovableClock } from '../stand-ins/clock.ts';
 import { startIdentityProvider } from '../stand-ins/identity-provider.ts';
 import { accounts, setUpFacility, type UnitKey, type Who } from '../stand-ins/invented-facility.ts';
+import { publisher } from '../stand-ins/publisher.ts';
 import { createDatabase } from './database.ts';
 import { freePort } from './ports.ts';
 import { aFact, aPatient, bandOf, NOW } from './samples.ts';
@@ -31,6 +32,7 @@ export async function startWard(overrides: Partial<ServerDeps> = {}) {
     databaseUrl: database.url,
     serverSecret: randomUUID(),
     publicUrl: url,
+    licencePublicKey: publisher.publicKey,
     clock,
     log: createLog('error'),
     ...overrides,

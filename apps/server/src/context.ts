@@ -26,6 +26,8 @@ export interface Services {
   publicUrl: string;
   /** Where phones report crashes and traces, if anywhere. */
   sentryDsn: string | null;
+  /** The publisher's Ed25519 public key. While it is null, no licence can be activated. */
+  licencePublicKey: string | null;
   /** Aborted when the server starts to shut down. */
   stopping: AbortSignal;
 }

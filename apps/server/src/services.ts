@@ -11,6 +11,7 @@ export interface ServiceDeps {
   serverSecret: string;
   publicUrl: string;
   sentryDsn?: string;
+  licencePublicKey?: string;
   clock: Clock;
   log: Logger;
 }
@@ -19,13 +20,13 @@ export const systemClock: Clock = { now: () => new Date().toISOString() };
 
 /** Connects to the database and brings it up to date. */
 export async function openServices(deps: ServiceDeps, stopping: AbortSignal): Promise<Services> {
-  const { databaseUrl, publicUrl, sentryDsn = null, clock, log } = deps;
+  const { databaseUrl, publicUrl, sentryDsn = null, licencePublicKey = null, clock, log } = deps;
   const db = connectDatabase(databaseUrl, log);
   const hints = new HintBus(db, databaseUrl, log);
   await hints.listen();
   await migrate(db);
   const secrets = await deriveSecrets(deps.serverSecret);
-  return { db, hints, secrets, features, publicUrl, sentryDsn, clock, log, stopping };
+  return { db, hints, secrets, features, publicUrl, sentryDsn, licencePublicKey, clock, log, stopping };
 }
 
 export async function closeServices({ hints, db }: Services): Promise<void> {

@@ -31,6 +31,7 @@ test.for([
   [{ DATABASE_URL: 'localhost' }, /^DATABASE_URL: set it to postgres:/],
   [{ PUBLIC_URL: 'http://bedside.test' }, /^PUBLIC_URL: set it to the https/],
   [{ PUBLIC_URL: 'https://localhost/bedside' }, /without a path/],
+  [{ LICENCE_PUBLIC_KEY: 'short' }, /^LICENCE_PUBLIC_KEY: set it to the publisher's/],
   [{ PORT: 'eighty' }, /^PORT: /],
   [{ TRUSTED_PROXIES: 'everyone' }, /^TRUSTED_PROXIES.0: list IP addresses/],
   [{ TRUSTED_PROXIES: '' }, /goes with TLS_CERT_FILE/],

@@ -1,10 +1,11 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
 import { isSafeAddress } from '@bedside/contract/sign-in';
 import { z } from 'zod';
+import { readEnvironment } from './environment.ts';
 import type { HttpSettings } from './http/app.ts';
 import { createLog } from './log.ts';
-import { describeInvalid, Problem } from './problem.ts';
+import { Problem } from './problem.ts';
 import { type ServiceDeps, systemClock } from './services.ts';
 
 const secretAdvice = 'set it to 32 or more random characters, such as the output of `openssl rand -hex 32`';
@@ -21,6 +22,10 @@ const serviceSchema = z.object({
     .url({ error: publicUrlAdvice, abort: true })
     .refine((url) => isSafeAddress(url) && new URL(url).pathname === '/', publicUrlAdvice),
   SENTRY_DSN: z.url({ abort: true }).refine(isSafeAddress, 'it must start with https://').optional(),
+  LICENCE_PUBLIC_KEY: z
+    .string()
+    .regex(/^[\w-]{43}$/, "set it to the publisher's public key, which has 43 characters")
+    .optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
 });
 
@@ -42,16 +47,6 @@ const listenerSchema = z.object({
   METRICS_TOKEN: secret.optional(),
 });
 
-/** From the environment and, for what that leaves unset, from `.env`. An empty value is unset. */
-export function readEnvironment<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {
-  if (existsSync('.env')) process.loadEnvFile();
-  const result = schema.safeParse(
-    Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)),
-  );
-  if (!result.success) throw new Problem('invalid', describeInvalid(result.error));
-  return result.data;
-}
-
 /** What the server and the `facility` command both need. */
 export function readSettings(): ServiceDeps {
   const env = readEnvironment(serviceSchema);
@@ -60,6 +55,7 @@ export function readSettings(): ServiceDeps {
     serverSecret: env.SERVER_SECRET,
     publicUrl: new URL(env.PUBLIC_URL).origin,
     sentryDsn: env.SENTRY_DSN,
+    licencePublicKey: env.LICENCE_PUBLIC_KEY,
     clock: systemClock,
     log: createLog(env.LOG_LEVEL),
   };

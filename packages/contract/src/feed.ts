@@ -18,8 +18,10 @@ export type Hint = string;
 
 export const WORKING_SET: Hint = 'working-set';
 
+export const CHARTS: Hint = 'chart';
+
 export function chartHint(patientId: string): Hint {
-  return `chart/${patientId}`;
+  return `${CHARTS}/${patientId}`;
 }
 
 export type FeedMessage = { type: 'ready' } | { type: 'heartbeat' } | { type: 'hints'; hints: Hint[] };

@@ -1,5 +1,4 @@
 import type { ServerFeature } from '../feature.ts';
-import { admin } from './admin/index.ts';
 import { admissions } from './admissions/index.ts';
 import { alerts } from './alerts/index.ts';
 import { assignments } from './assignments/index.ts';
@@ -7,6 +6,7 @@ import { auditTrail } from './audit/index.ts';
 import { board } from './board/index.ts';
 import { carePlan } from './care-plan/index.ts';
 import { corrections } from './corrections/index.ts';
+import { facility } from './facility/index.ts';
 import { formulary } from './formulary/index.ts';
 import { handoff } from './handoff/index.ts';
 import { hospitalLink } from './hospital-link/index.ts';
@@ -25,7 +25,6 @@ import { specimens } from './specimens/index.ts';
 import { staff } from './staff/index.ts';
 
 export const features: ServerFeature[] = [
-  admin,
   admissions,
   alerts,
   assignments,
@@ -33,6 +32,7 @@ export const features: ServerFeature[] = [
   board,
   carePlan,
   corrections,
+  facility,
   formulary,
   handoff,
   hospitalLink,

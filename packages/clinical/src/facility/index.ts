@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../fields/index.ts';
 import {
   clockTimeSchema,
+  DAY_MS,
   daySchema,
   type Instant,
   shiftTimesSchema,
@@ -9,8 +10,16 @@ import {
   zoneSchema,
 } from '../time/index.ts';
 
+function isAscending(times: string[]): boolean {
+  return times.every((time, index) => time > (times[index - 1] ?? ''));
+}
+
 function clockTimes(count: number): z.ZodReadonly<z.ZodArray<typeof clockTimeSchema>> {
-  return z.array(clockTimeSchema).length(count).readonly();
+  return z
+    .array(clockTimeSchema)
+    .length(count)
+    .refine(isAscending, 'List different times, the earliest first')
+    .readonly();
 }
 
 /** When a ward gives a dose whose order says only how often. */
@@ -47,4 +56,14 @@ export function isLicensed(facility: Facility, now: Instant): boolean {
     facility.licenseExpires !== null &&
     wallClock(now, facility.zone).day <= facility.licenseExpires
   );
+}
+
+const LICENCE_WARNING_DAYS = 30;
+
+/** The days until an active licence's last day, which itself is 0. Null while no warning is due. */
+export function getLicenceWarningDays(facility: Facility, now: Instant): number | null {
+  if (facility.licenseExpires === null || !isLicensed(facility, now)) return null;
+  const today = wallClock(now, facility.zone).day;
+  const dayCount = (Date.parse(facility.licenseExpires) - Date.parse(today)) / DAY_MS;
+  return dayCount <= LICENCE_WARNING_DAYS ? dayCount : null;
 }

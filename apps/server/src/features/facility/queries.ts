@@ -23,6 +23,16 @@ export async function loadFacility({ db, now }: Context, facilityId: Id): Promis
   return toFacility(row, now);
 }
 
+/** Serialises administrative changes until the transaction ends. Reads and foreign-key checks are not blocked. */
+export function lockFacility({ db }: Context, facilityId: Id): Promise<Selectable<Tables['facilities']>> {
+  return db
+    .selectFrom('facilities')
+    .selectAll()
+    .where('id', '=', facilityId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
 export async function facilityWithCode({ db, now }: Context, code: string): Promise<Facility> {
   const row = await db
     .selectFrom('facilities')

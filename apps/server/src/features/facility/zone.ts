@@ -13,10 +13,19 @@ function findChange(zone: IANAZone, before: number, after: number): number {
     : findChange(zone, before, middle);
 }
 
+function createZoneProblem(name: string): Problem {
+  return new Problem('invalid', `"${name}" is not a time zone. Use a name such as America/New_York.`);
+}
+
+/** Rejects abbreviations and offsets, which Intl accepts: `EST` has no summer time, and `BST` is Bangladesh. */
+export function parseZoneName(name: string): string {
+  const isRegionName = name.includes('/') || name === 'UTC';
+  if (!isRegionName || !IANAZone.isValidZone(name)) throw createZoneProblem(name);
+  return name;
+}
+
 function listOffsets(name: string, year: number): Zone {
-  if (!IANAZone.isValidZone(name)) {
-    throw new Problem('invalid', `"${name}" is not a time zone. Use a name such as America/New_York.`);
-  }
+  if (!IANAZone.isValidZone(name)) throw createZoneProblem(name);
   const zone = IANAZone.create(name);
   const start = Date.UTC(year - 1);
   const changes: Zone['changes'] = [];

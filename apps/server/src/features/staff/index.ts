@@ -1,11 +1,51 @@
-import { getStaff } from '@bedside/contract/staff';
+import {
+  addUser,
+  getStaff,
+  getUsers,
+  getUserSessions,
+  importStaff,
+  reportLostPhone,
+  updateUser,
+} from '@bedside/contract/staff';
 import { allow } from '../../access/policy.ts';
 import type { ServerFeature } from '../../feature.ts';
-import { query } from '../../http/route.ts';
+import { command, query } from '../../http/route.ts';
+import { importRoute } from '../../imports/import-route.ts';
+import { saveExistingUser, saveNewUser } from './edit-users.ts';
+import { planStaffImport } from './import-staff.ts';
 import { listStaff } from './queries.ts';
+import { endLostSession, listSessions } from './sessions.ts';
+import { staffColumns } from './staff-file.ts';
+import { listUsers } from './users.ts';
 
 export const staff: ServerFeature = {
   routes: [
     query(getStaff, allow.staff, async (ctx) => ({ staff: await listStaff(ctx, ctx.caller.facility.id) })),
+    query(getUsers, allow.administrators, async (ctx) => {
+      const users = await listUsers(ctx, ctx.caller.facility.id);
+      return {
+        users: users.map(({ badgeBarcode, ...user }) => ({ ...user, hasBadge: badgeBarcode !== null })),
+      };
+    }),
+    command(addUser, allow.administrators, async (ctx, fields) => ({
+      userId: await saveNewUser(ctx, fields),
+    })),
+    command(updateUser, allow.administrators, async (ctx, input) => {
+      await saveExistingUser(ctx, input);
+      return {};
+    }),
+    importRoute(importStaff, allow.administrators, {
+      action: 'import-staff',
+      columns: staffColumns,
+      plan: (ctx, rows) =>
+        planStaffImport(ctx, { facilityId: ctx.caller.facility.id, userId: ctx.caller.userId }, rows),
+    }),
+    query(getUserSessions, allow.administrators, async (ctx, { userId }) => ({
+      sessions: await listSessions(ctx, userId),
+    })),
+    command(reportLostPhone, allow.administrators, async (ctx, { sessionId }) => {
+      await endLostSession(ctx, sessionId);
+      return {};
+    }),
   ],
 };

@@ -1,3 +1,0 @@
-import type { ServerFeature } from '../../feature.ts';
-
-export const admin: ServerFeature = {};
