@@ -92,6 +92,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       unique (facility_id, wristband_code)
     );
     create index on patients (facility_id, mrn);
+    create index on patients (facility_id, upper(mrn));
     create index on patients (mother_id) where mother_id is not null;
 
     create table stays (

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Id } from '@bedside/clinical/fields';
+import { ownCode } from '@bedside/clinical/labels';
 import { ageOn, type Patient } from '@bedside/clinical/patients';
 import type { Instant } from '@bedside/clinical/time';
 import { WORKING_SET } from '@bedside/contract/feed';
@@ -27,6 +28,10 @@ export type Bed = Pick<Patient, 'unitId' | 'room'>;
 export interface NewStay extends Bed {
   externalId: string | null;
   admittedAt: Instant;
+}
+
+export function generateBandCode(): string {
+  return ownCode('band', randomUUID());
 }
 
 function isInfant({ birthDate }: Pick<Patient, 'birthDate'>, now: Instant): boolean {

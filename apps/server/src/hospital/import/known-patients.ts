@@ -1,13 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import type { Id } from '@bedside/clinical/fields';
-import { ownCode } from '@bedside/clinical/labels';
 import type { Allergy, Patient } from '@bedside/clinical/patients';
 import type { Context } from '../../context.ts';
 import { lockPatient, selectPatients } from '../../features/patients/queries.ts';
-
-export function newBandCode(): string {
-  return ownCode('band', randomUUID());
-}
 
 export function findKnown(ctx: Context, facilityId: Id, externalId: string): Promise<Patient | undefined> {
   return selectPatients(ctx)

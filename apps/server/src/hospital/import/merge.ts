@@ -1,13 +1,13 @@
 import { currentRecords } from '@bedside/clinical/records';
 import type { Context } from '../../context.ts';
 import { auditAs } from '../../features/audit/audit.ts';
-import { dischargePatient, updatePatient } from '../../features/patients/stays.ts';
+import { dischargePatient, generateBandCode, updatePatient } from '../../features/patients/stays.ts';
 import { recordsInCharts } from '../../features/records/queries.ts';
 import type { Hospital } from '../client/connect.ts';
 import type { Stored } from '../client/fhir-client.ts';
 import { referencedId } from '../points-at.ts';
 import { readDemographics } from './demographics.ts';
-import { carriedAllergies, carryAllergies, lockKnown, newBandCode } from './known-patients.ts';
+import { carriedAllergies, carryAllergies, lockKnown } from './known-patients.ts';
 import { wasMergedInto } from './searches.ts';
 
 /** The hospital's ids that now mean this person. We may meet the survivor before we hear of the merge. */
@@ -57,7 +57,7 @@ export async function mergePatient(
     if (keepsOwnChart) await updatePatient(ctx, kept, { externalId: null });
     await dischargePatient(
       ctx,
-      await updatePatient(ctx, closed, { externalId: fromId, wristbandCode: newBandCode() }),
+      await updatePatient(ctx, closed, { externalId: fromId, wristbandCode: generateBandCode() }),
     );
     await ctx.db.deleteFrom('patientMerges').where('mergedId', 'in', [kept.id, closed.id]).execute();
     await ctx.db.insertInto('patientMerges').values({ mergedId: closed.id, survivorId: kept.id }).execute();

@@ -11,6 +11,7 @@ import {
   admitPatient,
   type Bed,
   dischargePatient,
+  generateBandCode,
   movePatient,
   readmitPatient,
   updatePatient,
@@ -19,7 +20,7 @@ import { HospitalFailure } from '../client/failure.ts';
 import type { Stored } from '../client/fhir-client.ts';
 import { identifierIn } from '../identifiers.ts';
 import { type Demographics, readDemographics, readInstant } from './demographics.ts';
-import { carryAllergies, encounterIdOf, lockKnown, newBandCode } from './known-patients.ts';
+import { carryAllergies, encounterIdOf, lockKnown } from './known-patients.ts';
 import { isOpen, type Whereabouts } from './whereabouts.ts';
 
 /** What the hospital says of who and where one patient is. */
@@ -76,7 +77,7 @@ async function freeBand(
       'Two admitted patients have the same wristband code at the hospital.',
     );
   }
-  if (other) await updatePatient(ctx, other, { wristbandCode: newBandCode() });
+  if (other) await updatePatient(ctx, other, { wristbandCode: generateBandCode() });
 }
 
 function pastInstant({ now }: Context, { facility }: Sighting, dateTime: string | undefined): Instant {
@@ -98,7 +99,12 @@ async function putInBed(
   const stay = { ...bed, externalId: encounter.id ?? null, admittedAt };
 
   if (!patient) {
-    const identity = { ...who, externalId: person.id, wristbandCode: band ?? newBandCode(), motherId: null };
+    const identity = {
+      ...who,
+      externalId: person.id,
+      wristbandCode: band ?? generateBandCode(),
+      motherId: null,
+    };
     return admitPatient(
       ctx,
       facility.id,
@@ -113,7 +119,7 @@ async function putInBed(
     patient = await dischargePatient(ctx, patient, pastInstant(ctx, sighting, former.period?.end));
   }
   const isReadmission = patient.dischargedAt !== null;
-  const wristbandCode = band ?? (isReadmission && isNewVisit ? newBandCode() : patient.wristbandCode);
+  const wristbandCode = band ?? (isReadmission && isNewVisit ? generateBandCode() : patient.wristbandCode);
   patient = await updatePatient(ctx, patient, { ...who, wristbandCode });
   if (isReadmission) {
     await ctx.db.deleteFrom('patientMerges').where('mergedId', '=', patient.id).execute();
