@@ -22,6 +22,8 @@ test.each([
   ['Tylenol', 'Norco 5-325', 'stop'],
   ['Sulfa (Sulfonamide Antibiotics)', 'Bactrim DS', 'stop'],
   ['ASA', 'Ketorolac', 'stop'],
+  ['Theophylline', 'Aminophylline', 'stop'],
+  ['Benadryl', 'Dramamine', 'stop'],
   ['ACE inhibitors', 'Lisinopril-HCTZ', 'stop'],
   ['Codeine', 'Morphine', 'stop'],
   ['Opiates', 'Fentanyl', 'stop'],

@@ -3,7 +3,7 @@ import { isFullyRead, readNamePhrases } from './name-phrases.ts';
 import { namesOf, type Phrase, readPhrases, unreadRuns } from './phrases.ts';
 import type { Drug } from './product.ts';
 import { allergyWords } from './table/allergens.ts';
-import { RELATED_CLASSES } from './table/classes.ts';
+import { RELATED_CLASSES, SAME_MOIETY_GROUPS } from './table/classes.ts';
 import type { DrugTerm } from './terms.ts';
 import { keyOf } from './tokens.ts';
 import { vocabularyWith } from './vocabulary.ts';
@@ -111,14 +111,21 @@ function areRelated(a: readonly string[], b: readonly string[]): boolean {
   return RELATED_CLASSES.some((family) => touches(a, family) && touches(b, family));
 }
 
+/** "Magnesium" covers magnesium sulfate, and theophylline covers aminophylline. */
+function coversIngredient(allergen: string, ingredient: string): boolean {
+  return (
+    `${ingredient} `.startsWith(`${allergen} `) ||
+    SAME_MOIETY_GROUPS.some((group) => group.includes(allergen) && group.includes(ingredient))
+  );
+}
+
 function findingsFor({ substance, category }: Allergy, drugs: Contents[], terms: Terms): AllergyFinding[] {
   const { ingredients, classes, others, unread } = readAllergen(substance, terms);
   const plainNames = [...others, ...unread].map(keyOf).filter((name) => name.length > 2);
   const findings = drugs.flatMap((drug) => {
     const matches = drug.ingredients.flatMap((name) => {
       const own = vocabularyWith(terms).classesOf.get(name) ?? [];
-      // "Magnesium" covers magnesium sulfate.
-      const isSame = ingredients.some((one) => `${name} `.startsWith(`${one} `));
+      const isSame = ingredients.some((allergen) => coversIngredient(allergen, name));
       if (isSame) return finding('same-ingredient', substance, name);
       if (own.some((one) => classes.includes(one))) return finding('same-class', substance, name);
       return areRelated(own, classes) ? finding('related-class', substance, name) : [];

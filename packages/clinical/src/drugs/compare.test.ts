@@ -27,6 +27,10 @@ test.each([
   ['KCl 20 mEq/100 mL bag', 'Potassium chloride 2 mEq/mL vial', 'concentration'],
   ['Timolol 0.25% ophthalmic solution', 'Timolol 0.5% eye drops', 'concentration'],
   ['Metoprolol tartrate 25 mg tablet', 'Metoprolol succinate ER 25 mg tablet', 'salt'],
+  ['Bupropion SR 150 mg tablet', 'Bupropion XL 150 mg tablet', 'release'],
+  ['Diltiazem 12 hr ER 120 mg capsule', 'Cardizem CD 120 mg capsule', 'release'],
+  ['Wellbutrin XL 150 mg tablet', '24 HR bupropion 150 mg extended release tablet', 'same'],
+  ['Toprol XL 25 mg tablet', 'Metoprolol succinate SR 25 mg tablet', 'same'],
   ['Amphotericin B', 'AmBisome 50 mg vial', 'salt'],
   ['Liposomal doxorubicin', 'Doxorubicin 2 mg/mL vial', 'salt'],
   ['Haloperidol injection', 'Haloperidol decanoate 50 mg/mL vial', 'salt'],
@@ -65,6 +69,14 @@ test('the route decides the form where the name gives none', () => {
     'form',
   ]);
   expect(packs.map((pack) => verdict('Lasix', pack, ['oral']))).toEqual(['same', 'same', 'form', 'form']);
+});
+
+test.each([
+  ['Nystatin', 'Nystatin 100,000 units/mL oral suspension', 'oromucosal'],
+  ['Alteplase', 'Alteplase 2 mg vial', 'intracatheter'],
+  ['Lidocaine', 'Lidocaine 1% injection', 'infiltration'],
+])('an order for %s is filled by %s where its route is %s', (ordered, held, route) => {
+  expect(verdict(ordered, held, [route])).toBe('same');
 });
 
 test('a tablet passes for its own ingredient and for no other', () => {

@@ -70,7 +70,8 @@ function saltsAgree([ordered, held]: Pair): boolean {
 function releasesAgree(ordered: Drug, product: Drug): boolean {
   const usual = ALWAYS_COATED.get(ingredientKey(ordered));
   const releaseOf = ({ release }: Drug): string => (release === 'immediate' ? (usual ?? release) : release);
-  return releaseOf(ordered) === releaseOf(product);
+  const statedHours = new Set([ordered, product].flatMap(({ releaseHours }) => releaseHours ?? []));
+  return releaseOf(ordered) === releaseOf(product) && statedHours.size <= 1;
 }
 
 function compareStrengths(pairs: Pair[], ordered: Drug, product: Drug): Comparison {

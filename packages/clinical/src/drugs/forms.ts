@@ -1,6 +1,6 @@
 const SWALLOWED = ['oral', 'enteral-tube'];
-const BY_MOUTH = [...SWALLOWED, 'sublingual', 'buccal'];
-const INJECTED = ['intravenous', 'intramuscular', 'subcutaneous', 'intradermal', 'epidural', 'intrathecal'];
+const BY_MOUTH = [...SWALLOWED, 'sublingual', 'buccal', 'oromucosal'];
+const INJECTED = ['intravenous', 'intramuscular', 'subcutaneous', 'intradermal', 'epidural', 'intrathecal', 'intracatheter', 'intra-arterial', 'intra-articular', 'intraosseous', 'intraperitoneal', 'perineural', 'infiltration', 'dialysis'];
 const APPLIED = ['topical', 'transdermal', 'rectal', 'vaginal', 'nasal'];
 
 interface Form {
@@ -41,7 +41,7 @@ const forms: Form[] = [
   { name: 'inhaler', needs: [['inhaler']], routes: ['inhaled'] },
   { name: 'inhalation liquid', needs: [['nebule']], routes: ['inhaled'] },
   { name: 'inhalation liquid', needs: [['inhaled'], ['liquid', 'vial', 'ampule']], routes: ['inhaled'] },
-  { name: 'irrigation', needs: [['irrigation']], routes: [...APPLIED, ...SWALLOWED] },
+  { name: 'irrigation', needs: [['irrigation']], routes: ['irrigation', ...APPLIED, ...SWALLOWED] },
   { name: 'spray', needs: [['spray']], routes: [...APPLIED, ...BY_MOUTH] },
   { name: 'topical powder', needs: [['topical'], ['powder']], routes: APPLIED },
   { name: 'topical liquid', needs: [['topical'], LIQUID], routes: APPLIED },

@@ -1,6 +1,7 @@
 export * from './allergies.ts';
 export { compareDrugs, gapIn } from './compare.ts';
 export * from './entry.ts';
+export { formSuitsRoute } from './forms.ts';
 export * from './formulary.ts';
 export * from './high-alert.ts';
 export * from './product.ts';

@@ -30,6 +30,8 @@ export const drugSchema = z.object({
   isFullyResolved: z.boolean(),
   form: text(60).nullable(),
   release: z.enum(['immediate', 'extended', 'delayed']),
+  /** Of an extended release, where the name says: bupropion SR is 12, and XL is 24. */
+  releaseHours: z.int().positive().optional(),
   /** What one pack holds: 1 tablet, or 2 mL. */
   packSize: amountSchema.nullable(),
   rxNormCodes: z.array(text(20)).max(200),

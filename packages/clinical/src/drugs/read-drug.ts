@@ -6,6 +6,7 @@ import { readMeasures } from './measures.ts';
 import { isFullyRead, LONGEST_NAME, readNamePhrases } from './name-phrases.ts';
 import { namesOf, type Phrase, unreadRuns } from './phrases.ts';
 import type { Drug, Ingredient, Strength } from './product.ts';
+import { readReleaseHours } from './release-hours.ts';
 import { type Packaging, readPackSize, readStrengths, strengthRatio } from './strengths.ts';
 import { DOSED_BY_TOTAL, FLUIDS, GENERAL_NAMES } from './table/classes.ts';
 import type { DrugTerm } from './terms.ts';
@@ -115,12 +116,15 @@ export function readDrug(name: string, terms?: readonly DrugTerm[]): Drug {
     });
   const active = drugs.length > 0 ? drugs : fluids;
   const unowned = measures.filter((measure) => !ofFluids.has(measure));
+  const release = releaseOf(packaging);
+  const releaseHours = release === 'extended' ? readReleaseHours(name, active) : undefined;
   return {
     ...withStrengths(active, readStrengths(unowned, active.length, packaging)),
     ...(drugs.length > 0 && fluids.length > 0 && { diluents: fluids }),
     isFullyResolved: isFullyRead(phrases) && name.length <= LONGEST_NAME && named.length <= MOST_INGREDIENTS,
     form: packaging.form,
-    release: releaseOf(packaging),
+    release,
+    ...(releaseHours !== undefined && { releaseHours }),
     packSize: readPackSize(measures, packaging),
     rxNormCodes: [],
   };

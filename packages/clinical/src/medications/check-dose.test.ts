@@ -38,6 +38,13 @@ describe('right drug', () => {
     expect(tryDose(anOrder(), {}, { codes: [code] }).findings).toEqual([finding]);
   });
 
+  test("the order's own code fails where the formulary knows it as an unrelated drug", () => {
+    const ndcBarcode = '12345-6789-0';
+    const order = anOrder(ofDrug('amlodipine 5 mg tablet', '5 mg', { ndcBarcode }));
+    const glipizide = aProduct('glipizide 5 mg tablet', { barcodes: [ndcBarcode] });
+    expect(found(order, { products: [glipizide] })).toEqual(['other-drug']);
+  });
+
   test("another maker's pack of the same drug passes", () => {
     expect(scanning(anOrder(), aProduct('Metoprolol Tartrate 25 MG Oral Tablet'))).toEqual([]);
   });
@@ -170,10 +177,27 @@ describe('right dose and route', () => {
     ]);
   });
 
+  test('an equivalent pack is not checked where the order gives a volume and no strength', () => {
+    const order = anOrder(ofDrug('ceftriaxone', '50 mL', iv));
+    const bag = aProduct('ceftriaxone 2 g/50 mL bag');
+    expect(found(order, { products: [bag] }, { codes: bag.barcodes, dose: '50' })).toEqual(['strength-unchecked']);
+  });
+
   test('splitting an extended-release tablet needs a reason', () => {
     expect(found(anOrder(ofDrug('metoprolol succinate ER 25 mg tablet', '12.5 mg')))).toEqual([
       'split-release',
     ]);
+  });
+
+  test('on an order for by mouth or IV, an oral liquid cannot be given IV', () => {
+    const routes = ['oral', 'intravenous'];
+    const order = anOrder(ofDrug('ondansetron 4 mg/5 mL oral solution 5 mL cup', '4 mg', { routes }));
+    expect(routes.map((route) => found(order, {}, { route }))).toEqual([[], ['unsuitable-route']]);
+  });
+
+  test('an extended-release tablet by tube needs a reason', () => {
+    const order = anOrder(ofDrug('nifedipine ER 30 mg tablet', '30 mg', { routes: ['enteral-tube'] }));
+    expect(found(order)).toEqual(['crushed-release']);
   });
 
   test('of several routes one must be chosen, and no other passes', () => {

@@ -18,6 +18,7 @@ import {
   strayPack,
 } from './right-drug.ts';
 import { checkOrderInForce } from './right-reason.ts';
+import { checkRoute } from './right-route.ts';
 import {
   checkClaims,
   checkDosesLeft,
@@ -71,11 +72,6 @@ function courseOf(
   }
   const form = packs[0]?.drug.form ?? order.drug.form;
   return form === 'patch' || (form === null && order.routes.includes('transdermal')) ? 'patch' : 'single';
-}
-
-function checkRoute({ order, route }: DoseCheck): Finding[] {
-  if (route === undefined) return [{ code: 'no-route' }];
-  return order.routes.includes(route) ? [] : [{ code: 'wrong-route' }];
 }
 
 function checkTime(check: DoseCheck, taken: DoseTaken[], situation: Situation): Finding[] {
@@ -164,12 +160,13 @@ function workOut(
 }
 
 /** Every rule about one dose, but for the wristband and the age of the orders, which hold for a whole pass. */
-export function checkDose(order: MedOrder, attempt: Attempt, situation: Situation): DoseCheck {
+export function checkDose(order: MedOrder, attempt: Attempt, situation: Situation, pendingDoses: readonly DoseTaken[] = []): DoseCheck {
   const scanned = attempt.packs.map(({ code }) => lookUpCode(code, situation));
   const matches = scanned.map((each) => matchPack(each, order, situation));
   const packs = matches.filter((pack) => pack !== null);
-  const taken = dosesTaken(situation.chart);
-  const check = workOut(order, attempt, packs, taken, situation);
+  const chartedDoses = dosesTaken(situation.chart);
+  const taken = [...chartedDoses, ...pendingDoses];
+  const check = workOut(order, attempt, packs, chartedDoses, situation);
   const { phase, dose: amount, contents } = check;
 
   const findings: Finding[] = [
@@ -186,7 +183,7 @@ export function checkDose(order: MedOrder, attempt: Attempt, situation: Situatio
     ...(phase && amount && !isBag(check)
       ? checkDailyLimits(order, phase, { amount, contents }, taken, situation)
       : []),
-    ...checkRoute(check),
+    ...checkRoute(order, check.route, packs),
     ...checkDocumentation(check),
   ];
   return {

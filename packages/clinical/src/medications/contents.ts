@@ -5,8 +5,14 @@ import { amountIn } from './pack-arithmetic.ts';
 
 const SUBSTANCE_UNITS = ['mg', 'units', 'mEq', 'mmol'];
 
+/** True for mg or units/h, and false for mL, tablets or mL/h, which mean nothing without a strength. */
+export function isSubstanceUnit(unit: string): boolean {
+  const [numerator = unit] = unit.split('/');
+  return SUBSTANCE_UNITS.some((target) => convert({ value: '1', unit: numerator }, target) !== null);
+}
+
 function amountOf({ strength }: Ingredient, isAlone: boolean, dose: Amount): Amount | null {
-  if (SUBSTANCE_UNITS.some((unit) => convert(dose, unit) !== null)) return isAlone ? dose : null;
+  if (isSubstanceUnit(dose.unit)) return isAlone ? dose : null;
   const value = strength && amountIn(dose, strength, strength.amount.unit);
   return value && { value: value.round(6).toFixed(), unit: strength.amount.unit };
 }

@@ -27,6 +27,7 @@ const stops = {
   'daily-count': ['dose', 'The order allows fewer doses in 24 hours.'],
   acetaminophen: ['dose', 'The dose goes over the 24-hour ceiling for acetaminophen.'],
   'wrong-route': ['route', 'The route is not the ordered one.'],
+  'unsuitable-route': ['route', "The pack's form cannot be given by this route."],
   'none-due': ['time', 'The order has no such dose.'],
   'first-dose-open': ['time', 'A repeat was given before the first dose.'],
   'used-up': ['time', 'Every dose of the order had been given.'],
@@ -48,8 +49,10 @@ const cautions = {
   'related-allergy': ['drug', 'The patient is allergic to a related drug.'],
   'allergy-unchecked': ['drug', 'Allergies could not be checked.'],
   'split-release': ['dose', 'A modified-release tablet was split.'],
+  'strength-unchecked': ['dose', 'The order gives no strength to check the pack against.'],
   'limit-unchecked': ['dose', 'The 24-hour total could not be worked out.'],
   'child-acetaminophen': ['dose', "The dose goes over the usual acetaminophen limit for the child's weight."],
+  'crushed-release': ['route', 'A modified-release tablet was given by tube.'],
   early: ['time', 'The dose was given before its window.'],
   late: ['time', 'The dose was given after its window.'],
   'too-soon': ['time', 'The dose came too soon after another.'],
@@ -91,6 +94,8 @@ export interface Finding<Code extends FindingCode = FindingCode> {
   amount?: Amount;
   limit?: Amount;
   count?: number;
+  /** The dose that it is about is on the same pass. */
+  isPending?: true;
 }
 
 export type Overrides = Partial<Record<CautionCode, string>>;

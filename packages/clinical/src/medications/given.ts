@@ -27,6 +27,8 @@ export interface DoseTaken {
   contents: Content[];
   givenAt: Instant;
   givenBy: string | null;
+  /** Scanned on the open pass, and not yet confirmed. */
+  isPending?: true;
 }
 
 /** Oldest first: doses charted here, those still in this phone's queue, and those given elsewhere. */

@@ -1,5 +1,6 @@
 export * from './chart.ts';
 export * from './check-dose.ts';
+export * from './check-pass.ts';
 export * from './contents.ts';
 export * from './dose-body.ts';
 export * from './facts.ts';

@@ -44,6 +44,7 @@ const plainToThePhone: FindingCode[] = [
 const ofEntries: FindingCode[] = [
   'wrong-dose',
   'wrong-route',
+  'unsuitable-route',
   'daily-maximum',
   'daily-count',
   'acetaminophen',

@@ -1,7 +1,7 @@
 import { type Amount, type AmountRange, convert, type Decimal } from '../amounts/index.ts';
-import type { Drug } from '../drugs/index.ts';
+import { type Drug, hasKnownStrength } from '../drugs/index.ts';
 import { policy } from '../policy/index.ts';
-import { contentsOf, mergeContents } from './contents.ts';
+import { contentsOf, isSubstanceUnit, mergeContents } from './contents.ts';
 import type { Content } from './facts.ts';
 import type { Finding } from './findings.ts';
 import { isInRange } from './ordered-dose.ts';
@@ -41,6 +41,13 @@ function checkMeasure(measure: Amount | null, packs: MatchedPack[]): Finding[] {
   return isSplit && packs.some(({ drug }) => drug.release !== 'immediate') ? [{ code: 'split-release' }] : [];
 }
 
+/** "Ceftriaxone, 50 mL" fits a 1 g bag and a 2 g bag alike. Only the order's own code or label says which. */
+function checkStrength(packs: MatchedPack[], ordered: Drug, { unit }: AmountRange): Finding[] {
+  if (isSubstanceUnit(unit) || hasKnownStrength(ordered)) return [];
+  const equivalent = packs.find((pack) => !pack.isOrderedProduct && !pack.isMadeUp && hasKnownStrength(pack.drug));
+  return equivalent ? [{ code: 'strength-unchecked', what: equivalent.product?.name }] : [];
+}
+
 function doseFrom(tally: Tally): Decimal | null {
   if (tally.result === 'short') return tally.total;
   return tally.result === 'enough' ? tally.dose : null;
@@ -72,7 +79,7 @@ export function measureDose(
     packs.length === 0 || (entered === undefined && ofPacks.length > 0) ? [] : checkAmount(value, range);
   const dose = value === null ? null : { value, unit: range.unit };
   const measure = 'measure' in tally && ofAmount.length === 0 ? tally.measure : null;
-  const findings = [...ofAmount, ...ofPacks, ...checkMeasure(measure, packs)];
+  const findings = [...ofAmount, ...ofPacks, ...checkMeasure(measure, packs), ...checkStrength(packs, ordered, range)];
   const isPartial = tally.result === 'unknown' || (tally.result === 'enough' && tally.total !== value);
   return { dose, measure, isPartial, contents: contentsFrom(ordered, packs, dose, measure), findings };
 }
@@ -85,6 +92,7 @@ export function measureRate(
   entered: Attempt['dose'],
 ): MeasuredDose {
   const findings = packs.length === 0 ? [] : checkAmount(entered ?? null, range);
+  findings.push(...checkStrength(packs, ordered, range));
   const other = packs.find(({ isOtherConcentration }) => isOtherConcentration);
   // At a rate in mL, a bag of another concentration is another dose.
   if (other && range.unit.startsWith('mL')) findings.push({ code: 'other-drug', what: other.product?.name });

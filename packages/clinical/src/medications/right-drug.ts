@@ -38,10 +38,20 @@ export function isOwnCodeOf({ ndcBarcode }: MedOrder, code: string): boolean {
   return ndcBarcode !== null && codesMatch(code, ndcBarcode);
 }
 
+/** True where an order names one drug and carries the code of a product with none of its ingredients. */
+function areUnrelated(ordered: Drug, product: Drug): boolean {
+  const listNames = ({ ingredients, diluents = [] }: Drug): string[] =>
+    // The first word, so that "insulin" relates to "insulin lispro".
+    [...ingredients, ...diluents].map(({ name }) => name.replace(/ .*/, ''));
+  const [orderedNames, productNames] = [listNames(ordered), listNames(product)];
+  const areResolved = [ordered, product].every((drug) => drug.isFullyResolved && drug.ingredients.length > 0);
+  return areResolved && !orderedNames.some((name) => productNames.includes(name));
+}
+
 /** An order that names its product only by a code takes its strength from the formulary. */
 export function orderedDrug({ drug, ndcBarcode }: MedOrder, products: Product[]): Drug {
   const own = hasKnownStrength(drug) || ndcBarcode === null ? undefined : findProduct(ndcBarcode, products);
-  return own && hasKnownStrength(own) ? own : drug;
+  return own && hasKnownStrength(own) && !areUnrelated(drug, own) ? own : drug;
 }
 
 /** Null unless the code is the order's own, its pharmacy label, or an equivalent product's. */
@@ -49,6 +59,7 @@ export function matchPack(scanned: Scanned, order: MedOrder, { chart }: Situatio
   const { code, product } = scanned;
   const pack = { ...scanned, drug: order.drug, isOtherConcentration: false };
   if (isLabelOf(order, code)) return { ...pack, isMadeUp: true };
+  if (product && areUnrelated(order.drug, product)) return null;
   const comparison = product && compareDrugs(orderedDrug(order, chart.products), product, order.routes);
   const difference = comparison?.result === 'different' ? comparison.why : null;
   const isOtherConcentration = comparison?.result === 'other-concentration' || difference === 'concentration';

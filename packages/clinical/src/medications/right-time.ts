@@ -82,6 +82,10 @@ function findWithin(minutes: number, doses: DoseTaken[], now: Instant): DoseTake
   );
 }
 
+function describeDose({ givenAt, givenBy, drugName, isPending }: DoseTaken): Omit<Finding, 'code'> {
+  return { at: givenAt, who: givenBy, what: drugName, isPending };
+}
+
 export function checkTooSoon(
   order: MedOrder,
   { schedule }: Phase,
@@ -97,7 +101,7 @@ export function checkTooSoon(
     taken.filter(({ orderId }) => orderId === order.id),
     now,
   );
-  return last ? [{ code: 'too-soon', at: last.givenAt, who: last.givenBy }] : [];
+  return last ? [{ code: 'too-soon', ...describeDose(last) }] : [];
 }
 
 export function checkOtherOrders(
@@ -113,7 +117,7 @@ export function checkOtherOrders(
   const last =
     findWithin(policy.medications.sameIngredientMinutes, others, now) ??
     others.findLast(({ orderId }) => running.some((infusion) => infusion.order.id === orderId));
-  return last ? [{ code: 'same-ingredient', at: last.givenAt, who: last.givenBy, what: last.drugName }] : [];
+  return last ? [{ code: 'same-ingredient', ...describeDose(last) }] : [];
 }
 
 /** The order's last patch, or that of an order for the same drug which this one has replaced. */

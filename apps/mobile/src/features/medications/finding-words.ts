@@ -23,6 +23,7 @@ const titleOf = defineStrings<FindingCode>('medication-findings', {
   'daily-count': 'Too many doses in 24 hours',
   acetaminophen: 'Too much acetaminophen',
   'wrong-route': 'Wrong route',
+  'unsuitable-route': 'Wrong route for this pack',
   'none-due': 'No dose is due',
   'first-dose-open': 'The first dose comes first',
   'used-up': 'No doses left',
@@ -41,8 +42,10 @@ const titleOf = defineStrings<FindingCode>('medication-findings', {
   'related-allergy': 'Related allergy',
   'allergy-unchecked': 'Allergies: Not checked',
   'split-release': 'Splitting a modified-release tablet',
+  'strength-unchecked': 'Strength: Not checked',
   'limit-unchecked': '24-hour total: Not checked',
   'child-acetaminophen': "High for this child's weight",
+  'crushed-release': 'Modified-release tablet by tube',
   early: 'Early dose',
   late: 'Late dose',
   'too-soon': 'Too soon',
@@ -86,6 +89,7 @@ const advice = defineStrings<FindingCode>('medication-advice', {
   acetaminophen:
     'With every product counted, this would make {{amount}} in 24 hours. The ceiling is {{limit}}. {{again}}',
   'wrong-route': 'The order does not allow this route.',
+  'unsuitable-route': 'This form is not made for that route. Change the route, or get the other form.',
   'none-due': 'This order has no such dose within 24 hours of now. Check its schedule.',
   'first-dose-open': 'This is a repeat of a dose that has not been given.',
   'used-up': 'The last one that the order allows was given by {{who}} at {{at}}.',
@@ -105,9 +109,11 @@ const advice = defineStrings<FindingCode>('medication-advice', {
   'related-allergy': 'The patient is allergic to {{what}}, which is related to this drug.',
   'allergy-unchecked': "This drug could not be checked against the patient's allergies. {{what}}",
   'split-release': 'Most of these must be swallowed whole.',
+  'strength-unchecked': 'The order does not say which strength. Scanned: {{what}}.',
   'limit-unchecked': 'The limit is {{limit}}, but a strength or a weight is not known.',
   'child-acetaminophen':
     'This would make {{amount}} of acetaminophen in 24 hours. The usual limit is {{limit}}.',
+  'crushed-release': 'Crushing it can release the whole dose at once. Ask the pharmacy for another form.',
   early: 'It is due at {{at}}, {{ago}}.',
   late: 'It was due at {{at}}, {{ago}}.',
   'too-soon': 'The last dose was given at {{at}}, {{ago}}, by {{who}}.',
@@ -135,8 +141,10 @@ const reasons = defineStrings<CautionCode>('medication-reasons', {
   'related-allergy': 'Prescriber is aware|Has tolerated it before',
   'allergy-unchecked': 'I checked the allergies myself',
   'split-release': 'Tablet is scored|Pharmacy approved',
+  'strength-unchecked': 'I checked the strength myself',
   'limit-unchecked': 'I checked the total myself',
   'child-acetaminophen': 'Prescriber confirmed|Pharmacy confirmed',
+  'crushed-release': 'Pharmacy approved|Prescriber approved',
   early: 'Leaving unit|Patient asked|Prescriber asked',
   late: 'Off the unit|Not available|Asleep|Urgent care',
   'too-soon': 'Prescriber approved|Last dose vomited|Back on schedule',
@@ -149,7 +157,9 @@ export function reasonsFor(code: CautionCode): string[] {
   return reasons(code).split('|');
 }
 
-export function adviceOn({ code, at, day, who, what = '', amount, limit }: Finding, times: Times): string {
+export function adviceOn(finding: Finding, times: Times): string {
+  const { code, at, day, who, what = '', amount, limit, isPending } = finding;
+  if (isPending) return t('alsoOnPass', { drug: what });
   return advice(code, {
     what,
     who: who ?? t('someone'),

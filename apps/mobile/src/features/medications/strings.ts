@@ -78,6 +78,7 @@ export const t = defineStrings('medications', {
   scanStopped: 'Scan stopped: {{why}}',
   possibleAgain: 'It is possible again at {{when}}.',
   callPrescriber: 'Call the prescriber.',
+  alsoOnPass: '{{drug}} is also on this pass.',
   whichOrder: 'Which order is this for?',
   putBack: 'Put back',
 

@@ -24,6 +24,18 @@ const ANTICOAGULANTS = [
 /** An allergy to one class of a family is a caution for the others. */
 export const RELATED_CLASSES = [BETA_LACTAMS, [...OPIOID_FAMILIES, 'antidiarrheal opioids']];
 
+/** Each group shares one active molecule, as its salts, isomers, prodrugs or metabolites. */
+export const SAME_MOIETY_GROUPS = [
+  ['theophylline', 'aminophylline'],
+  ['diphenhydramine', 'dimenhydrinate'],
+  ['hydroxyzine', 'cetirizine', 'levocetirizine'],
+  ['azathioprine', 'mercaptopurine'],
+  ['risperidone', 'paliperidone'],
+  ['fluorouracil', 'capecitabine'],
+  ['aprepitant', 'fosaprepitant'],
+  ['modafinil', 'armodafinil'],
+];
+
 export const HIGH_ALERT_CLASSES = new Set(['insulins', ...ANTICOAGULANTS, ...OPIOID_FAMILIES]);
 
 export const CONCENTRATED_ELECTROLYTES = new Set([

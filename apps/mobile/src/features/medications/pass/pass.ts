@@ -2,8 +2,8 @@ import type { Id } from '@bedside/clinical/fields';
 import type { Scan } from '@bedside/clinical/identification';
 import {
   type Attempt,
-  checkDose,
   checkFreshness,
+  checkPass,
   type DoseCheck,
   type Finding,
   type Situation,
@@ -82,9 +82,7 @@ export function checkBedside({ chart, now }: Situation, band: Scan | null, isVer
   return [...checkFreshness(chart, { now, isVerified }), ...(band ? [] : [{ code: 'no-band' } as const])];
 }
 
+/** `lines` and the result are in display order, which is the reverse of charting order. */
 export function checkLines(lines: Line[], situation: Situation): CheckedLine[] {
-  return lines.flatMap((attempt) => {
-    const order = situation.chart.orders.find(({ id }) => id === attempt.orderId);
-    return order ? [{ ...checkDose(order, attempt, situation), attempt }] : [];
-  });
+  return checkPass([...lines].reverse(), situation).reverse();
 }

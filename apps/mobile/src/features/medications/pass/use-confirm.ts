@@ -17,8 +17,8 @@ export function useConfirm(pass: Pass, situationNow: () => Situation): () => Pro
     const { chart, now } = situation;
     const { identified } = presence.state.getState();
     const band = identified?.patientId === chart.patient.id ? identified.band : null;
-    const lines = pass.lines.filter(isScanned).reverse();
-    const drafts = checkLines(lines, situation).flatMap((check): Draft[] => {
+    const lines = pass.lines.filter(isScanned);
+    const drafts = checkLines(lines, situation).reverse().flatMap((check): Draft[] => {
       const body = doseBody(check, ordersReadAt(chart));
       return body
         ? [{ kind: 'dose', id: check.attempt.id, patientId: chart.patient.id, band, occurredAt: now, body }]

@@ -101,7 +101,8 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
       overrides: {},
     };
     const line = { ...before, packs: [...before.packs, scan], witnessed: undefined };
-    const [check] = checkLines([line], situation);
+    const otherLines = pass.lines.filter(({ id }) => id !== line.id);
+    const check = checkLines([line, ...otherLines], situation).find(({ attempt }) => attempt === line);
     if (!check) return;
     const finding = stopForLastPack(check);
     if (finding) return refuse(finding, scan, [check.order], situation);
