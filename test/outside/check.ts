@@ -6,6 +6,8 @@ export interface Measure {
   of: number;
   /** Shares, from 0 to 1. A measure without a target is only reported. */
   target?: { atLeast: number } | { atMost: number };
+  /** A target that is missed on purpose. It still prints as missed, and fails only below `minimumCount`. */
+  knownMiss?: { minimumCount: number; reason: string };
   /** What fell short and why, commonest first. */
   notes?: string[];
 }

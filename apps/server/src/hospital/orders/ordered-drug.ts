@@ -9,7 +9,7 @@ export interface DrugSetting {
   findMedication: (to: Reference) => Medication | undefined;
 }
 
-export type OrderedDrug = ReadMedication & { doubt?: Extract<Doubt, 'no-drug' | 'medication-missing'> };
+export type OrderedDrug = ReadMedication & { doubt?: Extract<Doubt, 'no-drug' | 'unknown-drug-code' | 'medication-missing'> };
 
 /** Adds the strength and form that some hospitals give only in the dosage's text: "20 mEq ER Tablet". */
 function withPack(
@@ -53,7 +53,9 @@ function find(resource: MedicationRequest, request: Request | undefined, setting
   if (medication?.resourceType !== 'Medication')
     return { ...readMedication({}, sources), doubt: 'medication-missing' };
   const read = withPack(medication, request?.dosageInstruction?.[0]?.text, sources);
-  return /\p{L}/u.test(read.name.replace(PACKAGING, '')) ? read : { ...read, doubt: 'no-drug' };
+  if (/\p{L}/u.test(read.name.replace(PACKAGING, ''))) return read;
+  const hasCode = read.codes.length > 0 || read.drug.rxNormCodes.length > 0;
+  return { ...read, doubt: hasCode ? 'unknown-drug-code' : 'no-drug' };
 }
 
 /** What JSON writes for a NUL or half of a surrogate pair, neither of which PostgreSQL can store. */

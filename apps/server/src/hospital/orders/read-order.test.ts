@@ -268,6 +268,7 @@ describe('directions in words alone', () => {
     ],
     ['Inhale 2 puffs by mouth qid', '2 puffs inhaled: Daily at 09:00, 13:00, 17:00, 21:00'],
     ['Prednisone 1 mg/kg PO STAT', '1 mg/kg oral: Once'],
+    ['20 mg po daily for 3 days, then 10 mg daily for 3 days, then stop', '20 mg, 10 mg oral: Daily at 09:00'],
     ['5-20 mcg/kg/min IV', '5 to 20 mcg/kg/min intravenous: Continuous'],
   ])('%s', (text, expected) => expect(said([{ text }])).toBe(expected));
 
@@ -286,6 +287,7 @@ describe('directions in words alone', () => {
     '20 mg po daily and at bedtime',
     '20 mg po daily if SBP > 160',
     '20 mg po daily?',
+    '20 mg po daily then stop',
     '20 mg po daily. May increase to 40 mg.',
     '20 mg po daily. Stop after 3 days.',
     '20 mg po prn pain no sooner than 4 hours after the last',
@@ -297,6 +299,15 @@ describe('directions in words alone', () => {
       outcome: 'review',
       content: { phases: [], originalText: expect.stringContaining(text) },
     });
+  });
+
+  test.each([
+    '20 mg PO BID. Hold for SBP < 100 or HR < 60',
+    '20 mg by mouth twice daily, hold if HR less than 55 beats per minute',
+    '0.05-0.5 mcg/kg/min IV, titrate to MAP > 65',
+    '5-50 mcg/kg/min IV, titrate to goal RASS -2 to 0',
+  ])('"%s" is ready, with its condition in the instructions', (text) => {
+    expect(orderOf([{ text }])).toMatchObject({ review: null, instructions: text });
   });
 
   test('limits are read, and hold parameters reach the nurse', () => {
@@ -351,6 +362,7 @@ describe('the request itself', () => {
     [{ category: category('outpatient') }, 'outpatient'],
     [{ modifierExtension: [{ url: 'urn:example:negated' }] }, 'unknown-modifier'],
     [{ medicationCodeableConcept: undefined }, 'no-drug'],
+    [{ medicationCodeableConcept: { coding: [{ system: 'urn:oid:2.16.840.1.113883.6.88', code: '197361' }] } }, 'unknown-drug-code'],
     [{ medicationCodeableConcept: { text: '10 mL Vial' } }, 'no-drug'],
     [{ medicationReference: { reference: 'Medication/1', display: 'prednisone' } }, 'medication-missing'],
   ])('%j waits for review', (changes, cause) => expect(said([coded()], changes)).toBe(cause));

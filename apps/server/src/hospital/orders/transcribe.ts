@@ -120,7 +120,7 @@ export function writeInstructions(request: Request, sig: Sig, drugName: string):
     const saysMore =
       remarks.length > 0 ||
       steps.some(({ unread }) => unread.length > 0) ||
-      /\b(with|over|empty|in \d|chew|slowly|kg)/i.test(text);
+      /\b(with|over|empty|in \d|chew|slowly|kg|titrat)/i.test(text);
     const codes = [spellingOf(route), spellingOf(timing?.code), steps.length > 0 && text];
     return [
       ...codes.filter((code) => code && SAYS_HOW.test(code)),

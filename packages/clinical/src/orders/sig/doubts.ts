@@ -8,6 +8,7 @@ const doubts = {
   outpatient: 'The order was written for an outpatient visit.',
   'earlier-stay': 'The order was written during an earlier stay.',
   'no-drug': 'The order names no drug.',
+  'unknown-drug-code': 'The order gives only a code for its drug, and no formulary product has that code.',
   'medication-missing': 'The drug’s details could not be read from the hospital.',
   'unread-words': 'Part of the directions could not be read.',
   'as-directed': 'The order refers to directions that it does not give.',

@@ -12,6 +12,10 @@ const PER = '(?:an? |per |each |every |/ ?)';
 const AROUND = '(?:(?:with|before|after|at) |w/ ?)';
 const EACH = '(?:(?:in the|at|every|each) |q ?)';
 
+/** "MAP > 65" or "goal RASS -2 to 0" */
+const TITRATION_TARGET =
+  '(?:(?:keep|maintain|goal|target|an?) )*(?:map|sbp|rass|heart rate)(?: (?:goal|of|above|below|over|under))* ?[<>≤≥]?=? ?[-+]?\\d{1,3}(?: ?(?:-|to) ?[-+]?\\d{1,3})?(?: ?mmhg| bpm)?';
+
 const minutesIn = new Map([
   ['m', 1],
   ['h', 60],
@@ -94,6 +98,7 @@ export const frequencyPhrases: Phrase[] = [
   })),
   phrase(/once|1[ -]?time|onetime|1 ?x ?(?:only)?|(?:as a )?single dose/, { count: 1 }),
   phrase(/stat|now|immediately/, { hasFirstDoseAtStart: true }),
+  phrase(`titrated? (?:to|for) ${TITRATION_TARGET}`, { isContinuous: true }),
   phrase(/cont(?:inuous(?:ly)?)?(?: inf(?:usion)?)?|titrated?(?: to(?: [a-z]+)?)?/, { isContinuous: true }),
   phrase(/on[ -]?call(?: to [a-z]+)?/, { isOnCall: true, indication: 'on call' }),
   phrase(/(pre|intra|post)[ -]?(op|proc)(?:edure)?/, (when, what) => ({

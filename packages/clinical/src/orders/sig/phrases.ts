@@ -35,6 +35,9 @@ const FRACTIONS = new Map([
   ['3/4', '.75'],
 ]);
 
+/** "HR" before a comparison is a vital sign, unless a number or "per" makes it an hour. */
+const HEART_RATE = /(?<![\d/] ?|per |every )\bhr(?= ?[<>≤≥]| (?:is|less|greater|below|above|under|over)\b)/g;
+
 /** Lower case, numbers as digits, and abbreviations without their full stops. */
 export function normalise(text: string): string {
   return text
@@ -50,6 +53,8 @@ export function normalise(text: string): string {
     .replace(/\b(?:one[ -]|a )?half(?: of)?(?: an?)?\b/g, '1/2')
     .replace(NUMBER_WORD, (word) => String(NUMBER_WORDS.indexOf(word) + 1))
     .replace(/[^\S\n]+/g, ' ')
+    .replace(HEART_RATE, 'heart rate')
+    .replace(/\b(?:beats|breaths)(?: per | ?\/ ?)min(?:ute)?\b/g, 'bpm')
     .replace(/\b(\d{1,2}) \(\1\)/g, '$1')
     .replace(FRACTION, (_, whole: string | undefined, part: string) => `${whole ?? 0}${FRACTIONS.get(part)}`)
     .trim();

@@ -119,9 +119,17 @@ export function describesPack(text: string): boolean {
   return !statesFrequency(readSentence(words, '').sig);
 }
 
+/** "Then stop" adds nothing after a step that states its own duration or count. */
+function dropFinalStop(steps: Reading[]): Reading[] {
+  const last = steps.at(-1);
+  const isStop = last?.sig.length === 0 && /^(stop|discontinue)$/.test(last.unread.join(' '));
+  const isPreviousBounded = steps.at(-2)?.sig.some(({ forMinutes, count }) => forMinutes ?? count);
+  return isStop && isPreviousBounded ? steps.slice(0, -1) : steps;
+}
+
 /** Reads directions in words: "Take 1-2 tablets by mouth every 4 hours as needed for pain". */
 export function readDirections(text: string, drugName: string): Directions {
   const [first, ...remarks] = toSentences(text.replace(/[.;\n] ?(?=then\b)/gi, ' '));
   const steps = first?.split(/\b(?:then|followed by)\b/) ?? [];
-  return { steps: steps.map((step) => readSentence(step, drugName)), remarks };
+  return { steps: dropFinalStop(steps.map((step) => readSentence(step, drugName))), remarks };
 }
