@@ -3,6 +3,7 @@ import { expect, test } from '../support/browser-test.ts';
 import { showPicture } from '../support/camera.ts';
 import { decodeBarcodes, fitPrinter } from '../support/labels.ts';
 import { orderLab } from '../support/order-lab.ts';
+import { capturePrintedHtml } from '../support/printing.ts';
 
 const name = 'Núñez^~, <b>Zoë';
 
@@ -42,15 +43,7 @@ test('offline, the system dialog gets one page of label size for each tube', asy
   await phone.openTab('Specimens');
   await phone.tap('Print specimen labels');
 
-  // A headless browser has no dialog, so this catches the document that would be handed to it.
-  await phone.page.evaluate(() => {
-    const catchPrinting = ({ target: { contentWindow: frame } }) => {
-      if (frame) frame.print = () => (window.printed = frame.document.documentElement.outerHTML);
-    };
-    document.addEventListener('load', catchPrinting, { capture: true });
-  });
-  await phone.tap('Use another printer');
-  await paper.setContent(await (await phone.page.waitForFunction(() => window.printed)).jsonValue());
+  await paper.setContent(await capturePrintedHtml(phone, 'Use another printer'));
 
   await expect(paper.getByText(name)).toHaveCount(2);
   expect((await decodeBarcodes(await paper.screenshot())).sort()).toEqual(

@@ -7,7 +7,10 @@ import { loadOrders, readOutsideOrder, type Source } from './sources.ts';
 /** "As directed", "see notes", and the entries that a dispensing cabinet makes for its stock. */
 const SAYS_NOTHING = /as ?dir|^see |^(per )?protocol$|pyxis|stk|^\.?route$|^(misc|other|none|0)$/i;
 
-const HL7_MISS = { minimumCount: 14, reason: 'the other examples contradict themselves, or need a body surface area or a clinical decision' };
+const HL7_MISS = {
+  minimumCount: 14,
+  reason: 'the other examples contradict themselves, or need a body surface area or a clinical decision',
+};
 
 const spelled = (concept: Dosage['route']) => concept?.text || concept?.coding?.[0]?.code || '';
 
@@ -52,7 +55,12 @@ function measure({ source, requests, findMedication }: Source): Measure[] {
       notes: commonest(usable.flatMap(({ content }) => content.review?.message ?? [])),
     },
     ...(usable.length < stating.length
-      ? [{ ...ready(stating), name: 'the same, if a drip with no rate or a number with no unit counts as a dose' }]
+      ? [
+          {
+            ...ready(stating),
+            name: 'the same, if a drip with no rate or a number with no unit counts as a dose',
+          },
+        ]
       : []),
     {
       ...ready(apart),

@@ -28,3 +28,14 @@ export function useChart(patientId: Id | null, options: QueryOptions = FOLLOW): 
   );
   return { data, error, refresh };
 }
+
+/** Reads what `useChart` would give, as of the call and with no request. Undefined if it is not cached. */
+export function useReadCachedChart(): (patientId: Id) => Chart | undefined {
+  const { queue } = useRuntime();
+  const { cache } = useSWRConfig();
+  return (patientId) => {
+    const stored = cache.get(chartHint(patientId))?.data as Chart | undefined;
+    const queued = queue.state.getState().entries.filter(({ fact }) => fact.patientId === patientId);
+    return stored && { ...stored, records: withQueued(stored.records, queued) };
+  };
+}

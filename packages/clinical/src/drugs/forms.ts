@@ -1,6 +1,21 @@
 const SWALLOWED = ['oral', 'enteral-tube'];
 const BY_MOUTH = [...SWALLOWED, 'sublingual', 'buccal', 'oromucosal'];
-const INJECTED = ['intravenous', 'intramuscular', 'subcutaneous', 'intradermal', 'epidural', 'intrathecal', 'intracatheter', 'intra-arterial', 'intra-articular', 'intraosseous', 'intraperitoneal', 'perineural', 'infiltration', 'dialysis'];
+const INJECTED = [
+  'intravenous',
+  'intramuscular',
+  'subcutaneous',
+  'intradermal',
+  'epidural',
+  'intrathecal',
+  'intracatheter',
+  'intra-arterial',
+  'intra-articular',
+  'intraosseous',
+  'intraperitoneal',
+  'perineural',
+  'infiltration',
+  'dialysis',
+];
 const APPLIED = ['topical', 'transdermal', 'rectal', 'vaginal', 'nasal'];
 
 interface Form {

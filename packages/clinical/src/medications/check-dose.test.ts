@@ -180,7 +180,9 @@ describe('right dose and route', () => {
   test('an equivalent pack is not checked where the order gives a volume and no strength', () => {
     const order = anOrder(ofDrug('ceftriaxone', '50 mL', iv));
     const bag = aProduct('ceftriaxone 2 g/50 mL bag');
-    expect(found(order, { products: [bag] }, { codes: bag.barcodes, dose: '50' })).toEqual(['strength-unchecked']);
+    expect(found(order, { products: [bag] }, { codes: bag.barcodes, dose: '50' })).toEqual([
+      'strength-unchecked',
+    ]);
   });
 
   test('splitting an extended-release tablet needs a reason', () => {

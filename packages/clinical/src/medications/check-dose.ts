@@ -160,7 +160,12 @@ function workOut(
 }
 
 /** Every rule about one dose, but for the wristband and the age of the orders, which hold for a whole pass. */
-export function checkDose(order: MedOrder, attempt: Attempt, situation: Situation, pendingDoses: readonly DoseTaken[] = []): DoseCheck {
+export function checkDose(
+  order: MedOrder,
+  attempt: Attempt,
+  situation: Situation,
+  pendingDoses: readonly DoseTaken[] = [],
+): DoseCheck {
   const scanned = attempt.packs.map(({ code }) => lookUpCode(code, situation));
   const matches = scanned.map((each) => matchPack(each, order, situation));
   const packs = matches.filter((pack) => pack !== null);

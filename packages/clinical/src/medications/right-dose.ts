@@ -44,7 +44,9 @@ function checkMeasure(measure: Amount | null, packs: MatchedPack[]): Finding[] {
 /** "Ceftriaxone, 50 mL" fits a 1 g bag and a 2 g bag alike. Only the order's own code or label says which. */
 function checkStrength(packs: MatchedPack[], ordered: Drug, { unit }: AmountRange): Finding[] {
   if (isSubstanceUnit(unit) || hasKnownStrength(ordered)) return [];
-  const equivalent = packs.find((pack) => !pack.isOrderedProduct && !pack.isMadeUp && hasKnownStrength(pack.drug));
+  const equivalent = packs.find(
+    (pack) => !pack.isOrderedProduct && !pack.isMadeUp && hasKnownStrength(pack.drug),
+  );
   return equivalent ? [{ code: 'strength-unchecked', what: equivalent.product?.name }] : [];
 }
 
@@ -79,7 +81,12 @@ export function measureDose(
     packs.length === 0 || (entered === undefined && ofPacks.length > 0) ? [] : checkAmount(value, range);
   const dose = value === null ? null : { value, unit: range.unit };
   const measure = 'measure' in tally && ofAmount.length === 0 ? tally.measure : null;
-  const findings = [...ofAmount, ...ofPacks, ...checkMeasure(measure, packs), ...checkStrength(packs, ordered, range)];
+  const findings = [
+    ...ofAmount,
+    ...ofPacks,
+    ...checkMeasure(measure, packs),
+    ...checkStrength(packs, ordered, range),
+  ];
   const isPartial = tally.result === 'unknown' || (tally.result === 'enough' && tally.total !== value);
   return { dose, measure, isPartial, contents: contentsFrom(ordered, packs, dose, measure), findings };
 }

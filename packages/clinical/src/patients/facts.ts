@@ -7,6 +7,8 @@ export const patientFacts = {
   allergy: allergySchema,
   /** Charts are fetched ahead of need, so only the phone knows who looked at whom. */
   'chart-view': z.object({}),
+  /** The patient's medication record was handed to a printer. */
+  'chart-print': z.object({}),
   /** A band that matched. Its scan is the fact's `band`. */
   identification: z.object({}),
   /** A near miss: a scan that the app stopped. */

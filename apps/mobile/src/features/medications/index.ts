@@ -5,6 +5,7 @@ import { type DoseKey, isLabelOf, isOwnCodeOf } from '@bedside/clinical/medicati
 import type { Chart } from '@bedside/contract/patients';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import Printer from 'lucide-react-native/icons/printer';
 import { type AppFeature, NURSING_ROLES, type Recognised } from '../../shell/feature';
 import { DoseCorrectionScreen } from './forms/correction-form';
 import { EffectCheckScreen } from './forms/effect-form';
@@ -17,6 +18,9 @@ import { MedicationRecordScreen } from './medication-record-screen';
 import { MedsTab } from './meds-tab';
 import { OrderScreen } from './order-screen';
 import { MedPassScreen } from './pass/med-pass-screen';
+import { t as printoutText } from './printout/strings';
+import { UnitChartCache } from './printout/unit-chart-cache';
+import { UnitRecordScreen } from './printout/unit-record-screen';
 import { recordViews } from './record-views';
 import { t } from './strings';
 import { medicationTasks } from './tasks';
@@ -26,6 +30,7 @@ declare module '../../shell/routes' {
     /** `dose` is one picked from a list, and `scan` the pack that opened the pass. */
     MedPass: { patientId: Id; dose?: DoseKey; scan?: Scan };
     MedicationRecord: { patientId: Id };
+    UnitMedicationRecord: undefined;
     Order: AboutOrder;
     DoseWithheld: AboutOrder & DoseKey;
     InfusionChange: AboutOrder;
@@ -54,6 +59,7 @@ export const medications: AppFeature = {
   screens: {
     MedPass: MedPassScreen,
     MedicationRecord: MedicationRecordScreen,
+    UnitMedicationRecord: UnitRecordScreen,
     Order: OrderScreen,
     DoseWithheld: DoseWithheldScreen,
     InfusionChange: InfusionChangeScreen,
@@ -77,6 +83,15 @@ export const medications: AppFeature = {
       destination: { name: 'UnscannedDose', params: { patientId } },
     },
   ],
+  menu: [
+    {
+      label: printoutText('title'),
+      icon: Printer,
+      roles: ['charge'],
+      destination: { name: 'UnitMedicationRecord' },
+    },
+  ],
+  Listener: UnitChartCache,
   tasks: medicationTasks,
   records: recordViews,
   recogniseScan,

@@ -146,7 +146,9 @@ describe('with the hospital lost two hours ago', () => {
 test('a second order for the same ingredient on one pass needs a reason', async () => {
   const succinate = ordered(ofDrug('metoprolol succinate ER 50 mg tablet', '50 mg'));
   await atBedside({ orders: [metoprolol, succinate] }, [packOf(metoprolol), packOf(succinate)]);
-  expect(screen.getByLabelText(succinate.drugName)).toHaveTextContent(/metoprolol tartrate.*is also on this pass/);
+  expect(screen.getByLabelText(succinate.drugName)).toHaveTextContent(
+    /metoprolol tartrate.*is also on this pass/,
+  );
   expect(button(/^Confirm/)).toBeDisabled();
 });
 

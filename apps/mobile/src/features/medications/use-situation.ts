@@ -1,9 +1,7 @@
 import type { Situation } from '@bedside/clinical/medications';
-import { chartHint } from '@bedside/contract/feed';
 import type { Chart } from '@bedside/contract/patients';
-import { useSWRConfig } from 'swr';
 import { useNow, useRuntime } from '../../shell/runtime-context';
-import { withQueued } from '../../sync/queue-entry';
+import { useReadCachedChart } from '../../sync/use-chart';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { useFormulary } from '../formulary/use-formulary';
 
@@ -15,19 +13,15 @@ interface Situations {
 }
 
 export function useSituation(chart: Chart): Situations {
-  const { clock, queue } = useRuntime();
-  const { cache } = useSWRConfig();
+  const { clock } = useRuntime();
+  const readCachedChart = useReadCachedChart();
   const { me, facility } = useWorkingSet();
   const situation = { chart, formulary: useFormulary(), userId: me.id, now: useNow(), zone: facility.zone };
 
-  const situationNow = (): Situation => {
-    const latest = (cache.get(chartHint(chart.patient.id))?.data as Chart | undefined) ?? chart;
-    const queued = queue.state.getState().entries.filter(({ fact }) => fact.patientId === chart.patient.id);
-    return {
-      ...situation,
-      chart: { ...latest, records: withQueued(latest.records, queued) },
-      now: clock.now(),
-    };
-  };
+  const situationNow = (): Situation => ({
+    ...situation,
+    chart: readCachedChart(chart.patient.id) ?? chart,
+    now: clock.now(),
+  });
   return { situation, situationNow };
 }

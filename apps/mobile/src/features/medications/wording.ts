@@ -1,8 +1,8 @@
 import type { Amount } from '@bedside/clinical/amounts';
 import { tallMan } from '@bedside/clinical/drugs';
-import { type MedOrder, type Phase, phaseAt } from '@bedside/clinical/orders';
+import { type Dosing, type MedOrder, type Phase, phaseAt } from '@bedside/clinical/orders';
 import type { Instant } from '@bedside/clinical/time';
-import { writeDosing, writeRange, writeRoutes } from '../orders/wording';
+import { writeDosing, writeRange, writeRoutes, writeSchedule } from '../orders/wording';
 import { t } from './strings';
 
 const fractions = new Map([
@@ -35,6 +35,33 @@ export function leadingPhase(order: MedOrder, now: Instant): Phase | undefined {
 /** "25 mg · By mouth" */
 export function writeOrdered(order: MedOrder, phase: Phase | null | undefined): string {
   return joinDetails(phase && writeDosing(phase.dosing), writeRoutes(order.routes));
+}
+
+function writeScale(dosing: Dosing): string[] {
+  if (dosing.kind !== 'sliding-scale') return [];
+  const { steps, unit, toGlucose } = dosing;
+  return [
+    ...steps.map(({ fromGlucose, dose }) =>
+      t('scaleStep', { glucose: fromGlucose, dose: writeAmount({ value: dose, unit }) }),
+    ),
+    ...(toGlucose === null ? [] : [t('scaleTop', { glucose: toGlucose })]),
+  ];
+}
+
+export function describePhase(
+  order: MedOrder,
+  phase: Phase,
+  formatInstant: (instant: Instant) => string,
+): { directions: string; scale: string[]; period: string } {
+  return {
+    directions: joinDetails(writeOrdered(order, phase), writeSchedule(phase.schedule)),
+    scale: writeScale(phase.dosing),
+    period: joinDetails(
+      t('from', { when: formatInstant(phase.startsAt) }),
+      phase.endsAt && t('until', { when: formatInstant(phase.endsAt) }),
+      phase.count !== null && t('doses', { count: phase.count }),
+    ),
+  };
 }
 
 export function nameOf({ drugName }: { drugName: string }): string {

@@ -1,5 +1,6 @@
-import { ageOn, type Patient, patientsWithSimilarNames } from '@bedside/clinical/patients';
+import { ageOn, allergyList, type Patient, patientsWithSimilarNames } from '@bedside/clinical/patients';
 import type { Day } from '@bedside/clinical/time';
+import type { Chart } from '@bedside/contract/patients';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { formatDay } from '../../ui/format';
 import { t } from './strings';
@@ -16,6 +17,11 @@ export function formatIdentifiers({ birthDate, mrn }: Patient, today: Day): stri
     ? t('born', { date: formatDay(birthDate), age: formatAge(birthDate, today) })
     : t('birthUnknown');
   return `${born} · ${t('mrn', { mrn })}`;
+}
+
+export function formatAllergies({ patient, records }: Chart): string {
+  const { status, allergies } = allergyList(patient, records);
+  return t(`allergies.${status}`, { substances: allergies.map(({ substance }) => substance).join(', ') });
 }
 
 const similarByCensus = new WeakMap<Patient[], Set<string>>();

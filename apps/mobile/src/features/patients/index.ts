@@ -41,6 +41,7 @@ export const patients: AppFeature = {
       correct: 'in-error-only',
     },
     'chart-view': { describe: () => ({ title: t('chartViewRecord') }), isAuditOnly: true },
+    'chart-print': { describe: () => ({ title: t('chartPrintRecord') }), isAuditOnly: true },
     identification: { describe: () => ({ title: t('bandScanned') }), isAuditOnly: true },
     mismatch: { describe: () => ({ title: t('mismatchRecord') }), isAuditOnly: true },
   },

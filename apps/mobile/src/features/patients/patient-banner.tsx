@@ -12,7 +12,7 @@ import { BackButton } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { radius, space, useTheme } from '../../ui/theme';
 import { useBand } from './identification';
-import { formatIdentifiers, useHasSimilarName } from './identity';
+import { formatAllergies, formatIdentifiers, useHasSimilarName } from './identity';
 import { t } from './strings';
 
 export function SimilarNamePill({ patient }: { patient: Patient }): ReactNode {
@@ -20,10 +20,8 @@ export function SimilarNamePill({ patient }: { patient: Patient }): ReactNode {
 }
 
 function AllergyPill({ chart }: { chart: Chart }): ReactNode {
-  const { status, allergies } = allergyList(chart.patient, chart.records);
-  const label = t(`allergies.${status}`, {
-    substances: allergies.map(({ substance }) => substance).join(', '),
-  });
+  const { status } = allergyList(chart.patient, chart.records);
+  const label = formatAllergies(chart);
   return status === 'none-known' ? (
     <Pill label={label} />
   ) : (

@@ -72,5 +72,6 @@ export const t = defineStrings('patients', {
   oldBand: 'This band was replaced',
   oldBandAdvice: "Remove it, and scan the patient's current wristband.",
   chartViewRecord: 'Chart opened',
+  chartPrintRecord: 'Medication record printed',
   mismatchRecord: 'Scan stopped',
 });

@@ -15,6 +15,7 @@ export const patients: ServerFeature = {
   facts: {
     allergy: { needs: 'patient', inChart: () => 'always', judgeCorrection: () => ({}) },
     'chart-view': { needs: 'patient', inChart: () => 'never' },
+    'chart-print': { needs: 'patient', inChart: () => 'never' },
     identification: { needs: 'band', inChart: () => 'never' },
     mismatch: {
       needs: 'nothing',

@@ -9,7 +9,9 @@ export interface DrugSetting {
   findMedication: (to: Reference) => Medication | undefined;
 }
 
-export type OrderedDrug = ReadMedication & { doubt?: Extract<Doubt, 'no-drug' | 'unknown-drug-code' | 'medication-missing'> };
+export type OrderedDrug = ReadMedication & {
+  doubt?: Extract<Doubt, 'no-drug' | 'unknown-drug-code' | 'medication-missing'>;
+};
 
 /** Adds the strength and form that some hospitals give only in the dosage's text: "20 mEq ER Tablet". */
 function withPack(

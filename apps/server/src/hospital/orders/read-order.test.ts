@@ -268,7 +268,10 @@ describe('directions in words alone', () => {
     ],
     ['Inhale 2 puffs by mouth qid', '2 puffs inhaled: Daily at 09:00, 13:00, 17:00, 21:00'],
     ['Prednisone 1 mg/kg PO STAT', '1 mg/kg oral: Once'],
-    ['20 mg po daily for 3 days, then 10 mg daily for 3 days, then stop', '20 mg, 10 mg oral: Daily at 09:00'],
+    [
+      '20 mg po daily for 3 days, then 10 mg daily for 3 days, then stop',
+      '20 mg, 10 mg oral: Daily at 09:00',
+    ],
     ['5-20 mcg/kg/min IV', '5 to 20 mcg/kg/min intravenous: Continuous'],
   ])('%s', (text, expected) => expect(said([{ text }])).toBe(expected));
 
@@ -362,7 +365,12 @@ describe('the request itself', () => {
     [{ category: category('outpatient') }, 'outpatient'],
     [{ modifierExtension: [{ url: 'urn:example:negated' }] }, 'unknown-modifier'],
     [{ medicationCodeableConcept: undefined }, 'no-drug'],
-    [{ medicationCodeableConcept: { coding: [{ system: 'urn:oid:2.16.840.1.113883.6.88', code: '197361' }] } }, 'unknown-drug-code'],
+    [
+      {
+        medicationCodeableConcept: { coding: [{ system: 'urn:oid:2.16.840.1.113883.6.88', code: '197361' }] },
+      },
+      'unknown-drug-code',
+    ],
     [{ medicationCodeableConcept: { text: '10 mL Vial' } }, 'no-drug'],
     [{ medicationReference: { reference: 'Medication/1', display: 'prednisone' } }, 'medication-missing'],
   ])('%j waits for review', (changes, cause) => expect(said([coded()], changes)).toBe(cause));

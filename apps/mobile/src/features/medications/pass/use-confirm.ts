@@ -18,12 +18,14 @@ export function useConfirm(pass: Pass, situationNow: () => Situation): () => Pro
     const { identified } = presence.state.getState();
     const band = identified?.patientId === chart.patient.id ? identified.band : null;
     const lines = pass.lines.filter(isScanned);
-    const drafts = checkLines(lines, situation).reverse().flatMap((check): Draft[] => {
-      const body = doseBody(check, ordersReadAt(chart));
-      return body
-        ? [{ kind: 'dose', id: check.attempt.id, patientId: chart.patient.id, band, occurredAt: now, body }]
-        : [];
-    });
+    const drafts = checkLines(lines, situation)
+      .reverse()
+      .flatMap((check): Draft[] => {
+        const body = doseBody(check, ordersReadAt(chart));
+        return body
+          ? [{ kind: 'dose', id: check.attempt.id, patientId: chart.patient.id, band, occurredAt: now, body }]
+          : [];
+      });
     if (drafts.length < lines.length || checkBedside(situation, band, clock.isVerified).length > 0) {
       signal('stop');
       return false;
