@@ -61,6 +61,7 @@ export function aPatient(overrides: Partial<Patient> = {}): Patient {
     unitId: sampleUnit.id,
     room: `${401 + number}`,
     admittedAt: NOW,
+    registeredAt: overrides.admittedAt ?? NOW,
     dischargedAt: null,
     externalId: null,
     hospitalReadAt: null,

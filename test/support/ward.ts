@@ -104,7 +104,7 @@ export async function startWard(overrides: Partial<ServerDeps> = {}) {
       await publishShift(ctx, shift, plan, chargeUserId);
     });
 
-  /** Admits a patient now, by hand, and assigns them for this shift unless `nurse` is null. */
+  /** Admits a patient by hand at `admittedAt`, and assigns them for this shift unless `nurse` is null. */
   const admit = async (wanted: Partial<Patient> & { unit?: UnitKey; nurse?: Who | null } = {}) => {
     const {
       unit = 'medical',
@@ -125,7 +125,7 @@ export async function startWard(overrides: Partial<ServerDeps> = {}) {
       motherId,
     };
     const stay = { unitId: facility.unitIds[unit], room, admittedAt, externalId: null };
-    const patient = await run((ctx) => admitPatient(ctx, facility.id, details, stay));
+    const patient = await run((ctx) => admitPatient({ ...ctx, now: admittedAt }, facility.id, details, stay));
     if (nurse) await assign(patient, nurse);
     return patient;
   };

@@ -16,6 +16,11 @@ test('a round is due an hour after admission, and then an hour after the latest 
   expect(next(round(50), round(20, { documentedAt: after(55) }))).toEqual(dueAfter(110));
 });
 
+test('the first round of a stay imported days after its admission counts from its registration', () => {
+  const patient = aPatient({ admittedAt: after(-3 * 24 * 60), registeredAt: NOW });
+  expect(nextRound({ patient, records: [] })).toEqual(dueAfter(60));
+});
+
 test('a round entered in error was never made', () => {
   const mistaken = round(50);
   const correction = { of: mistaken.id, reason: 'Wrong patient', enteredInError: true };

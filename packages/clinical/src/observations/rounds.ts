@@ -48,7 +48,7 @@ export type NextRound =
   | { state: 'discharged' };
 
 /**
- * A round is due an hour after the last one, the admission or the return to the unit.
+ * A round is due an hour after the last one, the return to the unit or `patient.registeredAt`.
  * `records` holds at least the patient's `rounding` and `whereabouts`.
  */
 export function nextRound({ patient, records }: PatientRecords): NextRound {
@@ -62,7 +62,7 @@ export function nextRound({ patient, records }: PatientRecords): NextRound {
   ) {
     return { state: 'off-unit', since: last.occurredAt, place: last.body.place };
   }
-  const seenAt = latest(patient.admittedAt, last?.occurredAt ?? patient.admittedAt);
+  const seenAt = latest(patient.registeredAt, last?.occurredAt ?? patient.registeredAt);
   const dueAt = addMinutes(seenAt, policy.rounding.everyMinutes);
   return { state: 'due', dueAt, alertAt: addMinutes(dueAt, policy.rounding.overdueMinutes) };
 }

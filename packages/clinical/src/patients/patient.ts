@@ -32,6 +32,8 @@ export const patientSchema = z.object({
   unitId: idSchema,
   room: z.string(),
   admittedAt: instantSchema,
+  /** When this server stored the stay. For an imported stay it can be days after `admittedAt`. */
+  registeredAt: instantSchema,
   dischargedAt: instantSchema.nullable(),
 
   /** The hospital's id. Null for a patient who was admitted by hand. */

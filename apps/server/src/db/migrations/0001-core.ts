@@ -102,6 +102,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       unit_id uuid not null references units,
       room text not null,
       admitted_at timestamptz not null,
+      registered_at timestamptz not null,
       discharged_at timestamptz
     );
     create unique index on stays (patient_id) where discharged_at is null;

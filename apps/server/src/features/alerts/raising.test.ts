@@ -1,6 +1,8 @@
+import { addHours } from '@bedside/clinical/time';
 import { ALERTS, getResolvedAlerts } from '@bedside/contract/alerts';
 import { describe, expect } from 'vitest';
-import { aRecord } from '../../../../../test/support/samples.ts';
+import { linkHospital } from '../../../../../test/support/hospital.ts';
+import { aRecord, NOW } from '../../../../../test/support/samples.ts';
 import { listenToFeed, test } from '../../../../../test/support/server-test.ts';
 import { staffWard } from '../../../../../test/support/staffed-ward.ts';
 import { loadFacility } from '../facility/queries.ts';
@@ -185,6 +187,17 @@ describe('rounding', () => {
     expect(await alerts()).toEqual([]);
     await wait(1);
     expect(await alerts()).toHaveLength(1);
+  });
+
+  test('counts from the import of a patient whom the hospital admitted days ago', async ({ ward }) => {
+    const { patient, alerts, wait } = await staffWard(ward);
+    await ward.run((ctx) => dischargePatient(ctx, patient));
+    const hospital = await linkHospital(ward);
+    await hospital.admit({ admittedAt: addHours(NOW, -72) });
+    await wait(74);
+    expect(await alerts()).toEqual([]);
+    await wait(1);
+    expect(await alerts()).toMatchObject([{ type: 'rounding' }]);
   });
 
   test('pauses while the patient is off the unit', async ({ ward }) => {

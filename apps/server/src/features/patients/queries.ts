@@ -32,7 +32,7 @@ export function selectPatients({
       'hospitalReadAt',
       'downtimeSince',
     ])
-    .select(['patients.stayId', 'stays.unitId', 'room', 'admittedAt', 'dischargedAt'])
+    .select(['patients.stayId', 'stays.unitId', 'room', 'admittedAt', 'registeredAt', 'dischargedAt'])
     .select(
       sql<Day | null>`(select max(birth_date) from patients baby where baby.mother_id = patients.id)`.as(
         'gaveBirthOn',

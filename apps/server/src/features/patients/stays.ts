@@ -75,7 +75,7 @@ export async function admitPatient(
     .execute();
   await ctx.db
     .insertInto('stays')
-    .values({ ...stay, id: stayId, patientId: id })
+    .values({ ...stay, id: stayId, patientId: id, registeredAt: ctx.now })
     .execute();
   return announce(ctx, 'admitted', id, stay.unitId);
 }
@@ -85,7 +85,7 @@ export async function readmitPatient(ctx: Context, patient: Patient, stay: NewSt
   const stayId = randomUUID();
   await ctx.db
     .insertInto('stays')
-    .values({ ...stay, id: stayId, patientId: patient.id })
+    .values({ ...stay, id: stayId, patientId: patient.id, registeredAt: ctx.now })
     .execute();
   await ctx.db
     .updateTable('patients')

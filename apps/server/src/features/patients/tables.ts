@@ -30,6 +30,7 @@ declare module '../../db/tables.ts' {
       unitId: Id;
       room: string;
       admittedAt: Instant;
+      registeredAt: Instant;
       dischargedAt: Instant | null;
     };
     /** Each time that a patient left a unit, by transfer or by discharge. */
