@@ -28,11 +28,13 @@ jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notifi
 jest.mock('expo-notifications', () => ({
   AndroidAudioUsage: {},
   AndroidImportance: {},
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
+  PermissionStatus: { GRANTED: 'granted' },
   setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'undetermined' })),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'undetermined', canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
   getExpoPushTokenAsync: jest.fn(async () => ({ type: 'expo', data: 'ExponentPushToken[test]' })),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 jest.mock('expo-camera', () => ({

@@ -3,8 +3,11 @@ import {
   addNotificationResponseReceivedListener,
   AndroidAudioUsage,
   AndroidImportance,
+  clearLastNotificationResponse,
   getExpoPushTokenAsync,
+  getLastNotificationResponse,
   getPermissionsAsync,
+  type NotificationResponse,
   PermissionStatus,
   requestPermissionsAsync,
   setNotificationChannelAsync,
@@ -33,16 +36,21 @@ export async function getPushToken(): Promise<string | null> {
   // Android asks for permission only once there is a channel.
   if (Platform.OS === 'android') await createChannels();
   const current = await getPermissionsAsync();
-  const { granted } =
-    current.status === PermissionStatus.UNDETERMINED ? await requestPermissionsAsync() : current;
-  if (!granted) return null;
+  // Android 13 and later report `denied`, not `undetermined`, before the first request.
+  const { status } = !current.granted && current.canAskAgain ? await requestPermissionsAsync() : current;
+  if (status !== PermissionStatus.GRANTED) return null;
   token ??= (await getExpoPushTokenAsync()).data;
   return token;
 }
 
 export function onPushOpened(listener: (kind: PushKind) => void): () => void {
-  const subscription = addNotificationResponseReceivedListener(({ notification }) =>
-    listener(notification.request.content.data?.kind as PushKind),
-  );
+  const handleResponse = ({ notification }: NotificationResponse): void => {
+    clearLastNotificationResponse();
+    listener(notification.request.content.data?.kind as PushKind);
+  };
+  // The response that launched the app was emitted before this subscription existed.
+  const launchResponse = getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  const subscription = addNotificationResponseReceivedListener(handleResponse);
   return () => subscription.remove();
 }

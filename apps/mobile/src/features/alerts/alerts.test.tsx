@@ -2,7 +2,7 @@ import { actOnAlert, getAlerts } from '@bedside/contract/alerts';
 import { getPushStatus, registerDevice } from '@bedside/contract/push';
 import { submitFact } from '@bedside/contract/records';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getExpoPushTokenAsync, getPermissionsAsync } from 'expo-notifications';
+import { getExpoPushTokenAsync, getLastNotificationResponse, getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 import { Vibration } from 'react-native';
 import { aChart, colleague, me, openApp, problem, reply, unreachable } from '../../../../../test/screens/app';
 import { anAlert } from '../../../../../test/support/alerts.ts';
@@ -97,8 +97,24 @@ describe('pushes', () => {
     await waitFor(() => expect(register).toHaveBeenCalledWith({ token: 'ExponentPushToken[test]' }));
   });
 
+  test('it requests a permission that Android reports as denied before the first request', async () => {
+    jest.mocked(getPermissionsAsync).mockResolvedValueOnce({ granted: false, status: 'denied', canAskAgain: true });
+    reply(getPushStatus, () => ({ isOn: true }));
+    reply(registerDevice, () => ({}));
+    await openApp();
+    await waitFor(() => expect(requestPermissionsAsync).toHaveBeenCalled());
+  });
+
+  test('a push that launched the app opens the Alerts screen', async () => {
+    const content = { data: { kind: 'critical-alert' } };
+    jest.mocked(getLastNotificationResponse).mockReturnValueOnce({ notification: { request: { content } } });
+    reply(getAlerts, () => ({ alerts: [] }));
+    await openApp();
+    expect(await screen.findByText('No active alerts')).toBeOnTheScreen();
+  });
+
   test('it says so when notifications are forbidden', async () => {
-    jest.mocked(getPermissionsAsync).mockResolvedValueOnce({ granted: false, status: 'denied' });
+    jest.mocked(getPermissionsAsync).mockResolvedValueOnce({ granted: false, status: 'denied', canAskAgain: false });
     reply(getPushStatus, () => ({ isOn: true }));
     reply(getAlerts, () => ({ alerts: [] }));
     await openApp();
