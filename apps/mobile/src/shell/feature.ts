@@ -50,6 +50,8 @@ export interface RecordView<Kind extends FactKind> {
   describe: (record: ChartRecord<Kind>) => { title: string; detail?: string };
   /** The form that makes a new version. `in-error-only` where it can only be withdrawn. */
   correct?: ((record: ChartRecord<Kind>, chart: Chart) => Destination) | 'in-error-only';
+  /** A correction can extend an expiry, so it is offered only while the clock is verified. */
+  needsVerifiedClock?: true;
   /** Made by the app for the audit trail, so a nurse is not asked to look after it. */
   isAuditOnly?: true;
 }

@@ -3,7 +3,7 @@ import type { Chart } from '@bedside/contract/patients';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { type ReactNode, useState } from 'react';
 import { useOpen } from '../../shell/routes';
-import { useNow } from '../../shell/runtime-context';
+import { useNow, useRuntime } from '../../shell/runtime-context';
 import type { Draft } from '../../sync/use-queue';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
@@ -22,15 +22,18 @@ export function RecordActions({ chart, newest, earlier }: Versions & { chart: Ch
   const [sheet, setSheet] = useState<'withdraw' | 'addendum' | null>(null);
   const close = (): void => setSheet(null);
   const { id, kind, body, patientId, occurredAt } = newest;
-  const { correct } = useRecordViews()(kind);
+  const { clock } = useRuntime();
+  const { correct, needsVerifiedClock } = useRecordViews()(kind);
   const [refusal] = judgeCorrection(newest, earlier, { userId: me.id, at: now }).refusals ?? [];
+  const clockMessage = needsVerifiedClock && !clock.isVerified ? t('clockUnverified') : undefined;
+  const refusalMessage = refusal?.message ?? clockMessage;
   const mayAddend = me.role === 'charge' && kind !== 'addendum';
   if (!correct && !mayAddend) return null;
   return (
     <Footer>
-      {correct && refusal && (
+      {correct && refusalMessage !== undefined && (
         <Text variant="caption" color="muted" center>
-          {refusal.message}
+          {refusalMessage}
         </Text>
       )}
       {mayAddend && (
@@ -41,7 +44,7 @@ export function RecordActions({ chart, newest, earlier }: Versions & { chart: Ch
           onPress={() => setSheet('addendum')}
         />
       )}
-      {correct && !refusal && (
+      {correct && refusalMessage === undefined && (
         <Row>
           <Button grow kind="secondary" label={t('inError')} onPress={() => setSheet('withdraw')} />
           {correct !== 'in-error-only' && (

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aChart, me, openApp } from '../../../../../test/screens/app';
-import { feedingFrom, labelOf, someMilk } from '../../../../../test/support/infants.ts';
+import { eventOf, feedingFrom, labelOf, someMilk } from '../../../../../test/support/infants.ts';
 import { aPatient, aRecord } from '../../../../../test/support/samples.ts';
 import { ServerClock } from '../../sync/server-clock';
 
@@ -57,6 +57,23 @@ test('a phone that cannot be sure of the time passes no milk', async () => {
   await (await atTheCot(milk)).scan(labelOf(milk).code);
   expect(await screen.findByText('Expiry cannot be checked')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Record feeding' })).toBeDisabled();
+});
+
+test('a warming cannot be withdrawn while the clock is unverified', async () => {
+  jest.spyOn(ServerClock.prototype, 'isVerified', 'get').mockReturnValue(false);
+  const milk = someMilk(mother.id);
+  await atTheCot(milk, [aRecord('milk-event', eventOf(milk, 'warm'), { patientId: baby.id, userId: me.id })]);
+  await press(/60 mL left/, 'Milk warmed');
+  expect(await screen.findByText(/Connect to the network once to change this record/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Entered in error' })).toBeNull();
+});
+
+test('thawed milk needs its time thawed', async () => {
+  await atTheCot(someMilk(mother.id));
+  await press('Label milk', '15 min ago', 'Thawed');
+  await fireEvent.changeText(screen.getByLabelText('Volume'), '30');
+  await press('Make label');
+  expect(await screen.findByText('Pick the time at which this milk was thawed')).toBeOnTheScreen();
 });
 
 test('a feeding that emptied its container can still have its volume corrected', async () => {

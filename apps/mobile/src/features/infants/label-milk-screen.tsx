@@ -85,6 +85,9 @@ function LabelMilk({ chart, route, navigation }: ScreenProps<'LabelMilk'> & { ch
     if (valid.storage !== 'fresh' && valid.expressedAt === null) {
       return setError('expressedAt', { message: t('needsTimeExpressed') });
     }
+    if (valid.storage === 'thawed' && valid.thawedAt === null) {
+      return setError('thawedAt', { message: t('needsTimeThawed') });
+    }
     const labelledAt = clock.now();
     const stored = storageSoFar(valid, labelledAt);
     const wrong = impossibleTime(stored, labelledAt);

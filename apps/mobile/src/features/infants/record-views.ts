@@ -15,6 +15,7 @@ export const recordViews: AppFeature['records'] = {
       detail: `${t(`storage.${body.storage}`)} · ${codeOf(body)}`,
     }),
     correct: (original, { patient }) => ({ name: 'LabelMilk', params: { patientId: patient.id, original } }),
+    needsVerifiedClock: true,
   },
   'milk-event': {
     describe: ({ body }) => ({
@@ -22,6 +23,7 @@ export const recordViews: AppFeature['records'] = {
       detail: body.note ? `${body.note} · ${codeOf(body)}` : codeOf(body),
     }),
     correct: 'in-error-only',
+    needsVerifiedClock: true,
   },
   'milk-transfer': {
     describe: ({ body }) => ({

@@ -84,6 +84,7 @@ export const t = defineStrings('infants', {
   alreadyExpired: 'Expired {{when}}',
   neverFed: 'It can be recorded, but never fed.',
   needsTimeExpressed: 'Pick the time at which this stored milk was expressed',
+  needsTimeThawed: 'Pick the time at which this milk was thawed',
   makeLabel: 'Make label',
   milkLabel: 'Milk label',
   labelFor: 'Milk for {{names}}',
