@@ -74,6 +74,10 @@ export function comparePriorities(a: AlertPriority, b: AlertPriority): number {
   return prioritySchema.options.indexOf(a) - prioritySchema.options.indexOf(b);
 }
 
+export function getWiderReach(a: Reach, b: Reach): Reach {
+  return reachSchema.options.indexOf(a) > reachSchema.options.indexOf(b) ? a : b;
+}
+
 export function isUnanswered({ state }: Pick<Alert, 'state'>): boolean {
   return state === 'open' || state === 'escalated';
 }

@@ -35,6 +35,15 @@ test('a new set does not bring up what an earlier one found', () => {
   expect(causes(set(0, { heartRate: 125 }), set(10, { spo2: 85 }))).toEqual(['pulse']);
 });
 
+test.each([
+  [{ glucose: 450 }, { glucose: 60 }, true],
+  [{ heartRate: 145 }, { heartRate: 45 }, true],
+  [{ systolic: 240 }, { systolic: 88 }, true],
+  [{ glucose: 450 }, { glucose: 420 }, false],
+])('after %o, %o needs a new answer: %s', (previous, next, isNews) => {
+  expect(concerns(set(0, next), set(60, previous))).toMatchObject([{ isNews }]);
+});
+
 test('a correction alerts only for what it changes', () => {
   const first = set(10, { spo2: 85, glucose: 100 });
   expect(causes(corrected(first, { spo2: 85, glucose: 60 }), first)).toEqual(['glucose']);

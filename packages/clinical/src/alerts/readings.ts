@@ -1,8 +1,10 @@
 import {
+  causeByMeasure,
   consciousnessSchema,
   evaluateVitals,
   type Finding,
   type LimitedMeasure,
+  limitedMeasureSchema,
   limitsFor,
   news2,
   type PatientRecords,
@@ -79,23 +81,70 @@ function standingConcerns(readings: Reading[]): Concern[] {
   return readings.flatMap((reading, index) => concernsIn(reading, readings.slice(index + 1)));
 }
 
+function findReading({ recordId }: Concern, readings: Reading[]): Reading | undefined {
+  return readings.find(({ record }) => record.id === recordId);
+}
+
+/** The measures of `cause` that are outside their normal range, with the direction: `glucose-low`. */
+function listDeviations(cause: string, reading: Reading | undefined): string[] {
+  return limitedMeasureSchema.options.flatMap((measure) => {
+    const value = reading?.record.body[measure];
+    if (!reading || value === undefined || causeByMeasure[measure] !== cause) return [];
+    const [low, high] = reading.limits.normal[measure] ?? UNLIMITED;
+    if (value < low) return [`${measure}-low`];
+    return value > high ? [`${measure}-high`] : [];
+  });
+}
+
+/** Severity cannot compare opposite directions: glucose 60 is nearer its range than 450, and is a new danger. */
+function hasNewDeviation(
+  cause: string,
+  reading: Reading | undefined,
+  previous: Reading | undefined,
+): boolean {
+  const previousDeviations = listDeviations(cause, previous);
+  return listDeviations(cause, reading).some((deviation) => !previousDeviations.includes(deviation));
+}
+
+function omitRecord(chart: PatientRecords, { id }: ChartRecord): PatientRecords {
+  return { ...chart, records: chart.records.filter((record) => record.id !== id) };
+}
+
 /**
- * What a set of vitals, or a new version of one, adds to what was known to be wrong. A back-dated value adds
- * nothing once the same sign has been measured again, and withdrawing a good reading brings back the bad one
- * before it. `chart.records` holds the patient's `vitals`, this set among them, and `prescribed-limits`.
+ * The concerns that `chart` has and `previousChart` did not, whether its readings or its limits changed.
+ * The `records` of both hold the patient's `vitals` and `prescribed-limits`.
  */
-export function concernsFrom(set: ChartRecord<'vitals'>, chart: PatientRecords, zone: Zone): Concern[] {
-  const without = { ...chart, records: chart.records.filter(({ id }) => id !== set.id) };
-  const known = standingConcerns(readingsIn(without, zone));
-  return standingConcerns(readingsIn(chart, zone))
-    .filter(({ words, recordId }) => {
-      const source = recordId === set.id ? set.correction?.of : recordId;
-      return !known.some((concern) => concern.words === words && concern.recordId === source);
-    })
-    .map((concern) => {
-      const before = known.findLast(({ type }) => type === concern.type);
-      return { ...concern, isNews: !before || isWorse(concern, before) };
-    });
+export function findNewConcerns(previousChart: PatientRecords, chart: PatientRecords, zone: Zone): Concern[] {
+  const previousReadings = readingsIn(previousChart, zone);
+  const previousConcerns = standingConcerns(previousReadings);
+  const readings = readingsIn(chart, zone);
+  return standingConcerns(readings).flatMap((concern) => {
+    const reading = findReading(concern, readings);
+    const versionIds = [concern.recordId, reading?.record.correction?.of];
+    const isUnchanged = previousConcerns.some(
+      ({ words, priority, recordId }) =>
+        words === concern.words && priority === concern.priority && versionIds.includes(recordId),
+    );
+    if (isUnchanged) return [];
+    const previous = previousConcerns.findLast(({ type }) => type === concern.type);
+    const isNews =
+      !previous ||
+      isWorse(concern, previous) ||
+      hasNewDeviation(concern.type, reading, findReading(previous, previousReadings));
+    return [{ ...concern, isNews }];
+  });
+}
+
+/**
+ * What `record`, which is in `chart.records`, adds to what was known to be wrong. A back-dated value adds nothing
+ * once the same sign has been measured again, and withdrawing a good reading brings back the bad one before it.
+ */
+export function concernsFrom(
+  record: ChartRecord<'vitals' | 'prescribed-limits'>,
+  chart: PatientRecords,
+  zone: Zone,
+): Concern[] {
+  return findNewConcerns(omitRecord(chart, record), chart, zone);
 }
 
 /** What an alert still rests on once its reading has been replaced by `corrected`, if anything. */
@@ -107,7 +156,12 @@ export function concernAfterCorrection(
 ): Concern | undefined {
   const readings = readingsIn(chart, zone);
   const own = readings.flatMap((reading) => (reading.record.id === corrected.id ? concernsIn(reading) : []));
-  return [...own, ...standingConcerns(readings)]
+  const remaining = [...own, ...standingConcerns(readings)]
     .filter((concern) => concern.type === type)
     .reduce<Concern | undefined>((worst, next) => (worst && !isWorse(next, worst) ? worst : next), undefined);
+  if (!remaining) return undefined;
+  const replaced = readingsIn(omitRecord(chart, corrected), zone).find(
+    ({ record }) => record.id === corrected.correction?.of,
+  );
+  return { ...remaining, isNews: hasNewDeviation(type, findReading(remaining, readings), replaced) };
 }

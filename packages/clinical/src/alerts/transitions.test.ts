@@ -69,6 +69,11 @@ describe('another reading of the same cause', () => {
     expect(afterConcern(open, aConcern({ isNews: true }), 'unit', NOW).changes).toEqual({});
   });
 
+  test('still reaches the charge nurse who acknowledged its escalation', () => {
+    const alert = anAlert({ state: 'acknowledged', reach: 'charge' });
+    expect(afterConcern(alert, aConcern({ severity: 9 }), 'unit', NOW).changes.reach).toBe('charge');
+  });
+
   test('never takes an escalated alert back from the charge nurse', () => {
     const escalated = anAlert({ state: 'escalated', reach: 'charge', deadline: addMinutes(NOW, 1) });
     expect(

@@ -8,6 +8,7 @@ import {
   type AlertPriority,
   type AlertState,
   comparePriorities,
+  getWiderReach,
   isUnanswered,
 } from './alert.ts';
 import { type AlertContent, type Concern, isWorse } from './concerns.ts';
@@ -39,7 +40,7 @@ function escalationDeadline(priority: AlertPriority, now: Instant): Instant | nu
 
 /** Asking again never puts off a deadline that is running, and never undoes an escalation. */
 function reopened(alert: Alert, priority: AlertPriority, now: Instant): Changes {
-  if (alert.state === 'escalated') return { reach: alert.reach };
+  if (alert.state === 'escalated') return {};
   return { state: 'open', ackBy: null, deadline: alert.deadline ?? escalationDeadline(priority, now) };
 }
 
@@ -94,14 +95,17 @@ export function afterConcern(
   const isOutranked = isUnanswered(alert) && comparePriorities(alert.priority, concern.priority) > 0;
   const needsAnswer = isWorse(concern, alert) || (isNews && !isOutranked);
   if (!needsAnswer) return { action: 'repeated', changes: {}, note: concern.words };
-  const changes = { ...concern, unitId, ...reopened(alert, concern.priority, now) };
+  // A charge nurse who acknowledged an escalated alert is notified again if it gets worse.
+  const reach = getWiderReach(alert.reach, concern.reach);
+  const changes = { ...concern, unitId, reach, ...reopened(alert, concern.priority, now) };
   return { action: 'raised-again', changes, note: concern.words, notifies: true };
 }
 
 /** The alert's reading was corrected, and `concern` is what is left of its cause. */
 export function afterCorrection(alert: Alert, concern: Concern | undefined, now: Instant): Transition {
   if (!concern) return resolution('The reading was corrected');
-  if (isWorse(concern, alert)) return afterConcern(alert, concern, alert.unitId, now);
+  const needsAnswer = isWorse(concern, alert) || (concern.isNews && alert.state === 'acknowledged');
+  if (needsAnswer) return afterConcern(alert, concern, alert.unitId, now);
   const { priority, severity, words, recordId, observedAt } = concern;
   const deadline = alert.state === 'open' && priority !== 'critical' ? null : alert.deadline;
   return {

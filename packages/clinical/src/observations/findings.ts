@@ -7,7 +7,7 @@ import { news2, writeNews2 } from './news2.ts';
 const priorities = ['critical', 'high', 'medium'] as const;
 export type FindingPriority = (typeof priorities)[number];
 
-const causes = {
+export const causeByMeasure = {
   heartRate: 'pulse',
   systolic: 'blood-pressure',
   diastolic: 'blood-pressure',
@@ -19,7 +19,7 @@ const causes = {
 
 /** Something in a reading that the team must hear of. `words` name no patient. */
 export interface Finding {
-  cause: (typeof causes)[LimitedMeasure] | 'consciousness' | 'news2' | 'age-unknown';
+  cause: (typeof causeByMeasure)[LimitedMeasure] | 'consciousness' | 'news2' | 'age-unknown';
   priority: FindingPriority;
   words: string;
 }
@@ -62,7 +62,7 @@ function measureFinding(measure: LimitedMeasure, vitals: Vitals, limits: VitalLi
   if (value === undefined || !priority) return null;
   const onOxygen = measure === 'spo2' && vitals.oxygen === 'oxygen' ? ' on oxygen' : '';
   const words = `${measures[measure].name} ${writeMeasure(measure, value)}${onOxygen}`;
-  return { cause: causes[measure], priority, words };
+  return { cause: causeByMeasure[measure], priority, words };
 }
 
 function consciousnessFinding({ consciousness }: Vitals): Finding | null {

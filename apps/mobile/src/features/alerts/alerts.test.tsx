@@ -2,7 +2,12 @@ import { actOnAlert, getAlerts } from '@bedside/contract/alerts';
 import { getPushStatus, registerDevice } from '@bedside/contract/push';
 import { submitFact } from '@bedside/contract/records';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getExpoPushTokenAsync, getLastNotificationResponse, getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
+import {
+  getExpoPushTokenAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-notifications';
 import { Vibration } from 'react-native';
 import { aChart, colleague, me, openApp, problem, reply, unreachable } from '../../../../../test/screens/app';
 import { anAlert } from '../../../../../test/support/alerts.ts';
@@ -98,7 +103,9 @@ describe('pushes', () => {
   });
 
   test('it requests a permission that Android reports as denied before the first request', async () => {
-    jest.mocked(getPermissionsAsync).mockResolvedValueOnce({ granted: false, status: 'denied', canAskAgain: true });
+    jest
+      .mocked(getPermissionsAsync)
+      .mockResolvedValueOnce({ granted: false, status: 'denied', canAskAgain: true });
     reply(getPushStatus, () => ({ isOn: true }));
     reply(registerDevice, () => ({}));
     await openApp();
@@ -114,7 +121,9 @@ describe('pushes', () => {
   });
 
   test('it says so when notifications are forbidden', async () => {
-    jest.mocked(getPermissionsAsync).mockResolvedValueOnce({ granted: false, status: 'denied', canAskAgain: false });
+    jest
+      .mocked(getPermissionsAsync)
+      .mockResolvedValueOnce({ granted: false, status: 'denied', canAskAgain: false });
     reply(getPushStatus, () => ({ isOn: true }));
     reply(getAlerts, () => ({ alerts: [] }));
     await openApp();

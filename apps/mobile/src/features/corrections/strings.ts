@@ -14,7 +14,8 @@ export const t = defineStrings('corrections', {
   versionTimes: 'For {{occurred}} · documented {{documented}}',
   correct: 'Correct',
   inError: 'Entered in error',
-  clockUnverified: 'This phone cannot be sure of the time. Connect to the network once to change this record.',
+  clockUnverified:
+    'This phone cannot be sure of the time. Connect to the network once to change this record.',
   reason: 'Reason',
   'correct.title': 'Why is it corrected?',
   'correct.help': 'The old version stays in the chart, struck through.',

@@ -13,7 +13,7 @@ import type { FactRule } from '../../feature.ts';
 import { recordsInCharts } from '../records/queries.ts';
 import { applyTransition } from './apply.ts';
 import { lockUnresolved } from './queries.ts';
-import { raiseAlert } from './raise.ts';
+import { raiseAlert, raisePatientAlerts } from './raise.ts';
 import { followRounds } from './rounds.ts';
 
 export const helpCallRule: FactRule<'help-call'> = {
@@ -47,9 +47,18 @@ async function followVitals(ctx: CallerContext, set: ChartRecord<'vitals'>, pati
       await applyTransition(ctx, alert, afterCorrection(alert, concern, now), caller);
     }
   }
-  for (const concern of concernsFrom(set, chart, zone)) {
-    await raiseAlert(ctx, { patientId: patient.id, unitId: patient.unitId }, concern, caller);
-  }
+  await raisePatientAlerts(ctx, patient, concernsFrom(set, chart, zone), caller);
+}
+
+/** Limits that are withdrawn or corrected can leave the latest readings out of range. */
+async function followLimits(
+  ctx: CallerContext,
+  limits: ChartRecord<'prescribed-limits'>,
+  patient: Patient,
+): Promise<void> {
+  const records = await recordsInCharts(ctx, [patient], 'vitals', 'prescribed-limits');
+  const concerns = concernsFrom(limits, { patient, records }, ctx.caller.facility.zone);
+  await raisePatientAlerts(ctx, patient, concerns, ctx.caller);
 }
 
 export async function followRecord(
@@ -58,6 +67,7 @@ export async function followRecord(
   patient: Patient | null,
 ): Promise<void> {
   if (patient && isKind(record, 'vitals')) await followVitals(ctx, record, patient);
+  if (patient && isKind(record, 'prescribed-limits')) await followLimits(ctx, record, patient);
   if (patient && isKind(record, 'rounding', 'whereabouts')) await followRounds(ctx, patient, ctx.caller);
   const unitId = patient?.unitId ?? ctx.caller.unitIds[0];
   if (!unitId) return;

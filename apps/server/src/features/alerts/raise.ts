@@ -1,4 +1,5 @@
 import { afterConcern, type Alert, type AlertEvent, type Concern, opening } from '@bedside/clinical/alerts';
+import type { Patient } from '@bedside/clinical/patients';
 import type { Context } from '../../context.ts';
 import { lockPatient } from '../patients/queries.ts';
 import { applyTransition } from './apply.ts';
@@ -16,7 +17,10 @@ export async function raiseAlert(
   const unresolved = lockUnresolved(ctx, subjectId).where('type', '=', concern.type);
   const earlier = await unresolved.executeTakeFirst();
   if (earlier) {
-    const isSameConcern = earlier.recordId === concern.recordId && earlier.words === concern.words;
+    const isSameConcern =
+      earlier.recordId === concern.recordId &&
+      earlier.words === concern.words &&
+      earlier.priority === concern.priority;
     if (isSameConcern) return earlier;
     return applyTransition(ctx, earlier, afterConcern(earlier, concern, unitId, ctx.now), actor);
   }
@@ -29,4 +33,13 @@ export async function raiseAlert(
     .values({ ...content, facilityId, unitId, patientId, subjectId, createdAt: ctx.now })
     .execute();
   return applyTransition(ctx, await unresolved.executeTakeFirstOrThrow(), opening(concern, ctx.now), actor);
+}
+
+export async function raisePatientAlerts(
+  ctx: Context,
+  { id: patientId, unitId }: Patient,
+  concerns: Concern[],
+  actor: AlertEvent['by'] = null,
+): Promise<void> {
+  for (const concern of concerns) await raiseAlert(ctx, { patientId, unitId }, concern, actor);
 }

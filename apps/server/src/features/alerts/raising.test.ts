@@ -61,6 +61,31 @@ describe('vitals', () => {
     expect(await alerts()).toEqual([]);
   });
 
+  test('a reading alerts once the limits that allowed it are entered in error', async ({ ward }) => {
+    const { patient, alert } = await staffWard(ward);
+    const body = { prescriber: 'Dr Rao', spo2Scale: 2, limits: {} } as const;
+    const limits = await ward.as('charge').record(patient, 'prescribed-limits', body);
+    await ward.as('nurse').record(patient, 'vitals', { spo2: 89 });
+    await ward.as('charge').record(patient, 'prescribed-limits', body, replacing(limits, true));
+    expect(await alert()).toMatchObject({ words: 'SpO2 89%', priority: 'high' });
+  });
+
+  test('a low glucose reopens the alert of an acknowledged high one', async ({ ward }) => {
+    const { patient, alert, act } = await staffWard(ward);
+    await ward.as('nurse').record(patient, 'vitals', { glucose: 450 });
+    await act('nurse', await alert(), 'acknowledge');
+    await ward.as('colleague').record(patient, 'vitals', { glucose: 60 });
+    expect(await alert()).toMatchObject({ words: 'Glucose 60 mg/dL', state: 'open' });
+  });
+
+  test('a fast pulse corrected to a slow one reopens its acknowledged alert', async ({ ward }) => {
+    const { patient, alert, act } = await staffWard(ward);
+    const original = await ward.as('colleague').record(patient, 'vitals', { heartRate: 145 });
+    await act('nurse', await alert(), 'acknowledge');
+    await ward.as('colleague').record(patient, 'vitals', { heartRate: 45 }, replacing(original));
+    expect(await alert()).toMatchObject({ words: 'Pulse 45/min', state: 'open' });
+  });
+
   test('readings share one alert, which only a worse one reopens', async ({ ward }) => {
     const { patient, alert, act } = await staffWard(ward);
     await Promise.all(

@@ -1,5 +1,6 @@
 import { milkStock } from '@bedside/clinical/infants';
 import { addHours } from '@bedside/clinical/time';
+import { getAlerts } from '@bedside/contract/alerts';
 import { linkMother } from '@bedside/contract/infants';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
@@ -146,6 +147,15 @@ describe('linking by bands', () => {
       replaces: null,
       ...rest,
     });
+
+  test("checks the mother's latest vitals against the limits after a birth", async ({ ward }) => {
+    const baby = await ward.admit({ unit: 'maternity', birthDate: '2027-02-08' });
+    const mother = await ward.admit({ unit: 'maternity', birthDate: '1990-01-01' });
+    await ward.as('maternityNurse').record(mother, 'vitals', { systolic: 165, diastolic: 95 });
+    await link(ward, baby, mother);
+    const { alerts } = await ward.as('maternityNurse').call(getAlerts, {});
+    expect(alerts).toMatchObject([{ patientId: mother.id, type: 'blood-pressure', priority: 'critical' }]);
+  });
 
   test('finds a mother on another unit by a scan, but not by a typed code', async ({ ward }) => {
     const [baby, mother] = [

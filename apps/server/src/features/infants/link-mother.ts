@@ -3,6 +3,7 @@ import type { Patient } from '@bedside/clinical/patients';
 import { WORKING_SET } from '@bedside/contract/feed';
 import type { Context } from '../../context.ts';
 import { hintCareTeam, hintChart } from '../../feed/audiences.ts';
+import { recheckVitals } from '../alerts/recheck-vitals.ts';
 import { auditAs, type AuditEntry } from '../audit/audit.ts';
 import { loadPatient, selectPatients } from '../patients/queries.ts';
 import { updatePatient } from '../patients/stays.ts';
@@ -13,6 +14,7 @@ export async function link(
   { infant, mother }: { infant: Patient; mother: Patient },
   { outcome, detail }: Pick<AuditEntry, 'outcome' | 'detail'> = {},
 ): Promise<void> {
+  const former = infant.motherId === null ? [] : [await loadPatient(ctx, infant.motherId)];
   const made = { linkedBy: actor.userId, linkedAt: ctx.now };
   await ctx.db
     .insertInto('motherLinks')
@@ -27,8 +29,8 @@ export async function link(
     unitId: infant.unitId,
     detail: { ...detail, motherId: mother.id, formerMotherId: infant.motherId },
   });
-  const former = infant.motherId === null ? [] : [await loadPatient(ctx, infant.motherId)];
   for (const woman of [mother, ...former]) {
+    await recheckVitals(ctx, actor.facilityId, woman);
     hintCareTeam(ctx, woman, WORKING_SET);
     hintChart(ctx, woman);
   }
