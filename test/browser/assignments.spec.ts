@@ -83,7 +83,8 @@ test('a 30-bed unit is assigned and published in three taps, and copied to the n
   await charge.expectAccessible();
 
   const first = charge.byRole('checkbox').first();
-  await dragByTouch(charge, { x: 100, y: 420 }, { x: 104, y: 180 });
+  const start = await centreOf(charge.byRole('checkbox').nth(4));
+  await dragByTouch(charge, start, { x: start.x + 4, y: start.y - 200 });
   await expect(first, 'An upright stroke scrolls the patients').not.toBeInViewport();
 });
 

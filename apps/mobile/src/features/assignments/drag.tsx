@@ -1,6 +1,6 @@
-import { type ComponentRef, type ReactElement, type ReactNode, useState } from 'react';
+import { type ComponentRef, type ReactElement, type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, type PanGestureConfig, usePanGesture } from 'react-native-gesture-handler';
 import { createStore, useStore } from 'zustand';
 import { Pill } from '../../ui/pill';
 
@@ -83,16 +83,25 @@ interface DraggableProps {
 }
 
 export function Draggable({ area, label, onDrop, children }: DraggableProps): ReactNode {
-  const pan = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: SIDEWAYS,
-    onBegin: () => area.measure(),
-    onUpdate: (event) => area.move(label, event),
-    onDeactivate: (event) => {
-      const target = area.drop(event);
-      if (target !== null && !event.canceled) onDrop(target);
-    },
+  const latestProps = useRef({ label, onDrop });
+  useLayoutEffect(() => {
+    latestProps.current = { label, onDrop };
   });
+  // The configuration must stay the same object: a new one resets `touchAction`, which stops touch scrolling.
+  const config = useMemo(
+    (): PanGestureConfig => ({
+      runOnJS: true,
+      activeOffsetX: SIDEWAYS,
+      onBegin: () => area.measure(),
+      onUpdate: (event) => area.move(latestProps.current.label, event),
+      onDeactivate: (event) => {
+        const target = area.drop(event);
+        if (target !== null && !event.canceled) latestProps.current.onDrop(target);
+      },
+    }),
+    [area],
+  );
+  const pan = usePanGesture(config);
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       {children}
