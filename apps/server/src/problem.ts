@@ -12,6 +12,9 @@ export class Problem extends Error {
   }
 }
 
+/** A refusal that its use case has audited already, so that the error handler does not. */
+export class AuditedProblem extends Problem {}
+
 /** The route that meets this audits it, after any transaction has rolled back. */
 export class NotPermitted extends Problem {
   readonly patientId: Id | null;

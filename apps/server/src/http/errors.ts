@@ -3,8 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import pg from 'pg';
 import { z } from 'zod';
 import { outsideTransaction, type Services } from '../context.ts';
-import { audit } from '../features/audit/audit.ts';
-import { describeInvalid, NotPermitted, Problem } from '../problem.ts';
+import { auditRefusal } from '../features/audit/refusals.ts';
+import { describeInvalid, Problem } from '../problem.ts';
 import { MAX_BODY_BYTES } from './limits.ts';
 
 const UNIQUE_VIOLATION = '23505';
@@ -28,13 +28,11 @@ export function answerErrors(app: FastifyInstance, services: Services): void {
     throw new Problem('not-found', 'There is nothing at this address.');
   });
 
-  app.setErrorHandler(async (error, { caller, method, routeOptions }, reply) => {
+  app.setErrorHandler(async (error, { caller, method, params, routeOptions }, reply) => {
     const route = `${method} ${routeOptions.url ?? ''}`;
-    if (error instanceof NotPermitted && caller) {
-      await audit(
-        { ...outsideTransaction(services), caller },
-        { action: 'access', outcome: 'refused', patientId: error.patientId, detail: { route } },
-      );
+    if (caller) {
+      const request = { route, operation: routeOptions.schema?.summary, params };
+      await auditRefusal({ ...outsideTransaction(services), caller }, error, request);
     }
     const isOurReply = error instanceof Error && 'serialization' in error;
     const known = isOurReply ? null : toProblem(error);

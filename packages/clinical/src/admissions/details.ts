@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { text } from '../fields/index.ts';
 import { allergySchema, type Patient, patientSchema } from '../patients/index.ts';
-import { type Day, daySchema } from '../time/index.ts';
+import { daySchema } from '../time/index.ts';
 
 export const roomSchema = text(20);
 
@@ -32,12 +32,6 @@ export const patientDetailsSchema = z
     message: 'Remove the listed allergies first',
   });
 export type EnteredDetails = z.infer<typeof patientDetailsSchema>;
-
-/** Accepts year-month-day only, with or without separators, because other orders are ambiguous. */
-export function parseBirthDate(input: string): Day | null {
-  const [, year, month, day] = /^(\d{4})[-/. ]?(\d\d)[-/. ]?(\d\d)$/.exec(input.trim()) ?? [];
-  return daySchema.safeParse([year, month, day].join('-')).data ?? null;
-}
 
 /** An entity tag that changes with the patient's details, band, bed or stay. */
 export function getPatientVersion(patient: Patient): string {

@@ -17,6 +17,12 @@ export type ClockTime = string;
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+/** Accepts year-month-day only, with or without separators, because other orders are ambiguous. */
+export function parseDay(input: string): Day | null {
+  const [, year, month, day] = /^(\d{4})[-/. ]?(\d\d)[-/. ]?(\d\d)$/.exec(input.trim()) ?? [];
+  return daySchema.safeParse([year, month, day].join('-')).data ?? null;
+}
+
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
 }

@@ -14,6 +14,7 @@ import { useRuntime } from '../../shell/runtime-context';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
 import { Bound, LeaveGuard } from '../../ui/form';
+import { Notice } from '../../ui/notice';
 import { Body, Footer, Header, Screen } from '../../ui/screen';
 import { Question } from '../../ui/sheet';
 import { EmptyState } from '../../ui/states';
@@ -72,6 +73,7 @@ function AdmitForm({ units, navigation }: AdmitFormProps): ReactNode {
         </Bound>
       </Body>
       <Footer>
+        {formState.errors.details && <Notice tone="caution" title={t('incomplete')} />}
         <Button label={t('admit')} onPress={() => submitAdmission(null)} />
       </Footer>
       {reply?.status === 'confirm-readmission' && (

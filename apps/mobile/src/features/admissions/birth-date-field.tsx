@@ -1,4 +1,5 @@
-import { type EnteredDetails, parseBirthDate } from '@bedside/clinical/admissions';
+import type { EnteredDetails } from '@bedside/clinical/admissions';
+import { parseDay } from '@bedside/clinical/time';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '../../ui/button';
@@ -18,7 +19,7 @@ export function BirthDateField(): ReactNode {
   const [input, setInput] = useState(birthDate ?? '');
   const changeInput = (text: string): void => {
     setInput(text);
-    onChange(parseBirthDate(text) ?? '');
+    onChange(parseDay(text) ?? '');
   };
   const date = birthDate ? formatDay(birthDate) : '';
   return (

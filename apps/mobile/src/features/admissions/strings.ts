@@ -3,6 +3,7 @@ import { defineStrings } from '../../shell/define-strings';
 export const t = defineStrings('admissions', {
   admitTitle: 'Admit a patient',
   admit: 'Admit',
+  incomplete: 'Complete the marked fields',
   admitted: 'Admitted. Assign a nurse next.',
   hospitalAdmits: 'Patients come from the hospital',
   hospitalAdmitsHelp:

@@ -1,3 +1,26 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { AppFeature } from '../../shell/feature';
+import { AuditScreen } from './audit-screen';
+import { SafetyReportScreen } from './report/safety-report-screen';
+import { t } from './strings';
 
-export const audit: AppFeature = {};
+declare module '../../shell/routes' {
+  interface Routes {
+    AuditTrail: undefined;
+    SafetyReport: undefined;
+  }
+}
+
+export const audit: AppFeature = {
+  screens: { AuditTrail: AuditScreen, SafetyReport: SafetyReportScreen },
+  menu: [
+    {
+      label: t('report'),
+      icon: ChartColumn,
+      roles: ['charge', 'admin'],
+      destination: { name: 'SafetyReport' },
+    },
+    { label: t('trail'), icon: ScrollText, roles: ['charge', 'admin'], destination: { name: 'AuditTrail' } },
+  ],
+};

@@ -115,6 +115,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       at timestamptz not null
     );
     create index on departures (patient_id, at);
+    create index on departures (unit_id, at);
 
     create table records (
       id uuid primary key,
@@ -179,6 +180,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on audit_events (facility_id, at);
     create index on audit_events (user_id, at);
     create index on audit_events (patient_id, at);
+    create index on audit_events (unit_id, at);
+    create index on audit_events (facility_id, outcome, at) where outcome <> 'ok';
 
     create function refuse_change() returns trigger language plpgsql as $$
       begin raise exception '% is append-only', tg_table_name; end

@@ -1,9 +1,9 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Judgement } from '@bedside/clinical/records';
 import type { Instant } from '@bedside/clinical/time';
+import type { AuditOutcome } from '@bedside/contract/audit';
 import type { CallerContext, Context } from '../../context.ts';
 
-export type AuditOutcome = 'ok' | 'mismatch' | 'override' | 'refused';
 export type AuditDetail = Judgement & Record<string, unknown>;
 
 export interface AuditEntry {

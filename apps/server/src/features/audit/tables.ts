@@ -1,7 +1,8 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Instant } from '@bedside/clinical/time';
+import type { AuditOutcome } from '@bedside/contract/audit';
 import type { Generated } from 'kysely';
-import type { AuditDetail, AuditOutcome } from './audit.ts';
+import type { AuditDetail } from './audit.ts';
 
 declare module '../../db/tables.ts' {
   interface Tables {

@@ -6,6 +6,7 @@ import { channelOf, THREADS } from '@bedside/contract/messages';
 import { sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
 import type { Tables } from '../../db/tables.ts';
+import { audit } from '../audit/audit.ts';
 import { nursesOfUnit, responsibleFor } from '../assignments/responsible.ts';
 import { queuePush } from '../push/queue.ts';
 import { selectThreads, type StoredThread } from './queries.ts';
@@ -103,6 +104,8 @@ export async function markRead(
   const thread = await requireThread(ctx, threadId);
   const readSequence = Math.min(sequence, thread.lastMessage.sequence);
   await notePeople(ctx, [{ threadId, userId, isNamed: false, readSequence }]);
+  const { patientId, unitId } = thread;
+  await audit(ctx, { action: 'read-messages', patientId, unitId, detail: { threadId, readSequence } });
   hintThoseWhoSee(ctx, thread, thread.chatChannelId);
   ctx.hint(`user:${userId}`, THREADS);
   return {};

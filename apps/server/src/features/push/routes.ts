@@ -1,6 +1,7 @@
 import { getPushGateway, getPushStatus, registerDevice, setPushGateway } from '@bedside/contract/push';
 import { allow } from '../../access/policy.ts';
 import { command, query, type Route } from '../../http/route.ts';
+import { audit } from '../audit/audit.ts';
 import { claimDevice } from './devices.ts';
 import { describeGateway, isPushOn, saveGateway } from './settings.ts';
 
@@ -8,6 +9,7 @@ export const pushRoutes: Route[] = [
   query(getPushStatus, allow.nurses, async (ctx) => ({ isOn: await isPushOn(ctx) })),
   command(registerDevice, allow.nurses, async (ctx, { token }) => {
     await claimDevice(ctx, token);
+    await audit(ctx, { action: 'register-push-device' });
     return {};
   }),
   query(getPushGateway, allow.administrators, describeGateway),

@@ -4,7 +4,7 @@ import { transact } from '../../context.ts';
 import type { ServerFeature } from '../../feature.ts';
 import { hintChart } from '../../feed/audiences.ts';
 import { command, query } from '../../http/route.ts';
-import { Problem } from '../../problem.ts';
+import { AuditedProblem } from '../../problem.ts';
 import { audit } from '../audit/audit.ts';
 import { loadPatient } from '../patients/queries.ts';
 import { acceptFact } from './accept.ts';
@@ -16,7 +16,7 @@ export const records: ServerFeature = {
       const result = await transact(services, (ctx) => acceptFact({ ...ctx, caller }, fact));
       // Thrown after the commit, which holds the fact and audits its refusal.
       if ('refusals' in result)
-        throw new Problem('refused', result.refusals.map(({ message }) => message).join(' '));
+        throw new AuditedProblem('refused', result.refusals.map(({ message }) => message).join(' '));
       return result;
     }),
 
@@ -34,8 +34,9 @@ export const records: ServerFeature = {
         .where('recordId', '=', own)
         .where('syncState', '=', 'failed')
         .execute();
-      await audit(ctx, { action: 'retry-delivery', patientId, recordId });
-      hintChart(ctx, await loadPatient(ctx, patientId));
+      const patient = await loadPatient(ctx, patientId);
+      await audit(ctx, { action: 'retry-delivery', patientId, unitId: patient.unitId, recordId });
+      hintChart(ctx, patient);
       return {};
     }),
   ],

@@ -55,11 +55,12 @@ async function lineage(
   return { ...previous, version: previous.version + 1 };
 }
 
-function auditEntry(fact: Fact, patient: Patient | null): AuditEntry {
+function auditEntry({ caller }: CallerContext, fact: Fact, patient: Patient | null): AuditEntry {
   return {
     action: fact.correction ? 'correction' : fact.kind,
     patientId: patient?.id,
-    unitId: patient?.unitId,
+    // A scan of an unknown band has no patient, but belongs in a unit's trail and report.
+    unitId: patient?.unitId ?? caller.unitIds[0],
     recordId: fact.id,
     detail: { kind: fact.kind, documentedAt: fact.documentedAt, ...fact.correction },
   };
@@ -88,7 +89,7 @@ export async function storeRecord(
   };
   await db.insertInto('records').values(row).execute();
 
-  const entry = auditEntry(fact, patient);
+  const entry = auditEntry(ctx, fact, patient);
   const own = rule.audit?.(fact);
   await audit(ctx, {
     ...entry,
@@ -126,7 +127,7 @@ export async function holdFact(
     .returning('id')
     .executeTakeFirst();
   if (!held) return;
-  const entry = auditEntry(fact, patient);
+  const entry = auditEntry(ctx, fact, patient);
   await audit(ctx, { ...entry, outcome: 'refused', detail: { ...entry.detail, refusals } });
   if (unitId) ctx.hint(`unit:${unitId}`, RECORDS_FOR_REVIEW);
 }
