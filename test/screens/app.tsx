@@ -131,7 +131,7 @@ export async function openApp({
     scanners: [scanner],
   });
   await render(<App />);
-  await screen.findAllByRole(isSignedIn ? 'tab' : 'button');
+  await screen.findAllByRole(isSignedIn ? 'tab' : 'button', { includeHiddenElements: true });
 
   return {
     disk,

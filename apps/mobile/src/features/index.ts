@@ -7,6 +7,7 @@ import { audit } from './audit';
 import { board } from './board';
 import { carePlan } from './care-plan';
 import { corrections } from './corrections';
+import { facility } from './facility';
 import { formulary } from './formulary';
 import { handoff } from './handoff';
 import { hospitalLink } from './hospital-link';
@@ -22,6 +23,7 @@ import { orders } from './orders';
 import { patients } from './patients';
 import { records } from './records';
 import { specimens } from './specimens';
+import { staff } from './staff';
 
 /** Tabs and menus follow this order, and a later feature's wrapper goes around an earlier one's. */
 export const features: AppFeature[] = [
@@ -42,6 +44,8 @@ export const features: AppFeature[] = [
   admissions,
   corrections,
   admin,
+  facility,
+  staff,
   hospitalLink,
   audit,
   records,

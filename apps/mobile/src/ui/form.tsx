@@ -7,8 +7,12 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
+import { z } from 'zod';
 import { Question } from './sheet';
 import { t } from './strings';
+
+/** For an optional text field. Pipe it into the nullable schema of the value. */
+export const blankToNull = z.string().transform((typed) => typed.trim() || null);
 
 interface BoundField<Value> {
   value: Value;

@@ -12,7 +12,7 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 type Overlays = StoreApi<ReadonlyMap<string, ReactNode>>;
@@ -30,6 +30,17 @@ export function Coverable({ isCovered, children }: PropsWithChildren<{ isCovered
         {children}
       </View>
     </IsCoveredContext>
+  );
+}
+
+const hiddenStyle: ViewStyle = { opacity: 0, ...(Platform.OS === 'web' && { visibility: 'hidden' }) };
+
+/** A `Coverable` that is also invisible while `isHidden`. */
+export function Hideable({ isHidden, children }: PropsWithChildren<{ isHidden: boolean }>): ReactNode {
+  return (
+    <View style={[StyleSheet.absoluteFill, isHidden && hiddenStyle]}>
+      <Coverable isCovered={isHidden}>{children}</Coverable>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import {
   addDays,
   addMinutes,
+  type ClockTime,
   clockTimeSchema,
   type Instant,
   instantAt,
@@ -26,6 +27,12 @@ interface TimeFieldProps extends InputProps<Instant | null> {
   allowsFuture?: boolean;
 }
 
+/** Accepts `0730` and `7.30` too, because a numeric keypad has no colon. */
+export function parseTypedTime(text: string): ClockTime | undefined {
+  const [, hours = '', minutes = ''] = /^(\d{1,2})[:.]?(\d{2})$/.exec(text.trim()) ?? [];
+  return clockTimeSchema.safeParse(`${hours.padStart(2, '0')}:${minutes}`).data;
+}
+
 function TimePicker({
   label,
   value,
@@ -39,9 +46,7 @@ function TimePicker({
   const step = (days: number): void => setWall({ day: addDays(day, days), time });
 
   const submit = (): void => {
-    // A numeric keypad has no colon.
-    const [, hours = '', minutes = ''] = /^(\d{1,2})[:.]?(\d{2})$/.exec(time.trim()) ?? [];
-    const typed = clockTimeSchema.safeParse(`${hours.padStart(2, '0')}:${minutes}`).data;
+    const typed = parseTypedTime(time);
     if (!typed) return setError(t('timeInvalid'));
     const picked = instantAt({ day, time: typed }, times.zone);
     if (!allowsFuture && picked > times.now) return setError(t('timeInFuture'));

@@ -13,7 +13,7 @@ import { z } from 'zod';
 import { useRuntime } from '../../shell/runtime-context';
 import { useQuery } from '../../sync/use-query';
 import { Button } from '../../ui/button';
-import { Bound, LeaveGuard } from '../../ui/form';
+import { blankToNull, Bound, LeaveGuard } from '../../ui/form';
 import { useTimes } from '../../ui/format';
 import { Notice } from '../../ui/notice';
 import { Body, Footer, Header, Screen } from '../../ui/screen';
@@ -25,10 +25,7 @@ import { t } from './strings';
 
 const formSchema = z.object({
   address: gatewayAddressSchema,
-  credential: z
-    .string()
-    .transform((typed) => typed.trim() || null)
-    .pipe(gatewayCredentialSchema.nullable()),
+  credential: blankToNull.pipe(gatewayCredentialSchema.nullable()),
 });
 
 function Status({

@@ -3,7 +3,7 @@ import { policy } from '@bedside/clinical/policy';
 import { badgeOwner } from '@bedside/clinical/staff';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { signal } from '../../platform/signal';
 import { ScanPrompt } from '../../scanning/scan-prompt';
@@ -12,7 +12,7 @@ import { useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
 import { Explained } from '../../ui/explain';
 import { Notice } from '../../ui/notice';
-import { Coverable } from '../../ui/overlay';
+import { Hideable } from '../../ui/overlay';
 import { Body, Footer, Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { toast } from '../../ui/toasts';
@@ -98,12 +98,8 @@ export function Lock({ children }: PropsWithChildren): ReactNode {
   useBadgeUnlock();
   return (
     <>
-      <View style={[StyleSheet.absoluteFill, isLocked && unseen]}>
-        <Coverable isCovered={isLocked}>{children}</Coverable>
-      </View>
+      <Hideable isHidden={isLocked}>{children}</Hideable>
       {isLocked && <LockScreen />}
     </>
   );
 }
-
-const unseen: ViewStyle = { opacity: 0, ...(Platform.OS === 'web' && { visibility: 'hidden' }) };

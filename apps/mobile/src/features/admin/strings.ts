@@ -1,0 +1,27 @@
+import { defineStrings } from '../../shell/define-strings';
+
+export const t = defineStrings('admin', {
+  title: 'Admin',
+  facilitySection: 'Facility',
+  toolsSection: 'Connections and records',
+  staff: 'Staff',
+  staffDetail_one: '1 active user',
+  staffDetail_other: '{{count}} active users',
+  units: 'Units and printers',
+  unitsDetail_zero: 'No units yet',
+  unitsDetail_one: '1 unit',
+  unitsDetail_other: '{{count}} units',
+  settings: 'Name and times',
+  settingsDetail: 'Shifts start at {{day}} and {{night}}',
+  setupCode: 'Set-up code',
+  setupCodeDetail: 'Connect a new phone',
+  nextAddUnit: 'Next: add a unit',
+  nextAddUnitHelp: 'Nurses and patients belong to a unit, so it comes first.',
+  addFirstUnit: 'Add the first unit',
+  nextAddCharge: 'Next: add a charge nurse',
+  nextAddChargeHelp: 'A charge nurse admits patients and assigns them to nurses.',
+  addStaff: 'Add staff',
+  setupHelp: 'On a new phone, open Bedside and scan this code on the sign-in screen. It holds no secret.',
+  server: 'Server address',
+  facilityCode: 'Facility code',
+});
