@@ -14,6 +14,8 @@ export interface Behaviour {
   isPerPatient: boolean;
   answersCreateWithBody: boolean;
   nextLinks: 'absolute' | 'relative';
+  /** How long a resource that Bedside created stays out of search results. */
+  searchLagMs?: number;
   /** Why it refuses a resource that is valid R4, if it does. */
   objection?: (resource: Resource) => string | false;
   /** What it keeps of a resource. */

@@ -52,7 +52,7 @@ export async function startHospital(options: HospitalOptions = {}) {
   const { clock = systemClock, pageSize = 20, keysUrl } = options;
   const behaviour: Behaviour = { ...behaviours[options.behaviour ?? 'full'], ...options.quirks };
   const client: Registration = { clientId: 'bedside', clientSecret: randomUUID(), keysUrl };
-  const repository = new Repository(clock);
+  const repository = new Repository(clock, behaviour.searchLagMs);
   const server = createServer();
   const origin = await listen(server);
   const url = `${origin}/fhir`;
@@ -66,7 +66,7 @@ export async function startHospital(options: HospitalOptions = {}) {
     if (requests.push(line) > 2 * REQUESTS_KEPT) requests.splice(0, REQUESTS_KEPT);
     const request = await toRequest(origin, incoming);
     const proceed = async () => (await getResponse(handlers, request)) ?? new Response(null, { status: 404 });
-    const match = injected.values().find(({ when, times }) => times > 0 && when.test(line));
+    const match = [...injected].findLast(({ when, times }) => times > 0 && when.test(line));
     if (match) match.times -= 1;
     return match ? match.fault(proceed) : proceed();
   };
@@ -110,7 +110,7 @@ export async function startHospital(options: HospitalOptions = {}) {
     putBackdated: (resource: Resource, lastUpdated: string) => repository.store(resource, lastUpdated),
     remove: ({ resourceType, id = '' }: Resource) => repository.deleteResource(resourceType, id),
     all: <Type extends ResourceType>(type: Type) => repository.all(type) as WithId<ExtractResource<Type>>[],
-    /** Injects a fault into requests whose line matches. It gives the function that mends it. */
+    /** Injects a fault into requests whose line matches, ahead of earlier ones. Returns its remover. */
     fail: (when: RegExp, fault: Fault, times = Infinity) => {
       const injection = { when, fault, times };
       injected.add(injection);

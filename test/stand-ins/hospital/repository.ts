@@ -20,10 +20,13 @@ function keysOf(resource: Resource): string[] {
 export class Repository extends MemoryRepository {
   readonly #clock: Clock;
   readonly #index = new Map<string, Map<string, WithId<Resource>>>();
+  readonly #searchLagMs: number;
+  readonly #searchableAtMs = new Map<string, number>();
 
-  constructor(clock: Clock) {
+  constructor(clock: Clock, searchLagMs = 0) {
     super();
     this.#clock = clock;
+    this.#searchLagMs = searchLagMs;
   }
 
   all(type: string): WithId<Resource>[] {
@@ -43,7 +46,10 @@ export class Repository extends MemoryRepository {
   }
 
   override createResource<T extends Resource>(resource: T): Promise<WithId<T>> {
-    return this.store(resource);
+    const id = resource.id ?? this.generateId();
+    if (this.#searchLagMs > 0)
+      this.#searchableAtMs.set(id, Date.parse(this.#clock.now()) + this.#searchLagMs);
+    return this.store({ ...resource, id });
   }
 
   override deleteResource(type: string, id: string): Promise<void> {
@@ -60,7 +66,8 @@ export class Repository extends MemoryRepository {
 
   override async search<T extends Resource>(request: SearchRequest<T>): Promise<Bundle<WithId<T>>> {
     const { offset = 0, count = Infinity } = request;
-    const matches = this.#matches(request);
+    const nowMs = Date.parse(this.#clock.now());
+    const matches = this.#matches(request).filter(({ id }) => (this.#searchableAtMs.get(id) ?? 0) <= nowMs);
     const entry = matches.slice(offset, offset + count).map((resource) => ({ resource }));
     return { resourceType: 'Bundle', type: 'searchset', total: matches.length, entry };
   }

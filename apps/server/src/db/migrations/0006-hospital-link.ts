@@ -47,10 +47,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       original_id uuid not null references records,
       name text not null,
       posted jsonb,
+      posted_at timestamptz not null,
       resource_type text not null,
       external_id text,
       sent_version integer,
       primary key (original_id, name)
     );
+    create index on delivered_parts (external_id) where external_id is not null;
   `.execute(db);
 }

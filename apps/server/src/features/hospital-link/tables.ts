@@ -47,6 +47,8 @@ declare module '../../db/tables.ts' {
       name: string;
       /** What was posted, kept only while we may have to search for it. */
       posted: Json<OutboundResource | null>;
+      /** When the latest POST began. */
+      postedAt: Instant;
       resourceType: OutboundResource['resourceType'];
       externalId: string | null;
       /** Null while nobody knows whether the POST arrived. */

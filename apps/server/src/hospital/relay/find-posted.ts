@@ -40,11 +40,26 @@ function aroundReading({ code, effectiveDateTime }: Observation): SearchParams {
   };
 }
 
-/** The hospital's id for a resource that we posted, or undefined if it never arrived. */
-export async function findPosted(
-  { fhir, capabilities }: Hospital,
-  posted: OutboundResource,
+/** An equal reading that is known to be another record's copy does not show that this one arrived. */
+async function findUnclaimedId(
+  { services, facilityId }: Hospital,
+  ids: string[],
 ): Promise<string | undefined> {
+  if (ids.length === 0) return undefined;
+  const claimed = await services.db
+    .selectFrom('deliveredParts')
+    .innerJoin('records', 'records.id', 'deliveredParts.originalId')
+    .select('externalId')
+    .where('facilityId', '=', facilityId)
+    .where('resourceType', '=', 'Observation')
+    .where('externalId', 'in', ids)
+    .execute();
+  return ids.find((id) => !claimed.some(({ externalId }) => externalId === id));
+}
+
+/** The hospital's id for a resource that we posted, or undefined if it never arrived. */
+export async function findPosted(hospital: Hospital, posted: OutboundResource): Promise<string | undefined> {
+  const { fhir, capabilities } = hospital;
   const type = posted.resourceType;
   const ours = ourIdentifierOf(posted) ?? '';
   const reading = type === 'Observation' && !can(capabilities, type, '?identifier') ? posted : undefined;
@@ -56,9 +71,10 @@ export async function findPosted(
       reading ? aroundReading(reading) : { identifier: token(RECORD_SYSTEM, ours) },
     ),
   });
-  return candidates.find(
-    (found) =>
-      ourIdentifierOf(found) === ours ||
-      (reading && found.resourceType === 'Observation' && isSameReading(reading, found)),
-  )?.id;
+  const identified = candidates.find((found) => ourIdentifierOf(found) === ours);
+  if (identified || !reading) return identified?.id;
+  const equalReadingIds = candidates.flatMap((found) =>
+    found.resourceType === 'Observation' && isSameReading(reading, found) ? (found.id ?? []) : [],
+  );
+  return findUnclaimedId(hospital, equalReadingIds);
 }

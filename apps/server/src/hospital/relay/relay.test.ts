@@ -123,6 +123,34 @@ describe.for(['full', 'oracle-like'])('corrections at a %s hospital', (behaviour
   });
 });
 
+test("Retry after a lost reply doubles nothing while the hospital's searches lag", async ({ ward }) => {
+  const { hospital, patient, chart, deliveryOf, later, readings } = await linked(ward, {
+    quirks: { hasConditionalCreate: false, searchLagMs: 45_000 },
+  });
+  hospital.fail(POST, faults.loseReply, 1);
+  const record = await chart({ heartRate: 72 });
+  await later(0);
+  await ward.as('nurse').call(retryDelivery, { patientId: patient.id, recordId: record.id });
+  await later(0);
+  await later(2);
+  expect(readings()).toEqual(['72 final']);
+  expect(await deliveryOf(record)).toMatchObject({ syncState: 'sent' });
+});
+
+test('equal readings in one minute are both sent to a hospital that keeps no identifiers', async ({
+  ward,
+}) => {
+  const { hospital, patient, later, readings } = await linked(ward, { behaviour: 'epic-like' });
+  const envelope = { occurredAt: ward.clock.now() };
+  await ward.as('nurse').record(patient, 'vitals', { heartRate: 72 }, envelope);
+  await later(0);
+  hospital.fail(POST, faults.dropRequest, 1);
+  await ward.as('colleague').record(patient, 'vitals', { heartRate: 72 }, envelope);
+  await later(0);
+  await later(2);
+  expect(readings()).toEqual(['72 final', '72 final']);
+});
+
 test.for([
   [409, 'conflict'],
   [429, 'busy'],

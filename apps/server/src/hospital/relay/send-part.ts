@@ -50,7 +50,12 @@ async function markSent({ services }: Hospital, part: Part, externalId: string |
 async function create(hospital: Hospital, part: Part, resource: OutboundResource): Promise<void> {
   const { originalId, name } = part;
   const { resourceType } = resource;
-  const intent = { resourceType, posted: JSON.stringify(resource), sentVersion: null };
+  const intent = {
+    resourceType,
+    posted: JSON.stringify(resource),
+    postedAt: hospital.services.clock.now(),
+    sentVersion: null,
+  };
   // Committed first, so that whoever takes over from a node killed mid-POST looks before it sends.
   await hospital.services.db
     .insertInto('deliveredParts')
@@ -69,10 +74,21 @@ async function create(hospital: Hospital, part: Part, resource: OutboundResource
   await markSent(hospital, part, externalId);
 }
 
+/** Throws while a search that missed `known` may only be lagging, in which case a resend would double it. */
+function requireSettled({ services }: Hospital, known: KnownPart): void {
+  const waitMs = Date.parse(known.postedAt) + SETTLE_MS - Date.parse(services.clock.now());
+  if (waitMs <= 0) return;
+  const message = 'The hospital may already have this. Bedside will look again in a minute.';
+  throw new HospitalFailure('unconfirmed', message, { isPassing: true, waitMs });
+}
+
 async function locate(hospital: Hospital, part: Part): Promise<string | undefined> {
   if (!part.known?.posted) return part.known?.externalId ?? undefined;
   if (can(hospital.capabilities, part.known.resourceType, 'search-type')) {
-    return findPosted(hospital, part.known.posted);
+    const externalId = await findPosted(hospital, part.known.posted);
+    const isResendSafe = part.version === 1 && isConditional(hospital, part.known.resourceType);
+    if (externalId === undefined && !isResendSafe) requireSettled(hospital, part.known);
+    return externalId;
   }
   // Nothing can tell us, so a person decides. Their Retry then sends it afresh.
   await forget(hospital, part);
