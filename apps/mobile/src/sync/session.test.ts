@@ -11,10 +11,10 @@ import { Session, SignedOut } from './session';
 import { Transport, Unreachable } from './transport';
 import { Vault } from './vault';
 
-async function signedInPhone(ward) {
+async function signedInPhone(ward, disk = new MemoryDisk()) {
   const clock = new ServerClock(0);
   clock.set(ward.clock.now());
-  const deps = { vault: new Vault(new MemoryDisk(), noCipher), transport: new Transport(clock), clock };
+  const deps = { vault: new Vault(disk, noCipher), transport: new Transport(clock), clock };
   const signIn = { tokens: await ward.tokensOf('nurse'), refreshAt: '2399-01-01T00:00:00.000Z' };
   return {
     ...deps,
@@ -35,6 +35,16 @@ test('when the reply to a token refresh is lost, the retry works and nobody is s
   };
   ward.clock.advanceMinutes(20);
   await expect(session.call(getWorkingSet, {})).rejects.toThrow(Unreachable);
+  expect((await session.call(getWorkingSet, {})).me.displayName).toBe('Amara Okafor');
+});
+
+test('a refresh with storage full leaves no spent token for a restart to replay', async ({ ward }) => {
+  const disk = new MemoryDisk();
+  const { session, vault } = await signedInPhone(ward, disk);
+  await session.refresh();
+  disk.isFull = true;
+  await session.refresh();
+  expect(await vault.get('sign-in')).toBeUndefined();
   expect((await session.call(getWorkingSet, {})).me.displayName).toBe('Amara Okafor');
 });
 

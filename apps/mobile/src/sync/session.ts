@@ -141,6 +141,8 @@ export class Session {
 
   async #keep(signIn: SignIn | null): Promise<void> {
     this.state.setState({ signIn });
-    await this.#deps.vault.write({ 'sign-in': signIn ?? undefined });
+    const { vault } = this.#deps;
+    // With storage full, the old tokens must not stay: after a restart the server would take them for stolen.
+    await vault.write({ 'sign-in': signIn ?? undefined }).catch(() => vault.write({ 'sign-in': undefined }));
   }
 }
