@@ -72,3 +72,5 @@ export async function linkHospital(
 
   return { ...hospital, sweep, sync, ours, admit };
 }
+
+export type LinkedHospital = Awaited<ReturnType<typeof linkHospital>>;
