@@ -83,11 +83,16 @@ function keepTime({ vault, clock, transport, session, presence, ticks }: Runtime
 }
 
 /** Whoever is signed in, and even if nobody is. */
-function keepSending({ queue, transport }: Runtime): (() => void)[] {
+function keepSending({ queue, session, transport }: Runtime): (() => void)[] {
   const flush = (): void => void queue.flush();
   flush();
   return [
     () => queue.stop(),
+    session.state.subscribe(({ signIn, setup: { serverUrl } }) => {
+      if (!signIn) return;
+      const { user, upload_grant: uploadGrant } = signIn.tokens;
+      void queue.replaceInvalidGrants({ userId: user.id, serverUrl, uploadGrant });
+    }),
     onForeground(flush),
     onNetworkChange((isConnected) => (isConnected ? flush() : transport.state.setState({ isOnline: false }))),
     transport.state.subscribe((state, before) => {

@@ -20,9 +20,9 @@ const states = (queue) =>
 /** `fault` says how a request for a fact fails, if it does. */
 function aPhone(fault = () => null) {
   const phone = { disk: new MemoryDisk(), received: [], fault };
-  const send = async ({ body }) => {
+  const send = async ({ body, token }) => {
     const { fact } = JSON.parse(body);
-    const error = phone.fault(fact);
+    const error = phone.fault(fact, token);
     if (error) throw error;
     phone.received.push(fact.id);
     return { receivedAt: NOW };
@@ -51,6 +51,16 @@ test('of three entries the server refuses the second: two are sent, and one fail
   phone.fault = () => null;
   await queue.retry(three[1].fact.id);
   expect(states(queue)).toEqual(['sent', 'sent', 'sent']);
+});
+
+test("a new sign-in sends its own user's entries whose grant was invalid, and nobody else's", async () => {
+  const invalidGrant = new ServerProblem(401, { code: 'signed-out', message: 'Your sign-in has ended.' });
+  const queue = await aPhone((_, token) => token !== 'new-grant' && invalidGrant).start();
+  await queue.add([look()], author);
+  await queue.add([look()], { ...author, userId: 'ben' });
+  await queue.flush();
+  await queue.replaceInvalidGrants({ ...author, uploadGrant: 'new-grant' });
+  expect(states(queue)).toEqual(['sent', 'failed']);
 });
 
 test('a fact that fails the server holds back only what depends on it', async () => {

@@ -67,6 +67,17 @@ export class Queue {
     await this.flush();
   }
 
+  /** A database restore or a new server secret invalidates upload grants. The author's next sign-in replaces them. */
+  async replaceInvalidGrants({ userId, serverUrl, uploadGrant }: Omit<Author, 'userName'>): Promise<void> {
+    const rejectedEntries = this.#entries.filter(
+      ({ author, failure }) => failure?.code === 'signed-out' && author.userId === userId && author.serverUrl === serverUrl,
+    );
+    for (const entry of rejectedEntries) {
+      await this.#replace({ ...entry, author: { ...entry.author, uploadGrant }, failure: null });
+    }
+    if (rejectedEntries.length > 0) await this.flush();
+  }
+
   /** Sends what can be sent. Calls made during a pass share the one that follows it. */
   flush(): Promise<void> {
     this.#nextFlush ??= this.#flushing.then(() => {
