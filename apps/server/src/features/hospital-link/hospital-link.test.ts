@@ -17,6 +17,7 @@ import { aVisit, systems } from '../../../../../test/stand-ins/hospital/resource
 import { linkHospital } from '../../../../../test/support/hospital.ts';
 import { aPatient, bandOf } from '../../../../../test/support/samples.ts';
 import { test } from '../../../../../test/support/server-test.ts';
+import { deriveSecrets } from '../../secrets.ts';
 
 const statusOf = async (ward) => (await ward.as('admin').call(getLinkStatus, {})).link;
 const auditsOf = async (ward, action) =>
@@ -42,6 +43,14 @@ describe('settings', () => {
   test("one administrator does not overwrite another's change", async ({ ward }) => {
     const { linkForm } = await linkHospital(ward);
     await expect(ward.as('admin').call(saveLink, linkForm)).rejects.toMatchObject({ code: 'conflict' });
+  });
+
+  test('saving the link replaces a signing key that a new server secret cannot decrypt', async ({ ward }) => {
+    const { linkForm } = await linkHospital(ward, { behaviour: 'epic-like' });
+    const { seal, unseal } = await deriveSecrets('another server secret');
+    Object.assign(ward.server.services.secrets, { seal, unseal });
+    await ward.as('admin').call(saveLink, { ...linkForm, version: 1 });
+    await expect(ward.as('admin').call(testLink, {})).resolves.toEqual({});
   });
 
   test('a server with TLS refuses a hospital without', async ({ ward }) => {

@@ -4,7 +4,7 @@ import { HOSPITAL_LINK, type LinkForm, type LinkSettings } from '@bedside/contra
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Tables } from '../../db/tables.ts';
-import { newSigningKey, sealClientSecret } from '../../hospital/client/credentials.ts';
+import { hasUsableSigningKey, newSigningKey, sealClientSecret } from '../../hospital/client/credentials.ts';
 import { Problem } from '../../problem.ts';
 import { selectPatients } from '../patients/queries.ts';
 
@@ -67,7 +67,7 @@ async function secretFor(ctx: Context, form: LinkForm, before: Link | undefined)
 export async function saveLinkSettings(ctx: Context, facilityId: Id, form: LinkForm): Promise<void> {
   requireTls(ctx, form);
   const before = await lockLink(ctx, facilityId, form.version);
-  const needsKey = form.authMethod === 'signed-assertion' && !before?.publicKey;
+  const needsKey = form.authMethod === 'signed-assertion' && !(await hasUsableSigningKey(ctx.services.secrets, before));
   const row = {
     version: form.version + 1,
     settings: JSON.stringify({

@@ -39,6 +39,11 @@ export async function newSigningKey(
   };
 }
 
+/** False without a stored key, and for one that was encrypted under another SERVER_SECRET. */
+export function hasUsableSigningKey(secrets: Secrets, link: Link | undefined): Promise<boolean> {
+  return secrets.unseal(PRIVATE_KEY, link?.sealedPrivateKey ?? '').then(Boolean, () => false);
+}
+
 async function proofOfIdentity(
   secrets: Secrets,
   { settings: { authMethod, clientId, tokenUrl }, sealedClientSecret, sealedPrivateKey }: Link,
