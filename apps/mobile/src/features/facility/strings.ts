@@ -34,7 +34,7 @@ export const t = defineStrings('facility', {
   timeCount_one: 'Type one time',
   timeCount_other: 'Type {{count}} times, with commas between',
   wardTimes: 'Ward times',
-  wardTimesHelp: 'When doses are due if an order says only how often.',
+  wardTimesHelp: 'When doses are due if an order says only how often. Existing orders keep their times.',
   'ward.daily': 'Daily',
   'ward.twiceDaily': 'Twice daily',
   'ward.threeTimesDaily': 'Three times daily',

@@ -11,6 +11,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       version integer not null,
       awaits_review boolean not null,
       source_digest text,
+      ward_times jsonb,
       reviewed_digest text,
       unique (stay_id, external_id)
     );

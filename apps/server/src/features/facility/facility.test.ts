@@ -1,3 +1,4 @@
+import { policy } from '@bedside/clinical/policy';
 import {
   addUnit,
   getFacilitySettings,
@@ -9,8 +10,10 @@ import {
 } from '@bedside/contract/facility';
 import { getWorkingSet } from '@bedside/contract/patients';
 import { describe, expect, onTestFinished } from 'vitest';
+import { aMedicationRequest } from '../../../../../test/stand-ins/hospital/resources.ts';
 import { startPrinter } from '../../../../../test/stand-ins/printer.ts';
 import { giveDose } from '../../../../../test/support/give-dose.ts';
+import { linkHospital } from '../../../../../test/support/hospital.ts';
 import { placeOrder } from '../../../../../test/support/place-order.ts';
 import { startProgram } from '../../../../../test/support/program.ts';
 import { test } from '../../../../../test/support/server-test.ts';
@@ -73,6 +76,21 @@ describe('settings', () => {
   test('a stale version is a conflict', async ({ ward }) => {
     await changeSettings(ward, { name: 'Alder Creek Medical Center' });
     await expect(changeSettings(ward, { version: 1 })).rejects.toMatchObject({ code: 'conflict' });
+  });
+
+  test('new ward times apply to new hospital orders, and not to running ones', async ({ ward }) => {
+    const hospital = await linkHospital(ward);
+    const visit = await hospital.admit();
+    const importDailyOrder = async () => {
+      await hospital.put(aMedicationRequest(visit, { dosageInstruction: [{ text: '25 mg by mouth daily' }] }));
+      await hospital.sync();
+    };
+    await importDailyOrder();
+    await changeSettings(ward, { wardTimes: { ...policy.wardTimes, daily: ['22:00'] } });
+    await importDailyOrder();
+
+    const { orders } = await ward.as('nurse').chart(visit.patient);
+    expect(orders.flatMap(({ phases }) => phases[0].schedule.times).sort()).toEqual(['09:00', '22:00']);
   });
 
   test('a zone abbreviation is rejected', async ({ ward }) => {

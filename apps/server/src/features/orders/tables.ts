@@ -1,3 +1,4 @@
+import type { WardTimes } from '@bedside/clinical/facility';
 import type { Id } from '@bedside/clinical/fields';
 import type { MedOrder, OrderContent, Spelling } from '@bedside/clinical/orders';
 import type { Instant } from '@bedside/clinical/time';
@@ -17,6 +18,8 @@ declare module '../../db/tables.ts' {
       sourceDigest: string | null;
       /** What `sourceDigest` was when a charge nurse completed the order. */
       reviewedDigest: string | null;
+      /** The facility's ward times when a hospital order was first imported. */
+      wardTimes: Json<WardTimes | null>;
     };
     orderVersions: {
       orderId: Id;

@@ -11,6 +11,7 @@ import { saveProducts } from '../../features/formulary/store.ts';
 import { ordersOf } from '../../features/orders/queries.ts';
 import { loadSpellings } from '../../features/orders/spellings.ts';
 import { endOrders, saveOrders, type StatedOrder } from '../../features/orders/store.ts';
+import { loadPinnedWardTimes, pinWardTimes } from '../../features/orders/ward-times.ts';
 import { lockPatient } from '../../features/patients/queries.ts';
 import { pointsAt } from '../points-at.ts';
 import { readOrder } from './read-order.ts';
@@ -54,6 +55,7 @@ export async function importOrders(
   const spellings = await loadSpellings(ctx, facility.id);
   const formulary = await loadFormulary(ctx.db, facility.id);
   const known = new Map((await ordersOf(ctx, [patient])).map((order) => [order.externalId, order]));
+  const pinnedWardTimes = await loadPinnedWardTimes(ctx, patient);
   const stated = new Map<string, StatedOrder>();
   const products: ProductEntry[] = [];
   const skipped = new Set<string | null>();
@@ -65,6 +67,7 @@ export async function importOrders(
     const firstSeenAt = known.get(request.id)?.firstSeenAt ?? ctx.now;
     const reading = readOrder(request, {
       ...facility,
+      wardTimes: pinnedWardTimes.get(request.id) ?? facility.wardTimes,
       spellings,
       formulary,
       findMedication,
@@ -79,5 +82,7 @@ export async function importOrders(
   }
   await saveProducts(ctx, facility.id, products);
   await saveOrders(ctx, patient, [...stated.values()]);
+  const hasNewOrders = stated.keys().some((externalId) => !known.has(externalId));
+  if (hasNewOrders) await pinWardTimes(ctx, patient, facility.wardTimes);
   if (skipped.size > 0) await endOrders(ctx, patient, ({ externalId }) => skipped.has(externalId));
 }
