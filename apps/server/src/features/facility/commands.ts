@@ -50,7 +50,7 @@ async function createFacilityWithAdministrator(options: CreateOptions): Promise<
       badgeBarcode: null,
       unitIds: [],
     });
-    const detail = { issuer: options.issuer, administrator: displayName, subject: authSubject };
+    const detail = { issuer: options.issuer, name: displayName, subject: authSubject, role: 'admin' };
     await auditAs(ctx, { facilityId, userId: null }, { action: 'create-facility', detail });
     return ctx.services.publicUrl;
   });

@@ -33,6 +33,11 @@ function getAuditAction({ before, after }: UserChange): string {
   return after.active ? 'reactivate-user' : 'deactivate-user';
 }
 
+function getBadgeChange({ before, after }: UserChange): 'set' | 'removed' | undefined {
+  if (after.badgeBarcode === (before?.badgeBarcode ?? null)) return undefined;
+  return after.badgeBarcode === null ? 'removed' : 'set';
+}
+
 function toAuditEntry(change: UserChange, unitNames: Map<Id, string>): AuditEntry {
   const { before, after } = change;
   const detail = {
@@ -40,9 +45,9 @@ function toAuditEntry(change: UserChange, unitNames: Map<Id, string>): AuditEntr
     name: after.displayName,
     subject: after.authSubject,
     role: after.role,
-    previousRole: before?.role,
-    units: after.unitIds.map((unitId) => unitNames.get(unitId)),
-    isBadgeChanged: after.badgeBarcode !== (before?.badgeBarcode ?? null),
+    previousRole: before?.role === after.role ? undefined : before?.role,
+    units: after.unitIds.map((unitId) => unitNames.get(unitId)).join(', '),
+    badgeChange: getBadgeChange(change),
   };
   return { action: getAuditAction(change), detail };
 }
