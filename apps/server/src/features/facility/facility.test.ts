@@ -82,7 +82,9 @@ describe('settings', () => {
     const hospital = await linkHospital(ward);
     const visit = await hospital.admit();
     const importDailyOrder = async () => {
-      await hospital.put(aMedicationRequest(visit, { dosageInstruction: [{ text: '25 mg by mouth daily' }] }));
+      await hospital.put(
+        aMedicationRequest(visit, { dosageInstruction: [{ text: '25 mg by mouth daily' }] }),
+      );
       await hospital.sync();
     };
     await importDailyOrder();

@@ -67,7 +67,8 @@ async function secretFor(ctx: Context, form: LinkForm, before: Link | undefined)
 export async function saveLinkSettings(ctx: Context, facilityId: Id, form: LinkForm): Promise<void> {
   requireTls(ctx, form);
   const before = await lockLink(ctx, facilityId, form.version);
-  const needsKey = form.authMethod === 'signed-assertion' && !(await hasUsableSigningKey(ctx.services.secrets, before));
+  const needsKey =
+    form.authMethod === 'signed-assertion' && !(await hasUsableSigningKey(ctx.services.secrets, before));
   const row = {
     version: form.version + 1,
     settings: JSON.stringify({

@@ -7,12 +7,20 @@ export async function loadPinnedWardTimes(
   { db }: Context,
   { stayId }: Patient,
 ): Promise<Map<string | null, WardTimes | null>> {
-  const rows = await db.selectFrom('orders').select(['externalId', 'wardTimes']).where('stayId', '=', stayId).execute();
+  const rows = await db
+    .selectFrom('orders')
+    .select(['externalId', 'wardTimes'])
+    .where('stayId', '=', stayId)
+    .execute();
   return new Map(rows.map(({ externalId, wardTimes }) => [externalId, wardTimes]));
 }
 
 /** Hospital orders are parsed again at every read. New ward times would repeat or skip a dose of a running order. */
-export async function pinWardTimes({ db }: Context, { stayId }: Patient, wardTimes: WardTimes): Promise<void> {
+export async function pinWardTimes(
+  { db }: Context,
+  { stayId }: Patient,
+  wardTimes: WardTimes,
+): Promise<void> {
   await db
     .updateTable('orders')
     .set({ wardTimes: JSON.stringify(wardTimes) })
