@@ -6,6 +6,7 @@ import {
   type Hint,
 } from '@bedside/contract/feed';
 import ReconnectingSocket from 'partysocket/ws';
+import { polyfillMessageEvent } from './message-event';
 import type { Session } from './session';
 
 interface FeedListener {
@@ -22,6 +23,7 @@ export interface Feed {
 }
 
 export function openFeed(session: Session, listener: FeedListener): Feed {
+  polyfillMessageEvent();
   const url = session.state.getState().setup.serverUrl.replace(/^http/, 'ws') + FEED_PATH;
   const socket = new ReconnectingSocket(url, [], {
     // Jitter spreads out a hospital's phones when a server restarts.
