@@ -1,16 +1,9 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useRuntime } from '../shell/runtime-context';
-import { KeystrokeReader } from './keystrokes';
+import { FieldScanReader, getInsertedText } from './field-scan-reader';
 
 const REFOCUS_MS = 300;
-
-/** What was put in to turn one text into the other. */
-function insertion(before: string, after: string): string {
-  let start = 0;
-  while (start < before.length && before[start] === after[start]) start++;
-  return after.slice(start, start + Math.max(0, after.length - before.length));
-}
 
 /** A scanner types into whichever field has the focus. This takes the code back out and reports it. */
 export function useScanProofInput(
@@ -19,7 +12,7 @@ export function useScanProofInput(
   onSubmit?: () => void,
 ): TextInputProps {
   const { scans } = useRuntime();
-  const [reader] = useState(() => new KeystrokeReader());
+  const [reader] = useState(() => new FieldScanReader());
   // Keys arrive faster than renders, so `value` lags behind the field.
   const text = useRef(value);
   useEffect(() => {
@@ -27,21 +20,20 @@ export function useScanProofInput(
   }, [value]);
 
   const takeScan = (): boolean => {
-    const code = reader.finish(performance.now());
-    if (code === null) return false;
-    text.current = text.current.replace(code, '');
-    onChange(text.current);
-    scans.report({ method: 'scanner', code });
+    const scan = reader.finish(performance.now());
+    if (!scan) return false;
+    text.current = scan.originalText;
+    onChange(scan.originalText);
+    scans.report({ method: 'scanner', code: scan.code });
     return true;
   };
 
   return {
     value,
     onChangeText: (changed) => {
-      const typed = insertion(text.current, changed);
-      // In a field of several lines, Enter arrives as text.
-      if (typed === '\n' && takeScan()) return;
-      reader.press(typed, performance.now());
+      reader.recordChange(text.current, changed, performance.now());
+      // In a multiline field, Enter arrives as text.
+      if (getInsertedText(text.current, changed).endsWith('\n') && takeScan()) return;
       text.current = changed;
       onChange(changed);
     },
@@ -75,6 +67,7 @@ export function KeyboardScanner(): ReactNode {
       aria-hidden
       autoFocus
       autoCapitalize="none"
+      autoComplete="off"
       autoCorrect={false}
       caretHidden
       contextMenuHidden

@@ -1,0 +1,23 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+
+export const pressByName = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+/** Registers tests only under the Android preset. */
+export function describeAndroid(name: string, defineTests: () => void) {
+  if (Platform.OS === 'android') describe(name, defineTests);
+}
+
+export const pressHardwareBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+/** Advances the wall clock with no timer firing, as in a suspended app, and returns to the foreground. */
+export async function resumeAfterMinutes(minutes: number) {
+  const dateNow = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + minutes * 60_000);
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const listeners = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
+  await act(async () => {
+    for (const [, listener] of listeners) listener('active');
+    dateNow.mockRestore();
+  });
+}
