@@ -6,16 +6,17 @@ import { type Cipher, type Disk, Vault } from '../sync/vault';
 // The queue must also send while the phone is locked, and the key must never reach a backup.
 const keyOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-async function loadKey(name: string): Promise<AESEncryptionKey> {
+async function loadKey(name: string, disk: Disk): Promise<AESEncryptionKey> {
   const stored = await SecureStore.getItemAsync(name, keyOptions);
   if (stored) return AESEncryptionKey.import(stored, 'hex');
+  // An iOS backup restores the database without its key. Such entries could never be decrypted again.
+  await disk.write((await disk.read('')).map(({ key }) => ({ key, value: null })));
   const key = await AESEncryptionKey.generate();
   await SecureStore.setItemAsync(name, await key.encoded('hex'), keyOptions);
   return key;
 }
 
-async function openCipher(name: string): Promise<Cipher> {
-  const key = await loadKey(name);
+function createCipher(key: AESEncryptionKey): Cipher {
   return {
     encrypt: async (plain) => (await aesEncryptAsync(plain, key)).combined(),
     decrypt: (sealed) => aesDecryptAsync(AESSealedData.fromCombined(sealed), key),
@@ -43,5 +44,6 @@ async function openDisk(name: string): Promise<Disk> {
 }
 
 export async function openVault(name: string): Promise<Vault> {
-  return new Vault(await openDisk(name), await openCipher(name));
+  const disk = await openDisk(name);
+  return new Vault(disk, createCipher(await loadKey(name, disk)));
 }
