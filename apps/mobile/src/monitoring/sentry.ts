@@ -22,7 +22,8 @@ export function startSentry(dsn: string): Reporter {
     sendClientReports: false,
     maxBreadcrumbs: 0,
     integrations: (offered) => offered.filter(({ name }) => INTEGRATIONS.includes(name)),
-    tracesSampleRate: TRACED_SHARE,
+    // `tracesSampleRate` would decide once for the whole run of the app, and not for each request.
+    tracesSampler: () => Math.random() < TRACED_SHARE,
     beforeSend: scrub,
     beforeSendTransaction: scrub,
   });
