@@ -1,7 +1,15 @@
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanup, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The default cleanup yields to the event loop first, where the app's timers would update it outside `act`.
+afterEach(async () => {
+  await cleanup();
+  // Toasts and their timers are in a module-level store, which outlives the app.
+  jest.requireActual('sonner-native').toast.dismiss();
+});
 
 // React Native's `window` has no events, and SWR and msw both listen to it.
 Object.assign(window, { addEventListener: () => undefined, removeEventListener: () => undefined });

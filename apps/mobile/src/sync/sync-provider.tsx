@@ -50,6 +50,9 @@ export function SyncProvider({ userId, children }: PropsWithChildren<{ userId: I
     return () => void restoring.then((restored) => restored.close());
   }, [vault, userId]);
 
+  const [retryTimers] = useState(() => new Map<string, ReturnType<typeof setTimeout>>());
+  useEffect(() => () => retryTimers.forEach((timer) => clearTimeout(timer)), [retryTimers]);
+
   const config = useMemo(
     () =>
       cache && {
@@ -62,11 +65,16 @@ export function SyncProvider({ userId, children }: PropsWithChildren<{ userId: I
         // Reads go on while offline or hidden: they are how the phone learns that the server is back.
         isOnline: () => true,
         isVisible: () => true,
-        onErrorRetry: ((error, _key, _config, revalidate, options) => {
-          if (!isRefusal(error)) setTimeout(() => void revalidate(options), RETRY_MS * (1 + Math.random()));
+        onErrorRetry: ((error, key, _config, revalidate, options) => {
+          if (isRefusal(error)) return;
+          clearTimeout(retryTimers.get(key));
+          retryTimers.set(
+            key,
+            setTimeout(() => void revalidate(options), RETRY_MS * (1 + Math.random())),
+          );
         }) satisfies SWRConfiguration['onErrorRetry'],
       },
-    [cache, transport],
+    [cache, transport, retryTimers],
   );
 
   return (
