@@ -60,6 +60,15 @@ export default defineConfig(
           notInHermes({ object: 'Intl', property }),
         ),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXOpeningElement[name.name=/^(ScrollView|FlashList|FlatList)$/]:not(:has(> JSXAttribute[name.name='keyboardShouldPersistTaps']))",
+          message:
+            'Set keyboardShouldPersistTaps="handled". The scanner input always has the focus, so on Android 10 the default discards every tap.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

@@ -37,7 +37,7 @@ function StopScreen({ stop, onDismiss }: { stop: Stop; onDismiss: () => void }):
   return (
     <Overlay onBack={onDismiss}>
       <SafeAreaView role="alertdialog" aria-modal aria-label={stop.title} style={styles.screen}>
-        <ScrollView contentContainerStyle={styles.column}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
           <Stack gap="l" grow style={styles.message}>
             <OctagonX size={72} color={stopScreenColors.ink} aria-hidden />
             <Text variant="display" role="heading" style={styles.ink}>

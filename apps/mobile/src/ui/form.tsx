@@ -8,8 +8,7 @@ import {
   useController,
 } from 'react-hook-form';
 import { z } from 'zod';
-import { Question } from './sheet';
-import { t } from './strings';
+import { DiscardQuestion } from './sheet';
 
 /** For an optional text field. Pipe it into the nullable schema of the value. */
 export const blankToNull = z.string().transform((typed) => typed.trim() || null);
@@ -51,14 +50,7 @@ export function LeaveGuard({ isDirty, isDone }: { isDirty: boolean; isDone: bool
   }, [isDone, navigation]);
   return (
     attempt && (
-      <Question
-        title={t('discardTitle')}
-        message={t('discardMessage')}
-        confirmLabel={t('discard')}
-        cancelLabel={t('keepEditing')}
-        onConfirm={() => navigation.dispatch(attempt)}
-        onClose={() => setAttempt(null)}
-      />
+      <DiscardQuestion onConfirm={() => navigation.dispatch(attempt)} onClose={() => setAttempt(null)} />
     )
   );
 }

@@ -33,7 +33,11 @@ export function Coverable({ isCovered, children }: PropsWithChildren<{ isCovered
   );
 }
 
-const hiddenStyle: ViewStyle = { opacity: 0, ...(Platform.OS === 'web' && { visibility: 'hidden' }) };
+const hiddenStyle: ViewStyle = {
+  opacity: 0,
+  pointerEvents: 'none',
+  ...(Platform.OS === 'web' && { visibility: 'hidden' }),
+};
 
 /** A `Coverable` that is also invisible while `isHidden`. */
 export function Hideable({ isHidden, children }: PropsWithChildren<{ isHidden: boolean }>): ReactNode {
@@ -63,12 +67,28 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+/** Handles Android's back button in place of the navigator, unless an overlay or the lock covers this component. */
+export function HardwareBack({ onPress }: { onPress?: () => void }): null {
+  const isCovered = use(IsCoveredContext);
+  const handlePress = useEffectEvent(() => onPress?.());
+  useEffect(() => {
+    if (Platform.OS !== 'android' || isCovered) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isCovered]);
+  return null;
+}
+
 /** Fills the app with its children. Of the contexts between here and the host, only navigation follows them. */
 export function Overlay({ onBack, children }: PropsWithChildren<{ onBack: () => void }>): null {
   const id = useId();
   const overlays = use(OverlaysContext);
   const content = (
     <NavigationContext value={use(NavigationContext)}>
+      <HardwareBack onPress={onBack} />
       <NavigationRouteContext value={use(NavigationRouteContext)}>{children}</NavigationRouteContext>
     </NavigationContext>
   );
@@ -77,16 +97,6 @@ export function Overlay({ onBack, children }: PropsWithChildren<{ onBack: () => 
     () => () => overlays.setState((shown) => new Map([...shown].filter(([key]) => key !== id)), true),
     [overlays, id],
   );
-
-  const goBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
   return null;
 }
 

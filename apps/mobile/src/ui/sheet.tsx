@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { signal } from '../platform/signal';
@@ -10,6 +10,7 @@ import { Row, Stack } from './layout';
 import { Overlay } from './overlay';
 import { t } from './strings';
 import { Text } from './text';
+import { TypingListenerContext } from './text-field';
 import { columnWidth, radius, space, useTheme } from './theme';
 import { toast } from './toasts';
 
@@ -35,9 +36,13 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>): ReactNode {
   const { colors } = useTheme();
+  const [hasTypedText, setHasTypedText] = useState(false);
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
   useScanLayer('dialog', onScan);
+  // On Android the back button also hides the keyboard, so it is often pressed once too often.
+  const handleBack = hasTypedText ? () => setConfirmingDiscard(true) : onClose;
   return (
-    <Overlay onBack={onClose}>
+    <Overlay onBack={handleBack}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <SafeAreaView
           edges={['bottom']}
@@ -53,7 +58,7 @@ export function Sheet({
             <IconButton kind="quiet" icon={X} label={t('close')} onPress={onClose} />
           </Row>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+            <TypingListenerContext value={() => setHasTypedText(true)}>{children}</TypingListenerContext>
           </ScrollView>
           {footer ? (
             <Stack gap="s" style={styles.footer}>
@@ -62,6 +67,9 @@ export function Sheet({
           ) : null}
         </SafeAreaView>
       </KeyboardAvoidingView>
+      {isConfirmingDiscard && (
+        <DiscardQuestion onConfirm={onClose} onClose={() => setConfirmingDiscard(false)} />
+      )}
     </Overlay>
   );
 }
@@ -94,6 +102,18 @@ export function Question({
     <Sheet title={title} onClose={onClose} footer={buttons}>
       <Text>{message}</Text>
     </Sheet>
+  );
+}
+
+export function DiscardQuestion(handlers: Pick<QuestionProps, 'onConfirm' | 'onClose'>): ReactNode {
+  return (
+    <Question
+      title={t('discardTitle')}
+      message={t('discardMessage')}
+      confirmLabel={t('discard')}
+      cancelLabel={t('keepEditing')}
+      {...handlers}
+    />
   );
 }
 

@@ -1,10 +1,13 @@
-import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
+import { type ComponentRef, createContext, type ReactNode, type Ref, use, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useScanProofInput } from '../scanning/keyboard-scanner';
 import { useRuntime } from '../shell/runtime-context';
 import { Field, type InputProps } from './field';
 import { Text } from './text';
 import { radius, space, touchSize, typeScale, useTheme } from './theme';
+
+/** Called whenever the user types in a `TextField` inside the provider. */
+export const TypingListenerContext = createContext<(() => void) | null>(null);
 
 const verbatim: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -49,8 +52,10 @@ export function TextField(props: TextFieldProps): ReactNode {
   const { colors, tones } = useTheme();
   const { presence } = useRuntime();
   const [isFocused, setFocused] = useState(false);
+  const notifyTyping = use(TypingListenerContext);
   const onType = (text: string): void => {
     presence.touch();
+    notifyTyping?.();
     onChange(text);
   };
   const input = useScanProofInput(value, onType, onSubmit);

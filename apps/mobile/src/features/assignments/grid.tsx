@@ -58,6 +58,7 @@ export function Grid({ beds, plan, onChange }: GridProps): ReactNode {
       </Text>
       <View ref={(view) => area.setArea(view)} collapsable={false} style={styles.area}>
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           role="group"
           aria-label={t('patientList')}
           style={styles.patients}
@@ -85,7 +86,12 @@ export function Grid({ beds, plan, onChange }: GridProps): ReactNode {
           </Columns>
         </ScrollView>
         <View style={isWide ? styles.wideRail : styles.rail}>
-          <ScrollView role="radiogroup" aria-label={t('nurseList')} contentContainerStyle={styles.list}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            role="radiogroup"
+            aria-label={t('nurseList')}
+            contentContainerStyle={styles.list}
+          >
             {targets.map((to) => {
               const own = beds.filter(({ id }) => (nurses.get(id) ?? NOBODY) === to);
               return (

@@ -12,7 +12,7 @@ import { useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
 import { Explained } from '../../ui/explain';
 import { Notice } from '../../ui/notice';
-import { Hideable } from '../../ui/overlay';
+import { HardwareBack, Hideable } from '../../ui/overlay';
 import { Body, Footer, Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { toast } from '../../ui/toasts';
@@ -73,6 +73,8 @@ function LockScreen(): ReactNode {
 
   return (
     <Screen>
+      {/* Otherwise the back button would close the forms beneath the lock. */}
+      <HardwareBack />
       <Body>
         <EmptyState icon={LockKeyhole} title={t('locked')} message={t('inUseBy', { name })} />
         {triesLeft <= 0 && <Notice tone="caution" title={t('tooMany')} message={t('mustSignIn')} />}

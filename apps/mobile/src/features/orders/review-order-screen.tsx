@@ -30,7 +30,12 @@ function Review({ chart, orderId }: { chart: Chart; orderId: Id }): ReactNode {
   return (
     <>
       <Card style={styles.original}>
-        <ScrollView tabIndex={0} aria-label={t('original')} persistentScrollbar>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          aria-label={t('original')}
+          persistentScrollbar
+        >
           <Text variant="label" color="muted">
             {t('original')}
           </Text>

@@ -25,8 +25,12 @@ async function authorize(
   });
   const result = await request.promptAsync(
     { authorizationEndpoint: serverUrl + oauth.authorizePath },
-    // On iOS this keeps the provider's cookie from the next person.
-    { preferEphemeralSession: true },
+    {
+      // On iOS this keeps the provider's cookie from the next person.
+      preferEphemeralSession: true,
+      // Android otherwise closes the page when the user switches to an authenticator app.
+      showInRecents: true,
+    },
   );
   if (result.type === 'error') return result.params.error === 'access_denied' ? 'denied' : 'provider-failed';
   if (result.type === 'success') {

@@ -107,7 +107,7 @@ export function Flowsheet({ chart }: { chart: Chart }): ReactNode {
             </Line>
           ))}
         </View>
-        <ScrollView horizontal contentContainerStyle={styles.columns}>
+        <ScrollView keyboardShouldPersistTaps="handled" horizontal contentContainerStyle={styles.columns}>
           {columns.map(({ record, cells }) => (
             <Column
               key={record.id}
