@@ -21,5 +21,10 @@ await runProgram(async () => {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => void server.close().then(() => settings.log.info('stopped')));
   }
+  // Node's default handler prints the whole error, and a database error can quote a row.
+  process.on('uncaughtException', (err) => {
+    settings.log.fatal({ err }, 'uncaught exception');
+    process.exit(1);
+  });
   settings.log.info({ host, port }, 'listening');
 });

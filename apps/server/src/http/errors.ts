@@ -32,7 +32,10 @@ export function answerErrors(app: FastifyInstance, services: Services): void {
     const route = `${method} ${routeOptions.url ?? ''}`;
     if (caller) {
       const request = { route, operation: routeOptions.schema?.summary, params };
-      await auditRefusal({ ...outsideTransaction(services), caller }, error, request);
+      // Fastify would send the client the message of an error that is thrown here.
+      await auditRefusal({ ...outsideTransaction(services), caller }, error, request).catch((err: unknown) =>
+        services.log.error({ err, route }, 'auditing a refusal failed'),
+      );
     }
     const isOurReply = error instanceof Error && 'serialization' in error;
     const known = isOurReply ? null : toProblem(error);
