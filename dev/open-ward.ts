@@ -8,6 +8,7 @@ import type { IdentityProviderSettings } from '@bedside/server/features/sign-in/
 import type { FacilityServer } from '@bedside/server/server';
 import type { StandInHospital } from '../test/stand-ins/hospital/index.ts';
 import {
+  FACILITY_CODE,
   type InventedFacility,
   setUpFacility,
   type UnitKey,
@@ -39,14 +40,14 @@ export async function openWard(
   { services, sweep }: FacilityServer,
   identityProvider: IdentityProviderSettings,
   hospital: StandInHospital,
-): Promise<InventedFacility> {
+  printerAddress: string,
+): Promise<void> {
   const facility = await transact(services, async (ctx) => {
-    const created = await setUpFacility(ctx, identityProvider);
+    const created = await setUpFacility(ctx, identityProvider, FACILITY_CODE, printerAddress);
     await saveLinkSettings(ctx, created.id, hospital.linkForm);
     await hospital.put(...inventedResources(ctx.now, (await loadFacility(ctx, created.id)).zone));
     return created;
   });
   await sweep();
   await transact(services, (ctx) => publishThisShift(ctx, facility));
-  return facility;
 }

@@ -118,6 +118,8 @@ const admitted: InventedPatient[] = [
     orders: [
       { drug: 'atorvastatin', dose: '40 mg', inHours: 3 },
       { drug: 'lisinopril', dose: '20 mg' },
+      { drug: 'metformin', dose: '500 mg', timesDaily: 2 },
+      { drug: 'metoprololExtended', dose: '25 mg' },
     ],
   },
   {

@@ -59,6 +59,7 @@ export async function setUpFacility(
   ctx: Context,
   identityProvider: IdentityProviderSettings,
   code = FACILITY_CODE,
+  printerAddress: string | null = null,
 ): Promise<InventedFacility> {
   const id = await createFacility(ctx, {
     code,
@@ -73,8 +74,8 @@ export async function setUpFacility(
   });
   await activateLicence(ctx, id, await verifyLicence(licenceKey, publisher.publicKey));
   const unitIds = {
-    medical: await createUnit(ctx, id, units.medical),
-    maternity: await createUnit(ctx, id, units.maternity),
+    medical: await createUnit(ctx, id, { ...units.medical, printerAddress }),
+    maternity: await createUnit(ctx, id, { ...units.maternity, printerAddress }),
   };
   const userIds: Record<string, Id> = {};
   for (const [authSubject, { name, role, unit, badge }] of Object.entries(people)) {

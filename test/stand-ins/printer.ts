@@ -7,14 +7,11 @@ import { listen } from '../support/ports.ts';
 const require = createRequire(import.meta.url);
 
 /** A network label printer: it takes raw ZPL on a TCP port, and answers nothing. */
-export async function startPrinter(onLabel?: (zpl: string) => unknown) {
+export async function startPrinter() {
   const labels: string[] = [];
   const server = createServer(async (socket) => {
     const job = await text(socket).catch(() => '');
-    for (const label of job.match(/\^XA.*?\^XZ/gs) ?? []) {
-      labels.push(label);
-      onLabel?.(label);
-    }
+    labels.push(...(job.match(/\^XA.*?\^XZ/gs) ?? []));
   });
   const { host: address } = new URL(await listen(server));
   return { address, labels, switchOff: () => new Promise((closed) => server.close(closed)) };

@@ -1,0 +1,89 @@
+import path from 'node:path';
+import { outsideTransaction } from '@bedside/server/context';
+import { runProgram } from '@bedside/server/run-program';
+import { type Browser, chromium } from '@playwright/test';
+import { MovableClock } from '../test/stand-ins/clock.ts';
+import { people, type Who } from '../test/stand-ins/invented-facility.ts';
+import { getLaunchOptions, PHONE_VIEWPORT, WEB_BUILD } from '../test/support/chromium.ts';
+import { createDatabase } from '../test/support/database.ts';
+import { holdPhone, type Phone } from '../test/support/phone.ts';
+import { freePort } from '../test/support/ports.ts';
+import { NOW } from '../test/support/samples.ts';
+import { startFacility } from './start-facility.ts';
+import { listShelves, type Shelf } from './tray/supplies.ts';
+
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../docs/screenshots');
+const ANIMATION_MS = 800;
+
+async function openPhone(
+  browser: Browser,
+  url: string,
+  who: Who,
+  colorScheme: 'light' | 'dark',
+): Promise<Phone> {
+  const page = await browser.newPage({ viewport: PHONE_VIEWPORT, deviceScaleFactor: 2, colorScheme });
+  await page.goto(url);
+  const phone = await holdPhone(page);
+  await phone.signIn(people[who].name);
+  await phone.byRole('tab', 'More').waitFor();
+  return phone;
+}
+
+async function saveScreenshot({ page }: Phone, name: string): Promise<void> {
+  await page.waitForTimeout(ANIMATION_MS);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+}
+
+function listCodes(shelf: Shelf | undefined, kind: string): string[] {
+  return shelf?.supplies.filter((supply) => supply.kind === kind).map(({ code }) => code) ?? [];
+}
+
+async function scanAll(phone: Phone, codes: string[]): Promise<void> {
+  for (const code of codes) {
+    await phone.scan(code);
+    await phone.page.waitForTimeout(ANIMATION_MS);
+  }
+}
+
+async function captureMedPass(phone: Phone, [bedside, wrongPacks]: Shelf[]): Promise<void> {
+  await scanAll(phone, [...listCodes(bedside, 'Wristband'), ...listCodes(bedside, 'Pack')]);
+  await saveScreenshot(phone, 'med-pass');
+  await scanAll(phone, listCodes(wrongPacks, 'Wrong release'));
+  await saveScreenshot(phone, 'stop');
+  await phone.tap('Go back');
+  await phone.tap(/^Confirm/);
+}
+
+async function captureVitals(phone: Phone): Promise<void> {
+  await phone.openTab('Vitals/I&O');
+  await phone.tap('Add vitals');
+  const keyLabels: Record<string, string> = { ' ': 'Next', '.': 'Decimal point' };
+  for (const key of '118 104 62 22 93 38.4') await phone.tap(keyLabels[key] ?? key);
+  for (const choice of ['Air', 'Alert']) await phone.choose(choice);
+  await phone.page.locator('[data-sonner-toast]').waitFor({ state: 'detached' });
+  await saveScreenshot(phone, 'vitals');
+  await phone.tap('Save');
+  await phone.button('Add vitals').waitFor();
+}
+
+await runProgram(async () => {
+  await using resources = new AsyncDisposableStack();
+  const database = resources.adopt(await createDatabase('dev'), ({ drop }) => drop());
+  const url = `http://127.0.0.1:${await freePort()}`;
+  const { server } = await startFacility(resources, {
+    databaseUrl: database.url,
+    publicUrl: url,
+    webRoot: WEB_BUILD,
+    clock: new MovableClock(NOW),
+  });
+  const browser = resources.use(await chromium.launch(getLaunchOptions()));
+
+  const nurse = await openPhone(browser, url, 'nurse', 'light');
+  await saveScreenshot(nurse, 'my-patients');
+  await captureMedPass(nurse, await listShelves(outsideTransaction(server.services)));
+  await captureVitals(nurse);
+
+  const chargeNurse = await openPhone(browser, url, 'charge', 'dark');
+  await chargeNurse.byRole('tab', /^Unit/).click();
+  await saveScreenshot(chargeNurse, 'unit-board');
+});
