@@ -9,7 +9,7 @@ import { findPatient, lockPatient } from '../patients/queries.ts';
 import { judge } from './judge.ts';
 import { holdFact, storeRecord } from './store.ts';
 
-function ruleFor({ features }: Services, kind: FactKind): PairedRule {
+export function getFactRule({ features }: Services, kind: FactKind): PairedRule {
   const rule = features.find(({ facts }) => facts?.[kind])?.facts?.[kind];
   if (!rule) throw new Error(`No feature has a rule for facts of kind ${kind}`);
   return rule as PairedRule;
@@ -36,7 +36,7 @@ export async function acceptFact(
     fact.patientId === null
       ? null
       : ((await findPatient(ctx, ctx.caller.facility.id, fact.patientId)) ?? null);
-  const submission = { fact, patient, digest, rule: ruleFor(ctx.services, fact.kind) };
+  const submission = { fact, patient, digest, rule: getFactRule(ctx.services, fact.kind) };
   const judgement = await judge(ctx, submission);
   if (judgement.refusals.length > 0) {
     await holdFact(ctx, submission, judgement.refusals);

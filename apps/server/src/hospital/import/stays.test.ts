@@ -151,6 +151,17 @@ test("a patient admitted by hand becomes the hospital's, and keeps their allergi
   });
 });
 
+test('care charted on a patient admitted by hand is sent once the hospital lists them', async ({ ward }) => {
+  const byHand = await ward.admit();
+  await ward.as('nurse').record(byHand, 'vitals', { heartRate: 72 });
+  const hospital = await linkHospital(ward);
+  const { encounter } = await hospital.admit(byHand);
+  await hospital.sweep();
+  expect(hospital.all('Observation')).toMatchObject([
+    { valueQuantity: { value: 72 }, encounter: { reference: `Encounter/${encounter.id}` } },
+  ]);
+});
+
 test('a discharge and a readmission between two reads make two stays, and our own band is replaced', async ({
   ward,
 }) => {

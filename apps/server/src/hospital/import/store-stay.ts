@@ -16,6 +16,7 @@ import {
   readmitPatient,
   updatePatient,
 } from '../../features/patients/stays.ts';
+import { backfillDeliveries } from '../../features/records/backfill.ts';
 import { HospitalFailure } from '../client/failure.ts';
 import type { Stored } from '../client/fhir-client.ts';
 import { identifierIn } from '../identifiers.ts';
@@ -46,6 +47,7 @@ async function adopt(
   await lockPatient(ctx, match.id);
   const patient = await loadPatient(ctx, match.id);
   await carryAllergies(ctx, patient, patient.allergies);
+  await backfillDeliveries(ctx, patient);
   const actor = { facilityId: facility.id, userId: null };
   await auditAs(ctx, actor, { action: 'link-patient', patientId: patient.id, unitId: patient.unitId });
   return updatePatient(ctx, patient, { externalId: person.id });
