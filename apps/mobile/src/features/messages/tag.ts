@@ -19,7 +19,8 @@ export function tagDestination(
 ): Destination {
   if (contextType === 'alert' || patientId === null) return { name: 'Alert', params: { alertId: contextId } };
   if (contextType === 'patient') return { name: 'Chart', params: { patientId } };
-  return { name: 'Chart', params: { patientId, tab: orderKind === 'lab' ? 'specimens' : 'meds' } };
+  if (orderKind === 'lab') return { name: 'Chart', params: { patientId, tab: 'specimens' } };
+  return { name: 'Order', params: { patientId, orderId: contextId } };
 }
 
 export function newThreadAbout(patientId: Id): Destination {
