@@ -2,7 +2,7 @@ import {
   type ComponentRef,
   type ReactElement,
   type ReactNode,
-  useLayoutEffect,
+  useDeferredValue, useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -95,7 +95,6 @@ export function Draggable({ area, label, onDrop, children }: DraggableProps): Re
   useLayoutEffect(() => {
     latestProps.current = { label, onDrop };
   });
-  // The configuration must stay the same object: a new one resets `touchAction`, which stops touch scrolling.
   const config = useMemo(
     (): PanGestureConfig => ({
       runOnJS: true,
@@ -110,8 +109,11 @@ export function Draggable({ area, label, onDrop, children }: DraggableProps): Re
     [area],
   );
   const pan = usePanGesture(config);
+  // On the web, Gesture Handler 3.3 resets `touchAction` each time it applies `config`, which blocks touch
+  // scrolling. So `config` is memoised, and `touchAction` is set in the render after the mount.
+  const touchAction = useDeferredValue<'none' | 'pan-y'>('pan-y', 'none');
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={pan} touchAction={touchAction}>
       {children}
     </GestureDetector>
   );
