@@ -44,6 +44,8 @@ test('the safety report compares the scan rate with the standard', async ({ ward
   const phone = await openPhone('charge');
   await phone.openTab('More');
   await phone.tap('Safety report');
-  await expect(phone.byRole('group', 'Drug scan rate')).toContainText(/50%.*1 of 2.*Below the 95% standard/);
+  await expect(phone.byRole('group', 'Drug scan rate')).toContainText(
+    /50%.*1 of 2.*1 week below the 95% standard/,
+  );
   await phone.expectAccessible();
 });

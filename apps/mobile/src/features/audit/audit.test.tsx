@@ -78,5 +78,5 @@ test('a scan rate just under the standard is not rounded up to it', async () => 
   reply(getSafetyReport, () => ({ weeks: [week], nearMisses: [], overrides: [] }));
   await openMenuItem('Safety report');
   expect(await screen.findByText('94.9%')).toBeOnTheScreen();
-  expect(screen.getByText('Below the 95% standard')).toBeOnTheScreen();
+  expect(screen.getByText('1 week below the 95% standard')).toBeOnTheScreen();
 });

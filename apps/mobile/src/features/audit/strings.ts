@@ -37,7 +37,7 @@ export const t = defineStrings('audit', {
   dayOrder: 'This is before the first day',
 
   report: 'Safety report',
-  byWeek: 'By week, from Monday',
+  byWeek: 'The last eight weeks, from Monday',
   noUnits: 'No units yet',
   noUnitsHelp: 'An administrator adds units, and adds staff to them.',
   noData: 'Nothing to count in these weeks',
@@ -53,7 +53,8 @@ export const t = defineStrings('audit', {
   'ratio.onTimeDoses': '{{matched}} of {{total}} scheduled doses given',
   'ratio.roundsKept': '{{matched}} of {{total}} rounds',
   meetsStandard: 'Meets the {{standard}}% standard',
-  belowStandard: 'Below the {{standard}}% standard',
+  belowStandard_one: '1 week below the {{standard}}% standard',
+  belowStandard_other: '{{count}} weeks below the {{standard}}% standard',
   acknowledge: 'Time to acknowledge',
   acknowledged: 'Median minutes. {{matched}} of {{total}} high and critical alerts were acknowledged.',
   nearMisses: 'Near misses',

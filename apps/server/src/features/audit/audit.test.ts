@@ -148,9 +148,9 @@ describe('export', () => {
     Papa.parse(formatAuditCsv([{ ...row, actorName }], 'America/New_York'), { header: true, delimiter: ',' })
       .data;
 
-  test('times are in facility time, with their offset', () => {
+  test('a row has facility time and UTC', () => {
     expect(roundTripRow('Zoë "Z", RN')).toMatchObject([
-      { Time: '2027-02-09 10:00:00-05:00', Person: 'Zoë "Z", RN' },
+      { Time: '2027-02-09 10:00', 'Time (UTC)': NOW, Person: 'Zoë "Z", RN' },
     ]);
   });
 

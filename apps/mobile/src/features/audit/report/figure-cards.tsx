@@ -8,7 +8,7 @@ import { Pill } from '../../../ui/pill';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { t } from '../strings';
-import { WeekPlot, type WeekValue } from './week-plot';
+import { isBelowStandard, WeekPlot, type WeekValue } from './week-plot';
 
 const MAX_BREAKDOWN_ROWS = 8;
 
@@ -63,7 +63,9 @@ export function RateCard({ weeks, figure, standard }: RateCardProps): ReactNode 
   const ratio = sumRatios(weeks.map((week) => week[figure]));
   const percent = toPercent(ratio);
   if (percent === null) return <FigureCard title={t(figure)} caption={t('noData')} />;
-  const tone = standard !== undefined && percent < standard ? 'caution' : 'pass';
+  const values = weeks.map((week) => ({ firstDay: week.firstDay, value: toPercent(week[figure]) }));
+  const failedWeekCount = values.filter(({ value }) => isBelowStandard(value, standard)).length;
+  const tone = failedWeekCount > 0 ? 'caution' : 'pass';
   return (
     <FigureCard
       title={t(figure)}
@@ -75,15 +77,14 @@ export function RateCard({ weeks, figure, standard }: RateCardProps): ReactNode 
           <Pill
             tone={tone}
             icon={toneIcons[tone]}
-            label={t(tone === 'pass' ? 'meetsStandard' : 'belowStandard', { standard })}
+            label={t(tone === 'pass' ? 'meetsStandard' : 'belowStandard', {
+              standard,
+              count: failedWeekCount,
+            })}
           />
         </Row>
       )}
-      <WeekPlot
-        values={weeks.map((week) => ({ firstDay: week.firstDay, value: toPercent(week[figure]) }))}
-        maxValue={100}
-        standard={standard}
-      />
+      <WeekPlot values={values} maxValue={100} standard={standard} />
     </FigureCard>
   );
 }

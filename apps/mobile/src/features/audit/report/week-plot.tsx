@@ -25,6 +25,10 @@ interface WeekPlotProps {
   standard?: number;
 }
 
+export function isBelowStandard(value: number | null, standard: number | undefined): boolean {
+  return value !== null && standard !== undefined && value < standard;
+}
+
 export function WeekPlot({ values, maxValue, standard }: WeekPlotProps): ReactNode {
   const { colors, tones } = useTheme();
   const [width, setWidth] = useState(280);
@@ -49,11 +53,11 @@ export function WeekPlot({ values, maxValue, standard }: WeekPlotProps): ReactNo
         {values.map(({ firstDay, value }, index) => {
           const x = (index + 0.5) * slotWidth;
           const y = getY(value ?? 0);
-          const isBelowStandard = value !== null && standard !== undefined && value < standard;
+          const isLow = isBelowStandard(value, standard);
           const [dayOfMonth, month] = formatDay(firstDay).split(' ');
           return (
             <Fragment key={firstDay}>
-              <Text {...font} x={x} y={14} fill={isBelowStandard ? tones.caution.ink : colors.ink}>
+              <Text {...font} x={x} y={14} fill={isLow ? tones.caution.ink : colors.ink}>
                 {value === null ? '–' : String(value)}
               </Text>
               <Rect
@@ -62,7 +66,7 @@ export function WeekPlot({ values, maxValue, standard }: WeekPlotProps): ReactNo
                 width={barWidth}
                 height={PLOT_BOTTOM - y}
                 rx={4}
-                fill={isBelowStandard ? tones.caution.ink : colors.action}
+                fill={isLow ? tones.caution.ink : colors.action}
               />
               <Text {...font} x={x} y={PLOT_BOTTOM + 16} fill={colors.muted}>
                 {dayOfMonth}

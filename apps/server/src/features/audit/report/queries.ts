@@ -58,7 +58,7 @@ export async function queryRoundFigures(scope: ReportScope): Promise<WeekFigures
     visits as materialized (
       select patient_id, ends_at, greatest(
         ${since},
-        (select max(admitted_at) from stays where patient_id = visit_ends.patient_id and (is_open or admitted_at < ends_at)),
+        (select max(registered_at) from stays where patient_id = visit_ends.patient_id and (is_open or registered_at < ends_at)),
         (select max(at) from departures where patient_id = visit_ends.patient_id and (is_open or at < ends_at))
       ) as starts_at
       from visit_ends
