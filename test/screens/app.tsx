@@ -101,7 +101,7 @@ export async function openApp({
     charts,
     ...workingSet,
   }));
-  reply(getStaff, () => ({ staff: [{ ...me, role }, colleague] }));
+  reply(getStaff, () => ({ stamp: sampleFacility.id, staff: [{ ...me, role }, colleague] }));
   reply(
     getChart,
     ({ patientId }) =>

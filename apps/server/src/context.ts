@@ -3,8 +3,12 @@ import type { Id } from '@bedside/clinical/fields';
 import type { Role } from '@bedside/clinical/staff';
 import type { Instant } from '@bedside/clinical/time';
 import type { Hint } from '@bedside/contract/feed';
+import type { LRUCache } from 'lru-cache';
+import type pg from 'pg';
 import type { Logger } from 'pino';
+import type { TokenClaims } from './access/tokens.ts';
 import type { Database } from './db/database.ts';
+import { runTransaction } from './db/transaction.ts';
 import type { ServerFeature } from './feature.ts';
 import type { Audience } from './feed/audiences.ts';
 import type { HintBus } from './feed/hint-bus.ts';
@@ -16,10 +20,12 @@ export interface Clock {
 
 /** What lives as long as the process. */
 export interface Services {
+  pool: pg.Pool;
   db: Database;
   clock: Clock;
   hints: HintBus;
   secrets: Secrets;
+  verifiedTokens: LRUCache<string, TokenClaims>;
   log: Logger;
   features: readonly ServerFeature[];
   /** The address at which phones reach this server. */
@@ -69,9 +75,7 @@ export async function transact<Result>(
 ): Promise<Result> {
   const hints: [Audience, Hint][] = [];
   const hint = (audience: Audience, changed: Hint): void => void hints.push([audience, changed]);
-  const result = await services.db
-    .transaction()
-    .execute((db) => work({ db, now: services.clock.now(), hint, services }));
+  const result = await runTransaction(services.pool, (db) => work({ db, now: services.clock.now(), hint, services }));
   for (const [audience, changed] of hints) services.hints.publish(audience, changed);
   return result;
 }

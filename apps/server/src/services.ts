@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
+import { createTokenCache } from './access/tokens.ts';
 import type { Clock, Services } from './context.ts';
-import { connectDatabase, migrate } from './db/database.ts';
+import { createPool, Database, migrate } from './db/database.ts';
 import { features } from './features/index.ts';
 import { HintBus } from './feed/hint-bus.ts';
 import { deriveSecrets } from './secrets.ts';
@@ -21,15 +22,16 @@ export const systemClock: Clock = { now: () => new Date().toISOString() };
 /** Connects to the database and brings it up to date. */
 export async function openServices(deps: ServiceDeps, stopping: AbortSignal): Promise<Services> {
   const { databaseUrl, publicUrl, sentryDsn = null, licencePublicKey = null, clock, log } = deps;
-  const db = connectDatabase(databaseUrl, log);
+  const pool = createPool(databaseUrl, log);
+  const db = new Database(pool);
   const hints = new HintBus(db, databaseUrl, log);
   await hints.listen();
   await migrate(db);
   const secrets = await deriveSecrets(deps.serverSecret);
-  return { db, hints, secrets, features, publicUrl, sentryDsn, licencePublicKey, clock, log, stopping };
+  return { pool, db, hints, secrets, verifiedTokens: createTokenCache(), features, publicUrl, sentryDsn, licencePublicKey, clock, log, stopping };
 }
 
-export async function closeServices({ hints, db }: Services): Promise<void> {
+export async function closeServices({ hints, pool }: Services): Promise<void> {
   await hints.close();
-  await db.destroy();
+  await pool.end();
 }

@@ -13,8 +13,9 @@ export const getStaff = endpoint({
   method: 'GET',
   path: '/api/staff',
   summary: "The whole facility's staff, since any of its nurses can witness a dose.",
-  input: nothing,
-  output: z.object({ staff: z.array(staffMemberSchema) }),
+  /** `stamp` comes from the last reply. If it is still current, `staff` is empty. */
+  input: z.object({ stamp: idSchema.optional() }),
+  output: z.object({ stamp: idSchema, staff: z.array(staffMemberSchema) }),
 });
 
 export const badgeSchema = z.string().overwrite(plainCode).pipe(text(MAX_CODE_LENGTH));

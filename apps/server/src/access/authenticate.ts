@@ -1,6 +1,7 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Caller, Context } from '../context.ts';
-import { toFacility } from '../features/facility/queries.ts';
+import { type Placeholders, prepareQuery } from '../db/prepared-query.ts';
+import { facilityColumns, toFacility } from '../features/facility/queries.ts';
 import { unitIdsOfUser } from '../features/staff/queries.ts';
 import { Problem } from '../problem.ts';
 import { readToken, type TokenUse } from './tokens.ts';
@@ -9,16 +10,20 @@ export function signedOut(): Problem {
   return new Problem('signed-out', 'Your sign-in has ended. Sign in again.');
 }
 
-/** Read afresh for every request, so that a change of role, units or standing takes effect at once. */
-export async function loadCaller({ db, now }: Context, sessionId: Id): Promise<Caller> {
-  const row = await db
+const selectCaller = prepareQuery((db, { sessionId }: Placeholders<{ sessionId: Id }>) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('facilities', 'facilities.id', 'users.facilityId')
-    .selectAll('facilities')
+    .select(facilityColumns)
     .select(['userId', 'startedAt', 'expiresAt', 'endedAs', 'displayName', 'role', 'active', unitIdsOfUser])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .where('sessions.id', '=', sessionId),
+);
+
+/** Read afresh for every request, so that a change of role, units or standing takes effect at once. */
+export async function loadCaller(ctx: Context, sessionId: Id): Promise<Caller> {
+  const { now } = ctx;
+  const [row] = await selectCaller(ctx, { sessionId });
   if (!row) throw signedOut();
   const { userId, displayName, role, unitIds, startedAt: signedInAt, expiresAt: signInEndsAt } = row;
   const session = row.endedAs ?? (now < row.expiresAt ? 'signed-in' : 'signed-out');

@@ -1,7 +1,10 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Instant } from '@bedside/clinical/time';
 import { errors, type JWTPayload, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
+
+const MAX_CACHED_TOKENS = 10_000;
 
 /** A token is good for one of these only. */
 export type TokenUse = 'access' | 'refresh' | 'upload';
@@ -25,8 +28,7 @@ export function signToken(
   return token.sign(ctx.services.secrets.tokenKey);
 }
 
-/** Null for a token that is forged, expired or meant for another use. */
-export async function readToken(ctx: Context, use: TokenUse, token: string): Promise<TokenClaims | null> {
+async function verifyToken(ctx: Context, use: TokenUse, token: string): Promise<TokenClaims | null> {
   try {
     const options = { algorithms: ['HS256'], audience: use, currentDate: new Date(ctx.now) };
     return (await jwtVerify<TokenClaims>(token, ctx.services.secrets.tokenKey, options)).payload;
@@ -34,4 +36,19 @@ export async function readToken(ctx: Context, use: TokenUse, token: string): Pro
     if (error instanceof errors.JOSEError) return null;
     throw error;
   }
+}
+
+/** Saves only the signature check. A token's session and user are still read on every request. */
+export function createTokenCache(): LRUCache<string, TokenClaims> {
+  return new LRUCache({ max: MAX_CACHED_TOKENS });
+}
+
+/** Null for a token that is forged, expired or meant for another use. */
+export async function readToken(ctx: Context, use: TokenUse, token: string): Promise<TokenClaims | null> {
+  const { verifiedTokens } = ctx.services;
+  const cachedClaims = verifiedTokens.get(token);
+  if (cachedClaims?.aud === use && Date.parse(ctx.now) < (cachedClaims.exp ?? Infinity) * 1000) return cachedClaims;
+  const claims = await verifyToken(ctx, use, token);
+  if (claims) verifiedTokens.set(token, claims);
+  return claims;
 }

@@ -1,35 +1,70 @@
 import { promises as fs } from 'node:fs';
 import path from 'node:path';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import { FileMigrationProvider, Migrator } from 'kysely/migration';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { Problem } from '../problem.ts';
+import { createColumnTypes } from './column-types.ts';
 import type { Tables } from './tables.ts';
 
-export type Database = Kysely<Tables>;
+type Query = (config: pg.QueryConfig | pg.QueryArrayConfig) => Promise<pg.QueryResult>;
 
-function columnTypes(): pg.TypeOverrides {
-  const types = new pg.TypeOverrides();
-  // pg would make a local-midnight Date of a date, which moves birth dates by a day.
-  types.setTypeParser(pg.types.builtins.DATE, (day) => day);
-  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (instant) => new Date(instant).toISOString());
-  return types;
+/** The pool, or the one connection of a transaction. */
+interface ConnectionSource {
+  query: Query;
+  connect: () => Promise<{ query: Query; release: (isBroken?: boolean) => void }>;
 }
 
-export function connectDatabase(databaseUrl: string, log: Logger): Database {
+class ColumnNames extends CamelCasePlugin {
+  getPropertyName(columnName: string): string {
+    return this.camelCase(columnName);
+  }
+}
+
+const columnNames = new ColumnNames({ maintainNestedObjectKeys: true });
+
+function createDialect(source: ConnectionSource): PostgresDialect {
+  const connect = async (): Promise<PostgresPoolClient> => {
+    const client = await source.connect();
+    // The cast leaves out the overload for cursors, which a pipelined connection does not support.
+    const query = (text: string, values: unknown[]): Promise<pg.QueryResult> => client.query({ text, values });
+    return { query, release: client.release } as unknown as PostgresPoolClient;
+  };
+  return new PostgresDialect({ pool: { connect, end: () => Promise.resolve(), options: {} } });
+}
+
+export class Database extends Kysely<Tables> {
+  readonly #source: ConnectionSource;
+
+  constructor(source: ConnectionSource) {
+    super({ dialect: createDialect(source), plugins: [columnNames] });
+    this.#source = source;
+  }
+
+  /** For `prepareQuery`. Kysely's driver cannot name a statement. */
+  async executePrepared<Row>(statement: pg.QueryConfig): Promise<Row[]> {
+    const { fields, rows } = await this.#source.query({ ...statement, rowMode: 'array' });
+    const propertyNames = fields.map(({ name }) => columnNames.getPropertyName(name));
+    return rows.map((values: unknown[]) => {
+      const row: Record<string, unknown> = {};
+      propertyNames.forEach((name, index) => (row[name] = values[index]));
+      return row as Row;
+    });
+  }
+}
+
+export function createPool(databaseUrl: string, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    types: columnTypes(),
+    types: createColumnTypes(),
     connectionTimeoutMillis: 10_000,
+    pipeline: true,
   });
   // A lost connection fails the query that was using it. Unheard, it would also end the process.
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
   pool.on('error', () => undefined);
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  return pool;
 }
 
 /** One connection, or one line that says why not and what to do. */

@@ -38,9 +38,9 @@ async function admit(services: Services, { policy }: Route, request: FastifyRequ
   requirePolicy({ ...ctx, caller: request.caller }, policy);
 }
 
-async function answer(services: Services, route: Route, request: FastifyRequest): Promise<unknown> {
+async function answer(services: Services, route: Route, inputSchema: Endpoint['input'], request: FastifyRequest): Promise<unknown> {
   const { caller, query, body, params } = request;
-  const input = route.endpoint.input.parse(
+  const input = inputSchema.parse(
     Object.assign({}, request.method === 'POST' ? body : query, params),
   );
   if (route.policy === 'public') return route.handle(outsideTransaction(services), input);
@@ -53,6 +53,7 @@ async function answer(services: Services, route: Route, request: FastifyRequest)
 
 export function serveApi(app: FastifyInstance, services: Services): void {
   for (const route of services.features.flatMap((feature) => feature.routes ?? [])) {
+    const inputSchema = z.compile(route.endpoint.input);
     app.route({
       method: route.endpoint.method,
       url: route.endpoint.path,
@@ -61,12 +62,12 @@ export function serveApi(app: FastifyInstance, services: Services): void {
       // `answer` checks the input whole, since its rules can span the path and the body.
       validatorCompiler: () => () => true,
       // Parsing a reply drops whatever the contract does not name.
-      serializerCompiler:
-        ({ schema }) =>
-        (reply) =>
-          JSON.stringify((schema as z.ZodType).parse(reply)),
+      serializerCompiler: ({ schema }) => {
+        const replySchema = z.compile(schema as z.ZodType);
+        return (reply) => JSON.stringify(replySchema.parse(reply));
+      },
       onRequest: (request) => admit(services, route, request),
-      handler: (request) => answer(services, route, request),
+      handler: (request) => answer(services, route, inputSchema, request),
     });
   }
 }

@@ -12,6 +12,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       time_zone text not null,
       shift_times jsonb not null,
       ward_times jsonb not null,
+      staff_stamp uuid not null default gen_random_uuid(),
       version integer not null default 1
     );
 

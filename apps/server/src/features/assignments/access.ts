@@ -1,41 +1,61 @@
 import { handoffBefore, shiftsInReach, type ShiftsInReach } from '@bedside/clinical/assignments';
 import type { Id } from '@bedside/clinical/fields';
-import type { Instant } from '@bedside/clinical/time';
+import type { Day, Instant } from '@bedside/clinical/time';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 
-/** Published assignments of these shifts, those that have been ended among them. */
-export function publishedIn(
-  { db }: Context,
-  { ended, current, coming }: Partial<ShiftsInReach>,
-): SelectQueryBuilder<Tables, 'assignments', object> {
+/** Parallel lists, so that a query has the same text for any number of shifts. */
+interface ShiftLists {
+  shiftDates: Day[];
+  shiftNames: string[];
+}
+
+type AssignmentQuery = SelectQueryBuilder<Tables, 'assignments', object>;
+
+function toShiftLists({ ended, current, coming }: Partial<ShiftsInReach>): ShiftLists {
   const shifts = [ended, current, coming].flatMap((shift) => shift ?? []);
+  return { shiftDates: shifts.map(({ shiftDate }) => shiftDate), shiftNames: shifts.map(({ shift }) => shift) };
+}
+
+function selectPublished(db: Context['db'], { shiftDates, shiftNames }: ShiftLists | Placeholders<ShiftLists>): AssignmentQuery {
+  // The second condition implies the first, but only the first can use an index.
   return db
     .selectFrom('assignments')
-    .where('published', '=', true)
-    .where((row) => row.or(shifts.map(({ shiftDate, shift }) => row.and({ shiftDate, shift }))));
+    .where('published', '=', sql.lit(true))
+    .where('shiftDate', '=', sql<Day>`any(${shiftDates}::date[])`)
+    .where(sql<boolean>`((shift_date, shift) in (select * from unnest(${shiftDates}::date[], ${shiftNames}::text[]))) is true`);
+}
+
+/** Published assignments of these shifts, those that have been ended among them. */
+export function publishedIn({ db }: Context, shifts: Partial<ShiftsInReach>): AssignmentQuery {
+  return selectPublished(db, toShiftLists(shifts));
 }
 
 /** The nurse, and whoever they were covering for at some time between the two instants. */
-function selfOrCovered(userId: Id, from: Instant, to: Instant): RawBuilder<Id> {
+function selfOrCovered(userId: Id | RawBuilder<Id>, from: Instant | RawBuilder<Instant>, to: Instant | RawBuilder<Instant>): RawBuilder<Id> {
   return sql`any(${userId}::uuid || array(
     select user_id from break_covers
     where cover_user_id = ${userId} and ends_at > ${from} and accepted_at <= ${to}))`;
 }
 
-/** The caller's patients now: their own, those of a handoff, and those they have during a colleague's break. */
-export async function assignedPatientIds(ctx: CallerContext): Promise<Id[]> {
-  const { caller, now } = ctx;
-  const rows = await publishedIn(ctx, shiftsInReach(now, caller.facility))
+const selectAssignedPatients = prepareQuery((db, { userId, now, ...shifts }: Placeholders<ShiftLists & { userId: Id; now: Instant }>) =>
+  selectPublished(db, shifts)
     .innerJoin('stays', 'stays.patientId', 'assignments.patientId')
     .select('assignments.patientId')
     .distinct()
-    .where('userId', '=', selfOrCovered(caller.userId, now, now))
+    .where('userId', '=', selfOrCovered(userId, now, now))
     .where('endedAt', 'is', null)
     .whereRef('stays.unitId', '=', 'assignments.unitId')
-    .where('dischargedAt', 'is', null)
-    .execute();
+    .where('dischargedAt', 'is', null),
+);
+
+/** The caller's patients now: their own, those of a handoff, and those they have during a colleague's break. */
+export async function assignedPatientIds(ctx: CallerContext): Promise<Id[]> {
+  const { caller, now } = ctx;
+  const shifts = toShiftLists(shiftsInReach(now, caller.facility));
+  const rows = await selectAssignedPatients(ctx, { ...shifts, userId: caller.userId, now });
   return rows.map(({ patientId }) => patientId);
 }
 

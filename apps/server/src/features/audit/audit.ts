@@ -2,7 +2,10 @@ import type { Id } from '@bedside/clinical/fields';
 import type { Judgement } from '@bedside/clinical/records';
 import type { Instant } from '@bedside/clinical/time';
 import type { AuditOutcome } from '@bedside/contract/audit';
+import type { Insertable } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
+import type { Tables } from '../../db/tables.ts';
 
 export type AuditDetail = Judgement & Record<string, unknown>;
 
@@ -16,17 +19,28 @@ export interface AuditEntry {
   at?: Instant;
 }
 
+type NewAuditEvent = Required<Omit<Insertable<Tables['auditEvents']>, 'id'>>;
+
+const insertAuditEvent = prepareQuery((db, row: Placeholders<NewAuditEvent>) => db.insertInto('auditEvents').values(row));
+
 /** For what happens with no caller: a sign-in, or the server acting on a deadline. */
 export async function auditAs(
-  { db, now }: Context,
-  actor: { facilityId: Id; userId: Id | null },
-  { outcome = 'ok', detail = {}, at = now, ...entry }: AuditEntry,
+  ctx: Context,
+  { facilityId, userId }: { facilityId: Id; userId: Id | null },
+  entry: AuditEntry,
 ): Promise<void> {
-  const { facilityId, userId } = actor;
-  await db
-    .insertInto('auditEvents')
-    .values({ ...entry, facilityId, userId, outcome, detail: JSON.stringify(detail), at, receivedAt: now })
-    .execute();
+  await insertAuditEvent(ctx, {
+    facilityId,
+    userId,
+    patientId: entry.patientId ?? null,
+    unitId: entry.unitId ?? null,
+    recordId: entry.recordId ?? null,
+    action: entry.action,
+    outcome: entry.outcome ?? 'ok',
+    detail: JSON.stringify(entry.detail ?? {}),
+    at: entry.at ?? ctx.now,
+    receivedAt: ctx.now,
+  });
 }
 
 export function audit(ctx: CallerContext, entry: AuditEntry): Promise<void> {

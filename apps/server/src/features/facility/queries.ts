@@ -3,11 +3,15 @@ import type { Id } from '@bedside/clinical/fields';
 import type { Instant } from '@bedside/clinical/time';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 import { Problem } from '../../problem.ts';
 import { zoneAround } from './zone.ts';
 
-export function toFacility(row: Selectable<Tables['facilities']>, now: Instant): Facility {
+/** What `toFacility` reads, for a query that joins `facilities`. */
+export const facilityColumns = ['facilities.id', 'code', 'facilities.name', 'licenseStatus', 'licenseExpires', 'interfaceUrl', 'timeZone', 'shiftTimes', 'wardTimes'] as const;
+
+export function toFacility(row: Omit<Selectable<Tables['facilities']>, 'version' | 'staffStamp'>, now: Instant): Facility {
   const { id, code, name, licenseStatus, licenseExpires, shiftTimes, wardTimes } = row;
   const zone = zoneAround(row.timeZone, now);
   const hasHospitalLink = row.interfaceUrl !== null;
@@ -43,11 +47,10 @@ export async function facilityWithCode({ db, now }: Context, code: string): Prom
   return toFacility(row, now);
 }
 
-export function listUnits({ db }: Context, facilityId: Id): Promise<Unit[]> {
-  return db
-    .selectFrom('units')
-    .select(['id', 'name'])
-    .where('facilityId', '=', facilityId)
-    .orderBy('name')
-    .execute();
+const selectUnits = prepareQuery((db, { facilityId }: Placeholders<{ facilityId: Id }>) =>
+  db.selectFrom('units').select(['id', 'name']).where('facilityId', '=', facilityId).orderBy('name'),
+);
+
+export function listUnits(ctx: Context, facilityId: Id): Promise<Unit[]> {
+  return selectUnits(ctx, { facilityId });
 }

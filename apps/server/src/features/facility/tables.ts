@@ -15,6 +15,8 @@ declare module '../../db/tables.ts' {
       timeZone: string;
       shiftTimes: Json<ShiftTimes>;
       wardTimes: Json<WardTimes>;
+      /** Replaced whenever a user is added or changed. */
+      staffStamp: Generated<Id>;
       version: Generated<number>;
     };
     units: {

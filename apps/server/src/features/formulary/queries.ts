@@ -3,6 +3,7 @@ import type { Id } from '@bedside/clinical/fields';
 import type { Selectable } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 
 export type ProductRow = Omit<Selectable<Tables['products']>, 'facilityId'>;
@@ -20,13 +21,13 @@ export function productOf({ id, drug, entry }: ProductRow): Product {
   return { ...drug, id, name: fullNameOf(entry), barcodes: entry.barcodes, highAlert: entry.highAlert };
 }
 
+const selectHead = prepareQuery((db, { facilityId }: Placeholders<{ facilityId: Id }>) =>
+  db.selectFrom('formularies').select(['version', 'stamp']).where('facilityId', '=', facilityId),
+);
+
 /** One small query while the formulary is unchanged. The result is shared, so it must not be altered. */
 export async function loadFormulary(db: Context['db'], facilityId: Id): Promise<StoredFormulary> {
-  const head = await db
-    .selectFrom('formularies')
-    .select(['version', 'stamp'])
-    .where('facilityId', '=', facilityId)
-    .executeTakeFirst();
+  const [head] = await selectHead({ db }, { facilityId });
   if (!head) return EMPTY;
   const cached = cache.get(facilityId);
   if (cached?.stamp === head.stamp) return cached;

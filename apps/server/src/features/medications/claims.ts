@@ -3,10 +3,11 @@ import { type DoseClaim, type DoseKey, isSameDose, TIMETABLE_HOURS } from '@beds
 import type { Patient } from '@bedside/clinical/patients';
 import { policy } from '@bedside/clinical/policy';
 import type { ChartRecord } from '@bedside/clinical/records';
-import { addHours, addMinutes } from '@bedside/clinical/time';
-import type { DeleteQueryBuilder, DeleteResult } from 'kysely';
+import { addHours, addMinutes, type Instant } from '@bedside/clinical/time';
+import type { DeleteQueryBuilder, DeleteResult, RawBuilder } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 import { hintChart } from '../../feed/audiences.ts';
 import { Problem } from '../../problem.ts';
@@ -14,21 +15,24 @@ import { audit } from '../audit/audit.ts';
 import { findOrder } from '../orders/queries.ts';
 import { lockPatient } from '../patients/queries.ts';
 
-export function claimsOn({ db, now }: Context, patientIds: Id[]): Promise<(DoseClaim & { patientId: Id })[]> {
-  return db
+const selectClaims = prepareQuery((db, { patientIds, since }: Placeholders<{ patientIds: Id[]; since: Instant }>) =>
+  db
     .selectFrom('doseClaims')
     .innerJoin('users', 'users.id', 'userId')
     .select(['patientId', 'orderId', 'dueAt', 'userId', 'displayName as userName', 'claimedAt', 'lapsesAt'])
     .where('patientId', '=', anyOf(patientIds))
-    .where('claimedAt', '>', addHours(now, -TIMETABLE_HOURS))
-    .orderBy('claimedAt')
-    .execute();
+    .where('claimedAt', '>', since)
+    .orderBy('claimedAt'),
+);
+
+export function claimsOn(ctx: Context, patientIds: Id[]): Promise<(DoseClaim & { patientId: Id })[]> {
+  return selectClaims(ctx, { patientIds, since: addHours(ctx.now, -TIMETABLE_HOURS) });
 }
 
 function deleteClaims(
-  { db }: Context,
-  patientId: Id,
-  { orderId, dueAt }: DoseKey,
+  { db }: Pick<Context, 'db'>,
+  patientId: Id | RawBuilder<Id>,
+  { orderId, dueAt }: DoseKey | Placeholders<DoseKey>,
 ): DeleteQueryBuilder<Tables, 'doseClaims', DeleteResult> {
   return db
     .deleteFrom('doseClaims')
@@ -68,6 +72,11 @@ export async function release(ctx: CallerContext, patient: Patient, dose: DoseKe
   hintChart(ctx, patient);
 }
 
+const deleteSettledClaims = prepareQuery(
+  (db, { patientId, userId, now, ...dose }: Placeholders<DoseKey & { patientId: Id; userId: Id; now: Instant }>) =>
+    deleteClaims({ db }, patientId, dose).where((other) => other.or([other('userId', '=', userId), other('lapsesAt', '<=', now)])),
+);
+
 /** A dose's record answers its author's claim, and any lapsed one that it took over. */
 export async function settleClaims(
   ctx: Context,
@@ -76,7 +85,5 @@ export async function settleClaims(
 ): Promise<void> {
   const { orderId, dueAt } = body;
   if (orderId === null) return;
-  await deleteClaims(ctx, patient.id, { orderId, dueAt })
-    .where((other) => other.or([other('userId', '=', userId), other('lapsesAt', '<=', ctx.now)]))
-    .execute();
+  await deleteSettledClaims(ctx, { patientId: patient.id, orderId, dueAt, userId, now: ctx.now });
 }

@@ -6,6 +6,7 @@ import { policy } from '@bedside/clinical/policy';
 import { addHours } from '@bedside/clinical/time';
 import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import { hintChart } from '../../feed/audiences.ts';
 import { ordersOf } from '../orders/queries.ts';
 
@@ -54,14 +55,11 @@ export async function saveDosesGivenElsewhere(
   if (changed) hintChart(ctx, patient);
 }
 
-export async function dosesGivenElsewhere(
-  { db }: Context,
-  patientIds: Id[],
-): Promise<Map<Id, DoseElsewhere[]>> {
-  const rows = await db
-    .selectFrom('dosesElsewhere')
-    .selectAll()
-    .where('patientId', '=', anyOf(patientIds))
-    .execute();
+const selectDosesElsewhere = prepareQuery((db, { patientIds }: Placeholders<{ patientIds: Id[] }>) =>
+  db.selectFrom('dosesElsewhere').select(['patientId', 'doses']).where('patientId', '=', anyOf(patientIds)),
+);
+
+export async function dosesGivenElsewhere(ctx: Context, patientIds: Id[]): Promise<Map<Id, DoseElsewhere[]>> {
+  const rows = await selectDosesElsewhere(ctx, { patientIds });
   return new Map(rows.map(({ patientId, doses }) => [patientId, doses]));
 }

@@ -46,9 +46,11 @@ export async function situationOf(
 ): Promise<Situation> {
   const { facility, userId } = ctx.caller;
   const now = fact.occurredAt;
-  const records = await recordsInCharts(ctx, [patient], ...medicationKinds, 'allergy', 'vitals');
-  const elsewhere = await dosesGivenElsewhere(ctx, [patient.id]);
-  const formulary = await loadFormulary(ctx.db, facility.id);
+  const [records, elsewhere, formulary] = await Promise.all([
+    recordsInCharts(ctx, [patient], ...medicationKinds, 'allergy', 'vitals'),
+    dosesGivenElsewhere(ctx, [patient.id]),
+    loadFormulary(ctx.db, facility.id),
+  ]);
   const dischargedAt =
     patient.dischargedAt !== null && patient.dischargedAt < now ? patient.dischargedAt : null;
   const chart = {

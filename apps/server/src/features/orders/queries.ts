@@ -5,6 +5,7 @@ import type { Instant } from '@bedside/clinical/time';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 
 type VersionRow = Omit<MedOrder, keyof OrderContent> & { content: OrderContent };
@@ -16,7 +17,7 @@ export interface OrderKey {
   orderId: Id;
 }
 
-function selectVersions({ db }: Context): Versions {
+function selectVersions({ db }: Pick<Context, 'db'>): Versions {
   return db
     .selectFrom('orders')
     .innerJoin('orderVersions', 'orderVersions.orderId', 'orders.id')
@@ -28,24 +29,30 @@ function toOrder({ content, ...row }: VersionRow): MedOrder {
   return { ...content, ...row };
 }
 
-async function newestOf(versions: Versions, { patientId, orderId }: OrderKey): Promise<MedOrder | undefined> {
-  const row = await versions
+function selectNewest(versions: Versions, { patientId, orderId }: OrderKey | Placeholders<OrderKey>): Versions {
+  return versions
     .where('id', '=', orderId)
     .where('patientId', '=', patientId)
     .orderBy('orderVersions.version', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(sql.lit(1));
+}
+
+async function newestOf(versions: Versions, key: OrderKey): Promise<MedOrder | undefined> {
+  const row = await selectNewest(versions, key).executeTakeFirst();
   return row && toOrder(row);
 }
 
-/** Every order of the patients' current stays, ended ones too, in one query. */
-export async function ordersOf(ctx: Context, patients: Pick<Patient, 'stayId'>[]): Promise<MedOrder[]> {
-  const rows = await selectVersions(ctx)
-    .where('stayId', '=', anyOf(patients.map(({ stayId }) => stayId)))
+const selectStayOrders = prepareQuery((db, { stayIds }: Placeholders<{ stayIds: Id[] }>) =>
+  selectVersions({ db })
+    .where('stayId', '=', anyOf(stayIds))
     .whereRef('orderVersions.version', '=', 'orders.version')
     .orderBy('firstSeenAt')
-    .orderBy('id')
-    .execute();
+    .orderBy('id'),
+);
+
+/** Every order of the patients' current stays, ended ones too, in one query. */
+export async function ordersOf(ctx: Context, patients: Pick<Patient, 'stayId'>[]): Promise<MedOrder[]> {
+  const rows = await selectStayOrders(ctx, { stayIds: patients.map(({ stayId }) => stayId) });
   return rows.map(toOrder);
 }
 
@@ -82,10 +89,14 @@ export function orderAtVersion(ctx: Context, key: OrderKey, version: number): Pr
   return newestOf(versions, key);
 }
 
+const selectOrderAsOf = prepareQuery((db, { instant, ...key }: Placeholders<OrderKey & { instant: Instant }>) =>
+  selectNewest(selectVersions({ db }), key).where((row) =>
+    row.or([row('changedAt', '<=', instant), row('orderVersions.version', '=', sql.lit(1))]),
+  ),
+);
+
 /** The order as this server knew it then. Before it was first seen, that is its first version. */
-export function orderAsOf(ctx: Context, key: OrderKey, instant: Instant): Promise<MedOrder | undefined> {
-  const versions = selectVersions(ctx).where((row) =>
-    row.or([row('changedAt', '<=', instant), row('orderVersions.version', '=', 1)]),
-  );
-  return newestOf(versions, key);
+export async function orderAsOf(ctx: Context, key: OrderKey, instant: Instant): Promise<MedOrder | undefined> {
+  const [row] = await selectOrderAsOf(ctx, { ...key, instant });
+  return row && toOrder(row);
 }

@@ -1,9 +1,11 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Patient } from '@bedside/clinical/patients';
 import type { ChartRecord, Delivery, FactKind } from '@bedside/clinical/records';
+import type { Instant } from '@bedside/clinical/time';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 
 const HISTORY_PAGE = 50;
@@ -17,7 +19,7 @@ const delivery = sql<Delivery>`json_build_object(
 /** Records as charts show them. It checks no access. */
 export function selectRecords({
   db,
-}: Context): SelectQueryBuilder<Tables, 'records' | 'users' | 'deliveries', ChartRecord> {
+}: Pick<Context, 'db'>): SelectQueryBuilder<Tables, 'records' | 'users' | 'deliveries', ChartRecord> {
   const rows = db
     .selectFrom('records')
     .innerJoin('users', 'users.id', 'records.userId')
@@ -43,21 +45,42 @@ export function selectRecords({
   return rows as unknown as ReturnType<typeof selectRecords>;
 }
 
+interface ChartScope {
+  patientIds: Id[];
+  stayIds: Id[];
+  now: Instant;
+}
+
+function selectChartedIds(
+  db: Context['db'],
+  { patientIds, stayIds, now }: Placeholders<ChartScope>,
+): SelectQueryBuilder<Tables, 'records', { originalId: Id }> {
+  return db
+    .selectFrom('records')
+    .select('originalId')
+    .where('patientId', '=', anyOf(patientIds))
+    .where('inChartUntil', '>', now)
+    .where((record) => record.or([record('endsWithStay', '=', false), record('stayId', '=', anyOf(stayIds))]));
+}
+
+const selectChartRecords = prepareQuery((db, scope: Placeholders<ChartScope>) =>
+  selectRecords({ db }).where('originalId', 'in', selectChartedIds(db, scope)).orderBy('records.version'),
+);
+
+const selectChartRecordsOfKinds = prepareQuery((db, scope: Placeholders<ChartScope & { kinds: FactKind[] }>) =>
+  selectRecords({ db })
+    .where('originalId', 'in', selectChartedIds(db, scope).where('kind', '=', sql<FactKind>`any(${scope.kinds})`))
+    .orderBy('records.version'),
+);
+
 /** What phones hold for these patients, or only the given kinds. A record comes with all of its versions. */
 export function recordsInCharts(
   ctx: Context,
   patients: readonly Patient[],
   ...kinds: FactKind[]
 ): Promise<ChartRecord[]> {
-  const stayIds = patients.map(({ stayId }) => stayId);
-  const shown = ctx.db
-    .selectFrom('records')
-    .select('originalId')
-    .where('patientId', '=', anyOf(patients.map(({ id }) => id)))
-    .where('inChartUntil', '>', ctx.now)
-    .where((record) => record.or([record('endsWithStay', '=', false), record('stayId', '=', anyOf(stayIds))]))
-    .$if(kinds.length > 0, (all) => all.where('kind', 'in', kinds));
-  return selectRecords(ctx).where('originalId', 'in', shown).orderBy('records.version').execute();
+  const scope = { patientIds: patients.map(({ id }) => id), stayIds: patients.map(({ stayId }) => stayId), now: ctx.now };
+  return kinds.length > 0 ? selectChartRecordsOfKinds(ctx, { ...scope, kinds }) : selectChartRecords(ctx, scope);
 }
 
 /** Every version of a record, oldest first, given the id of any one of them. */

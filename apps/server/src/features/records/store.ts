@@ -4,7 +4,10 @@ import { policy } from '@bedside/clinical/policy';
 import type { Cause, ChartRecord, Delivery, Fact, Judgement } from '@bedside/clinical/records';
 import { addHours, type Instant } from '@bedside/clinical/time';
 import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
+import type { Insertable } from 'kysely';
 import type { CallerContext } from '../../context.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
+import type { Tables } from '../../db/tables.ts';
 import { hintChart } from '../../feed/audiences.ts';
 import { audit, type AuditEntry } from '../audit/audit.ts';
 import type { Submission } from './judge.ts';
@@ -66,6 +69,14 @@ function auditEntry({ caller }: CallerContext, fact: Fact, patient: Patient | nu
   };
 }
 
+const insertRecord = prepareQuery((db, row: Placeholders<Required<Insertable<Tables['records']>>>) =>
+  db.insertInto('records').values(row),
+);
+
+const insertDelivery = prepareQuery((db, row: Placeholders<{ recordId: Id; nextAttemptAt: Instant }>) =>
+  db.insertInto('deliveries').values(row),
+);
+
 /** Stores the record, its audit entry and its place in the hospital's outbox. */
 export async function storeRecord(
   ctx: CallerContext,
@@ -73,7 +84,7 @@ export async function storeRecord(
   { flags, overrides }: Required<Judgement>,
 ): Promise<ChartRecord> {
   const { fact, rule, patient, digest } = submission;
-  const { db, now: receivedAt, caller } = ctx;
+  const { now: receivedAt, caller } = ctx;
   const row = {
     ...fact,
     ...lifetime(submission),
@@ -87,21 +98,22 @@ export async function storeRecord(
     receivedAt,
     digest,
   };
-  await db.insertInto('records').values(row).execute();
 
   const entry = auditEntry(ctx, fact, patient);
   const own = rule.audit?.(fact);
-  await audit(ctx, {
-    ...entry,
-    at: fact.correction ? fact.documentedAt : fact.occurredAt,
-    outcome: overrides.length > 0 ? 'override' : 'ok',
-    ...own,
-    detail: { ...entry.detail, ...own?.detail, flags, overrides },
-  });
-
   const goesToHospital = Boolean(patient?.externalId && rule.goesToHospital?.(fact));
-  if (goesToHospital)
-    await db.insertInto('deliveries').values({ recordId: fact.id, nextAttemptAt: receivedAt }).execute();
+  await Promise.all([
+    insertRecord(ctx, row),
+    audit(ctx, {
+      ...entry,
+      at: fact.correction ? fact.documentedAt : fact.occurredAt,
+      outcome: overrides.length > 0 ? 'override' : 'ok',
+      ...own,
+      detail: { ...entry.detail, ...own?.detail, flags, overrides },
+    }),
+    goesToHospital && insertDelivery(ctx, { recordId: fact.id, nextAttemptAt: receivedAt }),
+  ]);
+
   const delivery: Delivery = goesToHospital
     ? { hop: 'hospital', syncState: 'pending', cause: null }
     : { hop: 'server', syncState: 'sent', cause: null };

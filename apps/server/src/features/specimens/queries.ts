@@ -3,10 +3,11 @@ import type { Patient } from '@bedside/clinical/patients';
 import { policy } from '@bedside/clinical/policy';
 import type { ChartRecord } from '@bedside/clinical/records';
 import { labOrderState } from '@bedside/clinical/specimens';
-import { addHours } from '@bedside/clinical/time';
+import { addHours, type Instant } from '@bedside/clinical/time';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 import { hintChart } from '../../feed/audiences.ts';
 import { selectRecords } from '../records/queries.ts';
@@ -24,24 +25,23 @@ export function findLabOrder(
     .executeTakeFirst();
 }
 
-/** A collected order leaves the chart no later than its collection does, or it would look open again. */
-export function labOrdersInCharts({ db, now }: Context, patients: Patient[]): Promise<Tables['labOrders'][]> {
-  const recently = addHours(now, -policy.records.recentHours);
-  return db
+const selectChartLabOrders = prepareQuery((db, { patientIds, since }: Placeholders<{ patientIds: Id[]; since: Instant }>) =>
+  db
     .selectFrom('labOrders')
-    .selectAll()
-    .where('patientId', '=', anyOf(patients.map(({ id }) => id)))
-    .where((order) =>
-      order('status', '=', 'ordered').or(
-        order.fn.coalesce('collectedAt', 'requestStateSince'),
-        '>',
-        recently,
-      ),
-    )
+    .select(['id', 'patientId', 'externalId', 'tube', 'test', 'container', 'hospitalLabel', 'priority'])
+    .select(['dueAt', 'instructions', 'requestState', 'requestStateSince', 'hospitalCollectedAt'])
+    .select(['cancelledBy', 'version', 'labelBarcode', 'status', 'collectedAt', 'collectedBy'])
+    .where('patientId', '=', anyOf(patientIds))
+    .where((order) => order('status', '=', 'ordered').or(order.fn.coalesce('collectedAt', 'requestStateSince'), '>', since))
     .orderBy('dueAt')
     .orderBy('test')
-    .orderBy('tube')
-    .execute();
+    .orderBy('tube'),
+);
+
+/** A collected order leaves the chart no later than its collection does, or it would look open again. */
+export function labOrdersInCharts(ctx: Context, patients: Patient[]): Promise<Tables['labOrders'][]> {
+  const since = addHours(ctx.now, -policy.records.recentHours);
+  return selectChartLabOrders(ctx, { patientIds: patients.map(({ id }) => id), since });
 }
 
 export function recordsOfOrders(ctx: Context, patientId: Id, orderIds: Id[]): Promise<ChartRecord[]> {

@@ -13,14 +13,14 @@ import { command, query } from '../../http/route.ts';
 import { importRoute } from '../../imports/import-route.ts';
 import { saveExistingUser, saveNewUser } from './edit-users.ts';
 import { planStaffImport } from './import-staff.ts';
-import { listStaff } from './queries.ts';
+import { readStaffIfChanged } from './queries.ts';
 import { endLostSession, listSessions } from './sessions.ts';
 import { staffColumns } from './staff-file.ts';
 import { listUsers } from './users.ts';
 
 export const staff: ServerFeature = {
   routes: [
-    query(getStaff, allow.staff, async (ctx) => ({ staff: await listStaff(ctx, ctx.caller.facility.id) })),
+    query(getStaff, allow.staff, readStaffIfChanged),
     query(getUsers, allow.administrators, async (ctx) => {
       const users = await listUsers(ctx, ctx.caller.facility.id);
       return {

@@ -57,6 +57,7 @@ export async function upsertUsers({ db, hint }: Context, facilityId: Id, users: 
   await sql`
     insert into unit_members (user_id, unit_id) select distinct id, unnest("unitIds") from ${rows}
   `.execute(db);
+  await db.updateTable('facilities').set({ staffStamp: randomUUID() }).where('id', '=', facilityId).execute();
   hint(`facility:${facilityId}`, STAFF);
 }
 
