@@ -16,6 +16,10 @@ export const feedHelloSchema = z.object({ token: z.string().max(2048) });
  */
 export type Hint = string;
 
+export function coversKey(hint: Hint, key: unknown): boolean {
+  return typeof key === 'string' && (key === hint || key.startsWith(`${hint}/`));
+}
+
 export const WORKING_SET: Hint = 'working-set';
 
 export const CHARTS: Hint = 'chart';

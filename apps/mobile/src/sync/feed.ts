@@ -1,77 +1,8 @@
-import {
-  FEED_ACCESS_ENDED,
-  FEED_HEARTBEAT_MS,
-  FEED_PATH,
-  type FeedMessage,
-  type Hint,
-} from '@bedside/contract/feed';
-import ReconnectingSocket from 'partysocket/ws';
+import { connectToFeed, type Feed, type FeedListener } from '@bedside/contract/feed-client';
 import { polyfillMessageEvent } from './message-event';
 import type { Session } from './session';
 
-interface FeedListener {
-  /** The subscription stands, so whatever is read from now on cannot miss a change. */
-  onReady: () => void;
-  onHints: (hints: Hint[]) => void;
-  onLost: () => void;
-}
-
-export interface Feed {
-  /** Skips the wait before the next attempt. */
-  wake: () => void;
-  close: () => void;
-}
-
 export function openFeed(session: Session, listener: FeedListener): Feed {
   polyfillMessageEvent();
-  const url = session.state.getState().setup.serverUrl.replace(/^http/, 'ws') + FEED_PATH;
-  const socket = new ReconnectingSocket(url, [], {
-    // Jitter spreads out a hospital's phones when a server restarts.
-    minReconnectionDelay: 500 + Math.random() * 4000,
-    maxReconnectionDelay: 15_000,
-    maxEnqueuedMessages: 0,
-  });
-  let silence: ReturnType<typeof setTimeout> | undefined;
-  let isReady = false;
-
-  // A socket that has lost its Wi-Fi can look open for minutes.
-  const expectHeartbeat = (): void => {
-    clearTimeout(silence);
-    silence = setTimeout(() => socket.reconnect(), FEED_HEARTBEAT_MS * 1.5);
-  };
-
-  socket.onopen = () => {
-    expectHeartbeat();
-    // With no token to send, the server closes the socket and the next attempt asks again.
-    session.accessToken().then(
-      (token) => socket.send(JSON.stringify({ token })),
-      () => undefined,
-    );
-  };
-  socket.onmessage = ({ data }: { data: string }) => {
-    expectHeartbeat();
-    const message = JSON.parse(data) as FeedMessage;
-    if (message.type === 'hints') listener.onHints(message.hints);
-    if (message.type === 'ready') {
-      isReady = true;
-      listener.onReady();
-    }
-  };
-  socket.onclose = ({ code }) => {
-    clearTimeout(silence);
-    if (code === FEED_ACCESS_ENDED) session.refresh().catch(() => undefined);
-    if (isReady) listener.onLost();
-    isReady = false;
-  };
-
-  return {
-    wake: () => {
-      if (socket.readyState === socket.CLOSED && socket.retryCount > 0) socket.reconnect();
-    },
-    close: () => {
-      isReady = false;
-      clearTimeout(silence);
-      socket.close();
-    },
-  };
+  return connectToFeed(session.state.getState().setup.serverUrl, session, listener);
 }

@@ -1,18 +1,14 @@
 import type { Id } from '@bedside/clinical/fields';
-import { type Hint, WORKING_SET } from '@bedside/contract/feed';
+import { coversKey, WORKING_SET } from '@bedside/contract/feed';
+import { openFeed } from '@bedside/contract/feed-client';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { SWRConfig, type SWRConfiguration, useSWRConfig } from 'swr';
 import { onForeground, onNetworkChange } from '../platform/wake-events';
 import { useRuntime } from '../shell/runtime-context';
-import { openFeed } from './feed';
 import { ReadCache } from './read-cache';
 import { isRefusal } from './transport';
 
 const RETRY_MS = 5000;
-
-function covers(hint: Hint, key: unknown): boolean {
-  return typeof key === 'string' && (key === hint || key.startsWith(`${hint}/`));
-}
 
 /** Turns the feed's hints, and the network coming and going, into fresh reads. */
 function FeedReader(): null {
@@ -23,7 +19,7 @@ function FeedReader(): null {
     const probe = (): void => void mutate(WORKING_SET);
     const feed = openFeed(session, {
       onReady: () => void mutate(() => true),
-      onHints: (hints) => void mutate((key) => hints.some((hint) => covers(hint, key))),
+      onHints: (hints) => void mutate((key) => hints.some((hint) => coversKey(hint, key))),
       onLost: probe,
     });
     const stopWatching = onNetworkChange((isConnected) => {

@@ -13,6 +13,14 @@ declare module 'fastify' {
   }
 }
 
+const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
+
+/** On first use, because compiling every schema at start-up takes a second and 50 MB. */
+function compileOnce<Schema extends z.ZodType>(schema: Schema): Schema {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
+  return compiledSchemas.get(schema) as Schema;
+}
+
 /** Where each field of the input travels, for the OpenAPI document. */
 function describe(endpoint: Endpoint, isPublic: boolean): FastifySchema {
   const inPath = pathFields(endpoint);
@@ -38,9 +46,9 @@ async function admit(services: Services, { policy }: Route, request: FastifyRequ
   requirePolicy({ ...ctx, caller: request.caller }, policy);
 }
 
-async function answer(services: Services, route: Route, inputSchema: Endpoint['input'], request: FastifyRequest): Promise<unknown> {
+async function answer(services: Services, route: Route, request: FastifyRequest): Promise<unknown> {
   const { caller, query, body, params } = request;
-  const input = inputSchema.parse(
+  const input = compileOnce(route.endpoint.input).parse(
     Object.assign({}, request.method === 'POST' ? body : query, params),
   );
   if (route.policy === 'public') return route.handle(outsideTransaction(services), input);
@@ -53,7 +61,6 @@ async function answer(services: Services, route: Route, inputSchema: Endpoint['i
 
 export function serveApi(app: FastifyInstance, services: Services): void {
   for (const route of services.features.flatMap((feature) => feature.routes ?? [])) {
-    const inputSchema = z.compile(route.endpoint.input);
     app.route({
       method: route.endpoint.method,
       url: route.endpoint.path,
@@ -62,12 +69,9 @@ export function serveApi(app: FastifyInstance, services: Services): void {
       // `answer` checks the input whole, since its rules can span the path and the body.
       validatorCompiler: () => () => true,
       // Parsing a reply drops whatever the contract does not name.
-      serializerCompiler: ({ schema }) => {
-        const replySchema = z.compile(schema as z.ZodType);
-        return (reply) => JSON.stringify(replySchema.parse(reply));
-      },
+      serializerCompiler: ({ schema }) => (reply) => JSON.stringify(compileOnce(schema as z.ZodType).parse(reply)),
       onRequest: (request) => admit(services, route, request),
-      handler: (request) => answer(services, route, inputSchema, request),
+      handler: (request) => answer(services, route, request),
     });
   }
 }

@@ -141,6 +141,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check ((version = 1) = (correction is null))
     );
     create index on records (patient_id, in_chart_until) where in_chart_until is not null;
+    create index on records (patient_id) where version > 1;
     create index on records (patient_id, kind, occurred_at, id);
 
     create table held_facts (

@@ -51,26 +51,24 @@ interface ChartScope {
   now: Instant;
 }
 
-function selectChartedIds(
-  db: Context['db'],
-  { patientIds, stayIds, now }: Placeholders<ChartScope>,
-): SelectQueryBuilder<Tables, 'records', { originalId: Id }> {
-  return db
-    .selectFrom('records')
-    .select('originalId')
-    .where('patientId', '=', anyOf(patientIds))
-    .where('inChartUntil', '>', now)
-    .where((record) => record.or([record('endsWithStay', '=', false), record('stayId', '=', anyOf(stayIds))]));
+/** A record is shown with all of its versions for as long as any of them is in the chart. */
+function selectCharted(db: Context['db'], { patientIds, stayIds, now }: Placeholders<ChartScope>): ReturnType<typeof selectRecords> {
+  const isInChart = sql`in_chart_until > ${now} and (not ends_with_stay or stay_id = ${anyOf(stayIds)})`;
+  // Few records are ever corrected, so only those are searched for other versions.
+  const correctedIds = sql`array(
+    select original_id from records correction
+    where patient_id = ${anyOf(patientIds)} and version > 1
+      and (select bool_or(${isInChart}) from records where original_id = correction.original_id))`;
+  return selectRecords({ db })
+    .where('records.patientId', '=', anyOf(patientIds))
+    .where(sql<boolean>`(${isInChart} or original_id = any(${correctedIds}))`)
+    .orderBy('records.version');
 }
 
-const selectChartRecords = prepareQuery((db, scope: Placeholders<ChartScope>) =>
-  selectRecords({ db }).where('originalId', 'in', selectChartedIds(db, scope)).orderBy('records.version'),
-);
+const selectChartRecords = prepareQuery(selectCharted);
 
 const selectChartRecordsOfKinds = prepareQuery((db, scope: Placeholders<ChartScope & { kinds: FactKind[] }>) =>
-  selectRecords({ db })
-    .where('originalId', 'in', selectChartedIds(db, scope).where('kind', '=', sql<FactKind>`any(${scope.kinds})`))
-    .orderBy('records.version'),
+  selectCharted(db, scope).where('records.kind', '=', sql<FactKind>`any(${scope.kinds})`),
 );
 
 /** What phones hold for these patients, or only the given kinds. A record comes with all of its versions. */
