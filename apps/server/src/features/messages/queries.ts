@@ -3,6 +3,8 @@ import type { Instant } from '@bedside/clinical/time';
 import type { Message, Thread } from '@bedside/contract/messages';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
+import { anyOf } from '../../db/any-of.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 import { person } from '../assignments/people.ts';
 
@@ -56,6 +58,19 @@ export function selectThreads({
     .select(sql<boolean>`exists(select ${unread} and is_urgent)`.as('hasUrgentUnread'))
     .orderBy('lastMessageAt', 'desc');
 }
+
+/** Enough to decide whom a thread is for. It costs a small fraction of a `StoredThread`. */
+export type ThreadAddress = Pick<StoredThread, 'id' | 'patientId' | 'unitId' | 'roles'>;
+
+export const selectRecentAddresses = prepareQuery(
+  (db, { unitIds, patientIds, userId, since }: Placeholders<{ unitIds: Id[]; patientIds: Id[]; userId: Id; since: Instant }>) =>
+    db
+      .selectFrom('threads')
+      .select(['id', 'patientId', 'unitId', 'roles'])
+      .select(sql<boolean | null>`(select is_named from thread_people where thread_id = threads.id and user_id = ${userId})`.as('isUserNamed'))
+      .where((thread) => thread.or([thread('unitId', '=', anyOf(unitIds)), thread('patientId', '=', anyOf(patientIds))]))
+      .where('lastMessageAt', '>', since),
+);
 
 export async function pageOfMessages({ db }: Context, threadId: Id, before: number): Promise<Message[]> {
   const rows = await db

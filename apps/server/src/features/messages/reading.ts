@@ -7,7 +7,7 @@ import { visibleScope } from '../../access/policy.ts';
 import type { CallerContext } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
 import { NotPermitted } from '../../problem.ts';
-import { pageOfMessages, selectThreads, type StoredThread } from './queries.ts';
+import { pageOfMessages, selectRecentAddresses, selectThreads, type StoredThread } from './queries.ts';
 import { findRoleHolders } from './roles.ts';
 
 const PATIENT_THREADS = 200;
@@ -40,15 +40,11 @@ export async function readInbox(ctx: CallerContext): Promise<{ threads: Thread[]
   const { userId } = ctx.caller;
   const { named, byRole } = policy.team.inboxHours;
   const scope = await visibleScope(ctx);
-  const recent = await selectThreads(ctx)
-    .where((thread) =>
-      thread.or([
-        thread('threads.unitId', '=', anyOf(scope.unitIds)),
-        thread('patientId', '=', anyOf(scope.patientIds)),
-      ]),
-    )
-    .where('lastMessageAt', '>', addHours(ctx.now, -named))
-    .execute();
+  const addresses = await selectRecentAddresses(ctx, { ...scope, userId, since: addHours(ctx.now, -named) });
+  const holdersOf = await findRoleHolders(ctx, addresses);
+  const addressedIds = addresses.filter((thread) => thread.isUserNamed || holdersOf(thread).includes(userId)).map(({ id }) => id);
+  if (addressedIds.length === 0) return { threads: [] };
+  const addressedThreads = await selectThreads(ctx).where('id', '=', anyOf(addressedIds)).execute();
 
   // What was said to a role stays with it for as long as nobody has read it.
   const isNews = ({ lastMessageAt, lastMessage, people }: StoredThread): boolean =>
@@ -56,11 +52,9 @@ export async function readInbox(ctx: CallerContext): Promise<{ threads: Thread[]
     people.every(
       ({ id, readSequence }) => id === lastMessage.author.id || readSequence < lastMessage.sequence,
     );
-  const candidates = recent.filter(
+  const own = addressedThreads.filter(
     (thread) => isWithin(scope, thread) && (isNamedIn(thread, userId) || isNews(thread)),
   );
-  const holdersOf = await findRoleHolders(ctx, candidates);
-  const own = candidates.filter((thread) => isNamedIn(thread, userId) || holdersOf(thread).includes(userId));
   return { threads: own.map((thread) => asSeenBy(userId, thread, holdersOf(thread))) };
 }
 

@@ -1,15 +1,15 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Context } from '../../context.ts';
 import { backUpOfUnit, responsibleForEach } from '../assignments/responsible.ts';
-import type { StoredThread } from './queries.ts';
+import type { ThreadAddress } from './queries.ts';
 
 /** Finds who holds these threads' roles now. No role is ever left to nobody. */
 export async function findRoleHolders(
   ctx: Context,
-  threads: readonly StoredThread[],
-): Promise<(thread: StoredThread) => Id[]> {
-  const toNurse = ({ roles }: StoredThread): boolean => roles.includes('patient-nurse');
-  const toCharge = ({ roles, patientId }: StoredThread): boolean =>
+  threads: readonly ThreadAddress[],
+): Promise<(thread: ThreadAddress) => Id[]> {
+  const toNurse = ({ roles }: ThreadAddress): boolean => roles.includes('patient-nurse');
+  const toCharge = ({ roles, patientId }: ThreadAddress): boolean =>
     patientId === null ? roles.length > 0 : roles.includes('charge-nurse');
 
   const beds = threads.filter(toNurse).flatMap(({ patientId: id, unitId }) => (id ? { id, unitId } : []));
