@@ -75,7 +75,9 @@ export async function transact<Result>(
 ): Promise<Result> {
   const hints: [Audience, Hint][] = [];
   const hint = (audience: Audience, changed: Hint): void => void hints.push([audience, changed]);
-  const result = await runTransaction(services.pool, (db) => work({ db, now: services.clock.now(), hint, services }));
+  const result = await runTransaction(services.pool, (db) =>
+    work({ db, now: services.clock.now(), hint, services }),
+  );
   for (const [audience, changed] of hints) services.hints.publish(audience, changed);
   return result;
 }

@@ -28,7 +28,20 @@ export async function openServices(deps: ServiceDeps, stopping: AbortSignal): Pr
   await hints.listen();
   await migrate(db);
   const secrets = await deriveSecrets(deps.serverSecret);
-  return { pool, db, hints, secrets, verifiedTokens: createTokenCache(), features, publicUrl, sentryDsn, licencePublicKey, clock, log, stopping };
+  return {
+    pool,
+    db,
+    hints,
+    secrets,
+    verifiedTokens: createTokenCache(),
+    features,
+    publicUrl,
+    sentryDsn,
+    licencePublicKey,
+    clock,
+    log,
+    stopping,
+  };
 }
 
 export async function closeServices({ hints, pool }: Services): Promise<void> {

@@ -1,11 +1,5 @@
 import ReconnectingSocket from 'partysocket/ws';
-import {
-  FEED_ACCESS_ENDED,
-  FEED_HEARTBEAT_MS,
-  FEED_PATH,
-  type FeedMessage,
-  type Hint,
-} from './feed.ts';
+import { FEED_ACCESS_ENDED, FEED_HEARTBEAT_MS, FEED_PATH, type FeedMessage, type Hint } from './feed.ts';
 
 interface FeedSession {
   accessToken: () => Promise<string>;

@@ -47,7 +47,8 @@ export function createTokenCache(): LRUCache<string, TokenClaims> {
 export async function readToken(ctx: Context, use: TokenUse, token: string): Promise<TokenClaims | null> {
   const { verifiedTokens } = ctx.services;
   const cachedClaims = verifiedTokens.get(token);
-  if (cachedClaims?.aud === use && Date.parse(ctx.now) < (cachedClaims.exp ?? Infinity) * 1000) return cachedClaims;
+  if (cachedClaims?.aud === use && Date.parse(ctx.now) < (cachedClaims.exp ?? Infinity) * 1000)
+    return cachedClaims;
   const claims = await verifyToken(ctx, use, token);
   if (claims) verifiedTokens.set(token, claims);
   return claims;

@@ -28,7 +28,8 @@ function createDialect(source: ConnectionSource): PostgresDialect {
   const connect = async (): Promise<PostgresPoolClient> => {
     const client = await source.connect();
     // The cast leaves out the overload for cursors, which a pipelined connection does not support.
-    const query = (text: string, values: unknown[]): Promise<pg.QueryResult> => client.query({ text, values });
+    const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+      client.query({ text, values });
     return { query, release: client.release } as unknown as PostgresPoolClient;
   };
   return new PostgresDialect({ pool: { connect, end: () => Promise.resolve(), options: {} } });

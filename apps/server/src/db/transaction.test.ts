@@ -15,13 +15,17 @@ async function getFacilityName(ward: Ward) {
 }
 
 test('runs pipelined prepared queries in the order of their calls', async ({ ward }) => {
-  await ward.run((ctx) => Promise.all(['First', 'Second', 'Third'].map((name) => renameFacility(ctx, { name }))));
+  await ward.run((ctx) =>
+    Promise.all(['First', 'Second', 'Third'].map((name) => renameFacility(ctx, { name }))),
+  );
 
   expect(await getFacilityName(ward)).toBe('Third');
 });
 
 test('rolls back a pipeline in which a later statement fails', async ({ ward }) => {
-  const transaction = ward.run((ctx) => Promise.all([renameFacility(ctx, { name: 'Changed' }), sql`select 1 / 0`.execute(ctx.db)]));
+  const transaction = ward.run((ctx) =>
+    Promise.all([renameFacility(ctx, { name: 'Changed' }), sql`select 1 / 0`.execute(ctx.db)]),
+  );
 
   await expect(transaction).rejects.toThrow('division by zero');
   expect(await getFacilityName(ward)).toBe(ORIGINAL_NAME);

@@ -69,7 +69,10 @@ export function serveApi(app: FastifyInstance, services: Services): void {
       // `answer` checks the input whole, since its rules can span the path and the body.
       validatorCompiler: () => () => true,
       // Parsing a reply drops whatever the contract does not name.
-      serializerCompiler: ({ schema }) => (reply) => JSON.stringify(compileOnce(schema as z.ZodType).parse(reply)),
+      serializerCompiler:
+        ({ schema }) =>
+        (reply) =>
+          JSON.stringify(compileOnce(schema as z.ZodType).parse(reply)),
       onRequest: (request) => admit(services, route, request),
       handler: (request) => answer(services, route, request),
     });

@@ -16,16 +16,24 @@ type AssignmentQuery = SelectQueryBuilder<Tables, 'assignments', object>;
 
 function toShiftLists({ ended, current, coming }: Partial<ShiftsInReach>): ShiftLists {
   const shifts = [ended, current, coming].flatMap((shift) => shift ?? []);
-  return { shiftDates: shifts.map(({ shiftDate }) => shiftDate), shiftNames: shifts.map(({ shift }) => shift) };
+  return {
+    shiftDates: shifts.map(({ shiftDate }) => shiftDate),
+    shiftNames: shifts.map(({ shift }) => shift),
+  };
 }
 
-function selectPublished(db: Context['db'], { shiftDates, shiftNames }: ShiftLists | Placeholders<ShiftLists>): AssignmentQuery {
+function selectPublished(
+  db: Context['db'],
+  { shiftDates, shiftNames }: ShiftLists | Placeholders<ShiftLists>,
+): AssignmentQuery {
   // The second condition implies the first, but only the first can use an index.
   return db
     .selectFrom('assignments')
     .where('published', '=', sql.lit(true))
     .where('shiftDate', '=', sql<Day>`any(${shiftDates}::date[])`)
-    .where(sql<boolean>`((shift_date, shift) in (select * from unnest(${shiftDates}::date[], ${shiftNames}::text[]))) is true`);
+    .where(
+      sql<boolean>`((shift_date, shift) in (select * from unnest(${shiftDates}::date[], ${shiftNames}::text[]))) is true`,
+    );
 }
 
 /** Published assignments of these shifts, those that have been ended among them. */
@@ -34,21 +42,26 @@ export function publishedIn({ db }: Context, shifts: Partial<ShiftsInReach>): As
 }
 
 /** The nurse, and whoever they were covering for at some time between the two instants. */
-function selfOrCovered(userId: Id | RawBuilder<Id>, from: Instant | RawBuilder<Instant>, to: Instant | RawBuilder<Instant>): RawBuilder<Id> {
+function selfOrCovered(
+  userId: Id | RawBuilder<Id>,
+  from: Instant | RawBuilder<Instant>,
+  to: Instant | RawBuilder<Instant>,
+): RawBuilder<Id> {
   return sql`any(${userId}::uuid || array(
     select user_id from break_covers
     where cover_user_id = ${userId} and ends_at > ${from} and accepted_at <= ${to}))`;
 }
 
-const selectAssignedPatients = prepareQuery((db, { userId, now, ...shifts }: Placeholders<ShiftLists & { userId: Id; now: Instant }>) =>
-  selectPublished(db, shifts)
-    .innerJoin('stays', 'stays.patientId', 'assignments.patientId')
-    .select('assignments.patientId')
-    .distinct()
-    .where('userId', '=', selfOrCovered(userId, now, now))
-    .where('endedAt', 'is', null)
-    .whereRef('stays.unitId', '=', 'assignments.unitId')
-    .where('dischargedAt', 'is', null),
+const selectAssignedPatients = prepareQuery(
+  (db, { userId, now, ...shifts }: Placeholders<ShiftLists & { userId: Id; now: Instant }>) =>
+    selectPublished(db, shifts)
+      .innerJoin('stays', 'stays.patientId', 'assignments.patientId')
+      .select('assignments.patientId')
+      .distinct()
+      .where('userId', '=', selfOrCovered(userId, now, now))
+      .where('endedAt', 'is', null)
+      .whereRef('stays.unitId', '=', 'assignments.unitId')
+      .where('dischargedAt', 'is', null),
 );
 
 /** The caller's patients now: their own, those of a handoff, and those they have during a colleague's break. */

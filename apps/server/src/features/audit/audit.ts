@@ -21,7 +21,9 @@ export interface AuditEntry {
 
 type NewAuditEvent = Required<Omit<Insertable<Tables['auditEvents']>, 'id'>>;
 
-const insertAuditEvent = prepareQuery((db, row: Placeholders<NewAuditEvent>) => db.insertInto('auditEvents').values(row));
+const insertAuditEvent = prepareQuery((db, row: Placeholders<NewAuditEvent>) =>
+  db.insertInto('auditEvents').values(row),
+);
 
 /** For what happens with no caller: a sign-in, or the server acting on a deadline. */
 export async function auditAs(

@@ -9,9 +9,22 @@ import { Problem } from '../../problem.ts';
 import { zoneAround } from './zone.ts';
 
 /** What `toFacility` reads, for a query that joins `facilities`. */
-export const facilityColumns = ['facilities.id', 'code', 'facilities.name', 'licenseStatus', 'licenseExpires', 'interfaceUrl', 'timeZone', 'shiftTimes', 'wardTimes'] as const;
+export const facilityColumns = [
+  'facilities.id',
+  'code',
+  'facilities.name',
+  'licenseStatus',
+  'licenseExpires',
+  'interfaceUrl',
+  'timeZone',
+  'shiftTimes',
+  'wardTimes',
+] as const;
 
-export function toFacility(row: Omit<Selectable<Tables['facilities']>, 'version' | 'staffStamp'>, now: Instant): Facility {
+export function toFacility(
+  row: Omit<Selectable<Tables['facilities']>, 'version' | 'staffStamp'>,
+  now: Instant,
+): Facility {
   const { id, code, name, licenseStatus, licenseExpires, shiftTimes, wardTimes } = row;
   const zone = zoneAround(row.timeZone, now);
   const hasHospitalLink = row.interfaceUrl !== null;

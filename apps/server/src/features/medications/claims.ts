@@ -15,14 +15,15 @@ import { audit } from '../audit/audit.ts';
 import { findOrder } from '../orders/queries.ts';
 import { lockPatient } from '../patients/queries.ts';
 
-const selectClaims = prepareQuery((db, { patientIds, since }: Placeholders<{ patientIds: Id[]; since: Instant }>) =>
-  db
-    .selectFrom('doseClaims')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['patientId', 'orderId', 'dueAt', 'userId', 'displayName as userName', 'claimedAt', 'lapsesAt'])
-    .where('patientId', '=', anyOf(patientIds))
-    .where('claimedAt', '>', since)
-    .orderBy('claimedAt'),
+const selectClaims = prepareQuery(
+  (db, { patientIds, since }: Placeholders<{ patientIds: Id[]; since: Instant }>) =>
+    db
+      .selectFrom('doseClaims')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['patientId', 'orderId', 'dueAt', 'userId', 'displayName as userName', 'claimedAt', 'lapsesAt'])
+      .where('patientId', '=', anyOf(patientIds))
+      .where('claimedAt', '>', since)
+      .orderBy('claimedAt'),
 );
 
 export function claimsOn(ctx: Context, patientIds: Id[]): Promise<(DoseClaim & { patientId: Id })[]> {
@@ -73,8 +74,13 @@ export async function release(ctx: CallerContext, patient: Patient, dose: DoseKe
 }
 
 const deleteSettledClaims = prepareQuery(
-  (db, { patientId, userId, now, ...dose }: Placeholders<DoseKey & { patientId: Id; userId: Id; now: Instant }>) =>
-    deleteClaims({ db }, patientId, dose).where((other) => other.or([other('userId', '=', userId), other('lapsesAt', '<=', now)])),
+  (
+    db,
+    { patientId, userId, now, ...dose }: Placeholders<DoseKey & { patientId: Id; userId: Id; now: Instant }>,
+  ) =>
+    deleteClaims({ db }, patientId, dose).where((other) =>
+      other.or([other('userId', '=', userId), other('lapsesAt', '<=', now)]),
+    ),
 );
 
 /** A dose's record answers its author's claim, and any lapsed one that it took over. */

@@ -270,3 +270,10 @@ test('acetaminophen given in the emergency department counts on the ward, until 
   expect(await findingsAfter(doses)).toEqual(['same-ingredient', 'acetaminophen']);
   expect(await findingsAfter([])).toEqual([]);
 });
+
+test('a dose by weight is checked against the charted weight', async ({ ward, patient }) => {
+  await ward.as('nurse').record(patient, 'vitals', { weight: 50 });
+  const order = await placeOrder(ward, patient, { dosing: doseOf('0.5 mg', 'per-kilogram') });
+
+  expect(await flagsOf(ward, await giveDose(ward, 'nurse', patient, order))).toEqual([]);
+});

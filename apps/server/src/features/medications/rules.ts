@@ -38,7 +38,7 @@ async function judgeDose(ctx: CallerContext, fact: Fact<'dose'>, patient: Patien
     return judgeUnscannedDose(id, body);
   const versions = await findOrderVersions(ctx, fact, patient);
   if (!versions) return unknownOrder;
-  const situation = await situationOf(ctx, fact, patient, versions.seen);
+  const situation = await situationOf(ctx, fact, patient, versions);
   if (body.status !== 'given') return judgeWithheldDose(id, body, versions.seen, situation);
   if (body.identifiedBy === 'unscanned')
     return judgeUnscannedDose(id, body, { order: versions.seen, situation });
@@ -64,13 +64,13 @@ async function judgeCorrectedDose(
   if (!isDeepStrictEqual(body, amendDose(before, body))) return notAmendable;
   if (fact.correction?.enteredInError) return {};
 
-  const order = (await findOrderVersions(ctx, fact, patient))?.seen;
-  if (!order) return { flags: previous.flags };
+  const versions = await findOrderVersions(ctx, fact, patient);
+  if (!versions) return { flags: previous.flags };
   return judgeAmendedDose(
     body,
     { ...previous, body: before },
-    order,
-    await situationOf(ctx, fact, patient, order),
+    versions.seen,
+    await situationOf(ctx, fact, patient, versions),
   );
 }
 
@@ -112,7 +112,7 @@ export const medicationRules: FactRules = {
       const versions = await findOrderVersions(ctx, fact, patient);
       if (!versions) return unknownOrder;
       return combineJudgements(
-        judgeInfusionChange(fact, versions, await situationOf(ctx, fact, patient, versions.seen)),
+        judgeInfusionChange(fact, versions, await situationOf(ctx, fact, patient, versions)),
         'rate' in body
           ? await judgeWitness(ctx, body.witness, witnessSubject(id, body.orderId, body.rate))
           : {},

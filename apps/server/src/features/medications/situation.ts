@@ -1,9 +1,19 @@
 import { productsFor } from '@bedside/clinical/drugs';
 import type { Id } from '@bedside/clinical/fields';
-import { medicationKinds, type OrderVersions, type Situation } from '@bedside/clinical/medications';
-import type { MedOrder } from '@bedside/clinical/orders';
+import {
+  dependsOnVitals,
+  medicationKinds,
+  type OrderVersions,
+  type Situation,
+} from '@bedside/clinical/medications';
 import type { Patient } from '@bedside/clinical/patients';
-import { type ChartRecord, earlierVersions, type Fact, isKind } from '@bedside/clinical/records';
+import {
+  type ChartRecord,
+  earlierVersions,
+  type Fact,
+  type FactKind,
+  isKind,
+} from '@bedside/clinical/records';
 import type { CallerContext } from '../../context.ts';
 import { loadFormulary } from '../formulary/queries.ts';
 import { orderAsOf, orderAtVersion } from '../orders/queries.ts';
@@ -42,12 +52,14 @@ export async function situationOf(
   ctx: CallerContext,
   fact: Fact,
   patient: Patient,
-  order: MedOrder,
+  { seen: order, actual }: OrderVersions,
 ): Promise<Situation> {
   const { facility, userId } = ctx.caller;
   const now = fact.occurredAt;
+  const kinds: FactKind[] = [...medicationKinds, 'allergy'];
+  if ([...order.phases, ...actual.phases].some(({ dosing }) => dependsOnVitals(dosing))) kinds.push('vitals');
   const [records, elsewhere, formulary] = await Promise.all([
-    recordsInCharts(ctx, [patient], ...medicationKinds, 'allergy', 'vitals'),
+    recordsInCharts(ctx, [patient], ...kinds),
     dosesGivenElsewhere(ctx, [patient.id]),
     loadFormulary(ctx.db, facility.id),
   ]);

@@ -63,12 +63,28 @@ export function selectThreads({
 export type ThreadAddress = Pick<StoredThread, 'id' | 'patientId' | 'unitId' | 'roles'>;
 
 export const selectRecentAddresses = prepareQuery(
-  (db, { unitIds, patientIds, userId, since }: Placeholders<{ unitIds: Id[]; patientIds: Id[]; userId: Id; since: Instant }>) =>
+  (
+    db,
+    {
+      unitIds,
+      patientIds,
+      userId,
+      since,
+    }: Placeholders<{ unitIds: Id[]; patientIds: Id[]; userId: Id; since: Instant }>,
+  ) =>
     db
       .selectFrom('threads')
       .select(['id', 'patientId', 'unitId', 'roles'])
-      .select(sql<boolean | null>`(select is_named from thread_people where thread_id = threads.id and user_id = ${userId})`.as('isUserNamed'))
-      .where((thread) => thread.or([thread('unitId', '=', anyOf(unitIds)), thread('patientId', '=', anyOf(patientIds))]))
+      .select(
+        sql<
+          boolean | null
+        >`(select is_named from thread_people where thread_id = threads.id and user_id = ${userId})`.as(
+          'isUserNamed',
+        ),
+      )
+      .where((thread) =>
+        thread.or([thread('unitId', '=', anyOf(unitIds)), thread('patientId', '=', anyOf(patientIds))]),
+      )
       .where('lastMessageAt', '>', since),
 );
 

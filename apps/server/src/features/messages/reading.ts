@@ -42,7 +42,9 @@ export async function readInbox(ctx: CallerContext): Promise<{ threads: Thread[]
   const scope = await visibleScope(ctx);
   const addresses = await selectRecentAddresses(ctx, { ...scope, userId, since: addHours(ctx.now, -named) });
   const holdersOf = await findRoleHolders(ctx, addresses);
-  const addressedIds = addresses.filter((thread) => thread.isUserNamed || holdersOf(thread).includes(userId)).map(({ id }) => id);
+  const addressedIds = addresses
+    .filter((thread) => thread.isUserNamed || holdersOf(thread).includes(userId))
+    .map(({ id }) => id);
   if (addressedIds.length === 0) return { threads: [] };
   const addressedThreads = await selectThreads(ctx).where('id', '=', anyOf(addressedIds)).execute();
 

@@ -29,7 +29,10 @@ function toOrder({ content, ...row }: VersionRow): MedOrder {
   return { ...content, ...row };
 }
 
-function selectNewest(versions: Versions, { patientId, orderId }: OrderKey | Placeholders<OrderKey>): Versions {
+function selectNewest(
+  versions: Versions,
+  { patientId, orderId }: OrderKey | Placeholders<OrderKey>,
+): Versions {
   return versions
     .where('id', '=', orderId)
     .where('patientId', '=', patientId)
@@ -89,14 +92,19 @@ export function orderAtVersion(ctx: Context, key: OrderKey, version: number): Pr
   return newestOf(versions, key);
 }
 
-const selectOrderAsOf = prepareQuery((db, { instant, ...key }: Placeholders<OrderKey & { instant: Instant }>) =>
-  selectNewest(selectVersions({ db }), key).where((row) =>
-    row.or([row('changedAt', '<=', instant), row('orderVersions.version', '=', sql.lit(1))]),
-  ),
+const selectOrderAsOf = prepareQuery(
+  (db, { instant, ...key }: Placeholders<OrderKey & { instant: Instant }>) =>
+    selectNewest(selectVersions({ db }), key).where((row) =>
+      row.or([row('changedAt', '<=', instant), row('orderVersions.version', '=', sql.lit(1))]),
+    ),
 );
 
 /** The order as this server knew it then. Before it was first seen, that is its first version. */
-export async function orderAsOf(ctx: Context, key: OrderKey, instant: Instant): Promise<MedOrder | undefined> {
+export async function orderAsOf(
+  ctx: Context,
+  key: OrderKey,
+  instant: Instant,
+): Promise<MedOrder | undefined> {
   const [row] = await selectOrderAsOf(ctx, { ...key, instant });
   return row && toOrder(row);
 }

@@ -41,8 +41,9 @@ export function selectPatients({
     );
 }
 
-const selectFacilityPatient = prepareQuery((db, { facilityId, patientId }: Placeholders<{ facilityId: Id; patientId: Id }>) =>
-  selectPatients({ db }).where('patients.id', '=', patientId).where('patients.facilityId', '=', facilityId),
+const selectFacilityPatient = prepareQuery(
+  (db, { facilityId, patientId }: Placeholders<{ facilityId: Id; patientId: Id }>) =>
+    selectPatients({ db }).where('patients.id', '=', patientId).where('patients.facilityId', '=', facilityId),
 );
 
 export async function findPatient(ctx: Context, facilityId: Id, patientId: Id): Promise<Patient | undefined> {
@@ -70,16 +71,22 @@ export async function lockPatient(ctx: Context, patientId: Id): Promise<void> {
   await acquireLock(ctx, { patientId });
 }
 
-const selectAdmitted = prepareQuery((db, { unitIds, patientIds }: Placeholders<{ unitIds: Id[]; patientIds: Id[] }>) =>
-  selectPatients({ db })
-    .where('dischargedAt', 'is', null)
-    .where((stay) => stay.or([stay('stays.unitId', '=', anyOf(unitIds)), stay('stays.patientId', '=', anyOf(patientIds))]))
-    .orderBy('room')
-    .orderBy('isInfant')
-    .orderBy('patients.name'),
+const selectAdmitted = prepareQuery(
+  (db, { unitIds, patientIds }: Placeholders<{ unitIds: Id[]; patientIds: Id[] }>) =>
+    selectPatients({ db })
+      .where('dischargedAt', 'is', null)
+      .where((stay) =>
+        stay.or([stay('stays.unitId', '=', anyOf(unitIds)), stay('stays.patientId', '=', anyOf(patientIds))]),
+      )
+      .orderBy('room')
+      .orderBy('isInfant')
+      .orderBy('patients.name'),
 );
 
 /** The admitted patients who are on any of the units, or are any of the patients. */
-export function listAdmitted(ctx: Context, { unitIds, patientIds = [] }: { unitIds: Id[]; patientIds?: Id[] }): Promise<Patient[]> {
+export function listAdmitted(
+  ctx: Context,
+  { unitIds, patientIds = [] }: { unitIds: Id[]; patientIds?: Id[] },
+): Promise<Patient[]> {
   return selectAdmitted(ctx, { unitIds, patientIds });
 }

@@ -52,7 +52,10 @@ interface ChartScope {
 }
 
 /** A record is shown with all of its versions for as long as any of them is in the chart. */
-function selectCharted(db: Context['db'], { patientIds, stayIds, now }: Placeholders<ChartScope>): ReturnType<typeof selectRecords> {
+function selectCharted(
+  db: Context['db'],
+  { patientIds, stayIds, now }: Placeholders<ChartScope>,
+): ReturnType<typeof selectRecords> {
   const isInChart = sql`in_chart_until > ${now} and (not ends_with_stay or stay_id = ${anyOf(stayIds)})`;
   // Few records are ever corrected, so only those are searched for other versions.
   const correctedIds = sql`array(
@@ -67,8 +70,9 @@ function selectCharted(db: Context['db'], { patientIds, stayIds, now }: Placehol
 
 const selectChartRecords = prepareQuery(selectCharted);
 
-const selectChartRecordsOfKinds = prepareQuery((db, scope: Placeholders<ChartScope & { kinds: FactKind[] }>) =>
-  selectCharted(db, scope).where('records.kind', '=', sql<FactKind>`any(${scope.kinds})`),
+const selectChartRecordsOfKinds = prepareQuery(
+  (db, scope: Placeholders<ChartScope & { kinds: FactKind[] }>) =>
+    selectCharted(db, scope).where('records.kind', '=', sql<FactKind>`any(${scope.kinds})`),
 );
 
 /** What phones hold for these patients, or only the given kinds. A record comes with all of its versions. */
@@ -77,8 +81,14 @@ export function recordsInCharts(
   patients: readonly Patient[],
   ...kinds: FactKind[]
 ): Promise<ChartRecord[]> {
-  const scope = { patientIds: patients.map(({ id }) => id), stayIds: patients.map(({ stayId }) => stayId), now: ctx.now };
-  return kinds.length > 0 ? selectChartRecordsOfKinds(ctx, { ...scope, kinds }) : selectChartRecords(ctx, scope);
+  const scope = {
+    patientIds: patients.map(({ id }) => id),
+    stayIds: patients.map(({ stayId }) => stayId),
+    now: ctx.now,
+  };
+  return kinds.length > 0
+    ? selectChartRecordsOfKinds(ctx, { ...scope, kinds })
+    : selectChartRecords(ctx, scope);
 }
 
 /** Every version of a record, oldest first, given the id of any one of them. */

@@ -25,17 +25,20 @@ export function findLabOrder(
     .executeTakeFirst();
 }
 
-const selectChartLabOrders = prepareQuery((db, { patientIds, since }: Placeholders<{ patientIds: Id[]; since: Instant }>) =>
-  db
-    .selectFrom('labOrders')
-    .select(['id', 'patientId', 'externalId', 'tube', 'test', 'container', 'hospitalLabel', 'priority'])
-    .select(['dueAt', 'instructions', 'requestState', 'requestStateSince', 'hospitalCollectedAt'])
-    .select(['cancelledBy', 'version', 'labelBarcode', 'status', 'collectedAt', 'collectedBy'])
-    .where('patientId', '=', anyOf(patientIds))
-    .where((order) => order('status', '=', 'ordered').or(order.fn.coalesce('collectedAt', 'requestStateSince'), '>', since))
-    .orderBy('dueAt')
-    .orderBy('test')
-    .orderBy('tube'),
+const selectChartLabOrders = prepareQuery(
+  (db, { patientIds, since }: Placeholders<{ patientIds: Id[]; since: Instant }>) =>
+    db
+      .selectFrom('labOrders')
+      .select(['id', 'patientId', 'externalId', 'tube', 'test', 'container', 'hospitalLabel', 'priority'])
+      .select(['dueAt', 'instructions', 'requestState', 'requestStateSince', 'hospitalCollectedAt'])
+      .select(['cancelledBy', 'version', 'labelBarcode', 'status', 'collectedAt', 'collectedBy'])
+      .where('patientId', '=', anyOf(patientIds))
+      .where((order) =>
+        order('status', '=', 'ordered').or(order.fn.coalesce('collectedAt', 'requestStateSince'), '>', since),
+      )
+      .orderBy('dueAt')
+      .orderBy('test')
+      .orderBy('tube'),
 );
 
 /** A collected order leaves the chart no later than its collection does, or it would look open again. */

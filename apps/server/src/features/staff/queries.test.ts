@@ -15,5 +15,7 @@ test('sends the staff again once a user has changed', async ({ ward }) => {
 
   const { staff } = await ward.as('nurse').call(getStaff, { stamp });
 
-  expect(staff).toContainEqual(expect.objectContaining({ id: ward.facility.userIds.colleague, active: false }));
+  expect(staff).toContainEqual(
+    expect.objectContaining({ id: ward.facility.userIds.colleague, active: false }),
+  );
 });

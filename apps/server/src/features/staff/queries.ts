@@ -18,8 +18,14 @@ const selectAllStaff = prepareQuery((db, { facilityId }: Placeholders<{ facility
   db.selectFrom('users').select(staffSelection).where('facilityId', '=', facilityId).orderBy('displayName'),
 );
 
-const selectStaffByIds = prepareQuery((db, { facilityId, ids }: Placeholders<{ facilityId: Id; ids: Id[] }>) =>
-  db.selectFrom('users').select(staffSelection).where('facilityId', '=', facilityId).where('id', '=', anyOf(ids)).orderBy('displayName'),
+const selectStaffByIds = prepareQuery(
+  (db, { facilityId, ids }: Placeholders<{ facilityId: Id; ids: Id[] }>) =>
+    db
+      .selectFrom('users')
+      .select(staffSelection)
+      .where('facilityId', '=', facilityId)
+      .where('id', '=', anyOf(ids))
+      .orderBy('displayName'),
 );
 
 /** A facility's staff, or only those of them with the given ids. */
@@ -32,9 +38,16 @@ export async function listStaff(ctx: Context, facilityId: Id, ids?: Id[]): Promi
 }
 
 /** Every phone asks for the staff when it reconnects, and 2,000 users are half a megabyte. */
-export async function readStaffIfChanged(ctx: CallerContext, input: InputOf<typeof getStaff>): Promise<OutputOf<typeof getStaff>> {
+export async function readStaffIfChanged(
+  ctx: CallerContext,
+  input: InputOf<typeof getStaff>,
+): Promise<OutputOf<typeof getStaff>> {
   const facilityId = ctx.caller.facility.id;
   // The stamp is read first, so the list is never older than the stamp that it goes with.
-  const { staffStamp: stamp } = await ctx.db.selectFrom('facilities').select('staffStamp').where('id', '=', facilityId).executeTakeFirstOrThrow();
+  const { staffStamp: stamp } = await ctx.db
+    .selectFrom('facilities')
+    .select('staffStamp')
+    .where('id', '=', facilityId)
+    .executeTakeFirstOrThrow();
   return { stamp, staff: stamp === input.stamp ? [] : await listStaff(ctx, facilityId) };
 }
