@@ -1,10 +1,10 @@
 import type { Id } from '@bedside/clinical/fields';
 import { coversKey, WORKING_SET } from '@bedside/contract/feed';
-import { openFeed } from '@bedside/contract/feed-client';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { SWRConfig, type SWRConfiguration, useSWRConfig } from 'swr';
 import { onForeground, onNetworkChange } from '../platform/wake-events';
 import { useRuntime } from '../shell/runtime-context';
+import { openFeed } from './feed';
 import { ReadCache } from './read-cache';
 import { isRefusal } from './transport';
 

@@ -1,7 +1,8 @@
 import type { Id } from '@bedside/clinical/fields';
-import { type RawBuilder, sql } from 'kysely';
+import { isExpression, type RawBuilder, sql } from 'kysely';
+import { hideFromPlanner } from './prepared-query.ts';
 
 /** For `where('id', '=', anyOf(ids))`. Unlike `in`, it takes an empty list and is one parameter. */
 export function anyOf(ids: readonly Id[] | RawBuilder<readonly Id[]>): RawBuilder<Id> {
-  return sql`any(${ids}::uuid[])`;
+  return isExpression(ids) ? sql`any(${hideFromPlanner(ids, 'uuid[]')})` : sql`any(${ids}::uuid[])`;
 }

@@ -55,12 +55,18 @@ export class Database extends Kysely<Tables> {
   }
 }
 
+/** With PostgreSQL's default costs, which assume spinning disks, it scans every user to find five of them. */
+const SESSION_SETTINGS = `set random_page_cost = 1.1; set jit = off; set time zone 'UTC'`;
+
 export function createPool(databaseUrl: string, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types: createColumnTypes(),
     connectionTimeoutMillis: 10_000,
     pipeline: true,
+    // A new connection has to prepare every statement again.
+    idleTimeoutMillis: 300_000,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
   // A lost connection fails the query that was using it. Unheard, it would also end the process.
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));

@@ -1,5 +1,4 @@
-import type { Compilable, CompiledQuery, RawBuilder } from 'kysely';
-import { sql } from 'kysely';
+import { type Compilable, type CompiledQuery, type Expression, type RawBuilder, sql } from 'kysely';
 import type { Database } from './database.ts';
 
 /** One expression for each value that a prepared query takes. */
@@ -18,6 +17,17 @@ class Placeholder {
 function createPlaceholders<Values extends object>(values: Values): Placeholders<Values> {
   const entries = Object.keys(values).map((name) => [name, sql.val(new Placeholder(name))]);
   return Object.fromEntries(entries) as Placeholders<Values>;
+}
+
+/**
+ * For a list or a range bound. PostgreSQL plans a statement again on every call while the actual value makes
+ * it look cheaper than the cached plan does, and that planning takes longer than the statement itself.
+ */
+export function hideFromPlanner<Value>(
+  placeholder: Expression<Value>,
+  type: 'uuid[]' | 'text[]' | 'date[]' | 'timestamptz',
+): RawBuilder<Value> {
+  return sql`(select ${placeholder}::${sql.raw(type)})::${sql.raw(type)}`;
 }
 
 let statementCount = 0;

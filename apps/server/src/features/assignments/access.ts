@@ -3,7 +3,7 @@ import type { Id } from '@bedside/clinical/fields';
 import type { Day, Instant } from '@bedside/clinical/time';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
-import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
+import { hideFromPlanner, type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 
 /** Parallel lists, so that a query has the same text for any number of shifts. */
@@ -30,7 +30,7 @@ function selectPublished(
   return db
     .selectFrom('assignments')
     .where('published', '=', sql.lit(true))
-    .where('shiftDate', '=', sql<Day>`any(${shiftDates}::date[])`)
+    .where('shiftDate', '=', sql<Day>`any(${hideFromPlanner(sql`${shiftDates}`, 'date[]')})`)
     .where(
       sql<boolean>`((shift_date, shift) in (select * from unnest(${shiftDates}::date[], ${shiftNames}::text[]))) is true`,
     );
@@ -52,16 +52,17 @@ function selfOrCovered(
     where cover_user_id = ${userId} and ends_at > ${from} and accepted_at <= ${to}))`;
 }
 
+const currentUnitId = sql<Id>`(
+  select unit_id from stays where patient_id = assignments.patient_id and discharged_at is null)`;
+
 const selectAssignedPatients = prepareQuery(
   (db, { userId, now, ...shifts }: Placeholders<ShiftLists & { userId: Id; now: Instant }>) =>
     selectPublished(db, shifts)
-      .innerJoin('stays', 'stays.patientId', 'assignments.patientId')
       .select('assignments.patientId')
       .distinct()
       .where('userId', '=', selfOrCovered(userId, now, now))
       .where('endedAt', 'is', null)
-      .whereRef('stays.unitId', '=', 'assignments.unitId')
-      .where('dischargedAt', 'is', null),
+      .where('unitId', '=', currentUnitId),
 );
 
 /** The caller's patients now: their own, those of a handoff, and those they have during a colleague's break. */

@@ -7,7 +7,7 @@ import { addHours, addMinutes, type Instant } from '@bedside/clinical/time';
 import type { DeleteQueryBuilder, DeleteResult, RawBuilder } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
-import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
+import { hideFromPlanner, type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 import { hintChart } from '../../feed/audiences.ts';
 import { Problem } from '../../problem.ts';
@@ -22,7 +22,7 @@ const selectClaims = prepareQuery(
       .innerJoin('users', 'users.id', 'userId')
       .select(['patientId', 'orderId', 'dueAt', 'userId', 'displayName as userName', 'claimedAt', 'lapsesAt'])
       .where('patientId', '=', anyOf(patientIds))
-      .where('claimedAt', '>', since)
+      .where('claimedAt', '>', hideFromPlanner(since, 'timestamptz'))
       .orderBy('claimedAt'),
 );
 

@@ -4,7 +4,7 @@ import type { Message, Thread } from '@bedside/contract/messages';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
-import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
+import { hideFromPlanner, type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 import { person } from '../assignments/people.ts';
 
@@ -85,7 +85,7 @@ export const selectRecentAddresses = prepareQuery(
       .where((thread) =>
         thread.or([thread('unitId', '=', anyOf(unitIds)), thread('patientId', '=', anyOf(patientIds))]),
       )
-      .where('lastMessageAt', '>', since),
+      .where('lastMessageAt', '>', hideFromPlanner(since, 'timestamptz')),
 );
 
 export async function pageOfMessages({ db }: Context, threadId: Id, before: number): Promise<Message[]> {

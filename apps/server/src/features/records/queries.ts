@@ -5,25 +5,28 @@ import type { Instant } from '@bedside/clinical/time';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
-import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
+import { hideFromPlanner, type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 
 const HISTORY_PAGE = 50;
 
+// These two are subqueries because, given a join, the planner often hashes the whole table.
+const userName = sql<string>`(select display_name from users where users.id = records.user_id)`.as(
+  'userName',
+);
+
 /** A record that has no outbox row ends its journey on this server. */
-const delivery = sql<Delivery>`json_build_object(
-  'hop', case when deliveries.record_id is null then 'server' else 'hospital' end,
-  'syncState', coalesce(deliveries.sync_state, 'sent'),
-  'cause', deliveries.cause)`.as('delivery');
+const delivery = sql<Delivery>`coalesce(
+  (select json_build_object('hop', 'hospital', 'syncState', sync_state, 'cause', cause)
+    from deliveries where record_id = records.id),
+  '{"hop":"server","syncState":"sent","cause":null}')`.as('delivery');
 
 /** Records as charts show them. It checks no access. */
 export function selectRecords({
   db,
-}: Pick<Context, 'db'>): SelectQueryBuilder<Tables, 'records' | 'users' | 'deliveries', ChartRecord> {
+}: Pick<Context, 'db'>): SelectQueryBuilder<Tables, 'records', ChartRecord> {
   const rows = db
     .selectFrom('records')
-    .innerJoin('users', 'users.id', 'records.userId')
-    .leftJoin('deliveries', 'deliveries.recordId', 'records.id')
     .select([
       'records.id',
       'records.patientId',
@@ -33,14 +36,7 @@ export function selectRecords({
       'correction',
       'flags',
     ])
-    .select([
-      'occurredAt',
-      'documentedAt',
-      'records.receivedAt',
-      'records.userId',
-      'displayName as userName',
-      delivery,
-    ]);
+    .select(['occurredAt', 'documentedAt', 'records.receivedAt', 'records.userId', userName, delivery]);
   // The table's types do not pair each kind with its body.
   return rows as unknown as ReturnType<typeof selectRecords>;
 }
@@ -56,7 +52,8 @@ function selectCharted(
   db: Context['db'],
   { patientIds, stayIds, now }: Placeholders<ChartScope>,
 ): ReturnType<typeof selectRecords> {
-  const isInChart = sql`in_chart_until > ${now} and (not ends_with_stay or stay_id = ${anyOf(stayIds)})`;
+  const isInChart = sql`in_chart_until > ${hideFromPlanner(now, 'timestamptz')}
+    and (not ends_with_stay or stay_id = ${anyOf(stayIds)})`;
   // Few records are ever corrected, so only those are searched for other versions.
   const correctedIds = sql`array(
     select original_id from records correction
@@ -72,7 +69,11 @@ const selectChartRecords = prepareQuery(selectCharted);
 
 const selectChartRecordsOfKinds = prepareQuery(
   (db, scope: Placeholders<ChartScope & { kinds: FactKind[] }>) =>
-    selectCharted(db, scope).where('records.kind', '=', sql<FactKind>`any(${scope.kinds})`),
+    selectCharted(db, scope).where(
+      'records.kind',
+      '=',
+      sql<FactKind>`any(${hideFromPlanner(scope.kinds, 'text[]')})`,
+    ),
 );
 
 /** What phones hold for these patients, or only the given kinds. A record comes with all of its versions. */
