@@ -1,10 +1,16 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Toaster } from 'sonner-native';
 import { Icon } from './icon';
 import { toneIcons } from './notice';
 import { radius, space, typeScale, useTheme } from './theme';
 
 export { toast } from 'sonner-native';
+
+/** A toast covers the header, where the help button must still receive touches. */
+function TouchTransparentWrapper({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.wrapper}>{children}</View>;
+}
 
 export function Toasts(): ReactNode {
   const { colors } = useTheme();
@@ -16,6 +22,7 @@ export function Toasts(): ReactNode {
       position="top-center"
       duration={2500}
       visibleToasts={1}
+      ToastWrapper={TouchTransparentWrapper}
       icons={{ success, warning, info, error: warning }}
       toastOptions={{
         style: { backgroundColor: colors.ink, borderRadius: radius.card, padding: space.m },
@@ -25,3 +32,5 @@ export function Toasts(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ wrapper: { width: '100%', pointerEvents: 'none' } });
