@@ -1,12 +1,14 @@
 import { existsSync } from 'node:fs';
 import { checkBarcodes } from './barcodes.ts';
 import type { Check, Measure } from './check.ts';
+import { checkHospitalLink } from './hospital-link.ts';
 import { checkIngredients } from './ingredients.ts';
 import { checkOrders } from './orders.ts';
 import { checkPacks } from './packs.ts';
 
 const checks = new Map<string, Check>([
   ['barcodes', checkBarcodes],
+  ['hospital-link', checkHospitalLink],
   ['ingredients', checkIngredients],
   ['orders', checkOrders],
   ['packs', checkPacks],

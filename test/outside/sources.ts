@@ -20,7 +20,7 @@ export function readTable(folder: string, file: string) {
   return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
 }
 
-async function readResources(folder: string, wanted: RegExp): Promise<Resource[]> {
+export async function readResources(folder: string, wanted: RegExp): Promise<Resource[]> {
   const files = readdirSync(folder).filter((name) => wanted.test(name));
   const found = await Promise.all(files.map((name) => readFhirFile(path.join(folder, name))));
   return found.flat().map(({ resource }) => resource);
