@@ -95,7 +95,7 @@ test('the hospital gets a corrected pulse as amended, and a withdrawn one as ent
   await phone.openChart(patient);
   await phone.openTab('Vitals/I&O');
   await phone.byRole('region', 'Flowsheet').getByText('87').click();
-  await expect(phone.byRole('article', 'Record')).toContainText('in the hospital record');
+  await expect(phone.byRole('article', 'Record')).toContainText('Sent · in the hospital record');
 
   await phone.tap('Correct');
   await phone.field('Pulse').fill('78');

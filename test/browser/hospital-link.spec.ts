@@ -1,8 +1,12 @@
+import { addHours } from '@bedside/clinical/time';
+import { declareDowntime } from '@bedside/contract/hospital-link';
 import { faults, startHospital } from '../stand-ins/hospital/index.ts';
-import { aVisit } from '../stand-ins/hospital/resources.ts';
+import { aMedicationRequest, aVisit } from '../stand-ins/hospital/resources.ts';
 import { expect, test } from '../support/browser-test.ts';
+import { packCode } from '../support/drugs.ts';
 import { linkHospital } from '../support/hospital.ts';
-import { aPatient } from '../support/samples.ts';
+import { scanAtBedside } from '../support/med-pass.ts';
+import { aPatient, NOW } from '../support/samples.ts';
 
 test('an administrator links the hospital, mends a wrong secret, and patients arrive', async ({
   ward,
@@ -84,4 +88,32 @@ test('a charge nurse declares downtime while the link is down, and ends it after
   await expect(charge.text('The hospital link is back')).toBeVisible();
   await charge.tap('End downtime');
   await expect(nurse.text(/downtime/i)).toBeHidden();
+});
+
+test('downtime unblocks a dose on old orders, which reaches the hospital when it is back', async ({
+  ward,
+  openPhone,
+}) => {
+  const hospital = await linkHospital(ward);
+  const visit = await hospital.admit({ admittedAt: addHours(NOW, -3) });
+  await hospital.put(aMedicationRequest(visit));
+  await hospital.sync();
+  const removeFault = hospital.fail(/./, faults.status(503));
+  ward.clock.advanceMinutes(20);
+  await hospital.sync();
+
+  const phone = await openPhone('nurse');
+  await scanAtBedside(phone, visit.patient);
+  await phone.tap('Start med pass');
+  await expect(phone.text('Hospital link is behind')).toBeVisible();
+
+  await ward.as('charge').call(declareDowntime, { unitId: visit.patient.unitId, reason: 'Unplanned outage' });
+  await expect(phone.text(/Downtime: orders are from .* \(2\d min ago\)/)).toBeVisible();
+  await phone.scan(packCode('12345-6789-0'));
+  await phone.tap('Confirm');
+  await expect(phone.byRole('article', /Given: metoprolol/)).toContainText('error 503');
+
+  removeFault();
+  await expect(phone.byRole('article', /Given: metoprolol/)).toContainText('Sent · in the hospital record');
+  expect(hospital.all('MedicationAdministration')).toHaveLength(1);
 });

@@ -111,7 +111,7 @@ test("a band, a pack and one tap take a hospital's order to the hospital's recor
 
   await scanAtBedside(phone, visit.patient, '0100312345678906');
   await phone.tap('Confirm');
-  await expect(phone.byRole('article', /Given: metoprolol/)).toContainText('in the hospital record');
+  await expect(phone.byRole('article', /Given: metoprolol/)).toContainText('Sent · in the hospital record');
   await phone.expectAccessible();
   expect(await hospital.all('MedicationAdministration')).toMatchObject([
     { status: 'completed', dosage: { dose: { value: 25, unit: 'mg' } } },
