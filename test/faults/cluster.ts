@@ -1,7 +1,7 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { sql } from 'kysely';
+import { connectOrExplain } from '@bedside/server/db/database';
 import type { Ward } from '../support/ward.ts';
 import { faultCounts } from './fault-counts.ts';
 import type { MutationName } from './mutations.ts';
@@ -62,11 +62,14 @@ export function createCluster(ward: Ward, mutation: MutationName | undefined) {
 
     /** Terminates the two servers' connections to this run's database, and no others. */
     async cutDatabaseConnections(): Promise<void> {
-      const { rows } = await sql<{ isCut: boolean }>`
-        select pg_terminate_backend(pid) as is_cut from pg_stat_activity
-        where datname = current_database() and application_name = ${APPLICATION_NAME}
-      `.execute(ward.db);
-      faultCounts['database connection cut'] += rows.filter(({ isCut }) => isCut).length;
+      const client = await connectOrExplain(ward.deps.databaseUrl);
+      const { rows } = await client.query<{ is_cut: boolean }>(
+        `select pg_terminate_backend(pid) as is_cut from pg_stat_activity
+         where datname = current_database() and application_name = $1`,
+        [APPLICATION_NAME],
+      );
+      await client.end();
+      faultCounts['database connection cut'] += rows.filter((row) => row.is_cut).length;
     },
   };
 }

@@ -133,8 +133,11 @@ async function hasWorkDue({ db }: Ward, instant: string): Promise<boolean> {
 export async function waitUntilIdle({ ward, phones }: Site): Promise<void> {
   await waitUntil(() => phones.every((phone) => phone.countPending() === 0));
   await waitUntil(async () => !(await hasWorkDue(ward, ward.clock.now())));
-  // Jobs in flight are leased, so not due. Any that outlasts this delay is retried after its lease.
-  await sleep(1000);
+}
+
+async function hasLeasedDelivery({ db, clock }: Ward): Promise<boolean> {
+  const pending = db.selectFrom('deliveries').select('recordId').where('syncState', '=', 'pending');
+  return (await pending.where('nextAttemptAt', '>', clock.now()).limit(1).executeTakeFirst()) !== undefined;
 }
 
 /** Skips time until every lease, backoff and alert deadline has passed. Nobody presses Retry. */
@@ -144,5 +147,7 @@ export async function skipRetryDelays(site: Site): Promise<void> {
     await site.cluster.killAllServers();
     await endSiteOutage(site);
     await waitUntilIdle(site);
+    // The killed servers' leases have expired, so any lease now belongs to a job that is running.
+    await waitUntil(async () => !(await hasLeasedDelivery(site.ward)));
   }
 }
