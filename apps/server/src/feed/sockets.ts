@@ -9,6 +9,7 @@ import {
 } from '@bedside/contract/feed';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { authenticate, loadCaller } from '../access/authenticate.ts';
 import { audiencesOf } from '../access/policy.ts';
@@ -21,6 +22,11 @@ const HELLO_TIMEOUT_MS = 10_000;
 /** Shifts, sign-ins and licences also end by the clock, with nobody acting. */
 const RECHECK_MINUTES = 5;
 const TRY_AGAIN_LATER = 1013;
+/**
+ * A phone reads everything once it is admitted, and admissions queue for the same database connections as
+ * those reads. So after an outage this limit lets phones in only as fast as the node can serve them.
+ */
+const CONCURRENT_ADMISSION_COUNT = 8;
 
 interface Subscriber {
   socket: WebSocket;
@@ -132,13 +138,14 @@ export async function serveFeed(app: FastifyInstance, services: Services): Promi
   const heartbeat = setInterval(() => subscribers.beat(), FEED_HEARTBEAT_MS);
   services.stopping.addEventListener('abort', () => clearInterval(heartbeat));
 
+  const limitAdmissions = pLimit(CONCURRENT_ADMISSION_COUNT);
   await app.register(websocket, { options: { maxPayload: 4096 } });
   const options = { websocket: true, config: { access: 'checks-its-own' }, schema: { hide: true } } as const;
   app.get(FEED_PATH, options, (socket) => {
     const timeout = setTimeout(() => socket.close(FEED_ACCESS_ENDED), HELLO_TIMEOUT_MS).unref();
     socket.once('message', (hello: Buffer) => {
       clearTimeout(timeout);
-      subscribers.admit(socket, hello.toString()).catch((error: unknown) => closeFor(socket, error));
+      limitAdmissions(() => subscribers.admit(socket, hello.toString())).catch((error: unknown) => closeFor(socket, error));
     });
   });
 }

@@ -140,7 +140,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       unique (original_id, version),
       check ((version = 1) = (correction is null))
     );
-    create index on records (patient_id, in_chart_until) where in_chart_until is not null;
+    create index on records (patient_id, in_chart_until, kind) where in_chart_until is not null;
     create index on records (patient_id) where version > 1;
     create index on records (patient_id, kind, occurred_at, id);
 

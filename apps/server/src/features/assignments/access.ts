@@ -30,7 +30,7 @@ function selectPublished(
   return db
     .selectFrom('assignments')
     .where('published', '=', sql.lit(true))
-    .where('shiftDate', '=', sql<Day>`any(${hideFromPlanner(sql`${shiftDates}`, 'date[]')})`)
+    .where('shiftDate', '=', sql<Day>`any(${shiftDates}::date[])`)
     .where(
       sql<boolean>`((shift_date, shift) in (select * from unnest(${shiftDates}::date[], ${shiftNames}::text[]))) is true`,
     );
@@ -56,8 +56,8 @@ const currentUnitId = sql<Id>`(
   select unit_id from stays where patient_id = assignments.patient_id and discharged_at is null)`;
 
 const selectAssignedPatients = prepareQuery(
-  (db, { userId, now, ...shifts }: Placeholders<ShiftLists & { userId: Id; now: Instant }>) =>
-    selectPublished(db, shifts)
+  (db, { userId, now, shiftDates, shiftNames }: Placeholders<ShiftLists & { userId: Id; now: Instant }>) =>
+    selectPublished(db, { shiftDates: hideFromPlanner(shiftDates, 'date[]'), shiftNames })
       .select('assignments.patientId')
       .distinct()
       .where('userId', '=', selfOrCovered(userId, now, now))

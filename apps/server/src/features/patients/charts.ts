@@ -1,6 +1,7 @@
 import { isLicensed } from '@bedside/clinical/facility';
 import type { Patient } from '@bedside/clinical/patients';
 import type { Chart, WorkingSet } from '@bedside/contract/patients';
+import pLimit from 'p-limit';
 import { signedOut } from '../../access/authenticate.ts';
 import { visibleScope } from '../../access/policy.ts';
 import type { CallerContext } from '../../context.ts';
@@ -9,9 +10,11 @@ import { recordsInCharts } from '../records/queries.ts';
 import { listStaff } from '../staff/queries.ts';
 import { listAdmitted } from './queries.ts';
 
+/** Charts are by far the largest reads. This bounds their memory, and keeps writes and alerts from queuing behind them. */
+const limitChartReads = pLimit(4);
+
 /** The same few queries for one patient as for forty. */
-export async function loadCharts(ctx: CallerContext, patients: Patient[]): Promise<Chart[]> {
-  if (patients.length === 0) return [];
+async function readCharts(ctx: CallerContext, patients: Patient[]): Promise<Chart[]> {
   const [records, sections] = await Promise.all([
     recordsInCharts(ctx, patients),
     Promise.all(ctx.services.features.flatMap((feature) => feature.chartSections?.(ctx, patients) ?? [])),
@@ -21,6 +24,13 @@ export async function loadCharts(ctx: CallerContext, patients: Patient[]): Promi
     const chart = { readAt: ctx.now, patient, records: recordsByPatient.get(patient.id) ?? [] };
     return Object.assign(chart, ...sections.map((sectionsOf) => sectionsOf(patient))) as Chart;
   });
+}
+
+export async function loadCharts(ctx: CallerContext, patients: Patient[]): Promise<Chart[]> {
+  if (patients.length === 0) return [];
+  // A transaction that waited here would hold a connection that the running reads may need.
+  const isInTransaction = ctx.db !== ctx.services.db;
+  return isInTransaction ? readCharts(ctx, patients) : limitChartReads(readCharts, ctx, patients);
 }
 
 export async function loadChart(ctx: CallerContext, patient: Patient): Promise<Chart> {
