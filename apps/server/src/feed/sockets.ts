@@ -145,7 +145,9 @@ export async function serveFeed(app: FastifyInstance, services: Services): Promi
     const timeout = setTimeout(() => socket.close(FEED_ACCESS_ENDED), HELLO_TIMEOUT_MS).unref();
     socket.once('message', (hello: Buffer) => {
       clearTimeout(timeout);
-      limitAdmissions(() => subscribers.admit(socket, hello.toString())).catch((error: unknown) => closeFor(socket, error));
+      limitAdmissions(() => subscribers.admit(socket, hello.toString())).catch((error: unknown) =>
+        closeFor(socket, error),
+      );
     });
   });
 }
