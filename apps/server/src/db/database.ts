@@ -81,6 +81,8 @@ export async function connectOrExplain(databaseUrl: string): Promise<pg.Client> 
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
   });
+  // A connection can be lost before the caller can listen, and an unhandled error event ends the process.
+  client.on('error', () => undefined);
   try {
     await client.connect();
     return client;
