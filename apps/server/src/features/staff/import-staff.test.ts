@@ -109,6 +109,15 @@ test('a staff file is read the same with any column order, delimiter and quoting
   );
 });
 
+test.for([
+  ['Jo Park,jpark,nurse,,STAFF–7', /^badge .* long dashes/],
+  ['Jo Park,o’park,nurse,,', /^subject .* curly quotes/],
+  ['Jo Park,jpark,nurse,,4.82E+11', /^badge .* spreadsheet has rounded/],
+] as const)('an automatically reformatted code is an error: %s', ([row, expectedMessage]) => {
+  const { errors } = readTable(Buffer.from(buildCsv([row])), staffColumns);
+  expect(errors).toEqual([{ row: 2, message: expect.stringMatching(expectedMessage) }]);
+});
+
 describe('facility import-staff', () => {
   async function runImport(rows: string[], options: string[], settings = {}) {
     const directory = await mkdtemp(path.join(tmpdir(), 'bedside-staff-'));

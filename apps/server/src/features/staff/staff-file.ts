@@ -13,6 +13,9 @@ const roleCell = choiceCell<Role>([
   ['admin', ['admin', 'administrator', 'facility administrator', 'facility admin']],
 ]).pipe(z.enum(role.options, 'Required'));
 
+/** A typographic dash or apostrophe looks correct, but would never match a scan or a `sub` claim. */
+const asciiCodeCell = codeCell.regex(/^[ -~]*$/, 'Use plain letters, digits and punctuation, with no curly quotes or long dashes');
+
 function splitUnitNames(cell: string): string[] {
   const names = cell.split(/[,;|]/).map((name) => name.trim());
   return [...new Set(names.filter(Boolean))];
@@ -27,13 +30,13 @@ export const staffColumns = {
   subject: {
     headings: ['subject', 'sub', 'auth subject', 'SSO subject', 'sign-on ID', 'SSO ID'],
     isRequired: true,
-    cell: codeCell.pipe(authSubject),
+    cell: asciiCodeCell.pipe(authSubject),
   },
   role: { headings: ['role'], isRequired: true, cell: roleCell },
   units: { headings: ['units', 'unit', 'wards', 'ward'], cell: z.string().transform(splitUnitNames) },
   badge: {
     headings: ['badge', 'badge barcode', 'badge code', 'badge ID', 'badge number', 'badge no'],
-    cell: codeCell.transform((cell) => cell || null).pipe(badgeSchema.nullable()),
+    cell: asciiCodeCell.transform((cell) => cell || null).pipe(badgeSchema.nullable()),
   },
 } satisfies Columns;
 
