@@ -6,7 +6,7 @@ import {
 } from '@bedside/contract/facility';
 import { WORKING_SET } from '@bedside/contract/feed';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSWRConfig } from 'swr';
 import { useRuntime } from '../../shell/runtime-context';
@@ -27,15 +27,10 @@ function SettingsForm({ settings }: { settings: FacilitySettings }): ReactNode {
   const { session } = useRuntime();
   const { mutate } = useSWRConfig();
   const [isDone, setDone] = useState(false);
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(settingsFormSchema),
     defaultValues: toFormValues(settings),
   });
-  const { isDirty } = formState;
-  // The first render can use cached settings, whose stale version would make the save a conflict.
-  useEffect(() => {
-    if (!isDirty) reset(toFormValues(settings));
-  }, [settings, isDirty, reset]);
 
   const saveSettings = handleSubmit(async (values) => {
     await session.call(saveFacilitySettings, values);
@@ -77,9 +72,9 @@ function SettingsForm({ settings }: { settings: FacilitySettings }): ReactNode {
         </Section>
       </Body>
       <Footer>
-        <Button label={t('save')} disabled={!isDirty} onPress={saveSettings} />
+        <Button label={t('save')} onPress={saveSettings} />
       </Footer>
-      <LeaveGuard isDirty={isDirty} isDone={isDone} />
+      <LeaveGuard isDirty={formState.isDirty} isDone={isDone} />
     </>
   );
 }
