@@ -13,7 +13,10 @@ export type Columns = Record<string, Column>;
 export type Values<Of extends Columns> = { [Key in keyof Of]: z.output<Of[Key]['cell']> };
 
 export function plainWord(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** A cell that holds one of a few words, each with its spellings, or nothing. */

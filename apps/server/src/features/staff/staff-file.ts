@@ -14,7 +14,10 @@ const roleCell = choiceCell<Role>([
 ]).pipe(z.enum(role.options, 'Required'));
 
 /** A typographic dash or apostrophe looks correct, but would never match a scan or a `sub` claim. */
-const asciiCodeCell = codeCell.regex(/^[ -~]*$/, 'Use plain letters, digits and punctuation, with no curly quotes or long dashes');
+const asciiCodeCell = codeCell.regex(
+  /^[ -~]*$/,
+  'Use plain letters, digits and punctuation, with no curly quotes or long dashes',
+);
 
 function splitUnitNames(cell: string): string[] {
   const names = cell.split(/[,;|]/).map((name) => name.trim());
