@@ -6,41 +6,65 @@ const TABLE_COLUMNS = `
   where table_schema = 'public' and table_type = 'BASE TABLE' and is_generated = 'NEVER'
   group by table_name`;
 
+interface Table {
+  name: string;
+  columns: string;
+}
+
+/** Foreign keys are checked at the end of a statement, so one statement restores all of `tables`. */
+function buildRestoreSql(tables: Table[]) {
+  const setTriggers = (action: string) =>
+    tables.map(({ name }) => `alter table ${name} ${action} trigger user`);
+  // The insert counts the deleted rows only to make PostgreSQL run the delete first.
+  const steps = tables.map(
+    ({ name, columns }, index) => `
+      deleted_${index} as (
+        delete from ${name} t where t::text not in (select s::text from snapshot.${name} s) returning 1),
+      inserted_${index} as (
+        insert into ${name} (${columns}) overriding system value select ${columns} from snapshot.${name} s
+        where s::text not in (select t::text from ${name} t) and (select count(*) from deleted_${index}) >= 0)`,
+  );
+  return [
+    'set constraints all immediate',
+    ...setTriggers('disable'),
+    `with ${steps.join()} select`,
+    ...setTriggers('enable'),
+  ].join(';');
+}
+
 /** Copies every table, so that many destructive requests can share one database. */
 export async function createSnapshot(databaseUrl: string) {
   const client = await connectOrExplain(databaseUrl);
-  const { rows: tables } = await client.query<{ name: string; columns: string }>(TABLE_COLUMNS);
-  const joinTables = (separator: string, toSql: (name: string, columns: string, index: number) => string) =>
-    tables.map(({ name, columns }, index) => toSql(name, columns, index)).join(separator);
+  // JIT compilation of a query over every table takes far longer than running it.
+  await client.query('set jit = off; create schema snapshot');
+  const { rows: tables } = await client.query<Table>(TABLE_COLUMNS);
+  const runForEveryTable = (toSql: (name: string) => string) =>
+    client.query(tables.map(({ name }) => toSql(name)).join(';'));
+  await runForEveryTable((name) => `create table snapshot.${name} as table ${name}`);
 
-  const readRows = async () => {
-    const query = joinTables(' union all ', (name) => `select '${name} ' || t::text as text from ${name} t`);
-    return new Set(
-      (await client.query<{ text: string }>({ name: 'read-rows', text: query })).rows.map(({ text }) => text),
-    );
-  };
-  await client.query('create schema snapshot');
-  await client.query(joinTables(';', (name) => `create table snapshot.${name} as table ${name}`));
+  const text = tables
+    .map(({ name }) => `select '${name} ' || t::text as row from ${name} t`)
+    .join(' union all ');
+  const readRows = async () =>
+    new Set((await client.query<{ row: string }>({ name: 'read-rows', text })).rows.map(({ row }) => row));
   const originalRows = await readRows();
 
   /** Inserted, deleted and updated rows, each as its table's name followed by its values. */
   const listChangedRows = async () => [...(await readRows()).symmetricDifference(originalRows)];
 
-  // Foreign keys are checked at the end of a statement, so all tables are deleted in one and inserted in one.
-  const restoreSql = `
-    set constraints all immediate;
-    ${joinTables(';', (name) => `alter table ${name} disable trigger user`)};
-    with ${joinTables(',', (name, _, index) => `t${index} as (delete from ${name})`)} select;
-    with ${joinTables(',', (name, columns, index) => `t${index} as (insert into ${name} (${columns}) overriding system value select ${columns} from snapshot.${name})`)} select;
-    ${joinTables(';', (name) => `alter table ${name} enable trigger user`)}`;
+  const restore = async () => {
+    const changedRows = await listChangedRows();
+    const changedTables = tables.filter(({ name }) => changedRows.some((row) => row.startsWith(`${name} `)));
+    if (changedTables.length === 0) return;
+    await client.query(buildRestoreSql(changedTables));
+    // A delete can cascade to a table that had not changed.
+    await restore();
+  };
 
   return {
     listChangedRows,
-    restore: async () => {
-      if ((await listChangedRows()).length > 0) await client.query(restoreSql);
-    },
-    alterEveryTable: (action: string) =>
-      client.query(joinTables(';', (name) => `alter table ${name} ${action}`)),
+    restore,
+    alterEveryTable: (action: string) => runForEveryTable((name) => `alter table ${name} ${action}`),
     close: () => client.end(),
   };
 }
