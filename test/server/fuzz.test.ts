@@ -17,7 +17,7 @@ const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 10);
 
 // Each test gets a new rate-limit window, while the ward's clock stays within the tokens' lifetime.
 test.beforeEach(({ api }) => {
-  vi.setSystemTime(Date.now() + 61_000);
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 61_000, shouldAdvanceTime: true });
   api.ward.clock.set(NOW);
 });
 afterAll(() => void vi.useRealTimers());

@@ -8,6 +8,7 @@ import { describeInvalid, Problem } from '../problem.ts';
 import { MAX_BODY_BYTES } from './limits.ts';
 
 const UNIQUE_VIOLATION = '23505';
+const NUMERIC_VALUE_OUT_OF_RANGE = '22003';
 
 /** Null for an error that is the server's own fault. */
 function toProblem(error: unknown): Problem | null {
@@ -15,6 +16,9 @@ function toProblem(error: unknown): Problem | null {
   if (error instanceof z.ZodError) return new Problem('invalid', describeInvalid(error));
   if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) {
     return new Problem('conflict', 'That already exists. Refresh and try again.');
+  }
+  if (error instanceof pg.DatabaseError && error.code === NUMERIC_VALUE_OUT_OF_RANGE) {
+    return new Problem('invalid', 'A number in the request is too large.');
   }
   if (!(error instanceof Error && 'statusCode' in error)) return null;
   if (error.statusCode === problemStatus['too-large']) {
