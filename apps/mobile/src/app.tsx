@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -21,7 +21,7 @@ import { ReadCache } from './sync/read-cache';
 import { SyncProvider } from './sync/sync-provider';
 import { OverlayHost } from './ui/overlay';
 import { EmptyState } from './ui/states';
-import { fontFiles, useTheme } from './ui/theme';
+import { fontFiles, ThemeContext, themes } from './ui/theme';
 import { Toasts } from './ui/toasts';
 
 function Running({ runtime }: { runtime: Runtime }): ReactNode {
@@ -62,7 +62,7 @@ export function createApp(deps: AppDeps): ComponentType {
   blockScreenCapture();
 
   return function App(): ReactNode {
-    const { colors } = useTheme();
+    const theme = useColorScheme() === 'dark' ? themes.dark : themes.light;
     const [hasFonts, fontError] = useFonts(fontFiles);
     const [runtime, setRuntime] = useState<Runtime | 'no-storage'>();
     useEffect(() => void restoreRuntime(deps).then(setRuntime, () => setRuntime('no-storage')), []);
@@ -72,14 +72,16 @@ export function createApp(deps: AppDeps): ComponentType {
     );
 
     return (
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.ground }]}>
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.colors.ground }]}>
         <SafeAreaProvider>
-          <StatusBar style="auto" />
-          {runtime === 'no-storage' && (
-            <EmptyState icon={HardDrive} title={t('noStorage')} message={t('noStorageHelp')} />
-          )}
-          {typeof runtime === 'object' && (hasFonts || fontError) && <Running runtime={runtime} />}
-          <Toasts />
+          <ThemeContext value={theme}>
+            <StatusBar style="auto" />
+            {runtime === 'no-storage' && (
+              <EmptyState icon={HardDrive} title={t('noStorage')} message={t('noStorageHelp')} />
+            )}
+            {typeof runtime === 'object' && (hasFonts || fontError) && <Running runtime={runtime} />}
+            <Toasts />
+          </ThemeContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     );

@@ -52,8 +52,6 @@ export interface RecordView<Kind extends FactKind> {
   correct?: ((record: ChartRecord<Kind>, chart: Chart) => Destination) | 'in-error-only';
   /** A correction can extend an expiry, so it is offered only while the clock is verified. */
   needsVerifiedClock?: true;
-  /** Made by the app for the audit trail, so a nurse is not asked to look after it. */
-  isAuditOnly?: true;
 }
 
 /** What a scan turned out to be. */

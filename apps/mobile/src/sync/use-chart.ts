@@ -1,31 +1,50 @@
 import type { Id } from '@bedside/clinical/fields';
+import { isAuditOnly } from '@bedside/clinical/records';
 import { chartHint } from '@bedside/contract/feed';
 import { type Chart, getChart } from '@bedside/contract/patients';
+import { dequal } from 'dequal';
 import { useMemo } from 'react';
 import { type ScopedMutator, useSWRConfig } from 'swr';
 import { useRuntime } from '../shell/runtime-context';
-import { withQueued } from './queue-entry';
+import { type QueueEntry, withQueued } from './queue-entry';
 import { FOLLOW, type Query, type QueryOptions, useCached } from './use-query';
 import { useQueued } from './use-queue';
 
+/** Returns `chart` with `cached`'s references for every unchanged section, so that memoized work stays valid. */
+function shareUnchangedSections(chart: Chart, cached: Chart): Chart {
+  const unchangedSections = Object.entries(cached).filter(([name, section]) =>
+    dequal(section, chart[name as keyof Chart]),
+  );
+  return { ...chart, ...Object.fromEntries(unchangedSections) };
+}
+
 /** Charts come alone and with the working set, in any order, and the one read last must win. */
 export async function keepChart(mutate: ScopedMutator, chart: Chart): Promise<Chart> {
-  const newer = (kept?: Chart): Chart => (kept && kept.readAt > chart.readAt ? kept : chart);
-  return (await mutate<Chart>(chartHint(chart.patient.id), newer, { revalidate: false })) ?? chart;
+  const selectNewer = (cached?: Chart): Chart => {
+    if (!cached) return chart;
+    return cached.readAt > chart.readAt ? cached : shareUnchangedSections(chart, cached);
+  };
+  return (await mutate<Chart>(chartHint(chart.patient.id), selectNewer, { revalidate: false })) ?? chart;
+}
+
+function belongsInChart({ fact }: QueueEntry, patientId: Id | null): boolean {
+  return fact.patientId === patientId && !isAuditOnly(fact.kind);
+}
+
+function mergeQueued(stored: Chart, queued: QueueEntry[]): Chart {
+  const records = withQueued(stored.records, queued);
+  return records === stored.records ? stored : { ...stored, records };
 }
 
 /** A patient's chart, with this phone's unsent records in it, whoever charted them. */
 export function useChart(patientId: Id | null, options: QueryOptions = FOLLOW): Query<Chart> {
   const { session } = useRuntime();
   const { mutate } = useSWRConfig();
-  const load = async (): Promise<Chart> =>
+  const loadChart = async (): Promise<Chart> =>
     keepChart(mutate, await session.call(getChart, { patientId: patientId ?? '' }));
-  const { data: stored, error, refresh } = useCached(patientId && chartHint(patientId), load, options);
-  const queued = useQueued(({ fact }) => fact.patientId === patientId);
-  const data = useMemo(
-    () => stored && { ...stored, records: withQueued(stored.records, queued) },
-    [stored, queued],
-  );
+  const { data: stored, error, refresh } = useCached(patientId && chartHint(patientId), loadChart, options);
+  const queued = useQueued((entry) => belongsInChart(entry, patientId));
+  const data = useMemo(() => stored && mergeQueued(stored, queued), [stored, queued]);
   return { data, error, refresh };
 }
 
@@ -35,7 +54,7 @@ export function useReadCachedChart(): (patientId: Id) => Chart | undefined {
   const { cache } = useSWRConfig();
   return (patientId) => {
     const stored = cache.get(chartHint(patientId))?.data as Chart | undefined;
-    const queued = queue.state.getState().entries.filter(({ fact }) => fact.patientId === patientId);
-    return stored && { ...stored, records: withQueued(stored.records, queued) };
+    const queued = queue.state.getState().entries.filter((entry) => belongsInChart(entry, patientId));
+    return stored && mergeQueued(stored, queued);
   };
 }

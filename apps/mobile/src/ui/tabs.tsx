@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Option } from './chips';
 import { Tappable } from './tappable';
@@ -18,9 +18,12 @@ interface TabsProps<Value> {
 export function Tabs<Value extends string>({ options, value, onChange }: TabsProps<Value>): ReactNode {
   const { colors } = useTheme();
   const strip = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [lefts, setLefts] = useState<Record<string, number>>({});
-  const left = lefts[value] ?? 0;
-  useEffect(() => strip.current?.scrollTo({ x: Math.max(0, left - PEEK) }), [left]);
+  const scrollOffsets = useRef(new Map<Value, number>());
+  const scrollToSelected = (): void => {
+    const x = scrollOffsets.current.get(value);
+    if (x !== undefined) strip.current?.scrollTo({ x });
+  };
+  useEffect(scrollToSelected, [value]);
 
   return (
     <ScrollView
@@ -39,9 +42,10 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
               role="tab"
               aria-selected={isChosen}
               onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setLefts((known) => ({ ...known, [option.value]: layout.x }))
-              }
+              onLayout={({ nativeEvent: { layout } }) => {
+                scrollOffsets.current.set(option.value, Math.max(0, layout.x - PEEK));
+                if (isChosen) scrollToSelected();
+              }}
             >
               <View style={[styles.pill, isChosen && { backgroundColor: colors.ink }]}>
                 <Text variant="strong" color={isChosen ? 'onSolid' : 'muted'}>

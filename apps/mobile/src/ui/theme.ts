@@ -1,7 +1,8 @@
 import { Lexend_400Regular } from '@expo-google-fonts/lexend/400Regular';
 import { Lexend_500Medium } from '@expo-google-fonts/lexend/500Medium';
 import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
-import { type TextStyle, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import type { TextStyle } from 'react-native';
 
 export const space = { none: 0, xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const radius = { field: 14, card: 20, sheet: 28, pill: 999 } as const;
@@ -88,8 +89,10 @@ export const viewfinderColors = { ground: '#0E1423', sight: '#FFFFFFCC', shade: 
 
 export type Ink = 'ink' | 'muted' | 'action' | 'onSolid' | Tone;
 
+export const ThemeContext = createContext(themes.light);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light;
+  return use(ThemeContext);
 }
 
 export function useInk(ink: Ink): string {

@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../memoize/index.ts';
 import { tenDigitNdcs } from './ndc.ts';
 import { bareCode, readPackCode } from './pack-code.ts';
 
@@ -19,12 +20,18 @@ export function codesMatch(scanned: string, known: string): boolean {
   return normalisedCodes(scanned).some((code) => codes.includes(code));
 }
 
+const getBarcodeSet = memoizeByReference(
+  (products: readonly { barcodes: readonly string[] }[]) =>
+    new Set(products.flatMap(({ barcodes }) => barcodes)),
+);
+
 /** A code that two products claim names neither. */
 export function findProduct<Coded extends { barcodes: readonly string[] }>(
   scanned: string,
   products: readonly Coded[],
 ): Coded | undefined {
-  const codes = normalisedCodes(scanned);
+  const codes = normalisedCodes(scanned).filter((code) => getBarcodeSet(products).has(code));
+  if (codes.length === 0) return undefined;
   const found = products.filter(({ barcodes }) => codes.some((code) => barcodes.includes(code)));
   return found.length === 1 ? found[0] : undefined;
 }

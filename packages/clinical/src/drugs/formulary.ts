@@ -1,4 +1,5 @@
 import { findProduct, normalisedCodes } from '../barcodes/index.ts';
+import { memoizeByReference } from '../memoize/index.ts';
 import { ingredientKey } from './compare.ts';
 import { hasKnownStrength } from './entry.ts';
 import { type Drug, drugSchema, type Product } from './product.ts';
@@ -22,11 +23,7 @@ function keysOf(drug: Drug, barcodes: string[]): string[] {
   ];
 }
 
-const indexes = new WeakMap<readonly Product[], Map<string, Product[]>>();
-
-function indexOf(products: readonly Product[]): Map<string, Product[]> {
-  const known = indexes.get(products);
-  if (known) return known;
+const getProductIndex = memoizeByReference((products: readonly Product[]): Map<string, Product[]> => {
   const index = new Map<string, Product[]>();
   for (const product of products) {
     for (const key of keysOf(product, product.barcodes)) {
@@ -34,13 +31,12 @@ function indexOf(products: readonly Product[]): Map<string, Product[]> {
       index.get(key)?.push(product);
     }
   }
-  indexes.set(products, index);
   return index;
-}
+});
 
 /** The products that share an NDC, an RxNorm code or all their ingredients with one of the orders. */
 export function productsFor(orders: readonly Ordered[], products: readonly Product[]): Product[] {
-  const index = indexOf(products);
+  const index = getProductIndex(products);
   const keys = orders.flatMap(({ drug, ndcBarcode }) => keysOf(drug, normalisedCodes(ndcBarcode ?? '')));
   return [...new Set(keys.flatMap((key) => index.get(key) ?? []))];
 }
@@ -50,7 +46,7 @@ export function drugOfCodes(
   { drug, ndcBarcode }: Ordered,
   products: readonly Product[],
 ): { name: string; drug: Drug } | null {
-  const byRxNorm = drug.rxNormCodes.flatMap((code) => indexOf(products).get(`rxnorm ${code}`) ?? []);
+  const byRxNorm = drug.rxNormCodes.flatMap((code) => getProductIndex(products).get(`rxnorm ${code}`) ?? []);
   const candidates = byRxNorm.filter(({ rxNormCodes }) =>
     drug.rxNormCodes.every((code) => rxNormCodes.includes(code)),
   );

@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { addMinutes, type ClockTime, type Day, type Instant, instantSchema } from './instant.ts';
+import { memoizeByReference } from '../memoize/index.ts';
+import {
+  type ClockTime,
+  type Day,
+  DAY_MS,
+  type Instant,
+  instantSchema,
+  MINUTE_MS,
+  toInstant,
+} from './instant.ts';
 
 /**
  * A time zone as the list of its UTC offsets around today. The server works the list out, so a phone
@@ -17,20 +26,28 @@ export interface WallClock {
   time: ClockTime;
 }
 
-function offsetAt(instant: Instant, zone: Zone): number {
-  return zone.changes.findLast((change) => change.at <= instant)?.offsetMinutes ?? zone.offsetMinutes;
+const parseChanges = memoizeByReference((zone: Zone) =>
+  zone.changes.map(({ at, offsetMinutes }) => ({ epochMs: Date.parse(at), offsetMinutes })),
+);
+
+function getOffsetMs(epochMs: number, zone: Zone): number {
+  const { offsetMinutes } = parseChanges(zone).findLast((change) => change.epochMs <= epochMs) ?? zone;
+  return offsetMinutes * MINUTE_MS;
 }
 
 export function wallClock(instant: Instant, zone: Zone): WallClock {
-  const local = addMinutes(instant, offsetAt(instant, zone));
+  const epochMs = Date.parse(instant);
+  const local = toInstant(epochMs + getOffsetMs(epochMs, zone));
   return { day: local.slice(0, 10), time: local.slice(11, 16) };
 }
 
 /** A time in a repeated hour is its first occurrence. A time in a skipped hour moves forward. */
 export function instantAt({ day, time }: WallClock, zone: Zone): Instant {
-  const local = `${day}T${time}:00.000Z`;
-  const before = offsetAt(addMinutes(local, -24 * 60), zone);
-  const after = offsetAt(addMinutes(local, 24 * 60), zone);
-  const offset = [before, after].find((tried) => offsetAt(addMinutes(local, -tried), zone) === tried);
-  return addMinutes(local, -(offset ?? before));
+  const localMs = Date.parse(`${day}T${time}:00.000Z`);
+  const offsetBeforeMs = getOffsetMs(localMs - DAY_MS, zone);
+  const offsetAfterMs = getOffsetMs(localMs + DAY_MS, zone);
+  const offsetMs = [offsetBeforeMs, offsetAfterMs].find(
+    (candidate) => getOffsetMs(localMs - candidate, zone) === candidate,
+  );
+  return toInstant(localMs - (offsetMs ?? offsetBeforeMs));
 }

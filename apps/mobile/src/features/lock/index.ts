@@ -4,5 +4,5 @@ import { t } from './strings';
 
 export const lock: AppFeature = {
   Wrapper: Lock,
-  records: { unlock: { describe: () => ({ title: t('record') }), isAuditOnly: true } },
+  records: { unlock: { describe: () => ({ title: t('record') }) } },
 };

@@ -4,7 +4,7 @@ import { addMinutes, type Instant, latest } from '@bedside/clinical/time';
 import type { Chart, WorkingSet } from '@bedside/contract/patients';
 import type { ShiftTask } from '../../shell/feature';
 import { t } from './strings';
-import { timetableOf } from './use-timetable';
+import { getCachedTimetable } from './use-timetable';
 import { nameOf } from './wording';
 
 function doseTask(order: MedOrder, dueAt: Instant, isScheduled: boolean): ShiftTask {
@@ -31,7 +31,7 @@ function infusionsToStart(chart: Chart, now: Instant): ShiftTask[] {
 
 export function medicationTasks(chart: Chart, now: Instant, { facility }: WorkingSet): ShiftTask[] {
   if (chart.patient.dischargedAt !== null) return [];
-  const doses = timetableOf(chart, now, facility.zone).filter(isOutstanding);
+  const doses = getCachedTimetable(chart, now, facility.zone).filter(isOutstanding);
   const checks = effectChecks(chart).map(({ order, dueAt, overdueAt }): ShiftTask => ({
     key: `effect/${order.id}`,
     kind: 'task',

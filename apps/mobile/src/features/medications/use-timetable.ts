@@ -1,21 +1,25 @@
 import { type DoseSlot, timetable } from '@bedside/clinical/medications';
 import type { Instant, Zone } from '@bedside/clinical/time';
 import type { Chart } from '@bedside/contract/patients';
+import { shallow } from 'zustand/shallow';
 import { useTimes } from '../../ui/format';
 
-const worked = new WeakMap<Chart, { tick: string; slots: DoseSlot[] }>();
+const CACHE_INTERVAL_MS = 10_000;
 
-/** Worked out once every ten seconds for each chart, so that a scan redraws no list that it did not change. */
-export function timetableOf(chart: Chart, now: Instant, zone: Zone): DoseSlot[] {
-  const tick = now.slice(0, 'YYYY-MM-DDThh:mm:s'.length);
-  const known = worked.get(chart);
-  if (known?.tick === tick) return known.slots;
-  const slots = timetable(chart, now, zone);
-  worked.set(chart, { tick, slots });
+const cache = new WeakMap<Chart['orders'], { inputs: unknown[]; slots: DoseSlot[] }>();
+
+/** For lists only: the result can be up to `CACHE_INTERVAL_MS` old. A verdict calls `timetable` itself. */
+export function getCachedTimetable(chart: Chart, now: Instant, zone: Zone): DoseSlot[] {
+  const { patient, orders, records, dosesElsewhere } = chart;
+  const inputs = [patient, records, dosesElsewhere, zone, Math.floor(Date.parse(now) / CACHE_INTERVAL_MS)];
+  const cached = cache.get(orders);
+  if (cached && shallow(cached.inputs, inputs)) return cached.slots;
+  const slots = timetable({ patient, orders, records, dosesElsewhere }, now, zone);
+  cache.set(orders, { inputs, slots });
   return slots;
 }
 
 export function useTimetable(chart: Chart): DoseSlot[] {
   const { now, zone } = useTimes();
-  return timetableOf(chart, now, zone);
+  return getCachedTimetable(chart, now, zone);
 }

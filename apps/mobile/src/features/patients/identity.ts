@@ -1,3 +1,4 @@
+import { memoizeByReference } from '@bedside/clinical/memoize';
 import { ageOn, allergyList, type Patient, patientsWithSimilarNames } from '@bedside/clinical/patients';
 import type { Day } from '@bedside/clinical/time';
 import type { Chart } from '@bedside/contract/patients';
@@ -24,11 +25,8 @@ export function formatAllergies({ patient, records }: Chart): string {
   return t(`allergies.${status}`, { substances: allergies.map(({ substance }) => substance).join(', ') });
 }
 
-const similarByCensus = new WeakMap<Patient[], Set<string>>();
+const getSimilarNameIds = memoizeByReference(patientsWithSimilarNames);
 
 export function useHasSimilarName({ id }: Patient): boolean {
-  const { census } = useWorkingSet();
-  const similar = similarByCensus.get(census) ?? patientsWithSimilarNames(census);
-  similarByCensus.set(census, similar);
-  return similar.has(id);
+  return getSimilarNameIds(useWorkingSet().census).has(id);
 }

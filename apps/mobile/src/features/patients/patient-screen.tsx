@@ -21,38 +21,48 @@ interface PatientScreenProps {
   children: (chart: Chart) => ReactNode;
 }
 
-/** Any screen about one patient. It keeps their chart fresh, shows the banner and audits the look. */
-export function PatientScreen({ patientId, title, actions, children }: PatientScreenProps): ReactNode {
+/** Applies while the screen has focus. It is a leaf, so that a focus change does not re-render the screen. */
+function FocusEffects({ patientId }: { patientId: Id }): null {
   const { presence } = useRuntime();
-  const features = useFeatures();
   const isFocused = useIsFocused();
-  const audit = useAuditTrail();
-  const query = useChart(patientId, { refreshInterval: isFocused ? SAFETY_POLL_MS : 0 });
-  const chart = query.data;
-  const isShown = chart !== undefined;
-
+  const { data: chart } = useChart(patientId, { refreshInterval: isFocused ? SAFETY_POLL_MS : 0 });
   useScanLayer('patient', useOpenByScan(chart, patientId), isFocused);
   useEffect(() => {
     if (isFocused) presence.turnTo(patientId);
   }, [isFocused, presence, patientId]);
+  return null;
+}
+
+/** Any screen about one patient. It keeps their chart fresh, shows the banner and audits the view. */
+export function PatientScreen({ patientId, title, actions, children }: PatientScreenProps): ReactNode {
+  const features = useFeatures();
+  const audit = useAuditTrail();
+  const query = useChart(patientId);
+  const chart = query.data;
+  const isShown = chart !== undefined;
   useEffect(() => {
     if (isShown) audit({ kind: 'chart-view', patientId, body: {} });
   }, [isShown, audit, patientId]);
 
-  return chart ? (
+  return (
     <Screen>
-      <PatientBanner chart={chart} title={title}>
-        {features.map(
-          ({ PatientAction }, index) => PatientAction && <PatientAction key={index} chart={chart} />,
-        )}
-        {actions?.(chart)}
-      </PatientBanner>
-      {children(chart)}
-    </Screen>
-  ) : (
-    <Screen>
-      <Header title={title} />
-      <Unloaded query={query} />
+      <FocusEffects patientId={patientId} />
+      {chart ? (
+        <>
+          <PatientBanner chart={chart} title={title}>
+            {features.map(
+              ({ PatientAction }, index) => PatientAction && <PatientAction key={index} chart={chart} />,
+            )}
+            {actions?.(chart)}
+          </PatientBanner>
+          {children(chart)}
+        </>
+      ) : (
+        <>
+          <Header title={title} />
+          <Unloaded query={query} />
+        </>
+      )}
     </Screen>
   );
 }

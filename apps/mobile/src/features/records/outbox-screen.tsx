@@ -1,3 +1,4 @@
+import { isAuditOnly } from '@bedside/clinical/records';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,7 +18,7 @@ import { t } from './strings';
 export function OutboxScreen(): ReactNode {
   const { me, census } = useWorkingSet();
   const viewOf = useRecordViews();
-  const unsent = useQueued(({ fact, receivedAt }) => receivedAt === null && !viewOf(fact.kind).isAuditOnly);
+  const unsent = useQueued(({ fact, receivedAt }) => receivedAt === null && !isAuditOnly(fact.kind));
   const own = unsent.filter(({ author }) => author.userId === me.id);
   return (
     <Screen>
@@ -44,8 +45,7 @@ export function OutboxScreen(): ReactNode {
 export function FailedRecordsNotice(): ReactNode {
   const [{ me }, open, viewOf] = [useWorkingSet(), useOpen(), useRecordViews()];
   const failed = useQueued(
-    ({ fact, failure, author }) =>
-      failure !== null && author.userId === me.id && !viewOf(fact.kind).isAuditOnly,
+    ({ fact, failure, author }) => failure !== null && author.userId === me.id && !isAuditOnly(fact.kind),
   );
   if (failed.length === 0) return null;
   return (

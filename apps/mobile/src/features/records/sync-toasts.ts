@@ -1,3 +1,4 @@
+import { isAuditOnly } from '@bedside/clinical/records';
 import { useEffect, useRef } from 'react';
 import { useIsOnline } from '../../shell/runtime-context';
 import { useQueued } from '../../sync/use-queue';
@@ -12,8 +13,7 @@ import { t } from './strings';
 export function SyncToasts(): null {
   const [{ me }, viewOf, isOnline] = [useWorkingSet(), useRecordViews(), useIsOnline()];
   const unsent = useQueued(
-    ({ fact, author, receivedAt }) =>
-      !receivedAt && author.userId === me.id && !viewOf(fact.kind).isAuditOnly,
+    ({ fact, author, receivedAt }) => !receivedAt && author.userId === me.id && !isAuditOnly(fact.kind),
   );
   const before = useRef({ unsent, hasBacklog: false });
 

@@ -50,6 +50,9 @@ export class Pass {
   }
 
   change(id: Id, changes: Partial<Line>): void {
+    const isChanged = (line: Line): boolean =>
+      line.id === id && Object.entries(changes).some(([name, value]) => line[name as keyof Line] !== value);
+    if (!this.lines.some(isChanged)) return;
     this.state.setState({
       lines: this.lines.map((line) => (line.id === id ? { ...line, ...changes } : line)),
     });
