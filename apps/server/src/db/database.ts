@@ -66,11 +66,13 @@ export function createPool(databaseUrl: string, log: Logger): pg.Pool {
     pipeline: true,
     // A new connection has to prepare every statement again.
     idleTimeoutMillis: 300_000,
-    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
   // A lost connection fails the query that was using it. Unheard, it would also end the process.
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
   pool.on('error', () => undefined);
+  pool.on('connect', (client) => {
+    client.query(SESSION_SETTINGS).catch((err: unknown) => log.warn({ err }, 'session settings not applied'));
+  });
   return pool;
 }
 
