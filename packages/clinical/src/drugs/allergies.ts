@@ -1,6 +1,6 @@
 import type { Allergy, AllergyList } from '../patients/index.ts';
 import { isFullyRead, readNamePhrases } from './name-phrases.ts';
-import { namesOf, type Phrase, readPhrases, unreadRuns } from './phrases.ts';
+import { namesOf, readPhrases, unreadRuns } from './phrases.ts';
 import type { Drug } from './product.ts';
 import { allergyWords } from './table/allergens.ts';
 import { RELATED_CLASSES, SAME_MOIETY_GROUPS } from './table/classes.ts';

@@ -12,7 +12,7 @@ import type { Attempt } from './situation.ts';
 export interface MeasuredDose {
   /** As entered, or else as the packs add up. */
   dose: Amount | null;
-  /** The same in tablets or mL of what was scanned. */
+  /** The same in tablets or mL of what was scanned. Insulin stays in units. */
   measure: Amount | null;
   /** Not all that was scanned is to be given. */
   isPartial: boolean;
@@ -48,6 +48,11 @@ function checkStrength(packs: MatchedPack[], ordered: Drug, { unit }: AmountRang
     (pack) => !pack.isOrderedProduct && !pack.isMadeUp && hasKnownStrength(pack.drug),
   );
   return equivalent ? [{ code: 'strength-unchecked', what: equivalent.product?.name }] : [];
+}
+
+/** Insulin syringes and pens are marked in units, and a volume invites a tenfold error. */
+function isMeasuredInUnits({ ingredients }: Drug, { unit }: AmountRange): boolean {
+  return unit === 'units' && ingredients.some(({ name }) => name.startsWith('insulin'));
 }
 
 function doseFrom(tally: Tally): Decimal | null {
@@ -88,7 +93,13 @@ export function measureDose(
     ...checkStrength(packs, ordered, range),
   ];
   const isPartial = tally.result === 'unknown' || (tally.result === 'enough' && tally.total !== value);
-  return { dose, measure, isPartial, contents: contentsFrom(ordered, packs, dose, measure), findings };
+  return {
+    dose,
+    measure: measure && isMeasuredInUnits(ordered, range) ? dose : measure,
+    isPartial,
+    contents: contentsFrom(ordered, packs, dose, measure),
+    findings,
+  };
 }
 
 /** One bag is hung at a time, and its rate is read off the pump. */

@@ -130,7 +130,7 @@ const advice = defineStrings<FindingCode>('medication-advice', {
   'no-route': 'The order allows more than one.',
   'patch-on': 'On since {{at}}. {{what}}',
   'clock-unverified':
-    'The app has restarted and has not reached the server since. No dose can be given until it does.',
+    "The app has restarted, or the phone's clock was set back. No dose can be given until the server answers.",
   'no-site': 'Injections and patches need one.',
   'no-indication': 'An as-needed dose needs an indication.',
   'no-witness': 'This is a high-alert drug.',

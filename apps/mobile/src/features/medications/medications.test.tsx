@@ -46,6 +46,22 @@ test('half a tablet sounds different, and instructions stand beside the latest v
   expect(notificationAsync).toHaveBeenLastCalledWith('warning');
 });
 
+test('a dose by weight shows its arithmetic and the volume to draw up', async () => {
+  const dosing = doseOf('5 mg', 'per-kilogram');
+  const order = ordered(
+    ofDrug('gentamicin 40 mg/mL 20 mL vial', '5 mg', { dosing, routes: ['intravenous'] }),
+  );
+  await atBedside({ orders: [order], records: [aRecord('vitals', { weight: 72.4 })] }, [packOf(order)]);
+  expect(screen.getByLabelText(order.drugName)).toHaveTextContent(/× 72.4 kg = 362 mg.*Draw up 9.05 mL/);
+});
+
+test('a range order takes the chosen dose and shows its volume', async () => {
+  const order = ordered(ofDrug('morphine 4 mg/mL 1 mL vial', '1-3 mg', { routes: ['intravenous'] }));
+  await atBedside({ orders: [order] }, [packOf(order)]);
+  await fireEvent.changeText(screen.getByLabelText('Dose'), '2');
+  expect(screen.getByText('Draw up 0.5 mL')).toBeOnTheScreen();
+});
+
 test("a wrong drug, another patient's label and a misread code are each stopped and audited", async () => {
   const succinate = aProduct('metoprolol succinate ER 25 mg tablet');
   const others = [aChart(aPatient(), { orders: [anOrder({ labelCodes: ['RX-2002'] })] })];
@@ -175,7 +191,7 @@ test('a sliding scale shows its arithmetic, and takes a site and a witness', asy
     packOf(order),
   ]);
   expect(screen.getByLabelText(order.drugName)).toHaveTextContent(
-    /Glucose 212 mg\/dL at 10:00: 4 unitsDraw up 0.04 mL/,
+    /Glucose 212 mg\/dL at 10:00: 4 unitsGive 4 units/,
   );
   await choose('Left abdomen');
   await tap('Get a witness');

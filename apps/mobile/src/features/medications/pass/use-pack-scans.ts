@@ -25,6 +25,7 @@ import { useStop } from '../../../scanning/stop';
 import { useRuntime } from '../../../shell/runtime-context';
 import { useAssignedCharts } from '../../../sync/assigned-charts';
 import { useTimes } from '../../../ui/format';
+import { toast } from '../../../ui/toasts';
 import { adviceOn, headlineOf } from '../finding-words';
 import { t } from '../strings';
 import { nameOf } from '../wording';
@@ -110,6 +111,8 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
       check,
       checkFreshness(situation.chart, { now: situation.now, isVerified: clock.isVerified }),
     );
+    // "Dose charted" from the previous pass would cover the patient's name and seem to be about this dose.
+    if (otherLines.length === 0) toast.dismiss();
     pass.put({ ...line, scannedVersion: check.order.version, isRoutine: verdict === 'pass' });
     signal(verdict);
   };

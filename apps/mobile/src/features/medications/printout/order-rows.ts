@@ -6,6 +6,7 @@ import {
   dosesTaken,
   infusionsInPlace,
   isOutstanding,
+  isStale,
   isStop,
   medicationKinds,
   patchesInPlace,
@@ -49,7 +50,16 @@ export function formatDateTime(instant: Instant, zone: Zone): string {
   return `${formatDay(day)} ${time}`;
 }
 
-function listHistory(slots: DoseSlot[], { chart, now, describeRecord }: PrintContext): HistoryEntry[] {
+/** A stale chart cannot say whether a dose was given while its window was open after `readAt`. */
+function describeUnchartedDose({ state, closesAt }: DoseSlot, { chart, now }: PrintContext): string {
+  if (state === 'upcoming') return '';
+  if (state === 'missed' && closesAt < chart.readAt) return t('missed');
+  if (isStale(chart.readAt, now)) return t('outcomeUnknown');
+  return state === 'missed' || state === 'overdue' ? t(state) : '';
+}
+
+function listHistory(slots: DoseSlot[], context: PrintContext): HistoryEntry[] {
+  const { chart, now, describeRecord } = context;
   const charted = currentRecords(chart.records, ...medicationKinds).map((record) => {
     const { title, detail } = describeRecord(record);
     const text = joinDetails(title, detail, record.userName);
@@ -67,7 +77,7 @@ function listHistory(slots: DoseSlot[], { chart, now, describeRecord }: PrintCon
   }));
   const missed = slots
     .filter(({ state }) => state === 'missed')
-    .map(({ order, dueAt }) => ({ orderId: order.id, at: dueAt, text: t('missed') }));
+    .map((slot) => ({ orderId: slot.order.id, at: slot.dueAt, text: describeUnchartedDose(slot, context) }));
   return [...charted, ...givenElsewhere, ...claimed, ...missed]
     .filter(({ at }) => at >= addHours(now, -TIMETABLE_HOURS))
     .sort((a, b) => compareInstants(a.at, b.at));
@@ -116,11 +126,11 @@ function describeDueDoses(order: MedOrder, slots: DoseSlot[], context: PrintCont
   if (stop) return [t('doNotGive', { why: joinDetails(headlineOf(stop), stop.what) })];
   return [
     ...findings.map((finding) => joinDetails(headlineOf(finding), finding.what)),
-    ...outstanding.map(({ dueAt, phase, state }) =>
+    ...outstanding.map((slot) =>
       joinDetails(
-        `${CHECKBOX} ${formatDateTime(dueAt, context.zone)}`,
-        writeDosing(phase.dosing),
-        state === 'overdue' && t('overdue'),
+        `${CHECKBOX} ${formatDateTime(slot.dueAt, context.zone)}`,
+        writeDosing(slot.phase.dosing),
+        describeUnchartedDose(slot, context),
       ),
     ),
   ];

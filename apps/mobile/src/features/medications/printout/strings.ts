@@ -31,6 +31,7 @@ export const t = defineStrings('medication-printout', {
   lastGiven: 'Last given {{at}}',
   missed: 'Missed',
   overdue: 'overdue',
+  outcomeUnknown: 'May have been given since this was read. Ask first.',
   claimed: 'Started by {{name}}, outcome unknown',
   noOrder: 'With no order here',
 });
