@@ -59,7 +59,7 @@ async function captureVitals(phone: Phone): Promise<void> {
   await phone.tap('Add vitals');
   const keyLabels: Record<string, string> = { ' ': 'Next', '.': 'Decimal point' };
   for (const key of '118 104 62 22 93 38.4') await phone.tap(keyLabels[key] ?? key);
-  for (const choice of ['Air', 'Alert']) await phone.choose(choice);
+  for (const choice of ['Room air', 'Alert']) await phone.choose(choice);
   await phone.page.locator('[data-sonner-toast]').waitFor({ state: 'detached' });
   await saveScreenshot(phone, 'vitals');
   await phone.tap('Save');

@@ -26,7 +26,8 @@ export interface InventedPatient {
   /** Null where nobody has asked. */
   allergies: string[] | null;
   orders: InventedOrder[];
-  labs?: string[];
+  /** The container of each test. */
+  labs?: Record<string, string>;
   motherName?: string;
 }
 
@@ -49,7 +50,7 @@ const admitted: InventedPatient[] = [
       { drug: 'aspirin', dose: '81 mg' },
       { drug: 'furosemide', dose: '40 mg' },
     ],
-    labs: ['Complete blood count', 'Basic metabolic panel', 'Prothrombin time'],
+    labs: {'Complete blood count': 'Lavender top', 'Basic metabolic panel': 'Gold top', 'Prothrombin time': 'Light blue top'},
   },
   {
     name: 'Brooks, Walter',
@@ -67,7 +68,7 @@ const admitted: InventedPatient[] = [
       { drug: 'pantoprazole', dose: '40 mg', inHours: -2 },
       { drug: 'acetaminophen', dose: '650 mg', timesDaily: 4 },
     ],
-    labs: ['Blood culture'],
+    labs: {'Blood culture': 'Blood culture bottle'},
   },
   {
     name: 'Chen, Mei',
@@ -158,7 +159,7 @@ const admitted: InventedPatient[] = [
     story: "Pair her with her mother, and then try the other mother's band.",
     allergies: [],
     orders: [{ drug: 'phytonadione', dose: '1 mg', route: 'Intramuscular', timesDaily: 'once' }],
-    labs: ['Total bilirubin'],
+    labs: {'Total bilirubin': 'Green top'},
   },
   {
     name: 'Lindqvist, Sofia',

@@ -61,7 +61,7 @@ export function inventedResources(now: Instant, zone: Zone): Resource[] {
   const visits = new Map<string | undefined, Visit>();
 
   const records = inventedPatients.flatMap((patient): Resource[] => {
-    const { mrn, allergies, orders, labs = [] } = patient;
+    const { mrn, allergies, orders, labs = {} } = patient;
     const birthDate = addDays(wallClock(now, zone).day, -patient.ageDays);
     const visit = aVisit(patient.unit, {
       ...patient,
@@ -85,8 +85,8 @@ export function inventedResources(now: Instant, zone: Zone): Resource[] {
           dosageInstruction: [dosageOf(order, start, zone)],
         }),
       ),
-      ...labs.map((text, index) =>
-        aServiceRequest(visit, `L${mrn}${index + 1}`, { code: { text }, authoredOn: start }),
+      ...Object.entries(labs).map(([test, container], index) =>
+        aServiceRequest(visit, `L${mrn}${index + 1}`, { code: { text: test }, orderDetail: [{ text: container }], authoredOn: start }),
       ),
     ];
   });
