@@ -50,7 +50,11 @@ const admitted: InventedPatient[] = [
       { drug: 'aspirin', dose: '81 mg' },
       { drug: 'furosemide', dose: '40 mg' },
     ],
-    labs: {'Complete blood count': 'Lavender top', 'Basic metabolic panel': 'Gold top', 'Prothrombin time': 'Light blue top'},
+    labs: {
+      'Complete blood count': 'Lavender top',
+      'Basic metabolic panel': 'Gold top',
+      'Prothrombin time': 'Light blue top',
+    },
   },
   {
     name: 'Brooks, Walter',
@@ -68,7 +72,7 @@ const admitted: InventedPatient[] = [
       { drug: 'pantoprazole', dose: '40 mg', inHours: -2 },
       { drug: 'acetaminophen', dose: '650 mg', timesDaily: 4 },
     ],
-    labs: {'Blood culture': 'Blood culture bottle'},
+    labs: { 'Blood culture': 'Blood culture bottle' },
   },
   {
     name: 'Chen, Mei',
@@ -159,7 +163,7 @@ const admitted: InventedPatient[] = [
     story: "Pair her with her mother, and then try the other mother's band.",
     allergies: [],
     orders: [{ drug: 'phytonadione', dose: '1 mg', route: 'Intramuscular', timesDaily: 'once' }],
-    labs: {'Total bilirubin': 'Green top'},
+    labs: { 'Total bilirubin': 'Green top' },
   },
   {
     name: 'Lindqvist, Sofia',

@@ -86,7 +86,11 @@ export function inventedResources(now: Instant, zone: Zone): Resource[] {
         }),
       ),
       ...Object.entries(labs).map(([test, container], index) =>
-        aServiceRequest(visit, `L${mrn}${index + 1}`, { code: { text: test }, orderDetail: [{ text: container }], authoredOn: start }),
+        aServiceRequest(visit, `L${mrn}${index + 1}`, {
+          code: { text: test },
+          orderDetail: [{ text: container }],
+          authoredOn: start,
+        }),
       ),
     ];
   });
