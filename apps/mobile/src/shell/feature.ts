@@ -35,6 +35,9 @@ export interface MenuItem {
   destination: Destination;
 }
 
+/** The sections of the More tab, in display order. */
+export const MENU_SECTIONS = ['shift', 'unit', 'connections', 'safety'] as const;
+
 /** Something that is still to be done for a patient. */
 export interface ShiftTask {
   key: string;
@@ -70,7 +73,7 @@ export interface AppFeature {
   homeTabs?: HomeTab[];
   chartTabs?: ChartTab[];
   /** Rows of the More tab. */
-  menu?: MenuItem[];
+  menu?: (MenuItem & { section: (typeof MENU_SECTIONS)[number] })[];
   /** Rows of the chart's own menu. */
   patientMenu?: (chart: Chart) => MenuItem[];
   /** Other views of My Patients, beside its list. */

@@ -6,6 +6,10 @@ export const t = defineStrings('shell', {
   tryAgain: 'Try again',
   goBack: 'Go back',
   signOut: 'Sign out',
+  'section.shift': 'My shift',
+  'section.unit': 'My unit',
+  'section.connections': 'Connections',
+  'section.safety': 'Safety',
   noStorage: "Bedside cannot open this device's storage",
   noStorageHelp:
     'Nothing has been deleted. Restart the app, and if that does not help, take this device to IT.',

@@ -19,36 +19,41 @@ export function Card({ tone, onPress, style, ...props }: PropsWithChildren<CardP
   return onPress ? <Tappable {...props} onPress={onPress} style={card} /> : <View {...props} style={card} />;
 }
 
-interface LinkCardProps {
+export interface Link {
   title: string;
   detail?: string;
   icon?: IconShape;
   onPress: () => void;
 }
 
-/** A row that leads somewhere. Its children stand before the chevron. */
-export function LinkCard({
+export function LinkContent({
   title,
   detail,
   icon,
-  onPress,
   children,
-}: PropsWithChildren<LinkCardProps>): ReactNode {
+}: PropsWithChildren<Omit<Link, 'onPress'>>): ReactNode {
+  return (
+    <Row gap="m">
+      {icon && <Icon of={icon} color="action" />}
+      <Stack gap="none" grow>
+        <Text variant="strong">{title}</Text>
+        {detail ? (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      {children}
+      <Icon of={ChevronRight} color="muted" size={20} />
+    </Row>
+  );
+}
+
+/** A row that leads somewhere. Its children stand before the chevron. */
+export function LinkCard({ onPress, ...content }: PropsWithChildren<Link>): ReactNode {
   return (
     <Card onPress={onPress}>
-      <Row gap="m">
-        {icon && <Icon of={icon} color="action" />}
-        <Stack gap="none" grow>
-          <Text variant="strong">{title}</Text>
-          {detail ? (
-            <Text variant="caption" color="muted">
-              {detail}
-            </Text>
-          ) : null}
-        </Stack>
-        {children}
-        <Icon of={ChevronRight} color="muted" size={20} />
-      </Row>
+      <LinkContent {...content} />
     </Card>
   );
 }

@@ -1,5 +1,7 @@
+import { type Alert, byUrgency, comparePriorities } from '../alerts/index.ts';
 import { type MedChart, timetable } from '../medications/index.ts';
 import { nextRound } from '../observations/index.ts';
+import type { Patient } from '../patients/index.ts';
 import { policy } from '../policy/index.ts';
 import type { Cause } from '../records/index.ts';
 import { type Instant, minutesBetween, shiftAt, type ShiftCalendar } from '../time/index.ts';
@@ -31,4 +33,16 @@ export function isUnreachable(lastHeardAt: Instant | null, now: Instant): boolea
 /** A charge nurse can vouch for who sent a held fact, but never for one that broke a rule. */
 export function canBeVouchedFor(refusals: readonly Cause[]): boolean {
   return refusals.every(({ code }) => code === 'deactivated' || code === 'lost-phone');
+}
+
+/** The `patients` with a high or critical alert in `unresolvedAlerts`, ordered by their most urgent alert. */
+export function listUrgentPatients(
+  patients: readonly Patient[],
+  unresolvedAlerts: readonly Alert[],
+): Patient[] {
+  const urgentAlerts = unresolvedAlerts
+    .filter(({ priority }) => comparePriorities(priority, 'high') >= 0)
+    .sort(byUrgency);
+  const patientIds = new Set(urgentAlerts.map(({ patientId }) => patientId));
+  return [...patientIds].flatMap((patientId) => patients.filter(({ id }) => id === patientId));
 }

@@ -4,68 +4,55 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { type MenuItem, useFeatures } from '../../shell/feature';
+import { FeatureMenu } from '../../shell/menu';
 import { useOpen } from '../../shell/routes';
 import { useStaff, useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
-import { LinkCard, Section } from '../../ui/card';
-import { Columns } from '../../ui/columns';
+import { type Link, Section } from '../../ui/card';
 import { formatDay } from '../../ui/format';
+import { LinkList } from '../../ui/link-list';
 import { Notice } from '../../ui/notice';
 import { Body, Header, Screen } from '../../ui/screen';
 import { LicenceWarning } from '../licence/licence-warning';
 import { t as licenceText } from '../licence/strings';
 import { t } from './strings';
 
-const MIN_CARD_WIDTH = 300;
-
-interface Link extends Omit<MenuItem, 'roles'> {
-  detail?: string;
-}
-
-function LinkSection({ title, links }: { title: string; links: Link[] }): ReactNode {
-  const open = useOpen();
-  return (
-    <Section title={title}>
-      <Columns narrowest={MIN_CARD_WIDTH}>
-        {links.map(({ label, detail, icon, destination }) => (
-          <LinkCard key={label} icon={icon} title={label} detail={detail} onPress={() => open(destination)} />
-        ))}
-      </Columns>
-    </Section>
-  );
-}
-
 function useFacilityLinks(): Link[] {
+  const open = useOpen();
   const { facility, units } = useWorkingSet();
   const activeUserCount = useStaff().filter(({ active }) => active).length;
   const { licenseExpires } = facility;
   return [
     {
-      label: t('staff'),
+      title: t('staff'),
       detail: activeUserCount > 0 ? t('staffDetail', { count: activeUserCount }) : undefined,
       icon: Users,
-      destination: { name: 'Staff' },
+      onPress: () => open({ name: 'Staff' }),
     },
     {
-      label: t('units'),
+      title: t('units'),
       detail: t('unitsDetail', { count: units.length }),
       icon: BedDouble,
-      destination: { name: 'Units' },
+      onPress: () => open({ name: 'Units' }),
     },
     {
-      label: t('settings'),
+      title: t('settings'),
       detail: t('settingsDetail', facility.shiftTimes),
       icon: Clock,
-      destination: { name: 'FacilitySettings' },
+      onPress: () => open({ name: 'FacilitySettings' }),
     },
     {
-      label: licenceText('title'),
+      title: licenceText('title'),
       detail: licenseExpires ? licenceText('activeUntil', { day: formatDay(licenseExpires) }) : undefined,
       icon: KeyRound,
-      destination: { name: 'Licence' },
+      onPress: () => open({ name: 'Licence' }),
     },
-    { label: t('setupCode'), detail: t('setupCodeDetail'), icon: QrCode, destination: { name: 'SetupCode' } },
+    {
+      title: t('setupCode'),
+      detail: t('setupCodeDetail'),
+      icon: QrCode,
+      onPress: () => open({ name: 'SetupCode' }),
+    },
   ];
 }
 
@@ -94,19 +81,18 @@ export function AdminScreen(): ReactNode {
   const open = useOpen();
   const { facility } = useWorkingSet();
   const facilityLinks = useFacilityLinks();
-  const toolLinks = useFeatures()
-    .flatMap((feature) => feature.menu ?? [])
-    .filter(({ roles }) => roles.includes('admin'));
   return (
-    <Screen wide>
+    <Screen>
       <Header isRoot title={t('title')} subtitle={facility.name} />
       <Body>
         <LicenceWarning>
           <Button label={licenceText('renew')} onPress={() => open({ name: 'Licence' })} />
         </LicenceWarning>
         <NextStep />
-        <LinkSection title={t('facilitySection')} links={facilityLinks} />
-        <LinkSection title={t('toolsSection')} links={toolLinks} />
+        <Section title={t('facilitySection')}>
+          <LinkList links={facilityLinks} />
+        </Section>
+        <FeatureMenu />
       </Body>
     </Screen>
   );

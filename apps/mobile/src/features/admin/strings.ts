@@ -3,7 +3,6 @@ import { defineStrings } from '../../shell/define-strings';
 export const t = defineStrings('admin', {
   title: 'Admin',
   facilitySection: 'Facility',
-  toolsSection: 'Connections and records',
   staff: 'Staff',
   staffDetail_one: '1 active user',
   staffDetail_other: '{{count}} active users',

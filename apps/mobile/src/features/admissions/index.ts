@@ -39,7 +39,13 @@ export const admissions: AppFeature = {
     ReplaceBand: ReplaceBandScreen,
   },
   menu: [
-    { label: t('admitTitle'), icon: UserPlus, roles: ['charge'], destination: { name: 'AdmitPatient' } },
+    {
+      label: t('admitTitle'),
+      icon: UserPlus,
+      roles: ['charge'],
+      section: 'unit',
+      destination: { name: 'AdmitPatient' },
+    },
   ],
   patientMenu: ({ patient }) =>
     manualChanges

@@ -29,7 +29,15 @@ export const alerts: AppFeature = {
       useCount: useUnansweredCount,
     },
   ],
-  menu: [{ label: t('push'), icon: BellRing, roles: ['admin'], destination: { name: 'PushGateway' } }],
+  menu: [
+    {
+      label: t('push'),
+      icon: BellRing,
+      roles: ['admin'],
+      section: 'connections',
+      destination: { name: 'PushGateway' },
+    },
+  ],
   PatientPills: AlertPills,
   PatientAction: PatientHelpButton,
   records: { 'help-call': { describe: ({ body }) => ({ title: t('helpRecord'), detail: body.note }) } },

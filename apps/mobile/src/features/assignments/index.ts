@@ -16,7 +16,15 @@ declare module '../../shell/routes' {
 
 export const assignments: AppFeature = {
   screens: { Assignments: AssignmentsScreen, BreakCover: BreakCoverScreen },
-  menu: [{ label: t('takeBreak'), icon: Coffee, roles: NURSING_ROLES, destination: { name: 'BreakCover' } }],
+  menu: [
+    {
+      label: t('takeBreak'),
+      icon: Coffee,
+      roles: NURSING_ROLES,
+      section: 'shift',
+      destination: { name: 'BreakCover' },
+    },
+  ],
   PatientPills: CoveredPill,
   HomeNotice: CoverNotices,
   Listener: DutyListener,

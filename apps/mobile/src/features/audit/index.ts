@@ -19,8 +19,15 @@ export const audit: AppFeature = {
       label: t('report'),
       icon: ChartColumn,
       roles: ['charge', 'admin'],
+      section: 'safety',
       destination: { name: 'SafetyReport' },
     },
-    { label: t('trail'), icon: ScrollText, roles: ['charge', 'admin'], destination: { name: 'AuditTrail' } },
+    {
+      label: t('trail'),
+      icon: ScrollText,
+      roles: ['charge', 'admin'],
+      section: 'safety',
+      destination: { name: 'AuditTrail' },
+    },
   ],
 };

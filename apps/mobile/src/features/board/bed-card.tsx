@@ -2,6 +2,7 @@ import { type Alert, isSilent, isUnanswered } from '@bedside/clinical/alerts';
 import { latenessOf } from '@bedside/clinical/board';
 import { latestVitals, nextRound } from '@bedside/clinical/observations';
 import type { Patient } from '@bedside/clinical/patients';
+import { currentRecords } from '@bedside/clinical/records';
 import { type Instant, minutesBetween } from '@bedside/clinical/time';
 import type { Staffing } from '@bedside/contract/board';
 import type { Chart } from '@bedside/contract/patients';
@@ -46,9 +47,14 @@ export function AgedAlertPill({ alert }: { alert: Alert }): ReactNode {
   );
 }
 
-function VitalsPill({ chart }: { chart: Chart | undefined }): ReactNode {
+function VitalsPill({ chart, alerts }: { chart: Chart | undefined; alerts: Alert[] }): ReactNode {
   if (!chart) return <Pill tone="caution" label={t('chartNotLoaded')} />;
-  return latestVitals(chart.records) ? <News2Pill chart={chart} /> : <Pill label={t('noVitals')} />;
+  if (!latestVitals(chart.records)) return <Pill label={t('noVitals')} />;
+  const newestRecord = currentRecords(chart.records, 'vitals').at(-1);
+  const isScoreInAlert = alerts.some(
+    ({ type, recordId }) => type === 'news2' && recordId === newestRecord?.id,
+  );
+  return isScoreInAlert ? null : <News2Pill chart={chart} />;
 }
 
 function LatePills({ chart }: { chart: Chart }): ReactNode {
@@ -96,7 +102,7 @@ export function BedCard({ patient, staffing }: { patient: Patient; staffing: Sta
           <Row wrap gap="xs">
             <Row wrap gap="xs" style={styles.firstLine}>
               <NurseLine patient={patient} staffing={staffing} />
-              <VitalsPill chart={chart} />
+              <VitalsPill chart={chart} alerts={alerts} />
             </Row>
             {alerts.map((alert) => (
               <AgedAlertPill key={alert.id} alert={alert} />

@@ -1,3 +1,5 @@
+import { listUrgentPatients } from '@bedside/clinical/board';
+import type { Patient } from '@bedside/clinical/patients';
 import type { Staffing } from '@bedside/contract/board';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Users from 'lucide-react-native/icons/users';
@@ -10,28 +12,55 @@ import { Columns } from '../../ui/columns';
 import { Body, Footer, Header, Screen } from '../../ui/screen';
 import { EmptyState, Unloaded } from '../../ui/states';
 import { Tabs } from '../../ui/tabs';
+import { useAlerts } from '../alerts/use-alerts';
 import { BedCard } from './bed-card';
 import { t } from './strings';
 import { useStaffing, useUnitCharts } from './use-board';
 import { NARROWEST_CARD, WaitingList } from './waiting-list';
 
+interface BedSectionProps {
+  title: string;
+  patients: Patient[];
+  staffing: Staffing;
+}
+
+function BedSection({ title, patients, staffing }: BedSectionProps): ReactNode {
+  if (patients.length === 0) return null;
+  return (
+    <Section title={title}>
+      <Columns narrowest={NARROWEST_CARD}>
+        {patients.map((patient) => (
+          <BedCard key={patient.id} patient={patient} staffing={staffing} />
+        ))}
+      </Columns>
+    </Section>
+  );
+}
+
 function Board({ staffing }: { staffing: Staffing }): ReactNode {
-  const [charts, { refresh }] = [useUnitCharts(staffing.unitId), useStaffing()];
+  const charts = useUnitCharts(staffing.unitId);
+  const { refresh } = useStaffing();
+  const alerts = useAlerts();
   const patients = useWorkingSet().census.filter(({ unitId }) => unitId === staffing.unitId);
   if (charts.data === undefined) return <Unloaded query={charts} />;
+
+  const urgentPatients = listUrgentPatients(patients, alerts);
+  const otherPatients = patients.filter((patient) => !urgentPatients.includes(patient));
   return (
     // Every bed stays mounted, since only a mounted chart follows its hints.
     <Body onRefresh={() => Promise.all([charts.refresh(), refresh()])}>
+      <BedSection
+        title={t('urgentBeds', { count: urgentPatients.length })}
+        patients={urgentPatients}
+        staffing={staffing}
+      />
       <WaitingList staffing={staffing} />
-      {patients.length > 0 ? (
-        <Section title={t('beds', { count: patients.length })}>
-          <Columns narrowest={NARROWEST_CARD}>
-            {patients.map((patient) => (
-              <BedCard key={patient.id} patient={patient} staffing={staffing} />
-            ))}
-          </Columns>
-        </Section>
-      ) : (
+      <BedSection
+        title={t(urgentPatients.length > 0 ? 'otherBeds' : 'beds', { count: otherPatients.length })}
+        patients={otherPatients}
+        staffing={staffing}
+      />
+      {patients.length === 0 && (
         <EmptyState icon={BedDouble} title={t('noPatients')} message={t('noPatientsHelp')} />
       )}
     </Body>

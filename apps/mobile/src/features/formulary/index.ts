@@ -17,7 +17,13 @@ declare module '../../shell/routes' {
 export const formulary: AppFeature = {
   screens: { Formulary: FormularyScreen, Product: ProductScreen },
   menu: [
-    { label: t('title'), icon: PillBottle, roles: ['charge', 'admin'], destination: { name: 'Formulary' } },
+    {
+      label: t('title'),
+      icon: PillBottle,
+      roles: ['charge', 'admin'],
+      section: 'safety',
+      destination: { name: 'Formulary' },
+    },
   ],
   Listener: FormularyListener,
 };

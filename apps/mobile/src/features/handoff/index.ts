@@ -19,7 +19,7 @@ const row = { label: t('title'), icon: ArrowLeftRight, roles: NURSING_ROLES };
 
 export const handoff: AppFeature = {
   screens: { Handoffs: HandoffsScreen, Handoff: HandoffScreen, HandoffNote: NoteScreen },
-  menu: [{ ...row, destination: { name: 'Handoffs' } }],
+  menu: [{ ...row, section: 'shift', destination: { name: 'Handoffs' } }],
   patientMenu: ({ patient }) => [
     { ...row, destination: { name: 'Handoff', params: { patientId: patient.id } } },
   ],

@@ -21,6 +21,14 @@ export const hospitalLink: AppFeature = {
     HospitalLinkSettings: SettingsScreen,
     AddPatientByBand: AddPatientScreen,
   },
-  menu: [{ label: t('title'), icon: Cable, roles: ['admin'], destination: { name: 'HospitalLink' } }],
+  menu: [
+    {
+      label: t('title'),
+      icon: Cable,
+      roles: ['admin'],
+      section: 'connections',
+      destination: { name: 'HospitalLink' },
+    },
+  ],
   HomeNotice: LinkNotices,
 };

@@ -88,6 +88,7 @@ export const medications: AppFeature = {
       label: printoutText('title'),
       icon: Printer,
       roles: ['charge'],
+      section: 'unit',
       destination: { name: 'UnitMedicationRecord' },
     },
   ],

@@ -1,8 +1,7 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
-import { useFeatures } from '../../shell/feature';
-import { Menu } from '../../shell/menu';
+import { FeatureMenu } from '../../shell/menu';
 import { useRuntime } from '../../shell/runtime-context';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
@@ -22,7 +21,7 @@ export function MoreScreen(): ReactNode {
         subtitle={[t(`role.${me.role}`), ...unitNames, facility.name].join(' · ')}
       />
       <Body>
-        <Menu items={useFeatures().flatMap((feature) => feature.menu ?? [])} />
+        <FeatureMenu />
       </Body>
       <Footer>
         <Row>

@@ -30,7 +30,13 @@ export const orders: AppFeature = {
   },
   HomeNotice: ReviewsNotice,
   menu: [
-    { label: t('reviews'), icon: ClipboardPen, roles: ['charge'], destination: { name: 'OrderReviews' } },
+    {
+      label: t('reviews'),
+      icon: ClipboardPen,
+      roles: ['charge'],
+      section: 'unit',
+      destination: { name: 'OrderReviews' },
+    },
   ],
   patientMenu: ({ patient }) => [
     {

@@ -15,7 +15,15 @@ declare module '../../shell/routes' {
 
 export const records: AppFeature = {
   screens: { Outbox: OutboxScreen },
-  menu: [{ label: t('outbox'), icon: CloudUpload, roles: NURSING_ROLES, destination: { name: 'Outbox' } }],
+  menu: [
+    {
+      label: t('outbox'),
+      icon: CloudUpload,
+      roles: NURSING_ROLES,
+      section: 'shift',
+      destination: { name: 'Outbox' },
+    },
+  ],
   HomeNotice: FailedRecordsNotice,
   Listener: SyncToasts,
 };
