@@ -33,3 +33,12 @@ export async function giveOffline(
 export async function giveDose(...given: Parameters<typeof giveOffline>) {
   return (await giveOffline(...given)).send();
 }
+
+export async function getFlagCodes(ward: Ward, { id }: { id: string }) {
+  const { flags } = await ward.db
+    .selectFrom('records')
+    .select('flags')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return flags.map(({ code }) => code);
+}

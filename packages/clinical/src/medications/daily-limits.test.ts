@@ -69,6 +69,13 @@ test("a child's acetaminophen is also held against their weight", () => {
   ]);
 });
 
+test('acetaminophen is "not checked" for a patient with no birth date and no weight', () => {
+  const patient = aPatient({ birthDate: null });
+  expect(findings(prn('acetaminophen 500 mg tablet', '500 mg'), { patient })).toMatchObject([
+    { code: 'limit-unchecked' },
+  ]);
+});
+
 test('in whatever order doses are checked, those that pass never exceed the maximum in any 24 hours', () => {
   const order = prn('naproxen 500 mg tablet', '500 mg', { minIntervalMinutes: 1 }, { maxPerDay: mg(1500) });
   return fc.assert(

@@ -2,9 +2,9 @@ import Big from 'big.js';
 import { type Amount, convert } from '../amounts/index.ts';
 import type { MedOrder, Phase } from '../orders/index.ts';
 import { latestReading } from '../observations/index.ts';
-import { ageOn } from '../patients/index.ts';
+import { ageOn, type Patient } from '../patients/index.ts';
 import { policy } from '../policy/index.ts';
-import { addHours, type Instant, wallClock } from '../time/index.ts';
+import { addHours, type Instant, wallClock, type Zone } from '../time/index.ts';
 import type { Finding } from './findings.ts';
 import type { DoseTaken } from './given.ts';
 import { amountIn } from './pack-arithmetic.ts';
@@ -80,7 +80,17 @@ function limitsOfOrder(order: MedOrder, { schedule }: Phase, dose: Dose, taken: 
   return limits;
 }
 
-function checkAcetaminophen(dose: Dose, taken: DoseTaken[], { chart, now, zone }: Situation): Finding[] {
+/** A patient with no birth date may be a child, so the adult ceiling alone does not clear their dose. */
+export function hasWeightBasedLimit({ birthDate }: Patient, now: Instant, zone: Zone): boolean {
+  const { adultFromYears } = policy.medications.acetaminophen;
+  return birthDate === null || ageOn(wallClock(now, zone).day, birthDate).years < adultFromYears;
+}
+
+export function checkAcetaminophen(
+  dose: Dose,
+  taken: DoseTaken[],
+  { chart, now, zone }: Situation,
+): Finding[] {
   const contentOf = ({ contents }: Dose): Dose['contents'][number] | undefined =>
     contents.find(({ ingredient }) => ingredient === ACETAMINOPHEN);
   if (!contentOf(dose)) return [];
@@ -95,11 +105,9 @@ function checkAcetaminophen(dose: Dose, taken: DoseTaken[], { chart, now, zone }
       now,
     );
 
-  const { adultMgPerDay, childMgPerKgPerDay, adultFromYears } = policy.medications.acetaminophen;
-  const { birthDate } = chart.patient;
+  const { adultMgPerDay, childMgPerKgPerDay } = policy.medications.acetaminophen;
   const overCeiling = against('acetaminophen', new Big(adultMgPerDay));
-  const isChild = birthDate !== null && ageOn(wallClock(now, zone).day, birthDate).years < adultFromYears;
-  if (overCeiling.length > 0 || !isChild) return overCeiling;
+  if (overCeiling.length > 0 || !hasWeightBasedLimit(chart.patient, now, zone)) return overCeiling;
   const weight = latestReading(chart.records, 'weight');
   return weight
     ? against('child-acetaminophen', new Big(weight.value).times(childMgPerKgPerDay))

@@ -1,6 +1,8 @@
+import { readDrug } from '../drugs/index.ts';
 import type { Id } from '../fields/index.ts';
 import { judgeEntryMethod } from '../identification/index.ts';
 import type { MedOrder } from '../orders/index.ts';
+import type { Patient } from '../patients/index.ts';
 import {
   combineJudgements,
   type Fact,
@@ -9,12 +11,15 @@ import {
   overridden,
   refused,
 } from '../records/index.ts';
+import type { Instant, Zone } from '../time/index.ts';
 import { checkDose, type DoseCheck } from './check-dose.ts';
+import { checkAcetaminophen, hasWeightBasedLimit } from './daily-limits.ts';
 import type { GivenDose, WithheldDose } from './facts.ts';
 import { type Finding, type FindingCode, isStop, messageOf, openFindings } from './findings.ts';
 import { isStale } from './freshness.ts';
-import { amountGiven, type GivenRecord } from './given.ts';
+import { amountGiven, dosesTaken, type GivenRecord } from './given.ts';
 import { checkRate, rateNeedsWitness } from './infusion-change.ts';
+import { checkDrugAllergies } from './right-drug.ts';
 import type { Situation } from './situation.ts';
 import { witnessSubject } from './witness.ts';
 
@@ -48,7 +53,22 @@ const ofEntries: FindingCode[] = [
   'daily-maximum',
   'daily-count',
   'acetaminophen',
+  'child-acetaminophen',
+  'more-packs',
+  'crushed-release',
 ];
+
+/** These follow from the time of care, so they are checked again when a correction changes it. */
+const timingCodes: FindingCode[] = ['early', 'late', 'too-soon', 'same-ingredient'];
+
+/** Whether any rule reads a weight or a glucose for a dose of `orders`. The server loads vitals only then. */
+export function dependsOnVitals(orders: MedOrder[], patient: Patient, now: Instant, zone: Zone): boolean {
+  const dosingKinds = orders.flatMap(({ phases }) => phases.map(({ dosing }) => dosing.kind));
+  return (
+    dosingKinds.some((kind) => kind !== 'amount' && kind !== 'infusion') ||
+    hasWeightBasedLimit(patient, now, zone)
+  );
+}
 
 const flag = (finding: Finding): Judgement => flagged(finding.code, messageOf(finding));
 const refuse = (finding: Finding): Judgement => refused(finding.code, messageOf(finding));
@@ -81,6 +101,20 @@ function recheck(id: Id, body: GivenDose, order: MedOrder, situation: Situation)
   return { ...check, findings: openFindings(findings, overrides) };
 }
 
+/** The rules that need no order: allergies, and the acetaminophen total. */
+function checkUnorderedDose(body: GivenDose, situation: Situation): Finding[] {
+  const { drugName, contents } = body;
+  const drug = readDrug(drugName, situation.formulary.terms);
+  return [
+    ...checkDrugAllergies({ drugName, drug }, [], situation),
+    ...checkAcetaminophen({ amount: amountGiven(body), contents }, dosesTaken(situation.chart), situation),
+  ];
+}
+
+function listFindings(id: Id, body: GivenDose, order: MedOrder | undefined, situation: Situation): Finding[] {
+  return order ? recheck(id, body, order, situation).findings : checkUnorderedDose(body, situation);
+}
+
 /** `standsAgainst` says whether the act breaks a version of the order. */
 function judgeOrderChange(
   { seen, actual }: OrderVersions,
@@ -109,16 +143,17 @@ export function judgeScannedDose(
   );
 }
 
-/** It says what happened, so no rule refuses it. `on` is missing where there was no order. */
+/** It says what happened, so no rule refuses it. `order` is undefined where there was none. */
 export function judgeUnscannedDose(
   id: Id,
   body: GivenDose,
-  on?: { order: MedOrder; situation: Situation },
+  order: MedOrder | undefined,
+  situation: Situation,
 ): Judgement {
   if (body.reason === null || body.packs.length > 0)
     return refused('no-reason', 'A dose charted afterwards has a reason and no scans.');
   const harms: FindingCode[] = [...ofEntries, 'allergy', 'double-dose'];
-  const findings = on ? recheck(id, body, on.order, on.situation).findings : [];
+  const findings = listFindings(id, body, order, situation);
   return combineJudgements(
     overridden('unscanned', body.reason),
     flagged('unscanned', 'Charted afterwards, without a scan of the drug.'),
@@ -130,13 +165,16 @@ export function judgeUnscannedDose(
 export function judgeAmendedDose(
   body: GivenDose,
   previous: GivenRecord,
-  order: MedOrder,
+  order: MedOrder | undefined,
   situation: Situation,
 ): Judgement {
-  const isOfEntries = ({ code }: { code: string }): boolean => ofEntries.some((each) => each === code);
+  const isRetimed = situation.now !== previous.occurredAt && body.identifiedBy !== 'unscanned';
+  const recheckedCodes = new Set<string>([...ofEntries, ...(isRetimed ? timingCodes : [])]);
   return combineJudgements(
-    { flags: previous.flags.filter((kept) => !isOfEntries(kept)) },
-    ...recheck(previous.id, body, order, situation).findings.filter(isOfEntries).map(flag),
+    { flags: previous.flags.filter(({ code }) => !recheckedCodes.has(code)) },
+    ...listFindings(previous.id, body, order, situation)
+      .filter(({ code }) => recheckedCodes.has(code))
+      .map(flag),
     previous.body.witness && !body.witness
       ? flagged('witness-void', 'The dose was changed after it was witnessed.')
       : {},

@@ -34,11 +34,6 @@ function byGlucose(
   return { range: { low: step.dose, high: step.dose, unit: scale.unit }, basis };
 }
 
-/** The server reads a patient's vitals for a dose only if this is true. No other medication rule uses them. */
-export function dependsOnVitals({ kind }: Dosing): boolean {
-  return kind !== 'amount' && kind !== 'infusion';
-}
-
 /** What an order's dosing comes to for this patient now. For an infusion it is a rate. */
 export function orderedDose(dosing: Dosing, records: readonly ChartRecord[], now: Instant): OrderedDose {
   if (dosing.kind === 'sliding-scale') return byGlucose(dosing, latestReading(records, 'glucose'), now);

@@ -100,7 +100,7 @@ const allergyCodes = [
 
 /** Both the ordered drug and whatever was scanned for it. */
 export function checkDrugAllergies(
-  order: MedOrder,
+  order: Pick<MedOrder, 'drugName' | 'drug'>,
   packs: Scanned[],
   { chart, formulary }: Situation,
 ): Finding[] {

@@ -6,7 +6,7 @@ import { describe, expect } from 'vitest';
 import { people } from '../../../../../test/stand-ins/invented-facility.ts';
 import { asNeeded, doseOf, ofDrug, tryDose } from '../../../../../test/support/doses.ts';
 import { packCode } from '../../../../../test/support/drugs.ts';
-import { giveDose, giveOffline } from '../../../../../test/support/give-dose.ts';
+import { getFlagCodes, giveDose, giveOffline } from '../../../../../test/support/give-dose.ts';
 import { amendOrder, placeOrder } from '../../../../../test/support/place-order.ts';
 import { newYork, NOW } from '../../../../../test/support/samples.ts';
 import { test as base } from '../../../../../test/support/server-test.ts';
@@ -18,19 +18,10 @@ const test = base.extend({
   order: async ({ ward, patient }, provide) => provide(await placeOrder(ward, patient)),
 });
 
-async function flagsOf(ward, { id }) {
-  const { flags } = await ward.db
-    .selectFrom('records')
-    .select('flags')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return flags.map(({ code }) => code);
-}
-
 test('a dose is charted clean, and is a row of med_administrations', async ({ ward, patient, order }) => {
   ward.clock.advanceMinutes(90);
   const dose = await giveDose(ward, 'nurse', patient, order, { overrides: { late: 'Patient asleep' } });
-  expect(await flagsOf(ward, dose)).toEqual([]);
+  expect(await getFlagCodes(ward, dose)).toEqual([]);
   expect((await sql`select * from med_administrations`.execute(ward.db)).rows).toMatchObject([
     {
       id: dose.id,
@@ -98,7 +89,7 @@ describe('when the world changed under an offline nurse', () => {
       const { body } = await giveOffline(ward, 'nurse', patient, order);
       await change({ ward, patient, order });
       ward.clock.advanceMinutes(1);
-      expect(await flagsOf(ward, await ward.as('nurse').record(patient, 'dose', body))).toEqual(flags);
+      expect(await getFlagCodes(ward, await ward.as('nurse').record(patient, 'dose', body))).toEqual(flags);
     },
   );
 
@@ -110,7 +101,7 @@ describe('when the world changed under an offline nurse', () => {
     const { send } = await giveOffline(ward, 'nurse', patient, order);
     ward.clock.advanceMinutes(1);
     await change({ ward, patient, order });
-    expect(await flagsOf(ward, await send())).toEqual([]);
+    expect(await getFlagCodes(ward, await send())).toEqual([]);
   });
 
   test('of one dose sent by two nurses at once, both are kept and one is flagged', async ({
@@ -122,7 +113,7 @@ describe('when the world changed under an offline nurse', () => {
       await giveOffline(ward, 'nurse', patient, order),
       await giveOffline(ward, 'colleague', patient, order),
     ];
-    const flags = await Promise.all(offline.map(async ({ send }) => flagsOf(ward, await send())));
+    const flags = await Promise.all(offline.map(async ({ send }) => getFlagCodes(ward, await send())));
     expect(flags.sort()).toEqual([[], ['double-dose']]);
   });
 
@@ -133,7 +124,7 @@ describe('when the world changed under an offline nurse', () => {
     const { send } = await giveOffline(ward, 'nurse', patient, order, { indication: 'pain' });
     ward.clock.advanceMinutes(5);
     await giveDose(ward, 'colleague', patient, order, { indication: 'pain' });
-    expect(await flagsOf(ward, await send())).toEqual(['too-soon', 'daily-count']);
+    expect(await getFlagCodes(ward, await send())).toEqual(['too-soon', 'daily-count']);
   });
 });
 
@@ -151,7 +142,9 @@ describe('a high-alert dose', () => {
     ['without their badge', 'colleague', { badge: 'STAFF-00000' }, ['witness-unverified']],
     ['at another amount', 'colleague', { seen: '12.5' }, ['witness-unverified']],
   ])('witnessed %s', async ([, who, how, flags], { ward, patient }) => {
-    expect(await flagsOf(ward, await (await giveWitnessed(ward, patient, who, how)).send())).toEqual(flags);
+    expect(await getFlagCodes(ward, await (await giveWitnessed(ward, patient, who, how)).send())).toEqual(
+      flags,
+    );
   });
 
   test('is refused with no witness, or with its giver as one', async ({ ward, patient }) => {
@@ -183,13 +176,13 @@ test("an infusion's rate must be the order's and witnessed, and it can be stoppe
   };
   await expect(setRate('15000', true)).rejects.toThrow('not the ordered one');
   await expect(setRate('1000', false)).rejects.toThrow('no witness');
-  expect(await flagsOf(ward, await setRate('1000', true))).toEqual([]);
+  expect(await getFlagCodes(ward, await setRate('1000', true))).toEqual([]);
 
   const ended = await amendOrder(ward, patient, order, { status: 'discontinued' });
   const stop = await ward
     .as('nurse')
     .record(patient, 'infusion-change', { ...aboutOrder(ended), change: 'stop', reason: 'Order ended' });
-  expect(await flagsOf(ward, stop)).toEqual([]);
+  expect(await getFlagCodes(ward, stop)).toEqual([]);
 });
 
 test('a correction can change the amount but not the scans, and withdrawing a dose makes it due again', async ({
@@ -206,12 +199,12 @@ test('a correction can change the amount but not the scans, and withdrawing a do
   await expect(correct(dose, { ...dose.body, packs: [] })).rejects.toThrow('cannot be changed');
 
   const retimed = await correct(dose, dose.body);
-  expect(await flagsOf(ward, retimed)).toEqual([]);
+  expect(await getFlagCodes(ward, retimed)).toEqual([]);
   const halved = await correct(retimed, amendDose(dose.body, { ...dose.body, doseGiven: '12.5' }));
   expect(halved.body.contents).toMatchObject([{ amount: { value: '12.5' } }]);
-  expect(await flagsOf(ward, halved)).toEqual(['wrong-dose']);
+  expect(await getFlagCodes(ward, halved)).toEqual(['wrong-dose']);
   const restored = await correct(halved, dose.body);
-  expect(await flagsOf(ward, restored)).toEqual([]);
+  expect(await getFlagCodes(ward, restored)).toEqual([]);
 
   await correct(restored, dose.body, true);
   expect(timetable(await ward.as('nurse').chart(patient), NOW, newYork)).toMatchObject([{ state: 'due' }]);
@@ -275,5 +268,5 @@ test('a dose by weight is checked against the charted weight', async ({ ward, pa
   await ward.as('nurse').record(patient, 'vitals', { weight: 50 });
   const order = await placeOrder(ward, patient, { dosing: doseOf('0.5 mg', 'per-kilogram') });
 
-  expect(await flagsOf(ward, await giveDose(ward, 'nurse', patient, order))).toEqual([]);
+  expect(await getFlagCodes(ward, await giveDose(ward, 'nurse', patient, order))).toEqual([]);
 });

@@ -22,6 +22,7 @@ import {
 import { addMinutes } from '@bedside/clinical/time';
 import type { CallerContext } from '../../context.ts';
 import type { FactRule, FactRules } from '../../feature.ts';
+import { withdrawalOnly } from '../records/withdrawal-only.ts';
 import { settleClaims } from './claims.ts';
 import { findOrderVersions, situationOf } from './situation.ts';
 import { judgeWitness } from './witness.ts';
@@ -35,13 +36,12 @@ const notAmendable = refused(
 async function judgeDose(ctx: CallerContext, fact: Fact<'dose'>, patient: Patient): Promise<Judgement> {
   const { id, body } = fact;
   if (body.status === 'given' && body.identifiedBy === 'unscanned' && body.orderId === null)
-    return judgeUnscannedDose(id, body);
+    return judgeUnscannedDose(id, body, undefined, await situationOf(ctx, fact, patient));
   const versions = await findOrderVersions(ctx, fact, patient);
   if (!versions) return unknownOrder;
   const situation = await situationOf(ctx, fact, patient, versions);
   if (body.status !== 'given') return judgeWithheldDose(id, body, versions.seen, situation);
-  if (body.identifiedBy === 'unscanned')
-    return judgeUnscannedDose(id, body, { order: versions.seen, situation });
+  if (body.identifiedBy === 'unscanned') return judgeUnscannedDose(id, body, versions.seen, situation);
   return combineJudgements(
     judgeScannedDose(id, body, versions, situation),
     await judgeWitness(ctx, body.witness, witnessSubject(id, body.orderId, amountGiven(body))),
@@ -59,17 +59,17 @@ async function judgeCorrectedDose(
     const isAmendment =
       before.status !== 'given' &&
       isDeepStrictEqual(body, { ...before, status: body.status, reason: body.reason });
-    return isAmendment ? {} : notAmendable;
+    if (!isAmendment) return notAmendable;
+    return fact.correction?.enteredInError ? {} : { flags: previous.flags };
   }
   if (!isDeepStrictEqual(body, amendDose(before, body))) return notAmendable;
   if (fact.correction?.enteredInError) return {};
 
   const versions = await findOrderVersions(ctx, fact, patient);
-  if (!versions) return { flags: previous.flags };
   return judgeAmendedDose(
     body,
     { ...previous, body: before },
-    versions.seen,
+    versions?.seen,
     await situationOf(ctx, fact, patient, versions),
   );
 }
@@ -87,8 +87,7 @@ const followUp = {
   needs: 'band',
   judge: async (ctx: CallerContext, fact: Fact<MedicationKind>, patient: Patient) =>
     (await findOrderVersions(ctx, fact, patient)) ? {} : unknownOrder,
-  judgeCorrection: (_ctx: CallerContext, fact: Fact, _patient: Patient, previous: ChartRecord) =>
-    fact.correction?.enteredInError && isDeepStrictEqual(fact.body, previous.body) ? {} : notAmendable,
+  judgeCorrection: withdrawalOnly,
   goesToHospital: () => true,
 } as const;
 

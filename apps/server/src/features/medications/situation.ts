@@ -2,10 +2,12 @@ import { productsFor } from '@bedside/clinical/drugs';
 import type { Id } from '@bedside/clinical/fields';
 import {
   dependsOnVitals,
+  givenRecords,
   medicationKinds,
   type OrderVersions,
   type Situation,
 } from '@bedside/clinical/medications';
+import type { MedOrder } from '@bedside/clinical/orders';
 import type { Patient } from '@bedside/clinical/patients';
 import {
   type ChartRecord,
@@ -14,6 +16,7 @@ import {
   type FactKind,
   isKind,
 } from '@bedside/clinical/records';
+import { earliest, type Instant } from '@bedside/clinical/time';
 import type { CallerContext } from '../../context.ts';
 import { loadFormulary } from '../formulary/queries.ts';
 import { orderAsOf, orderAtVersion } from '../orders/queries.ts';
@@ -36,41 +39,66 @@ export async function findOrderVersions(
   return seen && actual && { seen, actual };
 }
 
-/** A correction is not held against the versions that it replaces, nor a dose against what was found out later. */
+/** Omits the versions that `fact` replaces, and later records. Later doses stay: two doses conflict in either order. */
 function recordsBearingOn(fact: Fact, records: ChartRecord[]): ChartRecord[] {
   const previous = records.find(({ id }) => id === fact.correction?.of);
   const replaced = previous ? [previous, ...earlierVersions(previous, records)] : [];
   return records.filter(
     (record) =>
-      !replaced.includes(record) &&
-      (record.occurredAt <= fact.occurredAt || !isKind(record, 'vitals', 'allergy')),
+      !replaced.includes(record) && (record.occurredAt <= fact.occurredAt || isKind(record, 'dose')),
   );
 }
 
-/** The patient as of the time of care. Claims only keep nurses apart beforehand, so they play no part. */
+/** The orders of the patches and bags in `records`, as of `now`. A dose on any order is checked against them. */
+async function loadPatchAndInfusionOrders(
+  ctx: CallerContext,
+  patientId: Id,
+  records: ChartRecord[],
+  now: Instant,
+): Promise<MedOrder[]> {
+  const orderIds = givenRecords(records)
+    .filter(({ body, occurredAt }) => body.course !== 'single' && occurredAt <= now)
+    .flatMap(({ body }) => body.orderId ?? []);
+  const orders = await Promise.all(
+    [...new Set(orderIds)].map((orderId) => orderAsOf(ctx, { patientId, orderId }, now)),
+  );
+  return orders.filter((order) => order !== undefined);
+}
+
+/**
+ * The patient as of the time of care. `versions` is undefined for a dose that had no order.
+ * Claims only keep nurses apart beforehand, so they play no part.
+ */
 export async function situationOf(
   ctx: CallerContext,
   fact: Fact,
   patient: Patient,
-  { seen: order, actual }: OrderVersions,
+  versions?: OrderVersions,
 ): Promise<Situation> {
   const { facility, userId } = ctx.caller;
   const now = fact.occurredAt;
   const kinds: FactKind[] = [...medicationKinds, 'allergy'];
-  if ([...order.phases, ...actual.phases].some(({ dosing }) => dependsOnVitals(dosing))) kinds.push('vitals');
-  const [records, elsewhere, formulary] = await Promise.all([
-    recordsInCharts(ctx, [patient], ...kinds),
+  if (dependsOnVitals(versions ? [versions.seen, versions.actual] : [], patient, now, facility.zone))
+    kinds.push('vitals');
+  const [chartRecords, elsewhere, formulary] = await Promise.all([
+    // A fact that waited days in a queue is checked against records that have left the chart since.
+    recordsInCharts({ ...ctx, now: earliest(ctx.now, now) }, [patient], ...kinds),
     dosesGivenElsewhere(ctx, [patient.id]),
     loadFormulary(ctx.db, facility.id),
   ]);
+  const records = recordsBearingOn(fact, chartRecords);
+  const seenOrders = versions ? [versions.seen] : [];
+  const otherOrders = (await loadPatchAndInfusionOrders(ctx, patient.id, records, now)).filter(
+    ({ id }) => id !== versions?.seen.id,
+  );
   const dischargedAt =
     patient.dischargedAt !== null && patient.dischargedAt < now ? patient.dischargedAt : null;
   const chart = {
     readAt: now,
     patient: { ...patient, dischargedAt },
-    records: recordsBearingOn(fact, records),
-    orders: [order],
-    products: productsFor([order], formulary.products),
+    records,
+    orders: [...seenOrders, ...otherOrders],
+    products: productsFor(seenOrders, formulary.products),
     doseClaims: [],
     dosesElsewhere: elsewhere.get(patient.id) ?? [],
   };
