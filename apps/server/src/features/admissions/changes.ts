@@ -4,6 +4,7 @@ import type * as contract from '@bedside/contract/admissions';
 import type { InputOf } from '@bedside/contract/endpoint';
 import type { CallerContext } from '../../context.ts';
 import { Problem } from '../../problem.ts';
+import { recheckVitals } from '../alerts/recheck-vitals.ts';
 import { audit, type AuditDetail } from '../audit/audit.ts';
 import { listUnits } from '../facility/queries.ts';
 import { loadPatient, lockPatient } from '../patients/queries.ts';
@@ -49,6 +50,7 @@ export async function handleEdit(
     throw new Problem('conflict', 'Another patient has this MRN.');
   }
   await updatePatient(ctx, patient, input.details);
+  if (input.details.birthDate !== patient.birthDate) await recheckVitals(ctx, ctx.caller.facility.id, patient);
   const { mrn, name, birthDate, sex, allergyStatus, allergies } = patient;
   await auditChange(ctx, 'edit-patient', patient, {
     previous: { mrn, name, birthDate, sex, allergyStatus, allergies },

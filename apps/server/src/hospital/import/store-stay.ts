@@ -5,6 +5,7 @@ import { earliest, type Instant } from '@bedside/clinical/time';
 import type { LinkSettings } from '@bedside/contract/hospital-link';
 import type { Encounter } from '@medplum/fhirtypes';
 import type { Context } from '../../context.ts';
+import { recheckVitals } from '../../features/alerts/recheck-vitals.ts';
 import { auditAs } from '../../features/audit/audit.ts';
 import { loadPatient, lockPatient, selectPatients } from '../../features/patients/queries.ts';
 import {
@@ -122,7 +123,9 @@ async function putInBed(
   }
   const isReadmission = patient.dischargedAt !== null;
   const wristbandCode = band ?? (isReadmission && isNewVisit ? generateBandCode() : patient.wristbandCode);
+  const previousPatient = patient;
   patient = await updatePatient(ctx, patient, { ...who, wristbandCode });
+  if (who.birthDate !== previousPatient.birthDate) await recheckVitals(ctx, facility.id, previousPatient);
   if (isReadmission) {
     await ctx.db.deleteFrom('patientMerges').where('mergedId', '=', patient.id).execute();
     return readmitPatient(ctx, patient, isNewVisit ? stay : { ...stay, admittedAt: ctx.now });
