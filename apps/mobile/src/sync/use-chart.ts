@@ -1,5 +1,7 @@
 import type { Id } from '@bedside/clinical/fields';
+import { policy } from '@bedside/clinical/policy';
 import { isAuditOnly } from '@bedside/clinical/records';
+import { minutesBetween } from '@bedside/clinical/time';
 import { chartHint } from '@bedside/contract/feed';
 import { type Chart, getChart } from '@bedside/contract/patients';
 import { dequal } from 'dequal';
@@ -22,7 +24,10 @@ function shareUnchangedSections(chart: Chart, cached: Chart): Chart {
 export async function keepChart(mutate: ScopedMutator, chart: Chart): Promise<Chart> {
   const selectNewer = (cached?: Chart): Chart => {
     if (!cached) return chart;
-    return cached.readAt > chart.readAt ? cached : shareUnchangedSections(chart, cached);
+    const cachedLeadMinutes = minutesBetween(chart.readAt, cached.readAt);
+    // No reply is delayed for longer than this. A larger lead means that the server's clock was set back.
+    const isCachedNewer = cachedLeadMinutes > 0 && cachedLeadMinutes <= policy.records.clockSkewMinutes;
+    return isCachedNewer ? cached : shareUnchangedSections(chart, cached);
   };
   return (await mutate<Chart>(chartHint(chart.patient.id), selectNewer, { revalidate: false })) ?? chart;
 }

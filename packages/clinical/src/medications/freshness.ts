@@ -5,8 +5,9 @@ import type { Finding } from './findings.ts';
 
 type Read = Pick<MedChart, 'readAt' | 'patient'>;
 
+/** A `readAt` far ahead of `now` was stamped by a server clock that was wrong, so its age is unknown. */
 export function isStale(readAt: Instant | null, now: Instant): boolean {
-  return readAt === null || minutesBetween(readAt, now) > policy.medications.freshOrdersMinutes;
+  return readAt === null || Math.abs(minutesBetween(readAt, now)) > policy.medications.freshOrdersMinutes;
 }
 
 function dependsOnHospital({ patient }: Read): boolean {
