@@ -40,9 +40,14 @@ export function toChartRecord({ fact, author, receivedAt, failure }: QueueEntry)
   };
 }
 
+/** The server rejected the entry's upload grant, so it has neither judged nor held the fact. */
+export function hasInvalidGrant({ failure }: QueueEntry): boolean {
+  return failure?.code === 'signed-out';
+}
+
 /** The server's records with the queue's laid over them. What the server refused is in no chart. */
 export function withQueued(records: ChartRecord[], entries: readonly QueueEntry[]): ChartRecord[] {
   const known = new Set(records.map(({ id }) => id));
-  const queued = entries.filter(({ fact, failure }) => !failure && !known.has(fact.id));
+  const queued = entries.filter((entry) => (!entry.failure || hasInvalidGrant(entry)) && !known.has(entry.fact.id));
   return queued.length === 0 ? records : [...records, ...queued.map(toChartRecord)];
 }

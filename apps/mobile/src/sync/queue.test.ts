@@ -63,6 +63,14 @@ test("a new sign-in sends its own user's entries whose grant was invalid, and no
   expect(states(queue)).toEqual(['sent', 'failed']);
 });
 
+test('an entry whose grant is invalid stays in the chart, since no rule has refused it', async () => {
+  const invalidGrant = new ServerProblem(401, { code: 'signed-out', message: 'Your sign-in has ended.' });
+  const queue = await aPhone(() => invalidGrant).start();
+  await queue.add([look()], author);
+  await queue.flush();
+  expect(withQueued([], queue.state.getState().entries)).toMatchObject([{ delivery: { syncState: 'failed' } }]);
+});
+
 test('a fact that fails the server holds back only what depends on it', async () => {
   const [bad, dependent, unrelated] = [look(), look(), look()];
   const queue = await aPhone(({ id }) => id === bad.fact.id && new ServerProblem(500, {})).start();

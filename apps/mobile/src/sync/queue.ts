@@ -4,7 +4,7 @@ import type { Instant } from '@bedside/clinical/time';
 import { toHttpRequest } from '@bedside/contract/endpoint';
 import { submitFact } from '@bedside/contract/records';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type Author, QUEUE_FORMAT, type QueueEntry } from './queue-entry';
+import { type Author, hasInvalidGrant, QUEUE_FORMAT, type QueueEntry } from './queue-entry';
 import { isRefusal, ServerProblem, type Transport } from './transport';
 import type { Vault } from './vault';
 
@@ -70,8 +70,7 @@ export class Queue {
   /** A database restore or a new server secret invalidates upload grants. The author's next sign-in replaces them. */
   async replaceInvalidGrants({ userId, serverUrl, uploadGrant }: Omit<Author, 'userName'>): Promise<void> {
     const rejectedEntries = this.#entries.filter(
-      ({ author, failure }) =>
-        failure?.code === 'signed-out' && author.userId === userId && author.serverUrl === serverUrl,
+      (entry) => hasInvalidGrant(entry) && entry.author.userId === userId && entry.author.serverUrl === serverUrl,
     );
     for (const entry of rejectedEntries) {
       await this.#replace({ ...entry, author: { ...entry.author, uploadGrant }, failure: null });
