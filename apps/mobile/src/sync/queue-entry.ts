@@ -48,6 +48,8 @@ export function hasInvalidGrant({ failure }: QueueEntry): boolean {
 /** The server's records with the queue's laid over them. What the server refused is in no chart. */
 export function withQueued(records: ChartRecord[], entries: readonly QueueEntry[]): ChartRecord[] {
   const known = new Set(records.map(({ id }) => id));
-  const queued = entries.filter((entry) => (!entry.failure || hasInvalidGrant(entry)) && !known.has(entry.fact.id));
+  const queued = entries.filter(
+    (entry) => (!entry.failure || hasInvalidGrant(entry)) && !known.has(entry.fact.id),
+  );
   return queued.length === 0 ? records : [...records, ...queued.map(toChartRecord)];
 }

@@ -68,7 +68,9 @@ test('an entry whose grant is invalid stays in the chart, since no rule has refu
   const queue = await aPhone(() => invalidGrant).start();
   await queue.add([look()], author);
   await queue.flush();
-  expect(withQueued([], queue.state.getState().entries)).toMatchObject([{ delivery: { syncState: 'failed' } }]);
+  expect(withQueued([], queue.state.getState().entries)).toMatchObject([
+    { delivery: { syncState: 'failed' } },
+  ]);
 });
 
 test('a fact that fails the server holds back only what depends on it', async () => {

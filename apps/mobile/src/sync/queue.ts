@@ -70,7 +70,8 @@ export class Queue {
   /** A database restore or a new server secret invalidates upload grants. The author's next sign-in replaces them. */
   async replaceInvalidGrants({ userId, serverUrl, uploadGrant }: Omit<Author, 'userName'>): Promise<void> {
     const rejectedEntries = this.#entries.filter(
-      (entry) => hasInvalidGrant(entry) && entry.author.userId === userId && entry.author.serverUrl === serverUrl,
+      (entry) =>
+        hasInvalidGrant(entry) && entry.author.userId === userId && entry.author.serverUrl === serverUrl,
     );
     for (const entry of rejectedEntries) {
       await this.#replace({ ...entry, author: { ...entry.author, uploadGrant }, failure: null });

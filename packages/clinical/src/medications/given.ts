@@ -13,6 +13,11 @@ export function givenRecords(records: readonly ChartRecord[]): GivenRecord[] {
   );
 }
 
+/** The records that a dose given at `instant` is checked against. Two doses conflict in either order, so later doses stay. */
+export function selectRecordsAsOf(records: readonly ChartRecord[], instant: Instant): ChartRecord[] {
+  return records.filter(({ kind, occurredAt }) => occurredAt <= instant || kind === 'dose');
+}
+
 export function amountGiven({ doseGiven, doseUnit }: GivenDose): Amount {
   return { value: doseGiven, unit: doseUnit };
 }

@@ -6,6 +6,7 @@ import { contentsOf } from './contents.ts';
 import { aboutOrder, countsForMinutes } from './dose-body.ts';
 import type { GivenDose } from './facts.ts';
 import { isBag } from './follow-ups.ts';
+import { selectRecordsAsOf } from './given.ts';
 import { orderedDrug } from './right-drug.ts';
 import type { Situation } from './situation.ts';
 
@@ -38,7 +39,8 @@ export function unscannedDoseBody(
     return { ...body, ...withoutOrder, drugName: order, contents, course: 'single' };
   }
   const attempt = { id: order.id, orderId: order.id, dueAt: entered.dueAt, packs: [], overrides: {} };
-  const check = checkDose(order, attempt, situation);
+  const records = selectRecordsAsOf(situation.chart.records, situation.now);
+  const check = checkDose(order, attempt, { ...situation, chart: { ...situation.chart, records } });
   const { course, phase } = check;
   const contents = contentsOf(
     orderedDrug(order, situation.chart.products),

@@ -50,7 +50,8 @@ export async function handleEdit(
     throw new Problem('conflict', 'Another patient has this MRN.');
   }
   await updatePatient(ctx, patient, input.details);
-  if (input.details.birthDate !== patient.birthDate) await recheckVitals(ctx, ctx.caller.facility.id, patient);
+  if (input.details.birthDate !== patient.birthDate)
+    await recheckVitals(ctx, ctx.caller.facility.id, patient);
   const { mrn, name, birthDate, sex, allergyStatus, allergies } = patient;
   await auditChange(ctx, 'edit-patient', patient, {
     previous: { mrn, name, birthDate, sex, allergyStatus, allergies },

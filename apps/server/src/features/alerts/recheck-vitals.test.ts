@@ -24,7 +24,9 @@ test("a birth date corrected by hand applies the new age's limits to the latest 
   expect(await listPulseAlerts(ward)).toMatchObject([{ priority: 'critical' }]);
 });
 
-test("a birth date corrected at the hospital applies the new age's limits to the latest vitals", async ({ ward }) => {
+test("a birth date corrected at the hospital applies the new age's limits to the latest vitals", async ({
+  ward,
+}) => {
   const hospital = await linkHospital(ward);
   const { patient, person } = await hospital.admit();
   await ward.as('nurse').record(patient, 'vitals', { heartRate: 70 });

@@ -1,10 +1,16 @@
-import { amendDose, unscannedDoseBody } from '@bedside/clinical/medications';
+import { aboutOrder, amendDose, unscannedDoseBody } from '@bedside/clinical/medications';
 import { addHours } from '@bedside/clinical/time';
 import { expect } from 'vitest';
 import { aSituation, doseOf, ofDrug } from '../../../../../test/support/doses.ts';
 import { getFlagCodes, giveDose, giveOffline } from '../../../../../test/support/give-dose.ts';
 import { amendOrder, placeOrder } from '../../../../../test/support/place-order.ts';
 import { test } from '../../../../../test/support/server-test.ts';
+
+const metoprololInfusion = ofDrug('metoprolol 5 mg/5 mL injection', '2 mg', {
+  routes: ['intravenous'],
+  dosing: doseOf('2 mg/h', 'infusion'),
+  schedule: { kind: 'continuous' },
+});
 
 test("a child's fixed dose of acetaminophen is checked against the charted weight", async ({ ward }) => {
   const patient = await ward.admit({ birthDate: '2015-02-01' });
@@ -26,12 +32,7 @@ test('a double dose is flagged when it is uploaded after the first has left the 
 
 test("a dose is checked against another order's running infusion", async ({ ward }) => {
   const patient = await ward.admit();
-  const infusion = await placeOrder(ward, patient, {
-    ...ofDrug('metoprolol 5 mg/5 mL injection', '2 mg'),
-    routes: ['intravenous'],
-    dosing: doseOf('2 mg/h', 'infusion'),
-    schedule: { kind: 'continuous' },
-  });
+  const infusion = await placeOrder(ward, patient, metoprololInfusion);
   const infusionStart = await giveOffline(ward, 'colleague', patient, infusion, { dose: '2' });
   ward.clock.advanceMinutes(180);
   const order = await placeOrder(ward, patient, { startsAt: ward.clock.now(), schedule: { kind: 'once' } });
@@ -67,6 +68,27 @@ test.for([
   const dose = await ward.as('nurse').record(patient, 'dose', unscannedDoseBody(entries, aSituation()));
 
   expect(await getFlagCodes(ward, dose)).toEqual(['unscanned', code]);
+});
+
+test('a bag charted after its infusion has stopped is a new bag, not a second start', async ({ ward }) => {
+  const [patient, nurse] = [await ward.admit(), ward.as('nurse')];
+  const order = await placeOrder(ward, patient, metoprololInfusion);
+  const start = await giveDose(ward, 'nurse', patient, order, { dose: '2' });
+  ward.clock.advanceMinutes(120);
+  await nurse.record(patient, 'infusion-change', {
+    ...aboutOrder(order),
+    change: 'stop',
+    reason: 'Finished',
+  });
+  const occurredAt = addHours(start.occurredAt, 1);
+  const amount = { value: '2', unit: 'mg/h' };
+  const entries = { order, amount, dueAt: null, route: 'intravenous', site: null, reason: 'Outage' };
+  const body = unscannedDoseBody(entries, aSituation({ ...(await nurse.chart(patient)), now: occurredAt }));
+
+  expect(body.course).toBe('new-bag');
+  expect(await getFlagCodes(ward, await nurse.record(patient, 'dose', body, { occurredAt }))).toEqual([
+    'unscanned',
+  ]);
 });
 
 function correctDose(ward, patient, dose, { body = dose.body, occurredAt = dose.occurredAt }) {

@@ -5,17 +5,12 @@ import {
   givenRecords,
   medicationKinds,
   type OrderVersions,
+  selectRecordsAsOf,
   type Situation,
 } from '@bedside/clinical/medications';
 import type { MedOrder } from '@bedside/clinical/orders';
 import type { Patient } from '@bedside/clinical/patients';
-import {
-  type ChartRecord,
-  earlierVersions,
-  type Fact,
-  type FactKind,
-  isKind,
-} from '@bedside/clinical/records';
+import { type ChartRecord, earlierVersions, type Fact, type FactKind } from '@bedside/clinical/records';
 import { earliest, type Instant } from '@bedside/clinical/time';
 import type { CallerContext } from '../../context.ts';
 import { loadFormulary } from '../formulary/queries.ts';
@@ -39,14 +34,11 @@ export async function findOrderVersions(
   return seen && actual && { seen, actual };
 }
 
-/** Omits the versions that `fact` replaces, and later records. Later doses stay: two doses conflict in either order. */
+/** A correction is not checked against the versions that it replaces. */
 function recordsBearingOn(fact: Fact, records: ChartRecord[]): ChartRecord[] {
   const previous = records.find(({ id }) => id === fact.correction?.of);
   const replaced = previous ? [previous, ...earlierVersions(previous, records)] : [];
-  return records.filter(
-    (record) =>
-      !replaced.includes(record) && (record.occurredAt <= fact.occurredAt || isKind(record, 'dose')),
-  );
+  return selectRecordsAsOf(records, fact.occurredAt).filter((record) => !replaced.includes(record));
 }
 
 /** The orders of the patches and bags in `records`, as of `now`. A dose on any order is checked against them. */
