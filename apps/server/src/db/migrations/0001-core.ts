@@ -94,6 +94,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on patients (facility_id, mrn);
     create index on patients (facility_id, upper(mrn));
+    create index on patients using gin (retired_bands jsonb_path_ops);
     create index on patients (mother_id) where mother_id is not null;
 
     create table stays (
@@ -107,6 +108,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       discharged_at timestamptz
     );
     create unique index on stays (patient_id) where discharged_at is null;
+    create index on stays (patient_id, admitted_at);
     create index on stays (unit_id) where discharged_at is null;
     alter table patients add foreign key (stay_id) references stays deferrable initially deferred;
 
