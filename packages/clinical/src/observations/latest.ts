@@ -31,6 +31,13 @@ export function latestVitals(records: readonly ChartRecord[]): ChartRecord<'vita
   );
 }
 
+/** The sets that hold the latest value of any vital sign, newest first. A lone temperature hides no pulse. */
+export function listLatestVitalSets(records: readonly ChartRecord[]): ChartRecord<'vitals'>[] {
+  const sets = currentRecords(records, 'vitals').reverse();
+  const latestSets = new Set(signs.map((sign) => sets.find(({ body }) => body[sign] !== undefined)));
+  return sets.filter((set) => latestSets.has(set));
+}
+
 export const oxygenNames = { air: 'Room air', oxygen: 'On oxygen' };
 
 /** A set in words, such as `['Pulse 72/min', 'BP 120/80 mmHg']`. */

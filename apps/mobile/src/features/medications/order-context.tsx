@@ -1,5 +1,5 @@
 import type { DoseTaken } from '@bedside/clinical/medications';
-import { latestReading, latestVitals, writeVitals } from '@bedside/clinical/observations';
+import { latestReading, listLatestVitalSets, writeVitals } from '@bedside/clinical/observations';
 import type { MedOrder } from '@bedside/clinical/orders';
 import type { Chart } from '@bedside/contract/patients';
 import type { ReactNode } from 'react';
@@ -13,12 +13,13 @@ import { joinDetails, writeAmount } from './wording';
 export function Instructions({ order, chart: { records } }: { order: MedOrder; chart: Chart }): ReactNode {
   const { relative } = useTimes();
   if (!order.instructions) return null;
-  const [vitals, glucose] = [latestVitals(records), latestReading(records, 'glucose')];
+  const [sets, glucose] = [listLatestVitalSets(records), latestReading(records, 'glucose')];
+  const vitalsLines = sets.map(({ occurredAt, body }) =>
+    t('vitalsAt', { ago: relative(occurredAt), values: writeVitals(body).join(', ') }),
+  );
   const readings = [
-    vitals
-      ? t('vitalsAt', { ago: relative(vitals.occurredAt), values: writeVitals(vitals.body).join(', ') })
-      : t('noVitals'),
-    ...(glucose && glucose.at !== vitals?.occurredAt
+    ...(sets.length > 0 ? vitalsLines : [t('noVitals')]),
+    ...(glucose && !sets.some(({ occurredAt, body }) => occurredAt === glucose.at && body.glucose === glucose.value)
       ? [t('glucoseAt', { ago: relative(glucose.at), value: glucose.value })]
       : []),
   ];
