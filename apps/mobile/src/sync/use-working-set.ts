@@ -1,3 +1,4 @@
+import { policy } from '@bedside/clinical/policy';
 import type { StaffMember } from '@bedside/clinical/staff';
 import { addMinutes } from '@bedside/clinical/time';
 import type { OutputOf } from '@bedside/contract/endpoint';
@@ -11,7 +12,7 @@ import { keepChart } from './use-chart';
 import { FOLLOW, type Query, type QueryOptions, useCached } from './use-query';
 
 /** Longer than any chart stays fresh enough to give a dose from. */
-const KEEP_SENT_MINUTES = 30;
+const KEEP_SENT_MINUTES = 2 * policy.medications.freshOrdersMinutes;
 const STAFF_POLL_MS = 15 * 60_000;
 
 type StaffList = OutputOf<typeof getStaff>;

@@ -10,11 +10,11 @@ import {
 } from '../medications/index.ts';
 import { type Measure, type Reading, readingsOf } from '../observations/index.ts';
 import { type MedOrder, phaseAt } from '../orders/index.ts';
+import { policy } from '../policy/index.ts';
 import { type ChartRecord, currentRecords } from '../records/index.ts';
 import { addHours, type Instant, nextShift, type Shift, shiftAt, type ShiftCalendar } from '../time/index.ts';
 
 const TREND_READINGS = 3;
-const TREND_HOURS = 24;
 const trendMeasures: Measure[] = [
   'heartRate',
   'systolic',
@@ -39,7 +39,7 @@ export function vitalTrends(
     .map((measure) => ({
       measure,
       readings: readingsOf(records, measure)
-        .filter(({ at }) => at > addHours(now, -TREND_HOURS))
+        .filter(({ at }) => at > addHours(now, -policy.team.handoffTrendHours))
         .slice(-TREND_READINGS),
     }))
     .filter(({ readings }) => readings.length > 1);

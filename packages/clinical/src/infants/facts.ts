@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { type Decimal, decimalSchema } from '../amounts/index.ts';
 import { idSchema, reasonSchema, text } from '../fields/index.ts';
 import { scanSchema } from '../identification/index.ts';
+import { policy } from '../policy/index.ts';
 import { instantSchema } from '../time/index.ts';
 
 const MAX_VOLUME_ML = 1000;
-const MAX_BREAST_MINUTES = 120;
 export const MAX_POOLED = 12;
 
 export const volumeMlSchema = decimalSchema.pipe(
@@ -19,7 +19,7 @@ export const volumeMlSchema = decimalSchema.pipe(
 export const breastMinutesSchema = z
   .int('Whole minutes only')
   .min(1, 'At least 1 minute')
-  .max(MAX_BREAST_MINUTES, `At most ${MAX_BREAST_MINUTES} minutes`);
+  .max(policy.infants.maxBreastMinutes, `At most ${policy.infants.maxBreastMinutes} minutes`);
 
 export const breastSideSchema = z.enum(['left', 'right', 'both']);
 export const formulaSchema = text(120);

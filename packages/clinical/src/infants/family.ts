@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Id } from '../fields/index.ts';
 import { ageOn, type Patient, patientSchema } from '../patients/index.ts';
+import { policy } from '../policy/index.ts';
 import { recordEnvelopeSchema } from '../records/index.ts';
 import { infantFacts } from './facts.ts';
 
@@ -36,12 +37,11 @@ export function isBaby({ isInfant, motherId, gaveBirthOn }: Patient): boolean {
   return isInfant || (motherId !== null && gaveBirthOn === null);
 }
 
-const YOUNGEST_MOTHER_YEARS = 10;
 
 /** Catches two babies' bands, or two adults', scanned as a pair. */
 export function couldBeMother(mother: Patient, infant: Patient): boolean {
   if (!infant.isInfant || infant.birthDate === null) return false;
   return (
-    mother.birthDate === null || ageOn(infant.birthDate, mother.birthDate).years >= YOUNGEST_MOTHER_YEARS
+    mother.birthDate === null || ageOn(infant.birthDate, mother.birthDate).years >= policy.infants.youngestMotherYears
   );
 }

@@ -1,4 +1,4 @@
-import { type Age, ageOn, type Patient } from '../patients/index.ts';
+import { type Age, ageOn, isInfantOn, type Patient } from '../patients/index.ts';
 import { policy } from '../policy/index.ts';
 import { type ChartRecord, currentRecords } from '../records/index.ts';
 import { addDays, type Day, type Instant, wallClock, type Zone } from '../time/index.ts';
@@ -81,7 +81,7 @@ export function limitsUnder(
       normal[measure] = prescribedRange(measure, normal[measure] ?? UNLIMITED, prescribed);
     }
   }
-  const isUnderOne = age ? age.years < 1 : patient.isInfant;
+  const isUnderOne = age ? isInfantOn(day, patient.birthDate) : patient.isInfant;
   return {
     group,
     isAgeUnknown: !age && group !== 'mother',

@@ -2,7 +2,6 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { decimalSchema } from '../amounts/index.ts';
 import { noteSchema } from '../fields/index.ts';
-import type { Patient } from '../patients/index.ts';
 import {
   type Dosing,
   type MedOrder,
@@ -13,10 +12,6 @@ import {
   type Schedule,
 } from './order.ts';
 
-/** The hospital is the one source of its patients' orders, except while it is down. */
-export function takesOrdersByHand({ externalId, downtimeSince, dischargedAt }: Patient): boolean {
-  return dischargedAt === null && (externalId === null || downtimeSince !== null);
-}
 
 /** A review completes the directions. It can name the drug only where the hospital did not. */
 export function lacksDrug({ review }: Pick<MedOrder, 'review'>): boolean {

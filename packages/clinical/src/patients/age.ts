@@ -17,3 +17,8 @@ export function ageOn(day: Day, birthDate: Day): Age {
   const days = Math.max(0, (Date.parse(day) - Date.parse(birthDate)) / DAY_MS);
   return { days, months, years: Math.floor(months / 12) };
 }
+
+/** An infant is under one year old. False where `birthDate` is unknown. */
+export function isInfantOn(day: Day, birthDate: Day | null): boolean {
+  return birthDate !== null && ageOn(day, birthDate).years < 1;
+}

@@ -44,3 +44,13 @@ export const patientSchema = z.object({
   downtimeSince: instantSchema.nullable(),
 });
 export type Patient = z.infer<typeof patientSchema>;
+
+/** False for a patient admitted by hand, and for any patient of a unit in downtime. */
+export function dependsOnHospital({ externalId, downtimeSince }: Patient): boolean {
+  return externalId !== null && downtimeSince === null;
+}
+
+/** Medication and lab orders are entered by hand only where the hospital's cannot arrive. */
+export function takesOrdersByHand(patient: Patient): boolean {
+  return patient.dischargedAt === null && !dependsOnHospital(patient);
+}

@@ -39,10 +39,15 @@ export const policy = {
   alerts: {
     escalateMinutes: 5,
     /** † */ notifyUnitMinutes: 5,
+    /** † How long an urgent record may stay unsent before the phone says so. */ notNotifiedSeconds: 3,
   },
   carePlan: {
     /** † */ overdueMinutes: 30,
     /** † How far back a repeating task's missed times are counted. */ missedHours: 24,
+  },
+  infants: {
+    /** † The least difference in age between a mother and her baby. */ youngestMotherYears: 10,
+    /** † */ maxBreastMinutes: 120,
   },
   milkHours: { fresh: 4, refrigerated: 96, frozen: 180 * 24, thawed: 24, warmed: 2, fortified: 24 },
 } as const;

@@ -1,4 +1,4 @@
-import type { Patient } from '../patients/index.ts';
+import { type Patient, takesOrdersByHand } from '../patients/index.ts';
 import { policy } from '../policy/index.ts';
 import type { ChartRecord } from '../records/index.ts';
 import { addMinutes, type Instant } from '../time/index.ts';
@@ -32,11 +32,7 @@ export function isDueLater({ dueAt }: LabOrder, now: Instant): boolean {
   return dueAt > addMinutes(now, policy.specimens.earlyMinutes);
 }
 
-/** Orders are entered by hand only where the hospital's cannot arrive. */
-export function takesLabOrdersByHand({ externalId, downtimeSince, dischargedAt }: Patient): boolean {
-  return dischargedAt === null && (externalId === null || downtimeSince !== null);
-}
 
 export function mayCancelByHand(order: LabOrder, patient: Patient): boolean {
-  return order.externalId === null || takesLabOrdersByHand(patient);
+  return order.externalId === null || takesOrdersByHand(patient);
 }

@@ -1,5 +1,6 @@
 import { hasEnded } from '@bedside/clinical/medications';
-import { type MedOrder, takesOrdersByHand } from '@bedside/clinical/orders';
+import type { MedOrder } from '@bedside/clinical/orders';
+import { takesOrdersByHand } from '@bedside/clinical/patients';
 import { reopenOrderReview, stopOrder } from '@bedside/contract/orders';
 import type { Chart } from '@bedside/contract/patients';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';

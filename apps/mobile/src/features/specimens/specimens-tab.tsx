@@ -1,12 +1,6 @@
 import type { Id } from '@bedside/clinical/fields';
-import {
-  byUrgency,
-  isDueLater,
-  type LabOrderState,
-  labOrderStates,
-  takesLabOrdersByHand,
-  usualDrawMethod,
-} from '@bedside/clinical/specimens';
+import { takesOrdersByHand } from '@bedside/clinical/patients';
+import { byUrgency, isDueLater, type LabOrderState, labOrderStates, usualDrawMethod } from '@bedside/clinical/specimens';
 import type { Chart } from '@bedside/contract/patients';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
@@ -47,7 +41,7 @@ export function SpecimensTab({ chart }: { chart: Chart }): ReactNode {
   const card = (order: LabOrderState): ReactNode => (
     <LabOrderCard key={order.id} order={order} records={records} onPress={() => setChosenId(order.id)} />
   );
-  const isByHand = takesLabOrdersByHand(patient);
+  const isByHand = takesOrdersByHand(patient);
 
   return (
     <>

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Id } from '@bedside/clinical/fields';
 import { ownCode } from '@bedside/clinical/labels';
-import { ageOn, type Patient } from '@bedside/clinical/patients';
+import { isInfantOn, type Patient } from '@bedside/clinical/patients';
 import type { Instant } from '@bedside/clinical/time';
 import { WORKING_SET } from '@bedside/contract/feed';
 import type { Context } from '../../context.ts';
@@ -35,7 +35,7 @@ export function generateBandCode(): string {
 }
 
 function isInfant({ birthDate }: Pick<Patient, 'birthDate'>, now: Instant): boolean {
-  return birthDate !== null && ageOn(now.slice(0, 10), birthDate).years < 1;
+  return isInfantOn(now.slice(0, 10), birthDate);
 }
 
 function hintPatient(ctx: Context, patient: Pick<Patient, 'id' | 'unitId'>): void {

@@ -1,4 +1,5 @@
-import { mayCancelByHand, takesLabOrdersByHand } from '@bedside/clinical/specimens';
+import { takesOrdersByHand } from '@bedside/clinical/patients';
+import { mayCancelByHand } from '@bedside/clinical/specimens';
 import type { InputOf } from '@bedside/contract/endpoint';
 import type { cancelLabOrder, enterLabOrder } from '@bedside/contract/specimens';
 import type { CallerContext } from '../../context.ts';
@@ -13,7 +14,7 @@ export async function enterByHand(ctx: CallerContext, input: InputOf<typeof ente
   const { patientId, orderId, test, container, priority, dueAt, instructions } = input;
   await lockPatient(ctx, patientId);
   const patient = await loadPatient(ctx, patientId);
-  if (!takesLabOrdersByHand(patient)) {
+  if (!takesOrdersByHand(patient)) {
     const why = patient.dischargedAt
       ? 'This patient has been discharged.'
       : "Order this in the hospital's record.";

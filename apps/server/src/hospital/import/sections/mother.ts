@@ -1,4 +1,4 @@
-import { ageOn } from '@bedside/clinical/patients';
+import { isInfantOn } from '@bedside/clinical/patients';
 import type { Encounter, Patient, RelatedPerson } from '@medplum/fhirtypes';
 import { outsideTransaction, transact } from '../../../context.ts';
 import { linkHospitalMother } from '../../../features/infants/link-mother.ts';
@@ -63,7 +63,7 @@ export const mother: Section = {
   read: async (hospital, baby) => {
     const { facility, person, encounter } = baby;
     const { birthDate } = readDemographics(person, '');
-    if (!birthDate || ageOn(hospital.services.clock.now().slice(0, 10), birthDate).years >= 1)
+    if (!isInfantOn(hospital.services.clock.now().slice(0, 10), birthDate))
       return undefined;
 
     const relatedPersons = can(hospital.capabilities, 'RelatedPerson', '?patient')
