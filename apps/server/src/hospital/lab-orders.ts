@@ -1,9 +1,8 @@
 import { containerKind, type LabOrder, MAX_LAB_TEXT, usualContainer } from '@bedside/clinical/specimens';
-import { type Instant, instantSchema } from '@bedside/clinical/time';
 import type { CodeableConcept, Identifier, ServiceRequest, Specimen } from '@medplum/fhirtypes';
-import { DateTime } from 'luxon';
 import type { HospitalLabOrder } from '../features/specimens/save-lab-orders.ts';
 import { pointsAt } from './points-at.ts';
+import { readInstant } from './read-instant.ts';
 
 export interface LabSettings {
   /** The identifier system of the code on the hospital's tube labels. Null where it prints none. */
@@ -101,11 +100,6 @@ function instructionsOf({ occurrenceTiming, patientInstruction, note = [] }: Ser
   return [repeats, patientInstruction, ...note.map(({ text }) => text)].filter(Boolean).join('\n') || null;
 }
 
-function toInstant(dateTime: string | undefined, { timeZone }: LabSettings): Instant | null {
-  const parsed = DateTime.fromISO(dateTime ?? '', { zone: timeZone });
-  return instantSchema.safeParse(parsed.toUTC().toISO()).data ?? null;
-}
-
 function dueTime({ occurrenceTiming: timing, ...request }: ServiceRequest): string | undefined {
   const scheduled = timing?.event?.[0] ?? timing?.repeat?.boundsPeriod?.start;
   return request.occurrenceDateTime ?? request.occurrencePeriod?.start ?? scheduled ?? request.authoredOn;
@@ -131,11 +125,11 @@ function toLabOrders(
     hospitalLabel:
       (specimen && specimenCode(specimen, settings)) ?? tubeCode(request.identifier ?? [], settings),
     priority: priorityOf(request),
-    dueAt: toInstant(dueTime(request), settings),
+    dueAt: readInstant(dueTime(request), settings.timeZone),
     instructions: instructionsOf(request),
     // A status that is not known to be active stays on the list, and cannot be collected.
     requestState: request.doNotPerform ? 'cancelled' : (requestStates.get(request.status) ?? 'on-hold'),
-    hospitalCollectedAt: toInstant(specimen && collectedTime(specimen), settings),
+    hospitalCollectedAt: readInstant(specimen && collectedTime(specimen), settings.timeZone),
   }));
 }
 

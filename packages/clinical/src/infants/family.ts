@@ -37,11 +37,11 @@ export function isBaby({ isInfant, motherId, gaveBirthOn }: Patient): boolean {
   return isInfant || (motherId !== null && gaveBirthOn === null);
 }
 
-
 /** Catches two babies' bands, or two adults', scanned as a pair. */
 export function couldBeMother(mother: Patient, infant: Patient): boolean {
   if (!infant.isInfant || infant.birthDate === null) return false;
   return (
-    mother.birthDate === null || ageOn(infant.birthDate, mother.birthDate).years >= policy.infants.youngestMotherYears
+    mother.birthDate === null ||
+    ageOn(infant.birthDate, mother.birthDate).years >= policy.infants.youngestMotherYears
   );
 }

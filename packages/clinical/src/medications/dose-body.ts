@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import type { MedOrder } from '../orders/index.ts';
-import type { Instant } from '../time/index.ts';
+import { type Instant, LEAP_YEAR_MINUTES } from '../time/index.ts';
 import type { DoseCheck } from './check-dose.ts';
-import { type GivenDose, MINUTES_A_YEAR, type WithheldDose } from './facts.ts';
+import type { GivenDose, WithheldDose } from './facts.ts';
 import { isCaution, openFindings } from './findings.ts';
 import { isCounted } from './right-time.ts';
 
@@ -17,8 +17,8 @@ export function aboutOrder({
 
 export function countsForMinutes({ order, intervalMinutes }: DoseCheck): number | null {
   return order.phases.some(isCounted)
-    ? MINUTES_A_YEAR
-    : intervalMinutes && Math.min(intervalMinutes, MINUTES_A_YEAR);
+    ? LEAP_YEAR_MINUTES
+    : intervalMinutes && Math.min(intervalMinutes, LEAP_YEAR_MINUTES);
 }
 
 /** The record of a dose from the med pass. Null while anything stands against it. */

@@ -3,11 +3,10 @@ import { amountSchema, decimalSchema } from '../amounts/index.ts';
 import { idSchema, reasonSchema, text } from '../fields/index.ts';
 import { scanSchema } from '../identification/index.ts';
 import { routeSchema } from '../orders/index.ts';
-import { instantSchema } from '../time/index.ts';
+import { instantSchema, LEAP_YEAR_MINUTES } from '../time/index.ts';
 import { cautionCodes } from './findings.ts';
 
 const MAX_PACKS = 100;
-export const MINUTES_A_YEAR = 366 * 24 * 60;
 
 /** Records reach other phones, so they hold a proof of the witness's badge and never its code. */
 const witnessSchema = z.object({ userId: idSchema, proof: z.hash('sha256') });
@@ -53,7 +52,7 @@ const givenDoseSchema = z.object({
   overrides: z.partialRecord(z.enum(cautionCodes), reasonSchema),
   witness: witnessSchema.nullable(),
   /** How long later doses are checked against it. A weekly dose stays in the chart longer than a daily one. */
-  countsForMinutes: z.number().positive().max(MINUTES_A_YEAR).nullable(),
+  countsForMinutes: z.number().positive().max(LEAP_YEAR_MINUTES).nullable(),
   /** How old the orders were that the dose was checked against. */
   ordersReadAt: instantSchema.nullable(),
 });

@@ -14,7 +14,9 @@ export function isStale(readAt: Instant | null, now: Instant): boolean {
 /** Where the 15-minute rule counts from. Null if the hospital's orders have never been read in full. */
 export function ordersReadAt(chart: Read): Instant | null {
   const { hospitalReadAt } = chart.patient;
-  return dependsOnHospital(chart.patient) ? hospitalReadAt && earliest(chart.readAt, hospitalReadAt) : chart.readAt;
+  return dependsOnHospital(chart.patient)
+    ? hospitalReadAt && earliest(chart.readAt, hospitalReadAt)
+    : chart.readAt;
 }
 
 /** A phone that is out of touch cannot know how the hospital link is doing, so its own age comes first. */

@@ -12,7 +12,6 @@ import {
   type Schedule,
 } from './order.ts';
 
-
 /** A review completes the directions. It can name the drug only where the hospital did not. */
 export function lacksDrug({ review }: Pick<MedOrder, 'review'>): boolean {
   return review?.code === 'no-drug' || review?.code === 'medication-missing';

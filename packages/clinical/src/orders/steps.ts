@@ -1,9 +1,16 @@
-import { addMinutes, earliest, type Instant, toInstant, type Zone } from '../time/index.ts';
+import {
+  addMinutes,
+  earliest,
+  type Instant,
+  LEAP_YEAR_MINUTES,
+  toInstant,
+  type Zone,
+} from '../time/index.ts';
 import { phaseOfDose, scheduledDoses } from './doses.ts';
 import type { MedOrder, Phase, Schedule } from './order.ts';
 import { shortestGapMinutes } from './sig/to-schedule.ts';
 
-const LONGEST_STEP_MINUTES = 366 * 24 * 60;
+const LONGEST_STEP_MINUTES = LEAP_YEAR_MINUTES;
 
 function alone(phase: Phase): Pick<MedOrder, 'phases' | 'firstSeenAt' | 'pauses'> {
   return { phases: [phase], firstSeenAt: phase.startsAt, pauses: [] };

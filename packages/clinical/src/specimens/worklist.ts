@@ -32,7 +32,6 @@ export function isDueLater({ dueAt }: LabOrder, now: Instant): boolean {
   return dueAt > addMinutes(now, policy.specimens.earlyMinutes);
 }
 
-
 export function mayCancelByHand(order: LabOrder, patient: Patient): boolean {
   return order.externalId === null || takesOrdersByHand(patient);
 }

@@ -15,7 +15,9 @@ export const clockTimeSchema = z.iso.time({ precision: -1 });
 export type ClockTime = string;
 
 export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MINUTES = 24 * 60;
+export const LEAP_YEAR_MINUTES = 366 * DAY_MINUTES;
+export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 
 /** Accepts year-month-day only, with or without separators, because other orders are ambiguous. */
 export function parseDay(input: string): Day | null {

@@ -19,7 +19,8 @@ export function Instructions({ order, chart: { records } }: { order: MedOrder; c
   );
   const readings = [
     ...(sets.length > 0 ? vitalsLines : [t('noVitals')]),
-    ...(glucose && !sets.some(({ occurredAt, body }) => occurredAt === glucose.at && body.glucose === glucose.value)
+    ...(glucose &&
+    !sets.some(({ occurredAt, body }) => occurredAt === glucose.at && body.glucose === glucose.value)
       ? [t('glucoseAt', { ago: relative(glucose.at), value: glucose.value })]
       : []),
   ];

@@ -1,6 +1,12 @@
 import type { Id } from '@bedside/clinical/fields';
 import { takesOrdersByHand } from '@bedside/clinical/patients';
-import { byUrgency, isDueLater, type LabOrderState, labOrderStates, usualDrawMethod } from '@bedside/clinical/specimens';
+import {
+  byUrgency,
+  isDueLater,
+  type LabOrderState,
+  labOrderStates,
+  usualDrawMethod,
+} from '@bedside/clinical/specimens';
 import type { Chart } from '@bedside/contract/patients';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';

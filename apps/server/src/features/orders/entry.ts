@@ -1,6 +1,14 @@
 import { findProduct } from '@bedside/clinical/barcodes';
 import { drugSchema, isHighAlert, readDrug } from '@bedside/clinical/drugs';
-import { type EnteredOrder, lacksDrug, type MedOrder, type OrderContent, soleSchedule, writeDosing, writeFrequency } from '@bedside/clinical/orders';
+import {
+  type EnteredOrder,
+  lacksDrug,
+  type MedOrder,
+  type OrderContent,
+  soleSchedule,
+  writeDosing,
+  writeFrequency,
+} from '@bedside/clinical/orders';
 import { type Patient, takesOrdersByHand } from '@bedside/clinical/patients';
 import type { InputOf } from '@bedside/contract/endpoint';
 import type { completeOrder, enterOrder, reopenOrderReview, stopOrder } from '@bedside/contract/orders';

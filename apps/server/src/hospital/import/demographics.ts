@@ -1,7 +1,6 @@
 import { patientSchema } from '@bedside/clinical/patients';
-import { daySchema, type Instant, instantSchema, type Zone } from '@bedside/clinical/time';
+import { daySchema } from '@bedside/clinical/time';
 import type { HumanName, Patient } from '@medplum/fhirtypes';
-import { DateTime } from 'luxon';
 import type { PatientDetails } from '../../features/patients/stays.ts';
 import { currentIdentifiers, identifierIn } from '../identifiers.ts';
 
@@ -31,9 +30,4 @@ export function readDemographics(person: Patient, mrnSystem: string): Demographi
     birthDate: daySchema.safeParse(person.birthDate).data ?? null,
     sex: patientSchema.shape.sex.safeParse(person.gender).data ?? 'unknown',
   };
-}
-
-export function readInstant(dateTime: string | undefined, zone: Zone): Instant | undefined {
-  return instantSchema.safeParse(DateTime.fromISO(String(dateTime), { zone: zone.name }).toUTC().toISO())
-    .data;
 }

@@ -21,7 +21,8 @@ import { backfillDeliveries } from '../../features/records/backfill.ts';
 import { HospitalFailure } from '../client/failure.ts';
 import type { Stored } from '../client/fhir-client.ts';
 import { identifierIn } from '../identifiers.ts';
-import { type Demographics, readDemographics, readInstant } from './demographics.ts';
+import { readInstant } from '../read-instant.ts';
+import { type Demographics, readDemographics } from './demographics.ts';
 import { carryAllergies, encounterIdOf, lockKnown } from './known-patients.ts';
 import { isOpen, type Whereabouts } from './whereabouts.ts';
 
@@ -84,7 +85,7 @@ async function freeBand(
 }
 
 function pastInstant({ now }: Context, { facility }: Sighting, dateTime: string | undefined): Instant {
-  return earliest(now, readInstant(dateTime, facility.zone) ?? now);
+  return earliest(now, readInstant(dateTime, facility.zone.name) ?? now);
 }
 
 async function putInBed(

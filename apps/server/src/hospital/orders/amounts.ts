@@ -1,6 +1,7 @@
 import { readQuantity, type Sig, type Statement } from '@bedside/clinical/orders';
+import { DAY_MINUTES } from '@bedside/clinical/time';
 import { type Dosage, type DoseAndRate, type Quantity, spellingOf } from './request.ts';
-import { DAY_MINUTES, toMinutes } from './timing.ts';
+import { toMinutes } from './timing.ts';
 
 function readOne({ value, comparator, unit, code }: Quantity = {}, per = ''): Statement {
   if (value === undefined || comparator) return { doubt: 'no-dose' };

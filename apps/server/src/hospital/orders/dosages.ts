@@ -20,6 +20,7 @@ import {
   toSchedule,
   Uncertain,
 } from '@bedside/clinical/orders';
+import { DAY_MINUTES } from '@bedside/clinical/time';
 import { readAmounts } from './amounts.ts';
 import { type Dosage, type Request, spellingOf } from './request.ts';
 import { readCodedRoute } from './route.ts';
@@ -78,7 +79,9 @@ function readDuration({ timing }: Dosage, step: Step, { wardTimes }: PlanSetting
   const minutes = toMinutes({ value: Math.min(value, 10_000), code });
   if (minutes && schedule.kind === 'continuous') return [{ forMinutes: minutes }];
   const gap =
-    schedule.kind === 'as-needed' ? (schedule.minIntervalMinutes ?? 24 * 60) : shortestGapMinutes(schedule);
+    schedule.kind === 'as-needed'
+      ? (schedule.minIntervalMinutes ?? DAY_MINUTES)
+      : shortestGapMinutes(schedule);
   return minutes && minutes < gap ? [] : [{ doubt: 'unclear-dates' }];
 }
 

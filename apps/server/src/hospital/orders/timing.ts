@@ -10,12 +10,11 @@ import {
   Uncertain,
   WEEKDAY_NAMES,
 } from '@bedside/clinical/orders';
-import { type Instant, instantSchema } from '@bedside/clinical/time';
+import { DAY_MINUTES, type Instant, instantSchema, LEAP_YEAR_MINUTES } from '@bedside/clinical/time';
 import { DateTime } from 'luxon';
 import { codesOf, type Concept, type Dosage, type Quantity, type Repeat, spellingOf } from './request.ts';
 
 const ABBREVIATIONS = 'http://terminology.hl7.org/CodeSystem/v3-GTSAbbreviation';
-export const DAY_MINUTES = 24 * 60;
 
 const minutesIn: [RegExp, number][] = [
   [/^min(ute)?s?$/i, 1],
@@ -64,7 +63,7 @@ function readPeriod({ frequency, frequencyMax, period, periodMax, periodUnit }: 
   const [minutes, times] = [toMinutes({ value: period, code: periodUnit }), frequencyMax ?? frequency ?? 1];
   const isRange = times > (frequency ?? 1) || (periodMax ?? period) > period;
   const range = isRange ? ({ isFrequencyRange: true } as const) : {};
-  if (!minutes || !Number.isInteger(minutes) || minutes > 366 * DAY_MINUTES) return { doubt: 'no-times' };
+  if (!minutes || !Number.isInteger(minutes) || minutes > LEAP_YEAR_MINUTES) return { doubt: 'no-times' };
   const isInDays = (periodUnit === 'd' || periodUnit === 'wk') && minutes % DAY_MINUTES === 0;
   if (minutes === DAY_MINUTES && (isInDays || times > 1)) return { perDay: times, everyDays: 1, ...range };
   if (minutes === 7 * DAY_MINUTES && times > 1) return { perWeek: times, ...range };

@@ -1,3 +1,4 @@
+import { DAY_MINUTES } from '../../time/index.ts';
 import { type Phrase, phrase } from './phrases.ts';
 import type { Moment, Statement } from './sig.ts';
 
@@ -19,8 +20,8 @@ const TITRATION_TARGET =
 const minutesIn = new Map([
   ['m', 1],
   ['h', 60],
-  ['d', 24 * 60],
-  ['w', 7 * 24 * 60],
+  ['d', DAY_MINUTES],
+  ['w', 7 * DAY_MINUTES],
 ]);
 
 function toMinutes(number: string | undefined, unit = ''): number {
@@ -30,7 +31,7 @@ function toMinutes(number: string | undefined, unit = ''): number {
 function every(low?: string, high?: string, unit = 'h'): Statement | null {
   const everyMinutes = toMinutes(low, unit);
   if (everyMinutes === 0 || Number(high) <= Number(low)) return null;
-  const period = /^[dw]/.test(unit) ? { everyDays: everyMinutes / (24 * 60) } : { everyMinutes };
+  const period = /^[dw]/.test(unit) ? { everyDays: everyMinutes / DAY_MINUTES } : { everyMinutes };
   return high ? { ...period, isFrequencyRange: true } : period;
 }
 

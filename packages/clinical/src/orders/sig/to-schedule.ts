@@ -1,10 +1,8 @@
 import type { WardTimes } from '../../facility/index.ts';
-import type { ClockTime } from '../../time/index.ts';
+import { type ClockTime, DAY_MINUTES } from '../../time/index.ts';
 import type { Schedule } from '../order.ts';
 import { Uncertain } from './doubts.ts';
 import { agreed, allStated, distinctMoments, type Moment, type Sig, stated, statesRepeats } from './sig.ts';
-
-const DAY_MINUTES = 24 * 60;
 
 function toMinutes(time: ClockTime): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

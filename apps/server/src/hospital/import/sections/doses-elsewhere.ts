@@ -8,8 +8,8 @@ import { saveDosesGivenElsewhere, type StatedDose } from '../../../features/medi
 import { can } from '../../client/capabilities.ts';
 import { ofType } from '../../client/fhir-client.ts';
 import { referencedId } from '../../points-at.ts';
+import { readInstant } from '../../read-instant.ts';
 import { ourRecordIdOf } from '../../relay/identifier.ts';
-import { readInstant } from '../demographics.ts';
 import { searchOfPatient } from '../searches.ts';
 import { namedMedication } from './named-medication.ts';
 import type { Section } from './section.ts';
@@ -42,7 +42,7 @@ function readDose(
   medication: Medication | undefined,
   zone: Zone,
 ): StatedDose[] {
-  const givenAt = readInstant(given.effectiveDateTime ?? given.effectivePeriod?.start, zone);
+  const givenAt = readInstant(given.effectiveDateTime ?? given.effectivePeriod?.start, zone.name);
   if (!givenAt) return [];
   const { medicationCodeableConcept, medicationReference, contained, performer, dosage } =
     detailsSchema.parse(given);

@@ -63,8 +63,7 @@ export const mother: Section = {
   read: async (hospital, baby) => {
     const { facility, person, encounter } = baby;
     const { birthDate } = readDemographics(person, '');
-    if (!isInfantOn(hospital.services.clock.now().slice(0, 10), birthDate))
-      return undefined;
+    if (!isInfantOn(hospital.services.clock.now().slice(0, 10), birthDate)) return undefined;
 
     const relatedPersons = can(hospital.capabilities, 'RelatedPerson', '?patient')
       ? ofType('RelatedPerson', await searchOfPatient(hospital, 'RelatedPerson', person.id))
