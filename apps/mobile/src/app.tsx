@@ -17,6 +17,7 @@ import { type AppDeps, restoreRuntime, type Runtime, startRuntime } from './shel
 import { RuntimeContext } from './shell/runtime-context';
 import { SignedInApp } from './shell/signed-in-app';
 import { t } from './shell/strings';
+import { TickProvider } from './shell/tick-provider';
 import { ReadCache } from './sync/read-cache';
 import { SyncProvider } from './sync/sync-provider';
 import { OverlayHost } from './ui/overlay';
@@ -41,7 +42,9 @@ function Running({ runtime }: { runtime: Runtime }): ReactNode {
           {userId ? (
             <SyncProvider key={userId} userId={userId}>
               <CrashBoundary>
-                <SignedInApp />
+                <TickProvider>
+                  <SignedInApp />
+                </TickProvider>
               </CrashBoundary>
             </SyncProvider>
           ) : (

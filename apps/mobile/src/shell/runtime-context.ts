@@ -11,11 +11,12 @@ export function useRuntime(): Runtime {
   return runtime;
 }
 
+export const TickContext = createContext(0);
+
 /** The server's time at this render. The component is drawn again every few seconds. */
 export function useNow(): Instant {
-  const { clock, ticks } = useRuntime();
-  useStore(ticks);
-  return clock.now();
+  use(TickContext);
+  return useRuntime().clock.now();
 }
 
 export function useIsOnline(): boolean {

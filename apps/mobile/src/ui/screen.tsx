@@ -99,6 +99,8 @@ export function Body({ onRefresh, topKey, children }: PropsWithChildren<BodyProp
   );
 }
 
+const ROWS_PER_SCREEN = 5;
+
 function Gap(): ReactNode {
   return <View style={styles.gap} />;
 }
@@ -115,6 +117,10 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Gap}
+      initialNumToRender={ROWS_PER_SCREEN}
+      maxToRenderPerBatch={ROWS_PER_SCREEN}
+      // Without it, each batch of new rows re-renders all the earlier ones.
+      strictMode
       refreshing={isRunning}
       onRefresh={onRefresh && run}
       {...props}

@@ -8,21 +8,21 @@ import { SlotCard } from './order-card';
 import { t } from './strings';
 import { useTimetable } from './use-timetable';
 
-const FIRST_SCREENFUL = 4;
-
 /** The doses to give now, STAT ones first. */
 export function DueDoses({
   chart,
   title,
   except = [],
+  initialCount,
 }: {
   chart: Chart;
   title: string;
   except?: DoseKey[];
+  /** The rows in the first frame. The rest are deferred, so that a scan's verdict does not wait for them. */
+  initialCount: number;
 }): ReactNode {
   const [picked, setPicked] = useState<DoseKey | null>(null);
-  // The verdict on the scan that opens a screen must not wait for rows that are out of view.
-  const most = useDeferredValue(Infinity, FIRST_SCREENFUL);
+  const maxCount = useDeferredValue(Infinity, initialCount);
   const due = useTimetable(chart)
     .filter(
       (slot) =>
@@ -33,7 +33,7 @@ export function DueDoses({
   if (due.length === 0 && except.length > 0) return null;
   return (
     <Section title={title}>
-      {due.slice(0, most).map((slot) => (
+      {due.slice(0, maxCount).map((slot) => (
         <SlotCard key={slot.order.id + slot.dueAt} slot={slot} onPress={setPicked} />
       ))}
       {due.length === 0 && (

@@ -117,7 +117,7 @@ export function MedsTab({ chart }: { chart: Chart }): ReactNode {
         {chart.orders.length === 0 ? (
           <EmptyState icon={PillIcon} title={t('noOrders')} message={t('noOrdersHelp')} />
         ) : (
-          <DueDoses chart={chart} title={t('dueNow')} />
+          <DueDoses chart={chart} title={t('dueNow')} initialCount={3} />
         )}
         <FollowUps chart={chart} />
         {isWhole && <OtherOrders chart={chart} />}

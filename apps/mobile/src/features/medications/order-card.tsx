@@ -1,5 +1,6 @@
 import { type DoseKey, type DoseSlot, orderNews } from '@bedside/clinical/medications';
 import type { MedOrder, Phase } from '@bedside/clinical/orders';
+import { dequal } from 'dequal';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { useNow } from '../../shell/runtime-context';
@@ -83,4 +84,4 @@ export const SlotCard = memo(function SlotCard({
       <SlotPill slot={slot} />
     </OrderCard>
   );
-});
+}, dequal);

@@ -2,7 +2,7 @@ import type { Patient } from '@bedside/clinical/patients';
 import { addMinutes, compareInstants } from '@bedside/clinical/time';
 import type { Chart } from '@bedside/contract/patients';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ShiftTask, useFeatures } from '../../shell/feature';
 import { useOpen } from '../../shell/routes';
@@ -59,7 +59,13 @@ export function RoomPlate({ room }: { room: string }): ReactNode {
 }
 
 /** `chart` is there for the user's own patients, whose due tasks then show. */
-export function PatientCard({ patient, chart }: { patient: Patient; chart: Chart | undefined }): ReactNode {
+export const PatientCard = memo(function PatientCard({
+  patient,
+  chart,
+}: {
+  patient: Patient;
+  chart: Chart | undefined;
+}): ReactNode {
   const [open, features, { today }] = [useOpen(), useFeatures(), useTimes()];
   return (
     <Card onPress={() => open({ name: 'Chart', params: { patientId: patient.id } })}>
@@ -81,7 +87,7 @@ export function PatientCard({ patient, chart }: { patient: Patient; chart: Chart
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   plate: {

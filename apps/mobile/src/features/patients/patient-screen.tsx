@@ -1,7 +1,7 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Chart } from '@bedside/contract/patients';
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode, useDeferredValue, useEffect } from 'react';
 import { useScanLayer } from '../../scanning/use-scan';
 import { useFeatures } from '../../shell/feature';
 import { useRuntime } from '../../shell/runtime-context';
@@ -33,12 +33,35 @@ function FocusEffects({ patientId }: { patientId: Id }): null {
   return null;
 }
 
-/** Any screen about one patient. It keeps their chart fresh, shows the banner and audits the view. */
-export function PatientScreen({ patientId, title, actions, children }: PatientScreenProps): ReactNode {
+const PatientContent = memo(function PatientContent({
+  chart,
+  title,
+  actions,
+  children,
+}: PatientScreenProps & { chart: Chart }): ReactNode {
   const features = useFeatures();
+  return (
+    <>
+      <PatientBanner chart={chart} title={title}>
+        {features.map(
+          ({ PatientAction }, index) => PatientAction && <PatientAction key={index} chart={chart} />,
+        )}
+        {actions?.(chart)}
+      </PatientBanner>
+      {children(chart)}
+    </>
+  );
+});
+
+/** Any screen about one patient. It keeps their chart fresh, shows the banner and audits the view. */
+export function PatientScreen(props: PatientScreenProps): ReactNode {
+  const { patientId, title } = props;
+  const navigation = useNavigation();
   const audit = useAuditTrail();
   const query = useChart(patientId);
   const chart = query.data;
+  // A covered screen follows the chart at low priority, so that it never delays the focused one.
+  const deferredChart = useDeferredValue(chart);
   const isShown = chart !== undefined;
   useEffect(() => {
     if (isShown) audit({ kind: 'chart-view', patientId, body: {} });
@@ -48,15 +71,7 @@ export function PatientScreen({ patientId, title, actions, children }: PatientSc
     <Screen>
       <FocusEffects patientId={patientId} />
       {chart ? (
-        <>
-          <PatientBanner chart={chart} title={title}>
-            {features.map(
-              ({ PatientAction }, index) => PatientAction && <PatientAction key={index} chart={chart} />,
-            )}
-            {actions?.(chart)}
-          </PatientBanner>
-          {children(chart)}
-        </>
+        <PatientContent {...props} chart={navigation.isFocused() ? chart : (deferredChart ?? chart)} />
       ) : (
         <>
           <Header title={title} />

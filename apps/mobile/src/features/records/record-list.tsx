@@ -1,7 +1,7 @@
 import { addendaTo } from '@bedside/clinical/corrections';
 import { type FactKind, latestVersions } from '@bedside/clinical/records';
 import type { Chart } from '@bedside/contract/patients';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { toChartRecord } from '../../sync/queue-entry';
 import { useHistory } from '../../sync/use-history';
 import { useQueued } from '../../sync/use-queue';
@@ -25,6 +25,8 @@ export function RecordList({ chart, kinds, isWholeInChart }: RecordListProps): R
   const { me } = useWorkingSet();
   const { records, loadOlder } = useHistory(chart, kinds);
   const [shownCount, setShownCount] = useState(PAGE);
+  // The list is usually below the fold, so opening a tab does not wait for it.
+  const renderedCount = useDeferredValue(shownCount, 0);
   const refused = useQueued(
     ({ fact, author, failure }) =>
       failure !== null &&
@@ -40,7 +42,7 @@ export function RecordList({ chart, kinds, isWholeInChart }: RecordListProps): R
   };
   return (
     <Stack gap="s">
-      {[...refused.map(toChartRecord), ...charted.slice(0, shownCount)].map((record) => (
+      {[...refused.map(toChartRecord), ...charted.slice(0, renderedCount)].map((record) => (
         <RecordCard key={record.id} record={record} addenda={addendaTo(record.id, records)} />
       ))}
       {(hasHidden || (loadOlder && !isWholeInChart)) && (

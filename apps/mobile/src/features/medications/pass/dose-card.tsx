@@ -1,6 +1,7 @@
 import { type Finding, isStop, openFindings, rightOf, stateOfRight } from '@bedside/clinical/medications';
 import type { Chart } from '@bedside/contract/patients';
-import { type ReactNode, useEffect, useState } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { signal } from '../../../platform/signal';
 import { useOpen } from '../../../shell/routes';
@@ -54,7 +55,13 @@ interface DoseCardProps {
 }
 
 /** One dose with its seven rights. It is green, and no taller than it need be, once nothing is left to do. */
-export function DoseCard({ pass, chart, check, bedside, isCrowded }: DoseCardProps): ReactNode {
+export const DoseCard = memo(function DoseCard({
+  pass,
+  chart,
+  check,
+  bedside,
+  isCrowded,
+}: DoseCardProps): ReactNode {
   const [isEditing, setEditing] = useState(false);
   useClaim(pass, check);
   useLateStop(pass, check);
@@ -105,7 +112,7 @@ export function DoseCard({ pass, chart, check, bedside, isCrowded }: DoseCardPro
       {(isEditing || stop) && <WaysOut pass={pass} check={check} />}
     </Card>
   );
-}
+}, dequal);
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.s, paddingBottom: space.m },

@@ -1,7 +1,7 @@
 import { type DoseKey, isSameDose } from '@bedside/clinical/medications';
 import type { Chart } from '@bedside/contract/patients';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useArrivingScan } from '../../../scanning/use-arriving-scan';
 import type { ScreenProps } from '../../../shell/routes';
@@ -52,6 +52,8 @@ function MedPass({
   const { clock } = useRuntime();
   const [pass] = useState(() => new Pass());
   const { lines, stopped, stage } = useStore(pass.state);
+  // The full-screen stop covers this notice at first, and must not wait for it.
+  const deferredStopped = useDeferredValue(stopped);
   const { situation, situationNow } = useSituation(chart);
   const { onPack, choice, choose } = usePackScans(pass, patientId, situationNow);
   const confirm = useConfirm(pass, situationNow);
@@ -75,7 +77,7 @@ function MedPass({
     <>
       <Body topKey={stopped ?? lines[0]?.packs}>
         <FreshnessNotice chart={chart} />
-        {stopped && <StoppedScan finding={stopped} hasBand={band !== null} />}
+        {stopped && deferredStopped && <StoppedScan finding={stopped} hasBand={band !== null} />}
         {checks.length > 0 && (
           <Stack gap={checks.length >= CROWD ? 'xs' : 's'}>
             {checks.map((check) => (
@@ -93,7 +95,12 @@ function MedPass({
         {lines.some(({ claim }) => claim === 'unanswered') && (
           <Notice tone="caution" icon={WifiOff} title={t('unclaimed')} message={t('unclaimedHelp')} />
         )}
-        <DueDoses chart={chart} title={t(lines.length > 0 ? 'stillDue' : 'dueNow')} except={lines} />
+        <DueDoses
+          chart={chart}
+          title={t(lines.length > 0 ? 'stillDue' : 'dueNow')}
+          except={lines}
+          initialCount={0}
+        />
       </Body>
       <PassFooter scanned={scanned} bedside={bedside} onConfirm={confirm} />
       {choice && <WhichDoseSheet chart={chart} doses={choice.doses} onChoose={choose} />}

@@ -23,7 +23,8 @@ import { useState } from 'react';
 import { signal } from '../../../platform/signal';
 import { useStop } from '../../../scanning/stop';
 import { useRuntime } from '../../../shell/runtime-context';
-import { useAssignedCharts } from '../../../sync/assigned-charts';
+import { useReadCachedChart } from '../../../sync/use-chart';
+import { useWorkingSet } from '../../../sync/use-working-set';
 import { useTimes } from '../../../ui/format';
 import { toast } from '../../../ui/toasts';
 import { adviceOn, headlineOf } from '../finding-words';
@@ -70,12 +71,9 @@ function verdictOn(
 /** Puts each scanned pack with its dose, or stops it. */
 export function usePackScans(pass: Pass, patientId: string, situationNow: () => Situation): PackScans {
   const { newId, clock, presence } = useRuntime();
-  const [stop, nearMiss, times, charts] = [
-    useStop(),
-    useNearMiss(patientId),
-    useTimes(),
-    useAssignedCharts(),
-  ];
+  const [stop, nearMiss, times] = [useStop(), useNearMiss(patientId), useTimes()];
+  const { census } = useWorkingSet();
+  const readCachedChart = useReadCachedChart();
   const [choice, setChoice] = useState<Choice | null>(null);
 
   const refuse = (finding: Finding, scan: Scan, orders: MedOrder[], situation: Situation): void => {
@@ -129,7 +127,9 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
     if (doses[0]) return add(scan, doses[0], situation);
     // A code of no known kind may be the band of a patient from another unit, so the right one is asked for again.
     if (!scanned.product && scanned.reading.kind === 'other') presence.identify(null);
-    const isAnothers = charts.some(({ orders }) => orders.some((order) => isLabelOf(order, scan.code)));
+    const isAnothers = census.some(({ id }) =>
+      readCachedChart(id)?.orders.some((order) => isLabelOf(order, scan.code)),
+    );
     refuse(
       isAnothers ? { code: 'other-patient' } : strayPack(scanned),
       scan,
