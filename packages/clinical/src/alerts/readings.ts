@@ -76,9 +76,21 @@ function readingsIn(chart: PatientRecords, zone: Zone): Reading[] {
   }));
 }
 
+/** The concern, if any, of the latest diastolic. A later systolic without a diastolic does not supersede it. */
+function listDiastolicConcerns(readings: Reading[]): Concern[] {
+  const latest = readings.findLast(({ record }) => record.body.diastolic !== undefined);
+  if (!latest) return [];
+  const record = { ...latest.record, body: { diastolic: latest.record.body.diastolic } };
+  return concernsIn({ ...latest, record }).filter(({ type }) => type === causeByMeasure.diastolic);
+}
+
 /** What is wrong by the latest reading of each sign. */
 function standingConcerns(readings: Reading[]): Concern[] {
-  return readings.flatMap((reading, index) => concernsIn(reading, readings.slice(index + 1)));
+  const concerns = readings.flatMap((reading, index) => concernsIn(reading, readings.slice(index + 1)));
+  const diastolicConcerns = listDiastolicConcerns(readings).filter(
+    ({ type, recordId }) => !concerns.some((other) => other.type === type && other.recordId === recordId),
+  );
+  return [...diastolicConcerns, ...concerns];
 }
 
 function findReading({ recordId }: Concern, readings: Reading[]): Reading | undefined {
@@ -117,11 +129,12 @@ function omitRecord(chart: PatientRecords, { id }: ChartRecord): PatientRecords 
 export function findNewConcerns(previousChart: PatientRecords, chart: PatientRecords, zone: Zone): Concern[] {
   const previousReadings = readingsIn(previousChart, zone);
   const previousConcerns = standingConcerns(previousReadings);
+  const knownConcerns = [...previousConcerns, ...listDiastolicConcerns(previousReadings)];
   const readings = readingsIn(chart, zone);
   return standingConcerns(readings).flatMap((concern) => {
     const reading = findReading(concern, readings);
     const versionIds = [concern.recordId, reading?.record.correction?.of];
-    const isUnchanged = previousConcerns.some(
+    const isUnchanged = knownConcerns.some(
       ({ words, priority, recordId }) =>
         words === concern.words && priority === concern.priority && versionIds.includes(recordId),
     );
