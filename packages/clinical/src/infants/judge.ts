@@ -2,6 +2,7 @@ import type { Decimal } from '../amounts/index.ts';
 import type { Id } from '../fields/index.ts';
 import { judgeEntryMethod, plainCode, type Scan } from '../identification/index.ts';
 import { ownCode } from '../labels/index.ts';
+import { policy } from '../policy/index.ts';
 import {
   type ChartRecord,
   combineJudgements,
@@ -11,7 +12,7 @@ import {
   type Judgement,
   refused,
 } from '../records/index.ts';
-import type { Instant } from '../time/index.ts';
+import { type Instant, minutesBetween } from '../time/index.ts';
 import { holdsAtLeast, milkProblem, type MilkProblem } from './check-milk.ts';
 import type { MilkKind } from './family.ts';
 import { impossibleTime } from './milk-life.ts';
@@ -91,6 +92,12 @@ function judgeEvent({ body }: Fact<'milk-event'>, records: readonly ChartRecord[
   );
 }
 
+/** The volume is known only after the feeding, so the milk is judged as of its scan, if that was recent. */
+function getCheckTime(checkedAt: Instant | undefined, savedAt: Instant): Instant {
+  if (checkedAt === undefined || checkedAt > savedAt) return savedAt;
+  return minutesBetween(checkedAt, savedAt) <= policy.milkCheckValidMinutes ? checkedAt : savedAt;
+}
+
 /** `records` are all those of the milk of the mother whom the fact names. */
 export function judgeMilkFact(fact: Fact<MilkKind>, records: readonly ChartRecord[]): Judgement {
   const isNew = (fact.kind === 'milk-label' || fact.kind === 'milk-transfer') && !fact.correction;
@@ -104,8 +111,9 @@ export function judgeMilkFact(fact: Fact<MilkKind>, records: readonly ChartRecor
   }
   const { body, correction, occurredAt, documentedAt } = fact;
   if (body.source !== 'expressed') return {};
-  // The phone checks the milk as the feeding is saved, so an earlier time of care excuses nothing.
-  return judgePortions(body.motherId, [body], records, correction ? occurredAt : documentedAt);
+  // The user can back-date `occurredAt`, so it is not trusted for a new feeding.
+  const checkTime = getCheckTime(body.checkedAt, correction ? occurredAt : documentedAt);
+  return judgePortions(body.motherId, [body], records, checkTime);
 }
 
 /** A new version is judged as if the old one had not been, but keeps its container and its flags. */

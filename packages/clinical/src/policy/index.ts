@@ -50,4 +50,6 @@ export const policy = {
     /** † */ maxBreastMinutes: 120,
   },
   milkHours: { fresh: 4, refrigerated: 96, frozen: 180 * 24, thawed: 24, warmed: 2, fortified: 24 },
+  /** For how long a passed scan of the milk covers the feeding that follows it. */
+  milkCheckValidMinutes: 60,
 } as const;

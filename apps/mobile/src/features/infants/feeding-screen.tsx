@@ -29,7 +29,7 @@ function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart:
   const [open, { clock }] = [useOpen(), useRuntime()];
   const { control, handleSubmit, setValue, setError, formState } = useFeedingForm(chart, original);
   const onScanned = (): void => setValue('source', 'expressed');
-  const { feedingId: id, band, milk, firstToUse, isStillGood } = useFeedingMilk(chart, original, onScanned);
+  const { feedingId: id, band, milk, firstToUse, passedCheck, isStillGood } = useFeedingMilk(chart, original, onScanned);
   const { save, isSaved, reasonSheet } = useSaveOrCorrect(original);
   useArrivingScan(scan);
 
@@ -41,18 +41,19 @@ function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart:
       );
     if (entries.source !== 'expressed') return store(entries);
     if (!milk || !isStillGood()) return;
-    const { label, container } = milk;
+    const { container } = passedCheck ?? milk;
     if (!holdsAtLeast(container, entries.volumeMl)) {
       return setError('volumeMl', { message: t('tooMuch', { volume: writeVolume(container.volumeMl) }) });
     }
-    await store({ ...entries, label, motherId: container.motherId, containerId: container.id }, [
+    const checkedAt = original?.body.source === 'expressed' ? original.body.checkedAt : passedCheck?.checkedAt;
+    await store({ ...entries, label: milk.label, checkedAt, motherId: container.motherId, containerId: container.id }, [
       container.origin.id,
     ]);
   });
 
   const isExpressed = useWatch({ control, name: 'source' }) === 'expressed';
   const needsBand = !band && !original;
-  const needsMilk = isExpressed && milk?.problem !== null;
+  const needsMilk = isExpressed && !(milk && (passedCheck || !milk.problem));
   return (
     <>
       <Body>
@@ -74,7 +75,7 @@ function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart:
           <Notice
             tone={milk.problem === 'frozen' ? 'caution' : 'stop'}
             title={t(`stop.${milk.problem}`)}
-            message={t(`advice.${milk.problem}`)}
+            message={t(passedCheck ? 'feedNoMore' : `advice.${milk.problem}`)}
           />
         )}
         {isExpressed && milk && !original && (

@@ -1,7 +1,8 @@
+import { addHours } from '@bedside/clinical/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aChart, me, openApp } from '../../../../../test/screens/app';
 import { eventOf, feedingFrom, labelOf, someMilk } from '../../../../../test/support/infants.ts';
-import { aPatient, aRecord } from '../../../../../test/support/samples.ts';
+import { aPatient, aRecord, NOW } from '../../../../../test/support/samples.ts';
 import { ServerClock } from '../../sync/server-clock';
 
 const mother = aPatient({ name: 'Osei, Maya' });
@@ -49,6 +50,22 @@ test('frozen milk is fed only once its thaw is recorded', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
   await press('Feed this milk');
   expect(await screen.findByText('Right milk for this baby')).toBeOnTheScreen();
+});
+
+test('milk that expires after its scan can still be recorded as fed', async () => {
+  const milk = someMilk(mother.id, { expressedAt: addHours(NOW, -3.9) });
+  const app = await atTheCot(milk);
+  await app.scan(labelOf(milk).code);
+  await fireEvent.changeText(await screen.findByLabelText('Volume fed'), '20');
+
+  jest.spyOn(ServerClock.prototype, 'now').mockReturnValue(addHours(NOW, 0.25));
+  await app.scan(labelOf(milk).code);
+  await press('Go back', 'Record feeding');
+  await waitFor(() =>
+    expect(app.sent('feeding')).toMatchObject([
+      { body: { volumeMl: '20', checkedAt: expect.stringContaining('T15:0') } },
+    ]),
+  );
 });
 
 test('a phone that cannot be sure of the time passes no milk', async () => {

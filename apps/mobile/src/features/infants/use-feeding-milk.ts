@@ -7,6 +7,7 @@ import {
   type MilkProblem,
 } from '@bedside/clinical/infants';
 import type { ChartRecord } from '@bedside/clinical/records';
+import type { Instant } from '@bedside/clinical/time';
 import type { Chart } from '@bedside/contract/patients';
 import { useState } from 'react';
 import { signal } from '../../platform/signal';
@@ -15,6 +16,12 @@ import { useBedsideScans, warnOfScan } from '../patients/identification';
 import { t } from './strings';
 import { useMilk, useMilkScans } from './use-milk';
 
+/** A scan that passed every check, and the container as it was then. */
+interface PassedCheck {
+  checkedAt: Instant;
+  container: MilkContainer;
+}
+
 interface FeedingMilk {
   /** The id that the feeding is to be saved under. */
   feedingId: string;
@@ -22,7 +29,9 @@ interface FeedingMilk {
   /** Of the milk that can be fed or thawed, the first to expire. */
   firstToUse: MilkContainer | undefined;
   milk: { label: Scan; container: MilkContainer; problem: MilkProblem | 'unverified' | null } | null;
-  /** Checks the milk again at the moment of saving, and shows the stop if it fails. */
+  /** Once this is set the baby may have been fed, so no later problem blocks the record. */
+  passedCheck: PassedCheck | null;
+  /** Without a `passedCheck`, checks the milk at the moment of saving, and shows the stop if it fails. */
   isStillGood: () => boolean;
 }
 
@@ -38,25 +47,30 @@ export function useFeedingMilk(
   const { stock } = useMilk(chart, original?.id ?? feedingId);
   const { identifyUsable } = useMilkScans(chart, stock);
   const [label, setLabel] = useState(original?.body.source === 'expressed' ? original.body.label : null);
+  const [passedCheck, setPassedCheck] = useState<PassedCheck | null>(null);
 
   const band = useBedsideScans(chart, (scan) => {
     if (original) return warnOfScan(t('nothingToScan'));
     const scanned = identifyUsable(scan);
+    const isRescan = passedCheck !== null && containerWithLabel(scan.code, stock)?.id === passedCheck.container.id;
+    if (!scanned && isRescan) return;
+    const hasPassed = scanned !== undefined && scanned.storage !== 'frozen' && clock.isVerified;
     setLabel(scanned ? scan : null);
+    setPassedCheck(hasPassed ? { checkedAt: clock.now(), container: scanned } : null);
     if (!scanned) return;
-    signal(scanned.storage !== 'frozen' && clock.isVerified ? 'pass' : 'caution');
+    signal(hasPassed ? 'pass' : 'caution');
     onScanned();
   });
 
   const container = label && containerWithLabel(label.code, stock);
   const firstToUse = stock.find((stored) => isInStock(stored) && now < stored.expiresAt);
-  const always = { feedingId, band, firstToUse };
+  const always = { feedingId, band, firstToUse, passedCheck };
   if (!container) return { ...always, milk: null, isStillGood: () => false };
   if (original) return { ...always, milk: { label, container, problem: null }, isStillGood: () => true };
   const problem = milkProblem(container, now) ?? (clock.isVerified ? null : 'unverified');
   return {
     ...always,
     milk: { label, container, problem },
-    isStillGood: () => identifyUsable(label) !== undefined,
+    isStillGood: () => passedCheck !== null || identifyUsable(label) !== undefined,
   };
 }

@@ -1,5 +1,5 @@
 import { milkStock } from '@bedside/clinical/infants';
-import { addHours } from '@bedside/clinical/time';
+import { addHours, addMinutes } from '@bedside/clinical/time';
 import { getAlerts } from '@bedside/contract/alerts';
 import { linkMother } from '@bedside/contract/infants';
 import { sql } from 'kysely';
@@ -107,6 +107,20 @@ describe('milk', () => {
     });
     expect(await flagsIn(nurse, baby)).toEqual(['milk-expired', 'milk-expired']);
   });
+
+  test.for([
+    { minutesAgo: 20, expectedFlags: [] },
+    { minutesAgo: 5, expectedFlags: ['milk-expired'] },
+    { minutesAgo: 90, expectedFlags: ['milk-expired'] },
+  ])(
+    'that expired 10 min ago and was scanned $minutesAgo min ago is charted with $expectedFlags',
+    async ({ minutesAgo, expectedFlags }, { ward }) => {
+      const { nurse, baby, milk } = await aFamilyWithMilk(ward, { expressedAt: addMinutes(NOW, -250) });
+      const checkedAt = addMinutes(NOW, -minutesAgo);
+      await nurse.record(baby, 'feeding', { ...feedingFrom(milk, '10'), checkedAt });
+      expect(await flagsIn(nurse, baby)).toEqual(expectedFlags);
+    },
+  );
 
   test('fed offline is clean though the rest was discarded before the feeding arrived', async ({ ward }) => {
     const { nurse, baby, milk } = await aFamilyWithMilk(ward);
