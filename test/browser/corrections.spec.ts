@@ -75,6 +75,7 @@ test('a charge nurse adds an addendum to a record from last week, and it shows w
 
   await phone.tap('Add an addendum');
   await phone.field('Addendum').fill('The drain chart says 90 mL.');
+  await phone.expectAccessible();
   await phone.tap('Save addendum');
   await expect(phone.byRole('article', 'Addendum')).toContainText('Sent');
   await phone.tap('Back');

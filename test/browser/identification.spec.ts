@@ -56,6 +56,7 @@ test('with the camera denied, a typed code needs a reason and is audited as an o
   const phone = await openPhone('nurse', { permissions: [] });
   await phone.tap('Scan wristband');
   await expect(phone.text('Camera access is off')).toBeVisible();
+  await phone.expectAccessible();
 
   await phone.tap('Type the code');
   await phone.field('Code').fill(patient.wristbandCode);
@@ -101,4 +102,5 @@ test('a scan that lands in a text field is taken back out of it', async ({ ward,
   await phone.scan(patient.wristbandCode);
   await expect(phone.text('Scan ignored')).toBeVisible();
   await expect(phone.field('Allergic to')).toHaveValue('Latex');
+  await phone.expectAccessible();
 });

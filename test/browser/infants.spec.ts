@@ -114,6 +114,7 @@ test("each twin's feeding is two scans, a volume and one tap, and another mother
     [babies[0], 60],
     [babies[1], 35],
   ]) {
+  const getTapCount = await phone.startTapCounter();
     await phone.scan(twin.wristbandCode);
     await expect(phone.byRole('banner')).toContainText(twin.name);
     await phone.scan(ours);
@@ -121,6 +122,7 @@ test("each twin's feeding is two scans, a volume and one tap, and another mother
     await phone.field('Volume fed').and(phone.page.locator(':focus')).fill('25');
     await phone.tap('Record feeding');
     await expect(phone.byRole('tab', 'Infant Care')).toBeVisible();
+  expect(await getTapCount()).toBe(1);
   }
 
   await phone.scan(theirs);

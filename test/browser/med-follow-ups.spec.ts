@@ -96,6 +96,7 @@ test('refused, unscanned and corrected doses all reach the 24-hour record', asyn
   await phone.tap('Held or refused');
   await phone.choose('Refused');
   await phone.choose('Nausea');
+  await phone.expectAccessible();
   await expect(phone.button('Save')).toBeDisabled();
   await phone.scan(patient.wristbandCode);
   await phone.tap('Save');
@@ -117,6 +118,7 @@ test('refused, unscanned and corrected doses all reach the 24-hour record', asyn
   await phone.tap(/^Given: lisinopril/);
   await phone.tap('Correct');
   await phone.field('Amount given').fill('5');
+  await phone.expectAccessible();
   await phone.tap('Save');
   await phone.byRole('dialog').getByRole('radio').first().click();
   await phone.tap(/^Save/);

@@ -108,10 +108,12 @@ test("a band, a pack and one tap take a hospital's order to the hospital's recor
   await hospital.sync();
   const phone = await openPhone('nurse');
   await expect(phone.text('1 dose due')).toBeVisible();
+  const getTapCount = await phone.startTapCounter();
 
   await scanAtBedside(phone, visit.patient, '0100312345678906');
   await phone.tap('Confirm');
   await expect(phone.byRole('article', /Given: metoprolol/)).toContainText('Sent · in the hospital record');
+  expect(await getTapCount()).toBe(1);
   await phone.expectAccessible();
   expect(await hospital.all('MedicationAdministration')).toMatchObject([
     { status: 'completed', dosage: { dose: { value: 25, unit: 'mg' } } },
@@ -127,9 +129,7 @@ test('five routine drugs are one band, five packs in any order and one tap', asy
     );
   }
   const phone = await openPhone('nurse');
-  let taps = 0;
-  await phone.page.exposeFunction('countTap', () => taps++);
-  await phone.page.evaluate(() => window.addEventListener('pointerdown', () => window.countTap(), true));
+  const getTapCount = await phone.startTapCounter();
 
   await scanAtBedside(phone, patient, ...[3, 0, 4, 2, 1].map((index) => packs[index]));
   await expect(phone.byRole('img', /^Right \w+: passed$/)).toHaveCount(35);
@@ -139,7 +139,7 @@ test('five routine drugs are one band, five packs in any order and one tap', asy
   await expectDoses(ward, patient).toMatchObject(
     Array(5).fill({ flags: [], body: { identifiedBy: 'scan' } }),
   );
-  expect(taps).toBe(1);
+  expect(await getTapCount()).toBe(1);
 });
 
 test('650 mg from 325 mg tablets passes on the second tablet, and a third is refused', async ({

@@ -83,6 +83,7 @@ test('the server stores a 240 mL intake and its reply is lost: after the retry t
 
 test('a full set of vitals is one screen, one keypad and one Save', async ({ ward, openPhone }) => {
   const { phone, charted } = await openChartAt('Vitals/I&O', { ward, openPhone });
+  const getTapCount = await phone.startTapCounter();
   await phone.tap('Add vitals');
   for (const corner of [phone.field('Pulse'), phone.field('Weight'), phone.button('Save')]) {
     await expect(corner).toBeInViewport({ ratio: 1 });
@@ -90,9 +91,11 @@ test('a full set of vitals is one screen, one keypad and one Save', async ({ war
   await phone.choose('°F');
   await phone.choose('On oxygen');
   await phone.choose('Alert');
-  await press(phone, '96 118 76 18 97 98.6 2 0 110 70.5');
+  const keys = '96 118 76 18 97 98.6 2 0 110 70.5';
+  await press(phone, keys);
   await phone.expectAccessible();
   await phone.tap('Save');
+  expect(await getTapCount(), 'Add vitals, three choices and Save besides the keys').toBe(keys.length + 5);
 
   await expect
     .poll(() => charted('vitals'))
@@ -164,6 +167,7 @@ test('a routine round is three taps from My Patients, and rounds pause off the u
     { ward, openPhone },
     { admittedAt: addHours(NOW, -1.1) },
   );
+  const getTapCount = await phone.startTapCounter();
   await phone.openChart(patient);
   await expect(phone.byRole('tab', 'Rounding'), 'No swipe is needed').toBeInViewport({ ratio: 0.5 });
   await phone.openTab('Rounding');
@@ -172,10 +176,12 @@ test('a routine round is three taps from My Patients, and rounds pause off the u
   await expect(phone.text(/Next round in (59 min|1 h)/)).toBeVisible();
   await expect(phone.button('Round charted')).toBeDisabled();
   await expect.poll(() => charted('rounding')).toHaveLength(1);
+  expect(await getTapCount()).toBe(3);
   await phone.expectAccessible();
 
   await phone.tap('Off the unit');
   await phone.choose('Imaging');
+  await phone.expectAccessible();
   await phone.tap('Save');
   await expect(phone.text('Rounds are paused')).toBeVisible();
   await phone.tap('Back on the unit');

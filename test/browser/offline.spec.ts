@@ -44,7 +44,14 @@ test('what one nurse charts offline is sent under her name after another signs i
   await openAllergies(phone, patient);
   await phone.page.route('**/api/records', (route) => route.abort());
   await addAllergy(phone, 'Codeine');
+  await phone.expectAccessible();
   await phone.tap('Back');
+  await phone.tap('Back');
+  await phone.openTab('More');
+  await phone.expectAccessible();
+  await phone.tap(/^Unsent records/);
+  await expect(phone.byRole('article', 'Allergy: Codeine')).toContainText('Pending');
+  await phone.expectAccessible();
   await phone.tap('Back');
   await phone.signOut();
   await phone.signIn(people.colleague.name);

@@ -57,6 +57,7 @@ test('three tubes are one band scan, three label scans and one tap, offline too'
     await orderLab(ward, patient, { test: 'PT/INR', container: containerNames.citrate }),
   ];
   const phone = await atTheBedside(openPhone, patient);
+  const getTapCount = await phone.startTapCounter();
   await phone.setOffline(true);
   for (const order of orders) {
     await phone.scan(order.hospitalLabel);
@@ -66,6 +67,7 @@ test('three tubes are one band scan, three label scans and one tap, offline too'
   await phone.expectAccessible();
   await phone.tap('Collect 3 specimens');
   await expect(phone.text('3 specimens collected')).toBeVisible();
+  expect(await getTapCount()).toBe(1);
 
   await phone.setOffline(false);
   await expect.poll(labOrders(ward)).toMatchObject(orders.map(() => ({ status: 'collected' })));
@@ -112,6 +114,7 @@ test('a failed attempt leaves the order open, and a redraw takes a new label and
   await phone.tap(/^CBC/);
   await phone.tap('Unable to collect');
   await phone.choose('Difficult draw');
+  await phone.expectAccessible();
   await phone.tap('Save attempt');
   await expect(phone.button(/^CBC.*Difficult draw.*Due/)).toBeVisible();
 

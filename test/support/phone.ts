@@ -45,6 +45,16 @@ export async function holdPhone(page: Page) {
     openChart: (patient: { name: string }) =>
       page.getByRole('button', { name: patient.name }).and(inReach).click(),
 
+    /** Counts the pointer presses that the page receives from now on. The returned function reads the count. */
+    startTapCounter: async () => {
+      const counter = await page.evaluateHandle(() => {
+        const state = { tapCount: 0 };
+        window.addEventListener('pointerdown', () => state.tapCount++, { capture: true });
+        return state;
+      });
+      return () => counter.evaluate(({ tapCount }) => tapCount);
+    },
+
     /** With the built-in scanner. */
     scan: (code: string) => sendKeys(code, 2),
     /** As fast as a very good typist, and then Enter. */
