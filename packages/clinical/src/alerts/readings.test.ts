@@ -23,20 +23,28 @@ test('a back-dated value alerts unless that sign has been measured since', () =>
   ]);
 });
 
+const diastolicLimit = aRecord(
+  'prescribed-limits',
+  { limits: { diastolic: { high: 100 } } },
+  { occurredAt: addMinutes(NOW, -60) },
+);
+
 test('a back-dated high diastolic alerts when the later reading has only a systolic', () => {
   const backDated = set(30, { systolic: 160, diastolic: 125 });
-  expect(concerns(backDated, set(10, { systolic: 130 }))).toMatchObject([
+  expect(concerns(backDated, set(10, { systolic: 130 }), diastolicLimit)).toMatchObject([
     { type: 'blood-pressure', recordId: backDated.id, words: expect.stringContaining('Diastolic 125') },
   ]);
 });
 
 test('a later diastolic supersedes a back-dated one', () => {
   const later = set(10, { systolic: 130, diastolic: 80 });
-  expect(causes(set(30, { systolic: 160, diastolic: 125 }), later)).toEqual([]);
+  expect(causes(set(30, { systolic: 160, diastolic: 125 }), later, diastolicLimit)).toEqual([]);
 });
 
 test('a normal systolic does not raise the diastolic before it a second time', () => {
-  expect(causes(set(0, { systolic: 130 }), set(30, { systolic: 230, diastolic: 125 }))).toEqual([]);
+  expect(
+    causes(set(0, { systolic: 130 }), set(30, { systolic: 230, diastolic: 125 }), diastolicLimit),
+  ).toEqual([]);
 });
 
 test('only a complete score supersedes an earlier NEWS2', () => {
