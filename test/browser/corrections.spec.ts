@@ -68,6 +68,7 @@ test('a charge nurse adds an addendum to a record from last week, and it shows w
     .record(patient, 'output', { route: 'drain', volumeMl: 900 }, { occurredAt: addHours(NOW, -150) });
   const phone = await openPhone('charge');
   await openFluids(phone, patient);
+  await expect(phone.text('Nothing here from the last 48 hours.')).toBeVisible();
   await phone.tap('Show older');
   await phone.tap(/Output 900 mL/);
   await expect(phone.text("After 24 hours only a charge nurse's addendum")).toBeVisible();

@@ -55,7 +55,7 @@ test("Acceptance 7: another mother's band is a mismatch, and the baby's own moth
 }) => {
   const [{ mother, baby }, other] = [await admitFamily(ward, 'Lindqvist'), await admitFamily(ward, 'Osei')];
   const phone = await atTheCot(openPhone, baby);
-  await phone.openTab('Infant Care');
+  await expect(phone.byRole('tab', 'Infant Care')).toHaveAttribute('aria-selected', 'true');
   await phone.expectAccessible();
   await phone.tap(/^Check pairing/);
   await expect(phone.text("Scan the mother's band")).toBeVisible();
@@ -114,7 +114,7 @@ test("each twin's feeding is two scans, a volume and one tap, and another mother
     [babies[0], 60],
     [babies[1], 35],
   ]) {
-  const getTapCount = await phone.startTapCounter();
+    const getTapCount = await phone.startTapCounter();
     await phone.scan(twin.wristbandCode);
     await expect(phone.byRole('banner')).toContainText(twin.name);
     await phone.scan(ours);
@@ -122,7 +122,7 @@ test("each twin's feeding is two scans, a volume and one tap, and another mother
     await phone.field('Volume fed').and(phone.page.locator(':focus')).fill('25');
     await phone.tap('Record feeding');
     await expect(phone.byRole('tab', 'Infant Care')).toBeVisible();
-  expect(await getTapCount()).toBe(1);
+    expect(await getTapCount()).toBe(1);
   }
 
   await phone.scan(theirs);

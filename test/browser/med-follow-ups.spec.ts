@@ -128,3 +128,31 @@ test('refused, unscanned and corrected doses all reach the 24-hour record', asyn
     { body: { status: 'refused' }, flags: [] },
   ]);
 });
+
+test('a patch stays on the Meds tab until its removal is recorded', async ({ ward, openPhone }) => {
+  const patient = await ward.admit();
+  const patch = ofDrug('nicotine 21 mg/24 hr patch', '1 patch', { routes: ['transdermal'] });
+  await giveDose(ward, 'nurse', patient, await placeOrder(ward, patient, patch), { site: 'Left arm' });
+  const phone = await openPhone('nurse');
+  const patchCard = phone.button(/^nicotine.*Left arm/);
+  await scanAtBedside(phone, patient);
+  await patchCard.click();
+  await expect(phone.button('Save')).toBeEnabled();
+  await phone.expectAccessible();
+  await phone.tap('Save');
+  await expect(phone.byRole('article', /removed/i)).toContainText('Sent');
+  await expect(patchCard).toBeHidden();
+});
+
+test('the message about a missing dose links back to its order', async ({ ward, openPhone }) => {
+  const patient = await ward.admit();
+  await placeOrder(ward, patient);
+  const phone = await openPhone('nurse');
+  await phone.openChart(patient);
+  for (const button of [/^metoprolol/, 'Dose missing', 'Send']) await phone.tap(button);
+  await expect(phone.byRole('article')).toContainText('Sent');
+  await phone.tap(/metoprolol/);
+  await expect(phone.byRole('heading', /^Order/)).toBeVisible();
+  await expect(phone.button('Scan to give')).toBeVisible();
+  await phone.expectAccessible();
+});

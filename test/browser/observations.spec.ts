@@ -119,6 +119,9 @@ test('a full set of vitals is one screen, one keypad and one Save', async ({ war
   await expect(phone.byRole('img', 'O2: 2')).toBeVisible();
   await expect(phone.byRole('region', 'Flowsheet')).toContainText('118/76');
   await phone.expectAccessible();
+  await phone.tap(/^Alert limits/);
+  await phone.expectAccessible();
+  await phone.tap('Back');
   await phone.choose('Trends');
   await expect(phone.byRole('img', /^Pulse: .* 96$/)).toBeVisible();
   await expect(phone.text('Shaded: 50 to 120')).toBeVisible();

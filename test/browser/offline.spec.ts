@@ -49,7 +49,7 @@ test('what one nurse charts offline is sent under her name after another signs i
   await phone.tap('Back');
   await phone.openTab('More');
   await phone.expectAccessible();
-  await phone.tap(/^Unsent records/);
+  await phone.tap('Unsent records 1 waiting');
   await expect(phone.byRole('article', 'Allergy: Codeine')).toContainText('Pending');
   await phone.expectAccessible();
   await phone.tap('Back');

@@ -78,7 +78,7 @@ test('a charge nurse enters a taper by hand, and stops it', async ({ ward, openP
   await phone.field('Dose').last().fill('20');
   await phone.expectAccessible();
   await phone.tap('Check order');
-  await expect(phone.text('First dose due: Tomorrow 09:00')).toBeVisible();
+  await expect(phone.text('First dose due: tomorrow 09:00')).toBeVisible();
   await phone.tap('Save order');
 
   await expect(phone.button(/^Stop /)).toBeVisible();

@@ -24,6 +24,8 @@ export interface ChartTab {
   name: string;
   label: string;
   isFor?: (patient: Patient) => boolean;
+  /** Whether `chart` opens on this tab instead of the first. */
+  isDefault?: (chart: Chart) => boolean;
   /** Draws a `Body`, and a `Footer` if the tab has a main action. */
   Content: ComponentType<{ chart: Chart }>;
 }
@@ -33,6 +35,8 @@ export interface MenuItem {
   icon: IconShape;
   roles: Role[];
   destination: Destination;
+  /** Rendered at the end of the row. */
+  Status?: ComponentType;
 }
 
 /** The sections of the More tab, in display order. */

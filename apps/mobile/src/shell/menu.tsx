@@ -12,9 +12,10 @@ export function Menu({ items, onChoose }: { items: MenuItem[]; onChoose?: () => 
   const open = useOpen();
   const links = items
     .filter(({ roles }) => roles.includes(role))
-    .map(({ label, icon, destination }) => ({
+    .map(({ label, icon, destination, Status }) => ({
       title: label,
       icon,
+      children: Status && <Status />,
       onPress: () => {
         onChoose?.();
         open(destination);

@@ -51,7 +51,12 @@ export function Button({
       aria-busy={isRunning}
       disabled={disabled}
       onPress={run}
-      style={[styles.button, kind === 'primary' && styles.primary, grow && styles.grow, { backgroundColor }]}
+      style={[
+        styles.button,
+        kind === 'primary' && styles.primary,
+        grow && (kind === 'primary' ? styles.growPrimary : styles.grow),
+        { backgroundColor },
+      ]}
     >
       {isRunning ? (
         <ActivityIndicator aria-hidden color={spinnerColor} />
@@ -100,5 +105,6 @@ const styles = StyleSheet.create({
   },
   primary: { minHeight: 54 },
   grow: { flexGrow: 1, flexShrink: 1 },
+  growPrimary: { flexGrow: 5, flexShrink: 1 },
   round: { alignItems: 'center', borderRadius: radius.pill },
 });

@@ -33,7 +33,7 @@ export interface Times {
   clock: (instant: Instant) => string;
   /** "Today", "Yesterday" or "5 Jan" */
   day: (day: Day) => string;
-  /** "09:05" today, and otherwise "Yesterday 21:00" */
+  /** "09:05" today, and otherwise "yesterday 21:00" */
   when: (instant: Instant) => string;
   /** "12 min ago" or "in 2 h" */
   relative: (instant: Instant) => string;
@@ -49,7 +49,10 @@ function timesAt(now: Instant, zone: Zone): Times {
   };
   const when = (instant: Instant): string => {
     const wall = wallClock(instant, zone);
-    return wall.day === today ? wall.time : `${day(wall.day)} ${wall.time}`;
+    if (wall.day === today) return wall.time;
+    if (wall.day === addDays(today, -1)) return t('yesterdayAt', { time: wall.time });
+    if (wall.day === addDays(today, 1)) return t('tomorrowAt', { time: wall.time });
+    return `${day(wall.day)} ${wall.time}`;
   };
   const relative = (instant: Instant): string => {
     const minutes = minutesBetween(now, instant);

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, type Link, LinkContent } from './card';
 import { Divider } from './layout';
@@ -6,7 +6,7 @@ import { Tappable } from './tappable';
 import { space } from './theme';
 
 /** Related links as the rows of one card. More compact than a `LinkCard` for each. */
-export function LinkList({ links }: { links: Link[] }): ReactNode {
+export function LinkList({ links }: { links: PropsWithChildren<Link>[] }): ReactNode {
   if (links.length === 0) return null;
   return (
     <Card style={styles.card}>

@@ -9,16 +9,17 @@ interface PillProps {
   tone?: Tone;
   icon?: IconShape;
   solid?: boolean;
+  maxFontScale?: number;
 }
 
 /** A short status. It cannot be tapped. */
-export function Pill({ label, tone = 'neutral', icon, solid }: PillProps): ReactNode {
+export function Pill({ label, tone = 'neutral', icon, solid, maxFontScale }: PillProps): ReactNode {
   const { soft, ink } = useTheme().tones[tone];
   const color = solid ? 'onSolid' : tone;
   return (
     <View style={[styles.pill, { backgroundColor: solid ? ink : soft }]}>
       {icon && <Icon of={icon} color={color} size={15} />}
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
     </View>

@@ -51,8 +51,8 @@ export function Sheet({
           aria-label={title}
           style={[styles.sheet, { backgroundColor: colors.ground }]}
         >
-          <Row style={styles.header}>
-            <Text variant="title" role="heading" grow>
+          <Row top style={styles.header}>
+            <Text variant="title" role="heading" grow style={styles.title}>
               {title}
             </Text>
             <IconButton kind="quiet" icon={X} label={t('close')} onPress={onClose} />
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   header: { padding: space.s, paddingLeft: space.l },
+  title: { paddingTop: space.s + 2, paddingBottom: space.xs },
   content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.l },
   footer: { paddingHorizontal: space.l, paddingBottom: space.m },
 });

@@ -34,6 +34,8 @@ export const t = defineStrings('ui', {
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
+  yesterdayAt: 'yesterday {{time}}',
+  tomorrowAt: 'tomorrow {{time}}',
   months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',

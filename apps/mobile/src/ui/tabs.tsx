@@ -63,5 +63,10 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   tabs: { flexDirection: 'row', paddingHorizontal: space.m },
-  pill: { paddingHorizontal: space.m + 2, paddingVertical: space.s, borderRadius: radius.pill },
+  pill: {
+    marginVertical: space.xs,
+    paddingHorizontal: space.m + 2,
+    paddingVertical: space.s,
+    borderRadius: radius.pill,
+  },
 });

@@ -4,10 +4,11 @@ import { Toaster } from 'sonner-native';
 import { Icon } from './icon';
 import { toneIcons } from './notice';
 import { radius, space, typeScale, useTheme } from './theme';
+import { useToastOffset } from './toast-exclusion-area';
 
 export { toast } from 'sonner-native';
 
-/** A toast covers the header, where the help button must still receive touches. */
+/** The buttons under a toast must still receive touches. */
 function TouchTransparentWrapper({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.wrapper}>{children}</View>;
 }
@@ -20,6 +21,7 @@ export function Toasts(): ReactNode {
   return (
     <Toaster
       position="top-center"
+      offset={useToastOffset()}
       duration={2500}
       visibleToasts={1}
       ToastWrapper={TouchTransparentWrapper}

@@ -1,6 +1,7 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { Toaster } from 'sonner';
 import { radius, typeScale, useTheme } from './theme';
+import { useToastOffset } from './toast-exclusion-area';
 
 // sonner-native's animations do not run in a browser. It is a port of sonner, which has the same calls.
 export { toast } from 'sonner';
@@ -17,5 +18,15 @@ export function Toasts(): ReactNode {
     borderRadius: radius.card,
     pointerEvents: 'none',
   };
-  return <Toaster position="top-center" duration={2500} visibleToasts={1} toastOptions={{ style }} />;
+  const offset = { top: useToastOffset() };
+  return (
+    <Toaster
+      position="top-center"
+      offset={offset}
+      mobileOffset={offset}
+      duration={2500}
+      visibleToasts={1}
+      toastOptions={{ style }}
+    />
+  );
 }

@@ -61,9 +61,14 @@ export const infantFacts = {
       .max(MAX_POOLED),
   }),
   feeding: z.discriminatedUnion('source', [
-    z.object({ source: z.literal('expressed'), ...container, label: scanSchema, volumeMl: volumeMlSchema,
-/** When the label's scan passed the checks. Omitted if they first passed as the feeding was saved. */
-checkedAt: instantSchema.optional() }),
+    z.object({
+      source: z.literal('expressed'),
+      ...container,
+      label: scanSchema,
+      volumeMl: volumeMlSchema,
+      /** When the label's scan passed the checks. Omitted if they first passed as the feeding was saved. */
+      checkedAt: instantSchema.optional(),
+    }),
     z.object({ source: z.literal('breast'), side: breastSideSchema, minutes: breastMinutesSchema }),
     z.object({ source: z.literal('formula'), product: formulaSchema, volumeMl: volumeMlSchema }),
   ]),

@@ -29,7 +29,14 @@ function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart:
   const [open, { clock }] = [useOpen(), useRuntime()];
   const { control, handleSubmit, setValue, setError, formState } = useFeedingForm(chart, original);
   const onScanned = (): void => setValue('source', 'expressed');
-  const { feedingId: id, band, milk, firstToUse, passedCheck, isStillGood } = useFeedingMilk(chart, original, onScanned);
+  const {
+    feedingId: id,
+    band,
+    milk,
+    firstToUse,
+    passedCheck,
+    isStillGood,
+  } = useFeedingMilk(chart, original, onScanned);
   const { save, isSaved, reasonSheet } = useSaveOrCorrect(original);
   useArrivingScan(scan);
 
@@ -45,10 +52,12 @@ function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart:
     if (!holdsAtLeast(container, entries.volumeMl)) {
       return setError('volumeMl', { message: t('tooMuch', { volume: writeVolume(container.volumeMl) }) });
     }
-    const checkedAt = original?.body.source === 'expressed' ? original.body.checkedAt : passedCheck?.checkedAt;
-    await store({ ...entries, label: milk.label, checkedAt, motherId: container.motherId, containerId: container.id }, [
-      container.origin.id,
-    ]);
+    const checkedAt =
+      original?.body.source === 'expressed' ? original.body.checkedAt : passedCheck?.checkedAt;
+    await store(
+      { ...entries, label: milk.label, checkedAt, motherId: container.motherId, containerId: container.id },
+      [container.origin.id],
+    );
   });
 
   const isExpressed = useWatch({ control, name: 'source' }) === 'expressed';

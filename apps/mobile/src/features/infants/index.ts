@@ -37,7 +37,15 @@ export const infants: AppFeature = {
     MilkContainer: ContainerScreen,
     Feeding: FeedingScreen,
   },
-  chartTabs: [{ name: 'infants', label: t('tab'), isFor: hasInfantCare, Content: InfantCareTab }],
+  chartTabs: [
+    {
+      name: 'infants',
+      label: t('tab'),
+      isFor: hasInfantCare,
+      isDefault: ({ patient, orders }) => isBaby(patient) && orders.length === 0,
+      Content: InfantCareTab,
+    },
+  ],
   patientMenu: ({ patient: { id: patientId, isInfant, motherId } }) =>
     isInfant
       ? [

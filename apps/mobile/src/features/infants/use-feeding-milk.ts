@@ -52,7 +52,8 @@ export function useFeedingMilk(
   const band = useBedsideScans(chart, (scan) => {
     if (original) return warnOfScan(t('nothingToScan'));
     const scanned = identifyUsable(scan);
-    const isRescan = passedCheck !== null && containerWithLabel(scan.code, stock)?.id === passedCheck.container.id;
+    const isRescan =
+      passedCheck !== null && containerWithLabel(scan.code, stock)?.id === passedCheck.container.id;
     if (!scanned && isRescan) return;
     const hasPassed = scanned !== undefined && scanned.storage !== 'frozen' && clock.isVerified;
     setLabel(scanned ? scan : null);

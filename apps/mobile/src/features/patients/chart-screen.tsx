@@ -8,6 +8,7 @@ import { type ScreenProps, useOpen } from '../../shell/routes';
 import { IconButton } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Tabs } from '../../ui/tabs';
+import { ToastExclusionArea } from '../../ui/toast-exclusion-area';
 import { useBand } from './identification';
 import { PatientScreen } from './patient-screen';
 import { t } from './strings';
@@ -44,30 +45,41 @@ function ChartActions({ chart }: { chart: Chart }): ReactNode {
   );
 }
 
-export function ChartScreen({ route: { params }, navigation }: ScreenProps<'Chart'>): ReactNode {
-  const allTabs = useFeatures().flatMap((feature) => feature.chartTabs ?? []);
+function ChartTabs({
+  chart,
+  route: { params },
+  navigation,
+}: ScreenProps<'Chart'> & { chart: Chart }): ReactNode {
+  const tabs = useFeatures()
+    .flatMap((feature) => feature.chartTabs ?? [])
+    .filter(({ isFor }) => isFor?.(chart.patient) ?? true);
+  // Chosen once, so that a chart update does not switch the tab under the user.
+  const [defaultTab] = useState(() => tabs.find(({ isDefault }) => isDefault?.(chart)) ?? tabs[0]);
+  const selectedTab = tabs.find(({ name }) => name === params.tab) ?? defaultTab;
+  if (!selectedTab) return null;
+  return (
+    <>
+      <ToastExclusionArea>
+        <Tabs
+          options={tabs.map(({ name, label }) => ({ value: name, label }))}
+          value={selectedTab.name}
+          onChange={(tab) => navigation.setParams({ tab })}
+        />
+      </ToastExclusionArea>
+      <selectedTab.Content chart={chart} />
+    </>
+  );
+}
+
+export function ChartScreen(props: ScreenProps<'Chart'>): ReactNode {
+  const { patientId } = props.route.params;
   return (
     <PatientScreen
-      patientId={params.patientId}
+      patientId={patientId}
       title={t('chart')}
       actions={(chart) => <ChartActions chart={chart} />}
     >
-      {(chart) => {
-        const tabs = allTabs.filter(({ isFor }) => isFor?.(chart.patient) ?? true);
-        const shown = tabs.find(({ name }) => name === params.tab) ?? tabs[0];
-        return (
-          shown && (
-            <>
-              <Tabs
-                options={tabs.map(({ name, label }) => ({ value: name, label }))}
-                value={shown.name}
-                onChange={(tab) => navigation.setParams({ tab })}
-              />
-              <shown.Content chart={chart} />
-            </>
-          )
-        );
-      }}
+      {(chart) => <ChartTabs key={patientId} {...props} chart={chart} />}
     </PatientScreen>
   );
 }

@@ -6,26 +6,53 @@ import Users from 'lucide-react-native/icons/users';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTimes } from '../../ui/format';
+import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
 import { Pill } from '../../ui/pill';
 import { BackButton } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { radius, space, useTheme } from '../../ui/theme';
+import { ToastExclusionArea } from '../../ui/toast-exclusion-area';
 import { useBand } from './identification';
 import { formatAllergies, formatIdentifiers, useHasSimilarName } from './identity';
 import { t } from './strings';
 
-export function SimilarNamePill({ patient }: { patient: Patient }): ReactNode {
-  return useHasSimilarName(patient) && <Pill tone="caution" icon={Users} label={t('similarName')} />;
+/** The banner does not scroll, so at larger scales it and the keyboard would leave no room for a form. */
+const MAX_FONT_SCALE = 1.25;
+
+export function SimilarNamePill({
+  patient,
+  maxFontScale,
+}: {
+  patient: Patient;
+  maxFontScale?: number;
+}): ReactNode {
+  return (
+    useHasSimilarName(patient) && (
+      <Pill tone="caution" icon={Users} label={t('similarName')} maxFontScale={maxFontScale} />
+    )
+  );
 }
 
 function AllergyPill({ chart }: { chart: Chart }): ReactNode {
   const { status } = allergyList(chart.patient, chart.records);
   const label = formatAllergies(chart);
   return status === 'none-known' ? (
-    <Pill label={label} />
+    <Pill label={label} maxFontScale={MAX_FONT_SCALE} />
   ) : (
-    <Pill tone="caution" icon={ShieldAlert} label={label} />
+    <Pill tone="caution" icon={ShieldAlert} label={label} maxFontScale={MAX_FONT_SCALE} />
+  );
+}
+
+function BandStatus({ patient }: { patient: Patient }): ReactNode {
+  if (!useBand(patient.id)) return null;
+  return (
+    <Row gap="xs">
+      <Icon of={CircleCheck} color="pass" size={15} />
+      <Text variant="label" color="pass" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {t('bandScanned')}
+      </Text>
+    </Row>
   );
 }
 
@@ -38,27 +65,37 @@ export function PatientBanner({
   const { patient } = chart;
   const { today } = useTimes();
   return (
-    <Stack gap="xs" role="banner" style={[styles.banner, { backgroundColor: useTheme().colors.surface }]}>
-      <Row gap="none">
-        <BackButton />
-        <Stack gap="none" grow>
-          <Text variant="label" color="muted" role="heading">
-            {t('place', { title, room: patient.room })}
-          </Text>
-          <Text variant="heading">{patient.name}</Text>
-        </Stack>
-        {children}
-      </Row>
-      <Stack gap="xs" style={styles.facts}>
-        <Text variant="label">{formatIdentifiers(patient, today)}</Text>
-        <Row wrap gap="xs">
-          <AllergyPill chart={chart} />
-          <SimilarNamePill patient={patient} />
-          {patient.dischargedAt !== null && <Pill solid label={t('discharged')} />}
-          {useBand(patient.id) && <Pill tone="pass" icon={CircleCheck} label={t('bandScanned')} />}
+    <ToastExclusionArea>
+      <Stack gap="xs" role="banner" style={[styles.banner, { backgroundColor: useTheme().colors.surface }]}>
+        <Row top gap="none">
+          <BackButton />
+          <Stack gap="none" grow style={styles.name}>
+            <Text variant="label" color="muted" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {t('place', { title, room: patient.room })}
+            </Text>
+            <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {patient.name}
+            </Text>
+          </Stack>
+          {children}
         </Row>
+        <Stack gap="xs" style={styles.facts}>
+          <Row wrap gap="xs" style={styles.identifiers}>
+            <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {formatIdentifiers(patient, today)}
+            </Text>
+            <BandStatus patient={patient} />
+          </Row>
+          <Row wrap gap="xs">
+            <AllergyPill chart={chart} />
+            <SimilarNamePill patient={patient} maxFontScale={MAX_FONT_SCALE} />
+            {patient.dischargedAt !== null && (
+              <Pill solid label={t('discharged')} maxFontScale={MAX_FONT_SCALE} />
+            )}
+          </Row>
+        </Stack>
       </Stack>
-    </Stack>
+    </ToastExclusionArea>
   );
 }
 
@@ -69,5 +106,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  facts: { paddingHorizontal: space.m },
+  name: { paddingTop: space.xs },
+  facts: { paddingHorizontal: space.s },
+  identifiers: { justifyContent: 'space-between' },
 });

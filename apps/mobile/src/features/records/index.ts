@@ -1,7 +1,7 @@
 import type { Id } from '@bedside/clinical/fields';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { type AppFeature, NURSING_ROLES } from '../../shell/feature';
-import { FailedRecordsNotice, OutboxScreen } from './outbox-screen';
+import { FailedRecordsNotice, OutboxScreen, UnsentCountPill } from './outbox-screen';
 import { t } from './strings';
 import { SyncToasts } from './sync-toasts';
 
@@ -22,6 +22,7 @@ export const records: AppFeature = {
       roles: NURSING_ROLES,
       section: 'shift',
       destination: { name: 'Outbox' },
+      Status: UnsentCountPill,
     },
   ],
   HomeNotice: FailedRecordsNotice,

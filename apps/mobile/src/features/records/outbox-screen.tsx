@@ -3,11 +3,12 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOpen } from '../../shell/routes';
-import { toChartRecord } from '../../sync/queue-entry';
+import { type QueueEntry, toChartRecord } from '../../sync/queue-entry';
 import { useQueued } from '../../sync/use-queue';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { Pill } from '../../ui/pill';
 import { Footer, Header, List, Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
@@ -15,10 +16,19 @@ import { space } from '../../ui/theme';
 import { RecordCard, useRecordViews } from './record-card';
 import { t } from './strings';
 
+function isUnsent({ fact, receivedAt }: QueueEntry): boolean {
+  return receivedAt === null && !isAuditOnly(fact.kind);
+}
+
+export function UnsentCountPill(): ReactNode {
+  const count = useQueued(isUnsent).length;
+  return count > 0 && <Pill tone="caution" label={t('waiting', { count })} />;
+}
+
 export function OutboxScreen(): ReactNode {
   const { me, census } = useWorkingSet();
   const viewOf = useRecordViews();
-  const unsent = useQueued(({ fact, receivedAt }) => receivedAt === null && !isAuditOnly(fact.kind));
+  const unsent = useQueued(isUnsent);
   const own = unsent.filter(({ author }) => author.userId === me.id);
   return (
     <Screen>

@@ -1,4 +1,5 @@
 import { addendaTo } from '@bedside/clinical/corrections';
+import { policy } from '@bedside/clinical/policy';
 import { type FactKind, latestVersions } from '@bedside/clinical/records';
 import type { Chart } from '@bedside/contract/patients';
 import { type ReactNode, useDeferredValue, useState } from 'react';
@@ -7,7 +8,9 @@ import { useHistory } from '../../sync/use-history';
 import { useQueued } from '../../sync/use-queue';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { Stack } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { RecordCard } from './record-card';
 import { t } from './strings';
 
@@ -45,6 +48,13 @@ export function RecordList({ chart, kinds, isWholeInChart }: RecordListProps): R
       {[...refused.map(toChartRecord), ...charted.slice(0, renderedCount)].map((record) => (
         <RecordCard key={record.id} record={record} addenda={addendaTo(record.id, records)} />
       ))}
+      {refused.length + charted.length === 0 && !isWholeInChart && (
+        <Card>
+          <Text color="muted">
+            {t(loadOlder ? 'noneRecent' : 'none', { hours: policy.records.recentHours })}
+          </Text>
+        </Card>
+      )}
       {(hasHidden || (loadOlder && !isWholeInChart)) && (
         <Button kind="quiet" label={t('showOlder')} onPress={showOlder} />
       )}

@@ -8,7 +8,7 @@ export const t = defineStrings('specimens', {
   ordersByHand: 'A charge nurse enters lab orders for this patient.',
   later: 'Due later',
   closed: 'Collected or cancelled',
-  history: 'Records',
+  history: 'Charted',
   collectSpecimens: 'Collect specimens',
   printLabels: 'Print specimen labels',
   labels: 'Specimen labels',

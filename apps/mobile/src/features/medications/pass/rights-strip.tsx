@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from '../../../ui/icon';
 import { toneIcons } from '../../../ui/notice';
 import { Text } from '../../../ui/text';
-import type { Ink } from '../../../ui/theme';
+import { type Ink, space } from '../../../ui/theme';
 import { t } from '../strings';
 
 const looks: Record<RightState, { icon: IconShape; color: Ink }> = {
@@ -29,7 +29,7 @@ const Mark = memo(function Mark({
   return (
     <View accessible role="img" aria-label={t(`spoken.${right}`, { state: t(state) })} style={styles.mark}>
       {hasIcon && <Icon of={icon} color={color} size={18} />}
-      <Text variant="caption" color={color}>
+      <Text variant="caption" color={color} style={styles.label}>
         {t(`right.${right}`)}
       </Text>
     </View>
@@ -53,6 +53,7 @@ export function RightsStrip({ stateOf, hasIcons = true }: RightsStripProps): Rea
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 2 },
-  mark: { alignItems: 'center' },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -space.s },
+  mark: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.xs },
+  label: { fontSize: 12 },
 });

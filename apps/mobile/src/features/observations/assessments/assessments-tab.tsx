@@ -12,7 +12,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useOpen } from '../../../shell/routes';
 import { Button } from '../../../ui/button';
-import { LinkCard } from '../../../ui/card';
+import { LinkCard, Section } from '../../../ui/card';
 import { useTimes } from '../../../ui/format';
 import { Stack } from '../../../ui/layout';
 import { Body, Footer } from '../../../ui/screen';
@@ -43,7 +43,9 @@ export function AssessmentsTab({ chart }: { chart: Chart }): ReactNode {
             />
           ))}
         </Stack>
-        <RecordList chart={chart} kinds={['assessment']} />
+        <Section title={t('history')}>
+          <RecordList chart={chart} kinds={['assessment']} />
+        </Section>
       </Body>
       <Footer>
         <Button icon={NotebookPen} label={t('addNote')} onPress={() => open(documentCare(chart, 'note'))} />

@@ -4,14 +4,17 @@ import { currentRecords } from '@bedside/clinical/records';
 import { addHours, previousShift, shiftAt } from '@bedside/clinical/time';
 import type { Chart } from '@bedside/contract/patients';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNow } from '../../../shell/runtime-context';
 import { useWorkingSet } from '../../../sync/use-working-set';
-import { Card } from '../../../ui/card';
+import { Card, Section } from '../../../ui/card';
 import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { RecordList } from '../../records/record-list';
 import { t } from '../strings';
+
+/** Above this, each row's name takes a line of its own, so that four-digit totals do not wrap. */
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.15;
 
 function writeBalance(ml: number): string {
   return (ml > 0 ? '+' : ml < 0 ? '−' : '') + writeDecimal(Math.abs(ml));
@@ -19,6 +22,8 @@ function writeBalance(ml: number): string {
 
 export function FluidBalance({ chart }: { chart: Chart }): ReactNode {
   const [{ facility }, now] = [useWorkingSet(), useNow()];
+  const nameStyle =
+    useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? styles.fullWidth : styles.name;
   const shift = shiftAt(now, facility);
   const totals = [
     { name: t('thisShift'), ...fluidTotals(chart.records, shift) },
@@ -29,7 +34,7 @@ export function FluidBalance({ chart }: { chart: Chart }): ReactNode {
     <>
       <Card>
         <Stack gap="s" role="table" aria-label={t('balance')}>
-          <Row role="row">
+          <Row role="row" wrap>
             {[t('ml'), t('in'), t('out'), t('balance')].map((heading, index) => (
               <Text
                 key={heading}
@@ -37,15 +42,15 @@ export function FluidBalance({ chart }: { chart: Chart }): ReactNode {
                 variant="label"
                 color="muted"
                 grow
-                style={index > 0 ? styles.number : styles.name}
+                style={index > 0 ? styles.number : nameStyle}
               >
                 {heading}
               </Text>
             ))}
           </Row>
           {totals.map(({ name, intakeMl, outputMl, balanceMl }) => (
-            <Row key={name} role="row">
-              <Text role="rowheader" color="muted" style={styles.name}>
+            <Row key={name} role="row" wrap>
+              <Text role="rowheader" color="muted" style={nameStyle}>
                 {name}
               </Text>
               {[intakeMl, outputMl].map((ml, index) => (
@@ -65,9 +70,15 @@ export function FluidBalance({ chart }: { chart: Chart }): ReactNode {
           </Text>
         )}
       </Card>
-      <RecordList chart={chart} kinds={['intake', 'output', 'feeding']} />
+      <Section title={t('history')}>
+        <RecordList chart={chart} kinds={['intake', 'output', 'feeding']} />
+      </Section>
     </>
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1.2 }, number: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  name: { flex: 1.2 },
+  fullWidth: { minWidth: '100%' },
+  number: { textAlign: 'right' },
+});

@@ -71,6 +71,7 @@ export function FluidForm(props: CareFormProps<'intake' | 'output'>): ReactNode 
           <>
             <TextField {...field} kind="decimal" label={t('volume')} unit={t('ml')} />
             <Segmented
+              variant="field"
               label={t('usualVolumes')}
               options={usualVolumes}
               value={field.value}

@@ -10,6 +10,7 @@ import { useOpen } from '../../../shell/routes';
 import { useNow } from '../../../shell/runtime-context';
 import { useRecordFacts } from '../../../sync/use-queue';
 import { Button } from '../../../ui/button';
+import { Section } from '../../../ui/card';
 import { useTimes } from '../../../ui/format';
 import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
@@ -96,7 +97,9 @@ export function RoundingTab({ chart }: { chart: Chart }): ReactNode {
             }
           />
         )}
-        <RecordList chart={chart} kinds={['rounding', 'whereabouts']} />
+        <Section title={t('history')}>
+          <RecordList chart={chart} kinds={['rounding', 'whereabouts']} />
+        </Section>
       </Body>
       {round.state === 'due' && <RoutineRound chart={chart} />}
     </>

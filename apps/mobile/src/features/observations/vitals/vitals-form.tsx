@@ -102,13 +102,15 @@ function Switches({ form }: { form: VitalsFormState }): ReactNode {
     <>
       <Row wrap>
         <Segmented
-          label={t('oxygen')}
+          variant="field"
+          label={t('breathing')}
           options={oxygenOptions}
           value={form.oxygen}
           onChange={form.toggleOxygen}
         />
         <Tile form={form} measure="oxygenFlow" />
         <Segmented
+          variant="field"
           label={t('temperatureUnit')}
           options={temperatureUnits}
           value={form.temperatureUnit}
@@ -119,6 +121,7 @@ function Switches({ form }: { form: VitalsFormState }): ReactNode {
       <Bound control={form.control} name="consciousness">
         {({ value, onChange }) => (
           <Segmented
+            variant="field"
             label={t('consciousness')}
             options={consciousnessOptions}
             value={value}

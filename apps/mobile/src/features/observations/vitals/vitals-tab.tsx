@@ -6,7 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useOpen } from '../../../shell/routes';
 import { Button } from '../../../ui/button';
-import { LinkCard } from '../../../ui/card';
+import { LinkCard, Section } from '../../../ui/card';
 import { useTimes } from '../../../ui/format';
 import { Row } from '../../../ui/layout';
 import { Body, Footer } from '../../../ui/screen';
@@ -41,7 +41,9 @@ function Sets({ chart }: { chart: Chart }): ReactNode {
         detail={writeGroup(limits)}
         onPress={() => open({ name: 'AlertLimits', params: { patientId: chart.patient.id } })}
       />
-      <RecordList chart={chart} kinds={['vitals']} />
+      <Section title={t('history')}>
+        <RecordList chart={chart} kinds={['vitals']} />
+      </Section>
     </>
   );
 }
