@@ -102,3 +102,20 @@ test('with two charts and a dialog open, one scan reaches only the dialog', () =
   router.report({ method: 'scanner', code: 'PACK-1' });
   expect(heard).toEqual(['dialog', 'chart B']);
 });
+
+test('the lock screen gets a scan before a stop screen that opened later', () => {
+  const router = new ScanRouter(() => undefined);
+  const receivers = [];
+  for (const layer of ['lock', 'stop']) router.listen(layer, () => receivers.push(layer));
+  router.report({ method: 'scanner', code: 'STAFF-1' });
+  expect(receivers).toEqual(['lock']);
+});
+
+test.for([
+  ['123', null],
+  ['1234', '1234'],
+])('a scan has at least 4 characters: the simultaneous keys %s read as %s', ([keys, expected]) => {
+  const reader = new KeystrokeReader();
+  for (const key of keys) reader.press(key, 0);
+  expect(reader.finish(0)).toBe(expected);
+});

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { MemoryDisk, noCipher } from '../../../../test/stand-ins/memory-disk.ts';
 import { aFact, NOW } from '../../../../test/support/samples.ts';
 import { Queue } from './queue';
@@ -123,3 +123,35 @@ test('through any outages and restarts, every fact arrives, in the order charted
       },
     ),
   ));
+
+test('a correction is not sent before the record that it corrects', async () => {
+  const original = aFact('vitals', { heartRate: 27 });
+  const correction = { of: original.id, reason: 'Typo', enteredInError: false };
+  const queue = await aPhone(({ id }) => id === original.id && new ServerProblem(500, {})).start();
+  await queue.add([{ fact: original }, { fact: aFact('vitals', { heartRate: 72 }, { correction }) }], author);
+  await queue.flush();
+  expect(states(queue)).toEqual(['pending', 'pending']);
+});
+
+test("one server's upload grant is never sent to another server", async () => {
+  const invalidGrant = new ServerProblem(401, { code: 'signed-out', message: 'Your sign-in has ended.' });
+  const queue = await aPhone((_, token) => token !== 'other-grant' && invalidGrant).start();
+  await queue.add([look()], author);
+  await queue.flush();
+  await queue.replaceInvalidGrants({ ...author, serverUrl: 'https://other.test', uploadGrant: 'other-grant' });
+  expect(states(queue)).toEqual(['failed']);
+});
+
+test('after an outage the queue retries by itself within 30 seconds', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => {
+    vi.useRealTimers();
+  });
+  const phone = aPhone(() => new Unreachable());
+  const queue = await phone.start();
+  await queue.add([look()], author);
+  await vi.advanceTimersByTimeAsync(600_000);
+  phone.fault = () => null;
+  await vi.advanceTimersByTimeAsync(30_000);
+  expect(states(queue)).toEqual(['sent']);
+});

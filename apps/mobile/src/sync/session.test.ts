@@ -86,3 +86,19 @@ test('a Wi-Fi sign-in page that answers 200 is not the server', async () => {
   );
   expect(transport.state.getState().isOnline).toBe(false);
 });
+
+test('a sign-in ends on the phone at its expiry, without a request', async ({ ward }) => {
+  const { session, clock } = await signedInPhone(ward);
+  clock.set(session.state.getState().signIn.tokens.session_expires_at);
+  await session.endIfExpired();
+  expect(session.state.getState().signIn).toBeNull();
+});
+
+test("a rejected request is not retried under the next user's sign-in", async ({ ward }) => {
+  const { session } = await signedInPhone(ward);
+  ward.clock.advanceMinutes(20);
+  const nextSignIn = { ...session.state.getState().signIn, tokens: await ward.tokensOf('colleague') };
+  const request = session.call(getWorkingSet, {});
+  session.state.setState({ signIn: nextSignIn });
+  await expect(request).rejects.toMatchObject({ code: 'signed-out' });
+});

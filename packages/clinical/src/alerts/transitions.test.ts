@@ -11,7 +11,9 @@ import {
   afterTransfer,
   byUrgency,
   flagConcerns,
+  helpConcern,
   opening,
+  roundingConcern,
   soundsFor,
 } from './index.ts';
 
@@ -145,4 +147,29 @@ test.each([
   ['their own call for help', 'nurse', { reach: 'unit', calledBy: 'me' }, false],
 ])('sound for %s, on the phone of a %s', (_, role, alert, sounds) => {
   expect(soundsFor(anAlert(alert), { id: 'me', role }, ['mine'])).toBe(sounds);
+});
+
+test('a call for help is critical', () => {
+  expect(helpConcern(aRecord('help-call', { note: null })).priority).toBe('critical');
+});
+
+test('a second call for help notifies while the first is acknowledged', () => {
+  const call = helpConcern(aRecord('help-call', { note: null }));
+  const alert = anAlert({ ...call, state: 'acknowledged', ackBy: 'user' });
+  expect(afterConcern(alert, call, alert.unitId, NOW)).toMatchObject({ changes: { state: 'open' }, notifies: true });
+});
+
+test('an overdue round is a medium alert', () => {
+  expect(roundingConcern(NOW).priority).toBe('medium');
+});
+
+test('an escalation sets a second deadline, 5 minutes later', () => {
+  expect(afterDeadline(anAlert({ state: 'open' }), NOW).changes.deadline).toBe(addMinutes(NOW, 5));
+});
+
+test('an escalated alert that passes its deadline notifies the whole unit', () => {
+  expect(afterDeadline(anAlert({ state: 'escalated', reach: 'charge' }), NOW)).toMatchObject({
+    changes: { reach: 'unit' },
+    notifies: true,
+  });
 });

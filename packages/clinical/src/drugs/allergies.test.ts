@@ -108,3 +108,7 @@ test("a facility's names resolve allergies and drugs that were stored before, an
   expect(verdict('Durian', 'Temocillin 1 g vial', terms)).toBe('clear');
   expect(verdict('Codeine linctus', 'Morphine', terms)).toBe('stop');
 });
+
+test('an unknown name matches as a whole word, not as a substring', () => {
+  expect([verdict('zorb', 'Zorb 5 mg'), verdict('zorb', 'Zorbitrex 5 mg')]).toEqual(['stop', 'unchecked']);
+});

@@ -172,3 +172,16 @@ test('phones get the whole history of milk in stock, and none of milk finished d
   const kept = [source, feed(source, '10', 0.5), part, event(part, 'freeze', 2)];
   expect(recordsStillNeeded([finished, feed(finished, '60', 1), ...kept], hour(100))).toEqual(kept);
 });
+
+test('discarded milk is reported as discarded, not as empty', () => {
+  const milk = label();
+  const [container] = milkStock(mother, [milk, event(milk, 'discard', 1)]);
+  expect(milkProblem(container, hour(2))).toBe('discarded');
+});
+
+test('a pool expires with its oldest milk when that is added last', () => {
+  const [newer, older] = [label(), label({ expressedAt: hour(-2) })];
+  const pool = transfer([[newer, '10'], [older, '10']], 1);
+  const stock = milkStock(mother, [newer, older, pool]);
+  expect(stock.find(({ id }) => id === pool.body.containerId).expiresAt).toBe(hour(2));
+});

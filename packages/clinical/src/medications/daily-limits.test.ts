@@ -93,3 +93,19 @@ test('in whatever order doses are checked, those that pass never exceed the maxi
     }),
   );
 });
+
+test.for([
+  [3500, []],
+  [3501, [{ code: 'acetaminophen', limit: mg(4000) }]],
+])('after %i mg of acetaminophen, an adult dose of 500 mg finds %j', ([earlierMg, expected]) => {
+  const order = prn('acetaminophen 500 mg tablet', '500 mg');
+  expect(findings(order, { records: [chartedAfterwards(order, mg(earlierMg), -6)] })).toMatchObject(expected);
+});
+
+test.for([
+  ['the day before the 16th birthday', '2011-02-10', [{ code: 'limit-unchecked' }]],
+  ['the 16th birthday', '2011-02-09', []],
+])('only a child needs a weight for the acetaminophen limit: %s', ([, birthDate, expected]) => {
+  const order = prn('acetaminophen 500 mg tablet', '500 mg');
+  expect(findings(order, { patient: aPatient({ birthDate }) })).toMatchObject(expected);
+});

@@ -9,7 +9,7 @@ import {
   tryDose,
 } from '../../../../test/support/doses.ts';
 import { anOrder, aPhase } from '../../../../test/support/orders.ts';
-import { aRecord, newYork, NOW } from '../../../../test/support/samples.ts';
+import { aPatient, aRecord, newYork, NOW } from '../../../../test/support/samples.ts';
 import { addHours, addMinutes } from '../time/index.ts';
 import {
   aboutOrder,
@@ -225,4 +225,23 @@ describe('what a dose leaves to follow up', () => {
     chart.records.push(change('stop', 2));
     expect(infusionsInPlace(chart)).toEqual([]);
   });
+});
+
+test("a discharge ends an active order's doses", () => {
+  const { chart } = aSituation({ orders: [anOrder()], patient: aPatient({ dischargedAt: NOW }) });
+  expect(timetable(chart, NOW, newYork)).toEqual([]);
+});
+
+test("yesterday's patch must be removed before the same order's next one", () => {
+  const order = anOrder(ofDrug('nicotine 21 mg/24 hr patch', '1 patch', { routes: ['transdermal'] }));
+  const records = [aDose(order, {}, { site: 'Left arm' })];
+  const { findings } = tryDose(order, { records, now: addHours(NOW, 24) }, { site: 'Right arm' });
+  expect(findings).toEqual([{ code: 'patch-on', at: NOW, what: 'Left arm' }]);
+});
+
+test('an effect check is overdue 15 minutes after it is due', () => {
+  const order = anOrder({ schedule: asNeeded() });
+  expect(effectChecks({ orders: [order], records: [aDose(order, {}, { indication: 'pain' })] })).toMatchObject([
+    { dueAt: '2027-02-09T16:00:00.000Z', overdueAt: '2027-02-09T16:15:00.000Z' },
+  ]);
 });

@@ -114,3 +114,17 @@ test('the doses of a span are the same however it is cut up, and never exceed th
     ),
   );
 });
+
+test.for([
+  [720, ['02-09T03:00']],
+  [721, []],
+] as const)('a dose due %i minutes before its order was first seen opens as %j', ([minutes, expected]) => {
+  const order = anOrder({ startsAt: addMinutes(NOW, -minutes), schedule: { kind: 'once' } });
+  expect(due(order, addHours(NOW, -24), 48)).toEqual(expected);
+});
+
+test("two times that a skipped hour merges use one dose of the order's count", () => {
+  const startsAt = '2027-03-14T05:00:00.000Z';
+  const order = anOrder({ startsAt, count: 2, schedule: clock(['02:30', '03:30']) });
+  expect(due(order, startsAt, 72)).toEqual(['03-14T07:30', '03-15T06:30']);
+});
