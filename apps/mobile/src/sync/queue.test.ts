@@ -138,7 +138,11 @@ test("one server's upload grant is never sent to another server", async () => {
   const queue = await aPhone((_, token) => token !== 'other-grant' && invalidGrant).start();
   await queue.add([look()], author);
   await queue.flush();
-  await queue.replaceInvalidGrants({ ...author, serverUrl: 'https://other.test', uploadGrant: 'other-grant' });
+  await queue.replaceInvalidGrants({
+    ...author,
+    serverUrl: 'https://other.test',
+    uploadGrant: 'other-grant',
+  });
   expect(states(queue)).toEqual(['failed']);
 });
 

@@ -156,7 +156,10 @@ test('a call for help is critical', () => {
 test('a second call for help notifies while the first is acknowledged', () => {
   const call = helpConcern(aRecord('help-call', { note: null }));
   const alert = anAlert({ ...call, state: 'acknowledged', ackBy: 'user' });
-  expect(afterConcern(alert, call, alert.unitId, NOW)).toMatchObject({ changes: { state: 'open' }, notifies: true });
+  expect(afterConcern(alert, call, alert.unitId, NOW)).toMatchObject({
+    changes: { state: 'open' },
+    notifies: true,
+  });
 });
 
 test('an overdue round is a medium alert', () => {

@@ -8,7 +8,10 @@ const otherMilk = someMilk(crypto.randomUUID());
 
 test.for([
   ["another mother's container", feedingFrom(otherMilk, '10')],
-  ["the right container and another container's label", { ...feedingFrom(ownMilk, '10'), label: labelOf(otherMilk) }],
+  [
+    "the right container and another container's label",
+    { ...feedingFrom(ownMilk, '10'), label: labelOf(otherMilk) },
+  ],
 ])('a feeding with %s is refused', ([, body]) => {
   const { refusals } = judgeMilkFact(aFact('feeding', body), [aRecord('milk-label', ownMilk)]);
   expect(refusals).toMatchObject([{ code: 'wrong-milk' }]);

@@ -181,7 +181,13 @@ test('discarded milk is reported as discarded, not as empty', () => {
 
 test('a pool expires with its oldest milk when that is added last', () => {
   const [newer, older] = [label(), label({ expressedAt: hour(-2) })];
-  const pool = transfer([[newer, '10'], [older, '10']], 1);
+  const pool = transfer(
+    [
+      [newer, '10'],
+      [older, '10'],
+    ],
+    1,
+  );
   const stock = milkStock(mother, [newer, older, pool]);
   expect(stock.find(({ id }) => id === pool.body.containerId).expiresAt).toBe(hour(2));
 });

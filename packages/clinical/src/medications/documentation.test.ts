@@ -14,7 +14,9 @@ test.for([
   ['lidocaine 10 mg/mL 1 mL vial', 'intradermal', '10 mg'],
   ['nicotine 21 mg/24 hr patch', 'topical', '1 patch'],
 ])('%s by the %s route needs a site', ([drugName, route, dose]) => {
-  expect(tryDose(anOrder(ofDrug(drugName, dose, { routes: [route] }))).findings).toEqual([{ code: 'no-site' }]);
+  expect(tryDose(anOrder(ofDrug(drugName, dose, { routes: [route] }))).findings).toEqual([
+    { code: 'no-site' },
+  ]);
 });
 
 test('a blank reason does not override a caution', () => {

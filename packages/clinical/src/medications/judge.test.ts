@@ -23,11 +23,15 @@ describe('a dose charted afterwards', () => {
   );
 
   test('is refused without a reason', () => {
-    expect(judgeUnscannedDose(id, { ...body, reason: null }, order, situation).refusals).toMatchObject([{ code: 'no-reason' }]);
+    expect(judgeUnscannedDose(id, { ...body, reason: null }, order, situation).refusals).toMatchObject([
+      { code: 'no-reason' },
+    ]);
   });
 
   test('is an override with its reason', () => {
-    expect(judgeUnscannedDose(id, body, order, situation).overrides).toEqual([{ code: 'unscanned', message: 'Outage' }]);
+    expect(judgeUnscannedDose(id, body, order, situation).overrides).toEqual([
+      { code: 'unscanned', message: 'Outage' },
+    ]);
   });
 
   test('is flagged, not refused, when it duplicates a given dose', () => {

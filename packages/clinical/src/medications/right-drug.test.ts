@@ -7,8 +7,13 @@ import { aPatient } from '../../../../test/support/samples.ts';
 test('an allergen that only the scanned product names is a hard stop', () => {
   const order = anOrder(ofDrug('study drug 500 mg capsule', '500 mg'));
   const products = [aProduct('amoxicillin 500 mg capsule', { barcodes: [order.ndcBarcode] })];
-  const patient = aPatient({ allergies: [{ substance: 'penicillin', category: 'medication', reaction: null }] });
-  expect(tryDose(order, { products, patient }).findings).toContainEqual({ code: 'allergy', what: 'penicillin' });
+  const patient = aPatient({
+    allergies: [{ substance: 'penicillin', category: 'medication', reaction: null }],
+  });
+  expect(tryDose(order, { products, patient }).findings).toContainEqual({
+    code: 'allergy',
+    what: 'penicillin',
+  });
 });
 
 test.for([

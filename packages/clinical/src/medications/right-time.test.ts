@@ -241,7 +241,7 @@ test("yesterday's patch must be removed before the same order's next one", () =>
 
 test('an effect check is overdue 15 minutes after it is due', () => {
   const order = anOrder({ schedule: asNeeded() });
-  expect(effectChecks({ orders: [order], records: [aDose(order, {}, { indication: 'pain' })] })).toMatchObject([
-    { dueAt: '2027-02-09T16:00:00.000Z', overdueAt: '2027-02-09T16:15:00.000Z' },
-  ]);
+  expect(
+    effectChecks({ orders: [order], records: [aDose(order, {}, { indication: 'pain' })] }),
+  ).toMatchObject([{ dueAt: '2027-02-09T16:00:00.000Z', overdueAt: '2027-02-09T16:15:00.000Z' }]);
 });

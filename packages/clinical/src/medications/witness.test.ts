@@ -10,7 +10,9 @@ test.for([
   [{ active: false }, 'inactive'],
   [{ role: 'admin' }, 'not-a-nurse'],
 ])('a witness with %o has the problem %s', ([overrides, expected]) => {
-  expect(witnessProblem({ id: 'colleague', role: 'nurse', active: true, ...overrides }, 'giver')).toBe(expected);
+  expect(witnessProblem({ id: 'colleague', role: 'nurse', active: true, ...overrides }, 'giver')).toBe(
+    expected,
+  );
 });
 
 test('an order marked high-alert needs a witness, though its drug is in no high-alert class', () => {

@@ -213,3 +213,14 @@ describe('linking by bands', () => {
     ).rejects.toThrow("hospital's record");
   });
 });
+
+test.for([
+  ['feeding', ({ milk }) => feedingFrom(milk, '10')],
+  ['milk-label', ({ mother }) => someMilk(mother.id)],
+  ['pairing', ({ mother }) => ({ relativeId: mother.id, relativeBand: bandOf(mother) })],
+])("a %s without the baby's band is refused", async ([kind, buildBody], { ward }) => {
+  const family = await aFamilyWithMilk(ward);
+  await expect(family.nurse.record(family.baby, kind, buildBody(family), { band: null })).rejects.toThrow(
+    'No wristband was scanned',
+  );
+});

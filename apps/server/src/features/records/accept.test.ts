@@ -165,3 +165,13 @@ test('PostgreSQL itself refuses to change, delete or truncate records and the au
     }
   }
 });
+
+test('the order versions that doses refer to are append-only', async ({ ward }) => {
+  for (const statement of [
+    'update order_versions set version = version',
+    'delete from order_versions',
+    'truncate order_versions cascade',
+  ]) {
+    await expect(sql.raw(statement).execute(ward.db)).rejects.toThrow('order_versions is append-only');
+  }
+});
