@@ -13,14 +13,6 @@ declare module 'fastify' {
   }
 }
 
-const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
-
-/** On first use, because compiling every schema at start-up takes a second and 50 MB. */
-function compileOnce<Schema extends z.ZodType>(schema: Schema): Schema {
-  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
-  return compiledSchemas.get(schema) as Schema;
-}
-
 /** Where each field of the input travels, for the OpenAPI document. */
 function describe(endpoint: Endpoint, isPublic: boolean): FastifySchema {
   const inPath = pathFields(endpoint);
@@ -48,7 +40,7 @@ async function admit(services: Services, { policy }: Route, request: FastifyRequ
 
 async function answer(services: Services, route: Route, request: FastifyRequest): Promise<unknown> {
   const { caller, query, body, params } = request;
-  const input = compileOnce(route.endpoint.input).parse(
+  const input = route.endpoint.input.parse(
     Object.assign({}, request.method === 'POST' ? body : query, params),
   );
   if (route.policy === 'public') return route.handle(outsideTransaction(services), input);
@@ -72,7 +64,7 @@ export function serveApi(app: FastifyInstance, services: Services): void {
       serializerCompiler:
         ({ schema }) =>
         (reply) =>
-          JSON.stringify(compileOnce(schema as z.ZodType).parse(reply)),
+          JSON.stringify((schema as z.ZodType).parse(reply)),
       onRequest: (request) => admit(services, route, request),
       handler: (request) => answer(services, route, request),
     });
