@@ -1,5 +1,12 @@
 import ReconnectingSocket from 'partysocket/ws';
-import { FEED_ACCESS_ENDED, FEED_HEARTBEAT_MS, FEED_PATH, type FeedMessage, type Hint } from './feed.ts';
+import {
+  FEED_ACCESS_ENDED,
+  FEED_HEARTBEAT_MS,
+  FEED_PATH,
+  FEED_TRY_AGAIN_LATER,
+  type FeedMessage,
+  type Hint,
+} from './feed.ts';
 
 interface FeedSession {
   accessToken: () => Promise<string>;
@@ -56,7 +63,8 @@ export function connectToFeed(serverUrl: string, session: FeedSession, listener:
   socket.onclose = ({ code }) => {
     clearTimeout(silence);
     if (code === FEED_ACCESS_ENDED) session.refresh().catch(() => undefined);
-    if (isReady) listener.onLost();
+    // A server that closes every socket at once is not lost, and must not be probed by every phone at once.
+    if (isReady && code !== FEED_TRY_AGAIN_LATER) listener.onLost();
     isReady = false;
   };
 

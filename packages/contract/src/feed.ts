@@ -6,6 +6,9 @@ export const FEED_HEARTBEAT_MS = 20_000;
 /** The close code for a token that is not, or is no longer, good. */
 export const FEED_ACCESS_ENDED = 4401;
 
+/** The close code of a server that is running and wants the phone to connect again. */
+export const FEED_TRY_AGAIN_LATER = 1013;
+
 /** The phone's first message. The token travels here because URLs end up in logs. */
 export const feedHelloSchema = z.object({ token: z.string().max(2048) });
 

@@ -3,6 +3,7 @@ import {
   FEED_ACCESS_ENDED,
   FEED_HEARTBEAT_MS,
   FEED_PATH,
+  FEED_TRY_AGAIN_LATER,
   feedHelloSchema,
   type FeedMessage,
   type Hint,
@@ -21,7 +22,6 @@ import type { AddressedHint } from './hint-bus.ts';
 const HELLO_TIMEOUT_MS = 10_000;
 /** Shifts, sign-ins and licences also end by the clock, with nobody acting. */
 const RECHECK_MINUTES = 5;
-const TRY_AGAIN_LATER = 1013;
 /**
  * A phone reads everything once it is admitted, and admissions queue for the same database connections as
  * those reads. So after an outage this limit lets phones in only as fast as the node can serve them.
@@ -41,7 +41,7 @@ function send(socket: WebSocket, message: FeedMessage): void {
 
 function closeFor(socket: WebSocket, error: unknown): void {
   const isRefusal = error instanceof Problem || error instanceof SyntaxError || error instanceof z.ZodError;
-  socket.close(isRefusal ? FEED_ACCESS_ENDED : TRY_AGAIN_LATER);
+  socket.close(isRefusal ? FEED_ACCESS_ENDED : FEED_TRY_AGAIN_LATER);
 }
 
 /** This node's open sockets, and which hints each may hear. */
@@ -95,7 +95,7 @@ class Subscribers {
 
   /** Phones read everything again when they reconnect, which covers hints that were missed. */
   dropAll(): void {
-    for (const { socket } of this.#all) socket.close(TRY_AGAIN_LATER);
+    for (const { socket } of this.#all) socket.close(FEED_TRY_AGAIN_LATER);
   }
 
   async #recheck(subscriber: Subscriber): Promise<void> {
