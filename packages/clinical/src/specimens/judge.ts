@@ -66,5 +66,7 @@ export function judgeCollectionCorrection(
   if (orderId !== was.orderId || draw !== was.draw || plainCode(label.code) !== plainCode(was.label.code)) {
     return refused('other-tube', 'A correction can change only the time and the container.');
   }
-  return fact.correction?.enteredInError ? {} : combineJudgements({ flags }, judgeContainer(fact, order));
+  if (fact.correction?.enteredInError) return {};
+  const keptFlags = flags.filter(({ code }) => code !== 'other-container');
+  return combineJudgements({ flags: keptFlags }, judgeContainer(fact, order));
 }
