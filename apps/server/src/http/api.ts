@@ -66,7 +66,7 @@ export function serveApi(app: FastifyInstance, services: Services): void {
         (reply) =>
           JSON.stringify((schema as z.ZodType).parse(reply)),
       onRequest: (request) => admit(services, route, request),
-      handler: (request) => answer(services, route, request),
+      handler: async (request) => (await answer(services, route, request)) ?? {},
     });
   }
 }

@@ -3,10 +3,13 @@ import type { z } from 'zod';
 import type { Policy } from '../access/policy.ts';
 import { type CallerContext, type Context, transact } from '../context.ts';
 
+/** The handler of an endpoint whose output is `nothing` need not return a value. */
+type Reply<Output> = Output extends Record<string, never> ? unknown : Output;
+
 type Handler<E extends Endpoint, Ctx> = (
   ctx: Ctx,
   input: z.output<E['input']>,
-) => Promise<z.input<E['output']>>;
+) => Promise<Reply<z.input<E['output']>>>;
 
 export type Route =
   | { endpoint: Endpoint; policy: Policy; handle: Handler<Endpoint, CallerContext> }

@@ -11,7 +11,6 @@ import { loadPatient, lockPatient } from '../patients/queries.ts';
 import { dischargePatient, generateBandCode, movePatient, updatePatient } from '../patients/stays.ts';
 import { lockMrn, requirePastBirthDate } from './identity.ts';
 
-type EmptyReply = Record<string, never>;
 
 async function lockForChange(
   ctx: CallerContext,
@@ -41,7 +40,7 @@ function auditChange(
 export async function handleEdit(
   ctx: CallerContext,
   input: InputOf<typeof contract.editPatient>,
-): Promise<EmptyReply> {
+): Promise<void> {
   requirePastBirthDate(ctx, input.details);
   // An admission takes these two locks in the same order.
   const mrnHolder = await lockMrn(ctx, input.details.mrn);
@@ -56,13 +55,12 @@ export async function handleEdit(
   await auditChange(ctx, 'edit-patient', patient, {
     previous: { mrn, name, birthDate, sex, allergyStatus, allergies },
   });
-  return {};
 }
 
 export async function handleTransfer(
   ctx: CallerContext,
   input: InputOf<typeof contract.transferPatient>,
-): Promise<EmptyReply> {
+): Promise<void> {
   const { targetUnitId, room } = input;
   const units = await listUnits(ctx, ctx.caller.facility.id);
   if (!units.some(({ id }) => id === targetUnitId))
@@ -77,25 +75,22 @@ export async function handleTransfer(
     room,
     previous: { room: patient.room },
   });
-  return {};
 }
 
 export async function handleDischarge(
   ctx: CallerContext,
   input: contract.VersionedPatient,
-): Promise<EmptyReply> {
+): Promise<void> {
   const patient = await lockForChange(ctx, input, 'discharge');
   await dischargePatient(ctx, patient);
   await auditChange(ctx, 'discharge-patient', patient, {});
-  return {};
 }
 
 export async function handleBandReplacement(
   ctx: CallerContext,
   input: InputOf<typeof contract.replaceBand>,
-): Promise<EmptyReply> {
+): Promise<void> {
   const patient = await lockForChange(ctx, input, 'band');
   await updatePatient(ctx, patient, { wristbandCode: generateBandCode() });
   await auditChange(ctx, 'replace-band', patient, { reason: input.reason });
-  return {};
 }

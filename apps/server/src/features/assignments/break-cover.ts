@@ -104,7 +104,7 @@ async function announce(ctx: CallerContext, action: string, userId: Id, coverUse
 export async function answerCover(
   ctx: CallerContext,
   { coverId, action }: InputOf<typeof actOnCover>,
-): Promise<Record<string, never>> {
+): Promise<void> {
   const { db, now, caller } = ctx;
   await lockAssignments(ctx, caller.facility.id);
   const row = await db.selectFrom('breakCovers').selectAll().where('id', '=', coverId).executeTakeFirst();
@@ -113,7 +113,7 @@ export async function answerCover(
 
   const covers = await coversOf(ctx, caller.userId);
   const state = covers.find(({ id }) => id === coverId)?.state ?? 'ended';
-  if (action === 'end' && state === 'ended') return {};
+  if (action === 'end' && state === 'ended') return;
   if (action !== 'end' && state !== 'asked') throw new Problem('conflict', 'This request is no longer open.');
   if (action === 'accept' && covers.some((own) => own.nurse.id === caller.userId && own.state === 'covering'))
     throw new Problem('refused', 'You are on a break yourself. End it first.');
@@ -126,7 +126,6 @@ export async function answerCover(
   await db.updateTable('breakCovers').set(changes[action]).where('id', '=', coverId).execute();
   if (action === 'accept') await withdrawRequest(ctx, covers);
   await announce(ctx, action, row.userId, row.coverUserId);
-  return {};
 }
 
 /** Whoever takes on cover stays on the floor, or both nurses' patients could be left to nobody. */

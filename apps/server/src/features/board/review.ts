@@ -16,7 +16,7 @@ function alreadyReviewed(): Problem {
 export async function markReviewed(
   ctx: CallerContext,
   { recordId, note }: InputOf<typeof reviewFlaggedRecord>,
-): Promise<Record<string, never>> {
+): Promise<void> {
   const [listed] = await listOnOwnUnits(ctx, [recordId]);
   if (!listed?.unitId || listed.record.flags.length === 0) throw new NotPermitted();
   const { unitId, record } = listed;
@@ -34,7 +34,6 @@ export async function markReviewed(
     detail: { reason: note },
   });
   ctx.hint(`unit:${unitId}`, RECORDS_FOR_REVIEW);
-  return {};
 }
 
 /** Every rule runs as it would have for the author. Only the doubt about who sent it is lifted. */
@@ -58,7 +57,7 @@ async function chartAsAuthor(ctx: CallerContext, { fact, author, refusals }: Hel
 export async function settleHeldFact(
   ctx: CallerContext,
   { factId, digest, outcome, note }: InputOf<typeof reviewHeldFact>,
-): Promise<Record<string, never>> {
+): Promise<void> {
   const { db, now, caller } = ctx;
   const held = await heldOnOwnUnits(ctx)
     .where('id', '=', factId)
@@ -82,5 +81,4 @@ export async function settleHeldFact(
     detail: { kind: fact.kind, authorId: author.id, reason: note },
   });
   ctx.hint(unitId ? `unit:${unitId}` : `facility:${caller.facility.id}`, RECORDS_FOR_REVIEW);
-  return {};
 }

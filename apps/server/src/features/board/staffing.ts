@@ -12,13 +12,12 @@ import { person } from '../assignments/people.ts';
 import { loadPlans } from '../assignments/plans.ts';
 import { chargeNursesOnDuty } from '../assignments/responsible.ts';
 
-export async function noteCheckIn({ db, now, caller }: CallerContext): Promise<Record<string, never>> {
+export async function noteCheckIn({ db, now, caller }: CallerContext): Promise<void> {
   await db
     .insertInto('checkIns')
     .values({ sessionId: caller.sessionId, at: now })
     .onConflict((conflict) => conflict.column('sessionId').doUpdateSet({ at: now }))
     .execute();
-  return {};
 }
 
 async function unreachableAmong({ db, now }: Context, nurses: Person[]): Promise<Staffing['unreachable']> {

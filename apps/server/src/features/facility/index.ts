@@ -15,21 +15,12 @@ import { listUnitSettings, saveExistingUnit, saveNewUnit, sendTestLabel } from '
 export const facility: ServerFeature = {
   routes: [
     query(getFacilitySettings, allow.administrators, loadSettings),
-    command(saveFacilitySettings, allow.administrators, async (ctx, settings) => {
-      await saveSettings(ctx, settings);
-      return {};
-    }),
+    command(saveFacilitySettings, allow.administrators, saveSettings),
     query(getUnitSettings, allow.administrators, async (ctx) => ({ units: await listUnitSettings(ctx) })),
     command(addUnit, allow.administrators, async (ctx, fields) => ({
       unitId: await saveNewUnit(ctx, fields),
     })),
-    command(updateUnit, allow.administrators, async (ctx, input) => {
-      await saveExistingUnit(ctx, input);
-      return {};
-    }),
-    query(printTestLabel, allow.administrators, async (ctx, { unitId }) => {
-      await sendTestLabel(ctx, unitId);
-      return {};
-    }),
+    command(updateUnit, allow.administrators, saveExistingUnit),
+    query(printTestLabel, allow.administrators, (ctx, { unitId }) => sendTestLabel(ctx, unitId)),
   ],
 };

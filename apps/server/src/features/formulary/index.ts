@@ -22,7 +22,6 @@ import { addTerm, listUnreadNames, removeTerm } from './terms.ts';
 import { listUnknownBarcodes, noteUnknownScan } from './unknown-barcodes.ts';
 
 const keepers = allow.chargeNursesAndAdministrators;
-const done = (): Record<string, never> => ({});
 
 export const formulary: ServerFeature = {
   routes: [
@@ -39,19 +38,19 @@ export const formulary: ServerFeature = {
     query(getProduct, keepers, async ({ db, caller }, seen) =>
       requireProduct(await loadFormulary(db, caller.facility.id), seen),
     ),
-    command(addProduct, keepers, (ctx, { entry }) => saveEntry(ctx, entry).then(done)),
-    command(changeProduct, keepers, (ctx, { entry, ...seen }) => saveEntry(ctx, entry, seen).then(done)),
-    command(retireProduct, keepers, (ctx, seen) => retire(ctx, seen).then(done)),
+    command(addProduct, keepers, (ctx, { entry }) => saveEntry(ctx, entry)),
+    command(changeProduct, keepers, (ctx, { entry, ...seen }) => saveEntry(ctx, entry, seen)),
+    command(retireProduct, keepers, retire),
     importRoute(importProducts, keepers, productImporter),
 
     query(getUnknownBarcodes, keepers, listUnknownBarcodes),
     command(reviewBarcode, keepers, (ctx, { code, productId }) =>
-      settleBarcode(ctx, code, productId).then(done),
+      settleBarcode(ctx, code, productId),
     ),
 
     query(getUnreadNames, keepers, listUnreadNames),
-    command(addDrugTerm, keepers, (ctx, { term }) => addTerm(ctx, term).then(done)),
-    command(removeDrugTerm, keepers, (ctx, { name }) => removeTerm(ctx, name).then(done)),
+    command(addDrugTerm, keepers, (ctx, { term }) => addTerm(ctx, term)),
+    command(removeDrugTerm, keepers, (ctx, { name }) => removeTerm(ctx, name)),
   ],
   onRecord: noteUnknownScan,
 };

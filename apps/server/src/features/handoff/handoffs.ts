@@ -52,7 +52,7 @@ export async function listHandoffs(ctx: CallerContext): Promise<Handoff[]> {
 export async function takeOver(
   ctx: CallerContext,
   { patientId, assignmentId }: InputOf<typeof acceptHandoff>,
-): Promise<Record<string, never>> {
+): Promise<void> {
   const { db, now, caller } = ctx;
   const patient = await loadPatient(ctx, patientId);
   await lockAssignments(ctx, patient.unitId);
@@ -66,11 +66,10 @@ export async function takeOver(
     const { time } = wallClock(handoff.opensAt, caller.facility.zone);
     throw new Problem('refused', `This handoff can be accepted from ${time}.`);
   }
-  if (handoff.acceptedAt) return {};
+  if (handoff.acceptedAt) return;
 
   await db.updateTable('assignments').set({ acceptedAt: now }).where('id', '=', assignmentId).execute();
   const detail = { fromUserId: handoff.from?.id };
   await audit(ctx, { action: 'accept-handoff', patientId, unitId: patient.unitId, detail });
   hintCareTeam(ctx, patient, TEAM);
-  return {};
 }

@@ -36,25 +36,19 @@ export const hospitalLink: ServerFeature = {
         action: 'save-hospital-link',
         detail: { ...settings, hasNewSecret: clientSecret !== '' },
       });
-      return {};
     }),
 
     command(removeLink, allow.administrators, async (ctx, { version }) => {
       await removeLinkSettings(ctx, ctx.caller.facility.id, version);
       await audit(ctx, { action: 'remove-hospital-link' });
-      return {};
     }),
 
     query(testLink, allow.administrators, async (ctx) => {
       await audit(ctx, { action: 'test-hospital-link' });
       await whilePhoneWaits(connect(ctx.services, ctx.caller.facility.id, 0));
-      return {};
     }),
 
-    command(retryLinkFailure, allow.administrators, async (ctx, failure) => {
-      await retryFailure(ctx, failure);
-      return {};
-    }),
+    command(retryLinkFailure, allow.administrators, retryFailure),
 
     publicQuery(getLinkKeys, async (ctx, { facilityId }) => {
       const key = (await findLink(ctx, facilityId))?.publicKey;
@@ -65,14 +59,8 @@ export const hospitalLink: ServerFeature = {
 
     query(addPatientByBand, allow.nurses, (ctx, input) => whilePhoneWaits(addByBand(ctx, input))),
 
-    command(declareDowntime, allow.chargeNurses, async (ctx, declaration) => {
-      await beginDowntime(ctx, declaration);
-      return {};
-    }),
+    command(declareDowntime, allow.chargeNurses, beginDowntime),
 
-    command(endDowntime, allow.chargeNurses, async (ctx, { unitId }) => {
-      await finishDowntime(ctx, unitId);
-      return {};
-    }),
+    command(endDowntime, allow.chargeNurses, (ctx, { unitId }) => finishDowntime(ctx, unitId)),
   ],
 };

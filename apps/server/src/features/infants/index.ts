@@ -7,7 +7,7 @@ import { linkByBands } from './link-by-bands.ts';
 import { loadInfantSections } from './queries.ts';
 
 export const infants: ServerFeature = {
-  routes: [command(linkMother, allow.chargeNurses, (ctx, input) => linkByBands(ctx, input).then(() => ({})))],
+  routes: [command(linkMother, allow.chargeNurses, linkByBands)],
   facts: infantRules,
   chartSections: loadInfantSections,
 };

@@ -34,7 +34,6 @@ export const labels: ServerFeature = {
         unitId,
         detail: { kinds: wanted.map(({ kind }) => kind) },
       });
-      return {};
     }),
   ],
 };

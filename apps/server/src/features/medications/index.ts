@@ -21,9 +21,6 @@ export const medications: ServerFeature = {
       return loadChart({ ...ctx, now: services.clock.now() }, patient);
     }),
 
-    command(releaseDose, allow.nurses, async (ctx, { patientId, ...dose }) => {
-      await release(ctx, await loadPatient(ctx, patientId), dose);
-      return {};
-    }),
+    command(releaseDose, allow.nurses, async (ctx, { patientId, ...dose }) => release(ctx, await loadPatient(ctx, patientId), dose)),
   ],
 };

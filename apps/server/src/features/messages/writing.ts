@@ -99,7 +99,7 @@ export async function startThread(
 export async function markRead(
   ctx: CallerContext,
   { threadId, sequence }: { threadId: Id; sequence: number },
-): Promise<Record<string, never>> {
+): Promise<void> {
   const { userId } = ctx.caller;
   const thread = await requireThread(ctx, threadId);
   const readSequence = Math.min(sequence, thread.lastMessage.sequence);
@@ -108,5 +108,4 @@ export async function markRead(
   await audit(ctx, { action: 'read-messages', patientId, unitId, detail: { threadId, readSequence } });
   hintThoseWhoSee(ctx, thread, thread.chatChannelId);
   ctx.hint(`user:${userId}`, THREADS);
-  return {};
 }

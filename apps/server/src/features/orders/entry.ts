@@ -73,7 +73,7 @@ async function identifyDrug(
 export async function enter(
   ctx: CallerContext,
   input: InputOf<typeof enterOrder>,
-): Promise<Record<string, never>> {
+): Promise<void> {
   const { patientId, orderId, order: entered } = input;
   await lockPatient(ctx, patientId);
   const taken = await ctx.db.selectFrom('orders').select('id').where('id', '=', orderId).executeTakeFirst();
@@ -103,24 +103,22 @@ export async function enter(
     patient,
     await createOrder(ctx, patient, content, { id: orderId, externalId: null }),
   );
-  return {};
 }
 
 export async function stop(
   ctx: CallerContext,
   input: InputOf<typeof stopOrder>,
-): Promise<Record<string, never>> {
+): Promise<void> {
   const { patient, order } = await lockOrder(ctx, input);
   if (order.externalId !== null) throw new Problem('refused', 'Only the hospital can stop its own orders.');
   const stopped = await changeOrder(ctx, patient, order, { status: 'discontinued' });
   await auditOrder(ctx, 'order-stopped', patient, stopped, input.reason);
-  return {};
 }
 
 export async function complete(
   ctx: CallerContext,
   input: InputOf<typeof completeOrder>,
-): Promise<Record<string, never>> {
+): Promise<void> {
   const { patient, order } = await lockOrder(ctx, input);
   const { order: entered, remember } = input;
   if (!order.review) throw new Problem('conflict', 'This order no longer waits for review.');
@@ -145,10 +143,9 @@ export async function complete(
     const meaning = schedule.kind === 'as-needed' ? { ...schedule, indication: null } : schedule;
     await rememberSpelling(ctx, { kind: 'frequency', spelling: frequency, meaning });
   }
-  return {};
 }
 
-export async function reopen(ctx: CallerContext, seen: SeenOrder): Promise<Record<string, never>> {
+export async function reopen(ctx: CallerContext, seen: SeenOrder): Promise<void> {
   const { patient, order } = await lockOrder(ctx, seen);
   const [phase, ...others] = order.phases;
   if (order.externalId === null) throw new Problem('refused', 'Stop this order, and enter it again.');
@@ -163,5 +160,4 @@ export async function reopen(ctx: CallerContext, seen: SeenOrder): Promise<Recor
     patient,
     await reviewOrder(ctx, patient, order, { phases: [], frequency: '', review }),
   );
-  return {};
 }

@@ -34,7 +34,7 @@ export async function rememberSpelling(ctx: CallerContext, decided: Spelling): P
 export async function forgetSpelling(
   ctx: CallerContext,
   { kind, spelling }: Pick<Spelling, 'kind' | 'spelling'>,
-): Promise<Record<string, never>> {
+): Promise<void> {
   const facilityId = ctx.caller.facility.id;
   await ctx.db
     .deleteFrom('orderSpellings')
@@ -42,5 +42,4 @@ export async function forgetSpelling(
     .execute();
   await audit(ctx, { action: 'spelling-forgotten', detail: { kind, spelling } });
   ctx.hint(`facility:${facilityId}`, ORDER_SPELLINGS);
-  return {};
 }

@@ -10,7 +10,6 @@ export const pushRoutes: Route[] = [
   command(registerDevice, allow.nurses, async (ctx, { token }) => {
     await claimDevice(ctx, token);
     await audit(ctx, { action: 'register-push-device' });
-    return {};
   }),
   query(getPushGateway, allow.administrators, describeGateway),
   command(setPushGateway, allow.administrators, saveGateway),

@@ -37,7 +37,6 @@ export const records: ServerFeature = {
       const patient = await loadPatient(ctx, patientId);
       await audit(ctx, { action: 'retry-delivery', patientId, unitId: patient.unitId, recordId });
       hintChart(ctx, patient);
-      return {};
     }),
   ],
 };

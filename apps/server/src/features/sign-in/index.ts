@@ -16,7 +16,6 @@ export const signIn: ServerFeature = {
     command(signOut, evenUnlicensed(allow.staff), async (ctx) => {
       await endSession(ctx, ctx.caller.sessionId, 'signed-out');
       await audit(ctx, { action: 'sign-out' });
-      return {};
     }),
   ],
   facts: {

@@ -10,8 +10,8 @@ import { revise } from './save-lab-orders.ts';
 
 export const specimens: ServerFeature = {
   routes: [
-    command(enterLabOrder, allow.chargeNurses, (ctx, input) => enterByHand(ctx, input).then(() => ({}))),
-    command(cancelLabOrder, allow.chargeNurses, (ctx, input) => cancelByHand(ctx, input).then(() => ({}))),
+    command(enterLabOrder, allow.chargeNurses, enterByHand),
+    command(cancelLabOrder, allow.chargeNurses, cancelByHand),
   ],
   facts: specimenRules,
   chartSections: async (ctx, patients) => {

@@ -30,10 +30,7 @@ export const staff: ServerFeature = {
     command(addUser, allow.administrators, async (ctx, fields) => ({
       userId: await saveNewUser(ctx, fields),
     })),
-    command(updateUser, allow.administrators, async (ctx, input) => {
-      await saveExistingUser(ctx, input);
-      return {};
-    }),
+    command(updateUser, allow.administrators, saveExistingUser),
     importRoute(importStaff, allow.administrators, {
       action: 'import-staff',
       columns: staffColumns,
@@ -43,9 +40,6 @@ export const staff: ServerFeature = {
     query(getUserSessions, allow.administrators, async (ctx, { userId }) => ({
       sessions: await listSessions(ctx, userId),
     })),
-    command(reportLostPhone, allow.administrators, async (ctx, { sessionId }) => {
-      await endLostSession(ctx, sessionId);
-      return {};
-    }),
+    command(reportLostPhone, allow.administrators, (ctx, { sessionId }) => endLostSession(ctx, sessionId)),
   ],
 };
