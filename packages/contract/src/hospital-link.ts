@@ -22,7 +22,7 @@ const identifierSystem = z
   .max(300, 'At most 300 characters')
   .regex(/^([a-z][a-z0-9+.-]*:\S+)?$/i, 'Enter a URI, such as urn:oid:1.2.3');
 
-export const linkSettingsSchema = z.object({
+const linkSettingsSchema = z.object({
   interfaceUrl: address,
   authMethod: z.enum(['none', 'client-secret', 'signed-assertion']),
   tokenUrl: z.string().trim().max(500),

@@ -16,7 +16,7 @@ export const tagSchema = z.object({
 });
 export type Tag = z.infer<typeof tagSchema>;
 
-export const addresseesSchema = z
+const addresseesSchema = z
   .object({
     userIds: z.array(idSchema).max(30, 'Choose at most 30 people'),
     roles: z.array(threadRoleSchema).max(threadRoleSchema.options.length),

@@ -50,7 +50,7 @@ function childBands(years: number): Bands {
   };
 }
 
-export function prescribedLimitsAt(records: readonly ChartRecord[], at: Instant): PrescribedLimits | null {
+function prescribedLimitsAt(records: readonly ChartRecord[], at: Instant): PrescribedLimits | null {
   const body = currentRecords(records, 'prescribed-limits').findLast(
     ({ occurredAt }) => occurredAt <= at,
   )?.body;

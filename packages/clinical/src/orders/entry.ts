@@ -26,7 +26,7 @@ function isInOrder(dosing: Dosing): boolean {
   return bounds.every((bound, index) => bound > (bounds[index - 1] ?? -1));
 }
 
-export const enteredPhaseSchema = phaseSchema
+const enteredPhaseSchema = phaseSchema
   .refine(({ dosing }) => dosing.kind === 'sliding-scale' || Number(dosing.high) > 0, {
     path: ['dosing', 'low'],
     message: 'The dose must be more than zero',

@@ -37,7 +37,7 @@ export const routeSchema = z.enum([
 ]);
 export type Route = z.infer<typeof routeSchema>;
 
-export const dosingSchema = z.discriminatedUnion('kind', [
+const dosingSchema = z.discriminatedUnion('kind', [
   /** One amount is a range whose ends are equal. */
   amountRangeSchema.extend({ kind: z.literal('amount') }),
   amountRangeSchema.extend({ kind: z.literal('per-kilogram') }),
@@ -57,7 +57,7 @@ export const dosingSchema = z.discriminatedUnion('kind', [
 ]);
 export type Dosing = z.infer<typeof dosingSchema>;
 
-export const scheduleSchema = z.discriminatedUnion('kind', [
+const scheduleSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('once') }),
   z.object({
     kind: z.literal('clock'),

@@ -34,7 +34,7 @@ export type Fact<Kind extends FactKind = FactKind> = {
 }[Kind];
 
 /** How far a record has come on its two hops: phone to server, and server to hospital. */
-export const deliverySchema = z.object({
+const deliverySchema = z.object({
   hop: z.enum(['server', 'hospital']),
   syncState: z.enum(['pending', 'sent', 'failed']),
   cause: causeSchema.nullable(),

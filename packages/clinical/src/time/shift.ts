@@ -14,7 +14,7 @@ export type ShiftTimes = z.infer<typeof shiftTimesSchema>;
 export const shiftKeySchema = z.object({ shiftDate: daySchema, shift: z.enum(['day', 'night']) });
 export type ShiftKey = z.infer<typeof shiftKeySchema>;
 
-export const shiftSchema = shiftKeySchema.extend({ startsAt: instantSchema, endsAt: instantSchema });
+const shiftSchema = shiftKeySchema.extend({ startsAt: instantSchema, endsAt: instantSchema });
 export type Shift = z.infer<typeof shiftSchema>;
 
 export interface ShiftCalendar {

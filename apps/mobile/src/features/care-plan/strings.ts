@@ -4,7 +4,6 @@ export const t = defineStrings('care-plan', {
   carePlan: 'Care Plan',
   empty: 'No goals or tasks',
   emptyHint: 'Set a goal for this stay, or schedule a task such as a turn or a walk.',
-  tasks: 'Tasks',
   goals: 'Goals',
   charted: 'Charted',
   addTask: 'Add task',
