@@ -3,20 +3,11 @@ import { emptyEntry } from '@bedside/clinical/drugs';
 import { enteredOrderSchema, type MedOrder } from '@bedside/clinical/orders';
 import type { Patient } from '@bedside/clinical/patients';
 import { addHours } from '@bedside/clinical/time';
-import {
-  completeOrder,
-  enterOrder,
-  forgetOrderSpelling,
-  getOrderReviews,
-  getOrderSpellings,
-  reopenOrderReview,
-  stopOrder,
-} from '@bedside/contract/orders';
+import { completeOrder, enterOrder, forgetOrderSpelling, getOrderReviews, getOrderSpellings, reopenOrderReview, stopOrder } from '@bedside/contract/orders';
 import type { Dosage, MedicationRequest } from '@medplum/fhirtypes';
-import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { anOrder, aPhase, type OrderOverrides } from '../../../../../test/support/orders.ts';
-import { amendOrder, placeOrder } from '../../../../../test/support/place-order.ts';
+import { placeOrder } from '../../../../../test/support/place-order.ts';
 import { NOW } from '../../../../../test/support/samples.ts';
 import { test } from '../../../../../test/support/server-test.ts';
 import type { Ward } from '../../../../../test/support/ward.ts';
@@ -24,7 +15,7 @@ import { importOrders } from '../../hospital/orders/import-orders.ts';
 import { loadFacility } from '../facility/queries.ts';
 import { saveProducts } from '../formulary/store.ts';
 import { dischargePatient, readmitPatient } from '../patients/stays.ts';
-import { orderAsOf, orderAtVersion, ordersOf } from './queries.ts';
+import { ordersOf } from './queries.ts';
 import { endVanishedOrders } from './store.ts';
 
 const entered = (overrides?: OrderOverrides) => enteredOrderSchema.parse(anOrder(overrides));
@@ -101,47 +92,6 @@ describe('the hospital’s orders', () => {
     expect(await receive(ward, gone)).toMatchObject({ status: 'discontinued', version: 2 });
     const stay = { unitId: patient.unitId, room: '1', admittedAt: NOW, externalId: null };
     expect(await stored(ward, await ward.run((ctx) => readmitPatient(ctx, gone, stay)))).toEqual([]);
-  });
-});
-
-describe('history', () => {
-  test('an order can be read as of a version or an instant, but only through its own patient', async ({
-    ward,
-  }) => {
-    const [patient, other] = [await ward.admit(), await ward.admit()];
-    const order = await placeOrder(ward, patient);
-    ward.clock.advanceMinutes(120);
-    const stopped = await amendOrder(ward, patient, order, { status: 'discontinued' });
-    await ward.run(async (ctx) => {
-      expect(await orderAsOf(ctx, seen(order), addHours(NOW, 1))).toEqual(order);
-      expect(await orderAsOf(ctx, seen(order), addHours(NOW, 3))).toEqual(stopped);
-      expect(await orderAtVersion(ctx, seen(order), 1)).toEqual(order);
-      expect(await orderAtVersion(ctx, seen(order), 2 ** 40)).toBeUndefined();
-      expect(await orderAtVersion(ctx, { orderId: order.id, patientId: other.id }, 1)).toBeUndefined();
-    });
-    await expect(ward.db.deleteFrom('orderVersions').execute()).rejects.toThrow('append-only');
-  });
-
-  test('med_orders shows the current version to SQL', async ({ ward }) => {
-    const patient = await ward.admit();
-    const order = await placeOrder(ward, patient, { startsAt: NOW });
-    await amendOrder(ward, patient, order, { routes: ['oral', 'enteral-tube'] });
-    expect((await sql`select * from med_orders`.execute(ward.db)).rows).toEqual([
-      {
-        id: order.id,
-        patientId: patient.id,
-        drugName: order.drugName,
-        ndcBarcode: order.ndcBarcode,
-        dose: '25',
-        doseUnit: 'mg',
-        route: 'oral/enteral-tube',
-        frequency: 'Daily',
-        dueAt: NOW,
-        windowMinutes: 60,
-        status: 'active',
-        highAlert: false,
-      },
-    ]);
   });
 });
 

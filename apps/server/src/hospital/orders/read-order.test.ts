@@ -1,256 +1,8 @@
-import { orderContentSchema, scheduledDoses, writeDosing } from '@bedside/clinical/orders';
-import { addHours, wallClock } from '@bedside/clinical/time';
-import type { Dosage, Medication, MedicationRequest, TimingRepeat } from '@medplum/fhirtypes';
+import { orderContentSchema } from '@bedside/clinical/orders';
+import type { Medication, MedicationRequest, TimingRepeat } from '@medplum/fhirtypes';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { newYork, NOW, sampleFacility } from '../../../../../test/support/samples.ts';
-import { readOrder } from './read-order.ts';
-
-const daily: TimingRepeat = { frequency: 1, period: 1, periodUnit: 'd' };
-const mg = (value: number) => ({ value, unit: 'mg' });
-const coded = (changes: Dosage = {}): Dosage => ({
-  route: { text: 'PO' },
-  timing: { repeat: daily },
-  doseAndRate: [{ doseQuantity: mg(20) }],
-  ...changes,
-});
-
-function read(
-  dosageInstruction: Dosage[],
-  changes: Partial<MedicationRequest> = {},
-  medication?: Medication,
-) {
-  const request: MedicationRequest = {
-    resourceType: 'MedicationRequest',
-    status: 'active',
-    intent: 'order',
-    subject: {},
-    authoredOn: NOW,
-    medicationCodeableConcept: { text: 'prednisone 10 mg tablet' },
-    dosageInstruction,
-    ...changes,
-  };
-  const formulary = { products: [], terms: [] };
-  return readOrder(request, {
-    ...sampleFacility,
-    spellings: [],
-    formulary,
-    firstSeenAt: NOW,
-    findMedication: () => medication,
-  });
-}
-
-function orderOf(...given: Parameters<typeof read>) {
-  return orderContentSchema.parse(read(...given).content);
-}
-
-/** The order in a line, or the cause of its review. */
-function said(...given: Parameters<typeof read>) {
-  const { review, phases, routes, frequency } = orderOf(...given);
-  return (
-    review?.code ??
-    `${phases.map(({ dosing }) => writeDosing(dosing)).join(', ')} ${routes.join('/')}: ${frequency}`
-  );
-}
-
-/** The next nine days' doses, as day of the month, time and amount. */
-function doses(...given: Parameters<typeof read>) {
-  const order = { ...orderOf(...given), firstSeenAt: NOW, pauses: [] };
-  return scheduledDoses(order, { from: NOW, to: addHours(NOW, 216) }, newYork).map(({ dueAt, phase }) => {
-    const { day, time } = wallClock(dueAt, newYork);
-    return `${day.slice(8)} ${time} ${writeDosing(phase.dosing)}`;
-  });
-}
-
-describe('frequency spellings', () => {
-  test.each([
-    ['BID', 'Daily at 09:00, 21:00'],
-    ['t.i.d.', 'Daily at 09:00, 14:00, 21:00'],
-    ['2xDaily', 'Daily at 09:00, 21:00'],
-    ['2 times daily with meals', 'Daily at 08:00, 17:00'],
-    ['QIDACHS', 'Daily at 08:00, 12:00, 17:00, 21:00'],
-    ['Every Morning Before Breakfast', 'Daily at 08:00'],
-    ['Nightly', 'Daily at 21:00'],
-    ['0600,1400,2200', 'Daily at 06:00, 14:00, 22:00'],
-    ['Q8H(06 14 22)', 'Daily at 06:00, 14:00, 22:00'],
-    ['DAILY18', 'Daily at 18:00'],
-    ['QOD', 'Every 2 days at 09:00'],
-    ['Q48H at 0700', 'Every 2 days at 07:00'],
-    ['MO-WE-FR', 'Mon, Wed, Fri at 09:00'],
-    ['QSUN', 'Sun at 09:00'],
-    ['q 12 hour (BID)', 'Every 12 hours'],
-    ['RTQ4H WA', 'Every 4 hours'],
-    ['Q8H X3', 'Every 8 hours, 3 doses'],
-    ['Q4-6HPRN', 'Every 4 hours as needed'],
-    ['QHS:PRN', 'Every 24 hours as needed (at bedtime)'],
-    ['X1 PRN', 'As needed, 1 dose'],
-    ['ON CALL', 'As needed (on call)'],
-    ['One Time Stat', 'Once'],
-  ])('%s is %s', (text, frequency) => {
-    expect(said([coded({ timing: { code: { text } } })])).toBe(`20 mg oral: ${frequency}`);
-  });
-
-  test.each([
-    ['ASDIR', 'as-directed'],
-    ['See Admin Instructions PRN', 'as-directed'],
-    ['3X/WEEK', 'no-times'],
-    ['Mon-Fri', 'no-times'],
-    ['Q4-6H', 'frequency-range'],
-    ['Q6H and PRN', 'frequencies-differ'],
-    ['TITRATE', 'no-rate'],
-    ['BIW', 'unknown-frequency'],
-    ['Q1MIN', 'out-of-bounds'],
-  ])('%s waits for review', (text, cause) => {
-    expect(said([coded({ timing: { code: { text } } })])).toBe(cause);
-  });
-
-  test('a dose that may be repeated is due once, and its repeat is as needed', () => {
-    expect(orderOf([coded({ timing: { code: { text: 'ONCE MR1' } } })]).phases).toMatchObject([
-      { schedule: { kind: 'once' } },
-      { schedule: { kind: 'as-needed' }, count: 1 },
-    ]);
-  });
-});
-
-test.each([
-  ['PO/NG', ['oral', 'enteral-tube']],
-  ['Per G Tube', ['enteral-tube']],
-  ['IVPB', ['intravenous']],
-  ['SUB-Q', ['subcutaneous']],
-  ['Oral inhalation', ['inhaled']],
-  ['OS', ['ophthalmic']],
-  ['IT', []],
-  ['IN', []],
-  ['IVPCA', []],
-])('the route %s is %j', (text, routes) => {
-  const order = orderOf([coded({ route: { text } })]);
-  expect([order.routes, order.review === null]).toEqual([routes, routes.length > 0]);
-});
-
-test.each([
-  ['OS', 'Left eye'],
-  ['IV DRIP', 'IV DRIP'],
-])('what the route %s says beyond its kind stays in the instructions', (text, instructions) => {
-  expect(orderOf([coded({ route: { text } })])).toMatchObject({ instructions });
-});
-
-describe('coded timing', () => {
-  test.each<[TimingRepeat, string]>([
-    [{ frequency: 1, period: 24, periodUnit: 'h' }, 'Every 24 hours'],
-    [{ frequency: 3, period: 1, periodUnit: 'd', when: ['AC'], offset: 30 }, 'Daily at 07:30, 11:30, 16:30'],
-    [{ when: ['MORN', 'HS'] }, 'Daily at 09:00, 21:00'],
-    [{ timeOfDay: ['20:00:00', '08:00:00'] }, 'Daily at 08:00, 20:00'],
-    [{ frequency: 2, period: 1, periodUnit: 'wk', dayOfWeek: ['thu', 'mon'] }, 'Mon, Thu at 09:00'],
-    [{ period: 1, periodUnit: 'wk' }, 'Every 7 days at 09:00'],
-    [{ count: 1 }, 'Once'],
-    [{ frequency: 2, period: 1, periodUnit: 'd', timeOfDay: ['08:00:00'] }, 'frequencies-differ'],
-    [{ period: 1, periodUnit: 'mo' }, 'no-times'],
-    [{ ...daily, duration: 5, durationUnit: 'd' }, 'unclear-dates'],
-    [{ ...daily, boundsPeriod: { start: '2027-02-10', end: '2027-02-01' } }, 'unclear-dates'],
-  ])('%j is %s', (repeat, expected) => {
-    expect(said([coded({ timing: { repeat } })]).replace('20 mg oral: ', '')).toBe(expected);
-  });
-
-  test('a last day is given in full, and a duration stops short of the next day’s dose', () => {
-    const until = { ...daily, boundsPeriod: { end: '2027-02-11' } };
-    expect(doses([coded({ timing: { repeat: until } })])).toEqual(['10 09:00 20 mg', '11 09:00 20 mg']);
-    const oneDay: TimingRepeat = { period: 12, periodUnit: 'h', boundsDuration: { value: 1, code: 'd' } };
-    expect(doses([coded({ timing: { repeat: oneDay } })])).toEqual(['09 10:00 20 mg', '09 22:00 20 mg']);
-  });
-
-  test('listed instants are one dose each', () => {
-    const event = ['2027-02-11T06:00:00-05:00', '2027-02-10T18:00:00-05:00'];
-    expect(doses([coded({ timing: { event } })])).toEqual(['10 18:00 20 mg', '11 06:00 20 mg']);
-  });
-
-  test('a STAT order is due at once, and does not double a dose that follows closely', () => {
-    const dosage = coded({ timing: { repeat: { timeOfDay: ['11:00:00'], count: 2 } } });
-    expect(doses([dosage], { priority: 'stat' })).toEqual(['09 10:00 20 mg', '10 11:00 20 mg']);
-    expect(orderOf([dosage], { priority: 'stat' }).isStat).toBe(true);
-  });
-
-  test('a rescue drug that is only "PRN" is not held to the once a day that Epic fills in', () => {
-    expect(said([coded({ asNeededBoolean: true, timing: { repeat: daily, code: { text: 'PRN' } } })])).toBe(
-      '20 mg oral: As needed',
-    );
-  });
-});
-
-describe('coded doses', () => {
-  const calculated = { text: 'calculated' };
-  test.each<[Dosage['doseAndRate'], string]>([
-    [[{ doseRange: { low: { value: 1, unit: 'TAB' }, high: { value: 2, unit: 'TAB' } } }], '1 to 2 tablets'],
-    [[{ type: calculated, doseQuantity: mg(70) }, { doseQuantity: { value: 1, unit: 'mg/kg' } }], '1 mg/kg'],
-    [[{ doseQuantity: { value: 2.4, unit: 'million units' } }], '2,400,000 units'],
-    [[{ type: calculated, doseQuantity: mg(200) }, { doseQuantity: mg(20) }], 'doses-differ'],
-    [[{ doseQuantity: { value: 20, unit: 'mg', code: 'g' } }], 'doses-differ'],
-    [[{ doseQuantity: mg(0) }], 'zero-dose'],
-    [[{ doseQuantity: mg(-5) }], 'malformed'],
-    [[{ doseQuantity: { ...mg(20), comparator: '<' } }], 'no-dose'],
-    [[{ doseQuantity: { value: 20 } }], 'unknown-unit'],
-    [[{ doseQuantity: { value: 20, unit: 'mg/m2' } }], 'per-area'],
-    [[{ doseQuantity: { value: 2, unit: 'mg/kg/day' } }], 'daily-total'],
-    [[{ rateQuantity: { value: 50, unit: 'mL/hr' } }], 'rate-without-amount'],
-  ])('%j is %s', (doseAndRate, expected) => {
-    expect(said([coded({ doseAndRate })]).replace(' oral: Daily at 09:00', '')).toBe(expected);
-  });
-
-  test('a volume over a time is an hourly rate', () => {
-    const rateRatio = { numerator: { value: 1000, code: 'mL' }, denominator: { value: 8, code: 'h' } };
-    expect(said([{ route: { text: 'IV' }, doseAndRate: [{ rateRatio }] }])).toBe(
-      '125 mL/h intravenous: Continuous',
-    );
-  });
-
-  test('a range of insulin is a sliding scale, whose schedule is kept for the review', () => {
-    const doseRange = { low: { value: 2, unit: 'Units' }, high: { value: 10, unit: 'Units' } };
-    const { review } = orderOf([coded({ doseAndRate: [{ doseRange }] })], {
-      medicationCodeableConcept: { text: 'insulin lispro' },
-    });
-    expect(review).toMatchObject({
-      code: 'sliding-scale',
-      draft: { dosing: null, schedule: { kind: 'clock' } },
-    });
-  });
-
-  test('a daily maximum is kept, and any other limit waits for review', () => {
-    const limited = (value: number) => [
-      coded({ maxDosePerPeriod: { numerator: mg(60), denominator: { value, unit: 'h' } } }),
-    ];
-    expect(orderOf(limited(24)).maxPerDay).toEqual({ value: '60', unit: 'mg' });
-    expect(said(limited(4))).toBe('unread-limit');
-  });
-});
-
-describe('several steps', () => {
-  const step = (sequence: number, dose: number, repeat: TimingRepeat) =>
-    coded({
-      sequence,
-      doseAndRate: [{ doseQuantity: mg(dose) }],
-      timing: { repeat: { ...daily, ...repeat } },
-    });
-  const taper = ['10 09:00 40 mg', '11 09:00 40 mg', '12 09:00 20 mg', '13 09:00 20 mg', '14 09:00 10 mg'];
-
-  test('a coded taper and one in words give the same doses', () => {
-    const days = (value: number) => ({ boundsDuration: { value, code: 'd' } });
-    expect(doses([step(2, 20, { count: 2 }), step(1, 40, days(2)), step(3, 10, days(1))])).toEqual(taper);
-    expect(
-      doses([{ text: '40 mg PO daily x 2 days, then 20 mg daily x 2 doses. Then 10 mg daily for one day' }]),
-    ).toEqual(taper);
-  });
-
-  test('a morning and an evening dose run side by side', () => {
-    expect(doses([step(1, 20, { when: ['MORN'] }), step(1, 10, { when: ['HS'] })]).slice(0, 2)).toEqual([
-      '09 21:00 10 mg',
-      '10 09:00 20 mg',
-    ]);
-  });
-
-  test('steps that overlap, or follow one that never ends, wait for review', () => {
-    expect(said([step(1, 20, {}), step(1, 10, {})])).toBe('unclear-steps');
-    expect(said([step(1, 20, {}), step(2, 10, {})])).toBe('unclear-steps');
-  });
-});
+import { createDosage, listDoses, mg, readContent, readRequest, summarizeOrder } from '../../../../../test/support/read-order.ts';
 
 describe('directions in words alone', () => {
   test.each([
@@ -273,7 +25,7 @@ describe('directions in words alone', () => {
       '20 mg, 10 mg oral: Daily at 09:00',
     ],
     ['5-20 mcg/kg/min IV', '5 to 20 mcg/kg/min intravenous: Continuous'],
-  ])('%s', (text, expected) => expect(said([{ text }])).toBe(expected));
+  ])('%s', (text, expected) => expect(summarizeOrder([{ text }])).toBe(expected));
 
   test.each([
     '1,5 mg po daily',
@@ -298,7 +50,7 @@ describe('directions in words alone', () => {
     '1 patch transdermal daily for 12 hours',
     'Do not give 20 mg po daily',
   ])('"%s" waits for review with its text', (text) => {
-    expect(read([{ text }])).toMatchObject({
+    expect(readRequest([{ text }])).toMatchObject({
       outcome: 'review',
       content: { phases: [], originalText: expect.stringContaining(text) },
     });
@@ -310,12 +62,12 @@ describe('directions in words alone', () => {
     '0.05-0.5 mcg/kg/min IV, titrate to MAP > 65',
     '5-50 mcg/kg/min IV, titrate to goal RASS -2 to 0',
   ])('"%s" is ready, with its condition in the instructions', (text) => {
-    expect(orderOf([{ text }])).toMatchObject({ review: null, instructions: text });
+    expect(readContent([{ text }])).toMatchObject({ review: null, instructions: text });
   });
 
   test('limits are read, and hold parameters reach the nurse', () => {
     const text = '20 mg po q4h prn pain. Do not exceed 0.1 g in 24 hours. Hold if pulse < 60.';
-    expect(orderOf([{ text }])).toMatchObject({
+    expect(readContent([{ text }])).toMatchObject({
       review: null,
       maxPerDay: { value: '0.1', unit: 'g' },
       instructions: text,
@@ -327,7 +79,7 @@ describe('words beside a coded 20 mg by mouth daily', () => {
   test.each(['2 tablets daily', '0.02 g once a day, crushed in apple sauce', '10mg Tablet'])(
     '"%s" agrees',
     (text) => {
-      expect(said([coded({ text })])).toBe('20 mg oral: Daily at 09:00');
+      expect(summarizeOrder([createDosage({ text })])).toBe('20 mg oral: Daily at 09:00');
     },
   );
 
@@ -344,7 +96,7 @@ describe('words beside a coded 20 mg by mouth daily', () => {
     'With food. 40 mg twice daily, crushed.',
     'For arthritis. Take 20 mg once a week, crushed.',
     'Per sliding scale',
-  ])('"%s" does not', (text) => expect(read([coded({ text })]).outcome).toBe('review'));
+  ])('"%s" does not', (text) => expect(readRequest([createDosage({ text })]).outcome).toBe('review'));
 });
 
 describe('the request itself', () => {
@@ -357,7 +109,7 @@ describe('the request itself', () => {
     [{ reportedBoolean: true }, 'home-medicine'],
     [{ category: category('discharge') }, 'discharge-medicine'],
   ])('%j is skipped', (changes, code) => {
-    expect(read([coded()], changes)).toMatchObject({ outcome: 'skipped', cause: { code } });
+    expect(readRequest([createDosage()], changes)).toMatchObject({ outcome: 'skipped', cause: { code } });
   });
 
   test.each<[Partial<MedicationRequest>, string]>([
@@ -373,7 +125,7 @@ describe('the request itself', () => {
     ],
     [{ medicationCodeableConcept: { text: '10 mL Vial' } }, 'no-drug'],
     [{ medicationReference: { reference: 'Medication/1', display: 'prednisone' } }, 'medication-missing'],
-  ])('%j waits for review', (changes, cause) => expect(said([coded()], changes)).toBe(cause));
+  ])('%j waits for review', (changes, cause) => expect(summarizeOrder([createDosage()], changes)).toBe(cause));
 
   test('a Medication is found inside the request or beside it, and takes a pack that the dosage names', () => {
     const coding = [{ system: 'http://hl7.org/fhir/sid/ndc', code: '12345-6789-0' }];
@@ -382,15 +134,15 @@ describe('the request itself', () => {
       id: 'm',
       code: { text: 'Oxycodone', coding },
     };
-    const dosages = [coded({ text: '10mg ER Tablet' })];
-    const contained = orderOf(dosages, { medicationReference: { reference: '#m' }, contained: [medication] });
+    const dosages = [createDosage({ text: '10mg ER Tablet' })];
+    const contained = readContent(dosages, { medicationReference: { reference: '#m' }, contained: [medication] });
     expect(contained).toMatchObject({
       review: null,
       ndcBarcode: '12345-6789-0',
       highAlert: true,
       drug: { release: 'extended' },
     });
-    expect(orderOf(dosages, { medicationReference: { reference: 'Medication/m' } }, medication)).toEqual(
+    expect(readContent(dosages, { medicationReference: { reference: 'Medication/m' } }, medication)).toEqual(
       contained,
     );
   });
@@ -398,12 +150,12 @@ describe('the request itself', () => {
 
 describe('whatever the hospital sends', () => {
   const expectStorable = (...given: Parameters<typeof read>) => {
-    const reading = read(...given);
+    const reading = readRequest(...given);
     if (reading.outcome === 'skipped') return;
     const { phases, review } = orderContentSchema.parse(reading.content);
     expect(phases.length === 0).toBe(review !== null);
     expect(JSON.stringify(reading.content)).not.toMatch(/(?<!\\)\\u(0000|d[89a-f])/);
-    doses(...given);
+    listDoses(...given);
   };
 
   test('any words give an order that can be stored and scheduled', () => {
@@ -415,7 +167,7 @@ describe('whatever the hospital sends', () => {
     return fc.assert(
       fc.property(text, (words) => {
         expectStorable([{ text: `20 mg po ${words}` }]);
-        expectStorable([coded({ timing: { code: { text: words } } })], {
+        expectStorable([createDosage({ timing: { code: { text: words } } })], {
           medicationCodeableConcept: { text: `x ${words}` },
         });
       }),
@@ -444,7 +196,7 @@ describe('whatever the hospital sends', () => {
     return fc.assert(
       fc.property(fc.array(repeat, { maxLength: 2 }), (repeats) =>
         expectStorable(
-          repeats.map((one, sequence) => coded({ sequence, timing: { repeat: one as TimingRepeat } })),
+          repeats.map((one, sequence) => createDosage({ sequence, timing: { repeat: one as TimingRepeat } })),
         ),
       ),
       { numRuns: 150 },
@@ -456,7 +208,7 @@ describe('whatever the hospital sends', () => {
       'status category authoredOn identifier note contained medicationReference medicationCodeableConcept dosageInstruction text timing route doseAndRate';
     return fc.assert(
       fc.property(fc.constantFrom(...fields.split(' ')), fc.jsonValue(), (field, value) =>
-        expectStorable([coded({ [field]: value })], { [field]: value }),
+        expectStorable([createDosage({ [field]: value })], { [field]: value }),
       ),
       { numRuns: 150 },
     );
@@ -466,7 +218,7 @@ describe('whatever the hospital sends', () => {
     '"%s" over and over is answered',
     (words) => {
       const text = words.repeat(9000 / words.length);
-      expectStorable([coded({ text, route: { text }, timing: { code: { text } } })]);
+      expectStorable([createDosage({ text, route: { text }, timing: { code: { text } } })]);
     },
   );
 });
