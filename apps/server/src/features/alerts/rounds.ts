@@ -59,6 +59,6 @@ export async function alertOverdueRounds(services: Services): Promise<void> {
     .execute();
   for (const { patientId } of overdue) {
     if (services.stopping.aborted) return;
-    await transact(services, (ctx) => alertIfStillOverdue(ctx, patientId));
+    await transact(services, (ctx) => alertIfStillOverdue(ctx, patientId)).catch((err: unknown) => services.log.error({ err }, 'rounding alert failed'));
   }
 }
