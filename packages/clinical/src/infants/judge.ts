@@ -137,5 +137,6 @@ export function judgeMilkCorrection(
   );
   // Only a volume can have been a slip of the finger.
   const kept = previous.flags.filter(({ code }) => code !== 'milk-empty');
-  return { ...afresh, flags: kept.length > 0 ? kept : afresh.flags };
+  const newFlags = (afresh.flags ?? []).filter(({ code }) => !kept.some((flag) => flag.code === code));
+  return { ...afresh, flags: [...kept, ...newFlags] };
 }
