@@ -38,12 +38,12 @@ export function readRequest(
   });
 }
 
-export function readContent(...given: Parameters<typeof read>) {
+export function readContent(...given: Parameters<typeof readRequest>) {
   return orderContentSchema.parse(readRequest(...given).content);
 }
 
 /** The order in a line, or the cause of its review. */
-export function summarizeOrder(...given: Parameters<typeof read>) {
+export function summarizeOrder(...given: Parameters<typeof readRequest>) {
   const { review, phases, routes, frequency } = readContent(...given);
   return (
     review?.code ??
@@ -52,11 +52,10 @@ export function summarizeOrder(...given: Parameters<typeof read>) {
 }
 
 /** The next nine days' doses, as day of the month, time and amount. */
-export function listDoses(...given: Parameters<typeof read>) {
-  const order = { ...orderOf(...given), firstSeenAt: NOW, pauses: [] };
+export function listDoses(...given: Parameters<typeof readRequest>) {
+  const order = { ...readContent(...given), firstSeenAt: NOW, pauses: [] };
   return scheduledDoses(order, { from: NOW, to: addHours(NOW, 216) }, newYork).map(({ dueAt, phase }) => {
     const { day, time } = wallClock(dueAt, newYork);
     return `${day.slice(8)} ${time} ${writeDosing(phase.dosing)}`;
   });
 }
-

@@ -6,7 +6,9 @@ import { judgeMilkCorrection } from './judge.ts';
 
 test("a feeding's earlier flag does not hide one that its correction earns", () => {
   const milk = someMilk(randomUUID(), { volumeMl: '60' });
-  const previous = aRecord('feeding', feedingFrom(milk, '30'), { flags: [{ code: 'former-mother', message: '' }] });
+  const previous = aRecord('feeding', feedingFrom(milk, '30'), {
+    flags: [{ code: 'former-mother', message: '' }],
+  });
   const correction = { of: previous.id, reason: 'Wrong value', enteredInError: false };
   const corrected = aFact('feeding', feedingFrom(milk, '90'), { correction });
 

@@ -11,7 +11,6 @@ import { loadPatient, lockPatient } from '../patients/queries.ts';
 import { dischargePatient, generateBandCode, movePatient, updatePatient } from '../patients/stays.ts';
 import { lockMrn, requirePastBirthDate } from './identity.ts';
 
-
 async function lockForChange(
   ctx: CallerContext,
   { patientId, version }: contract.VersionedPatient,
@@ -77,10 +76,7 @@ export async function handleTransfer(
   });
 }
 
-export async function handleDischarge(
-  ctx: CallerContext,
-  input: contract.VersionedPatient,
-): Promise<void> {
+export async function handleDischarge(ctx: CallerContext, input: contract.VersionedPatient): Promise<void> {
   const patient = await lockForChange(ctx, input, 'discharge');
   await dischargePatient(ctx, patient);
   await auditChange(ctx, 'discharge-patient', patient, {});

@@ -59,6 +59,8 @@ export async function alertOverdueRounds(services: Services): Promise<void> {
     .execute();
   for (const { patientId } of overdue) {
     if (services.stopping.aborted) return;
-    await transact(services, (ctx) => alertIfStillOverdue(ctx, patientId)).catch((err: unknown) => services.log.error({ err }, 'rounding alert failed'));
+    await transact(services, (ctx) => alertIfStillOverdue(ctx, patientId)).catch((err: unknown) =>
+      services.log.error({ err }, 'rounding alert failed'),
+    );
   }
 }

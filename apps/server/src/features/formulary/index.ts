@@ -44,9 +44,7 @@ export const formulary: ServerFeature = {
     importRoute(importProducts, keepers, productImporter),
 
     query(getUnknownBarcodes, keepers, listUnknownBarcodes),
-    command(reviewBarcode, keepers, (ctx, { code, productId }) =>
-      settleBarcode(ctx, code, productId),
-    ),
+    command(reviewBarcode, keepers, (ctx, { code, productId }) => settleBarcode(ctx, code, productId)),
 
     query(getUnreadNames, keepers, listUnreadNames),
     command(addDrugTerm, keepers, (ctx, { term }) => addTerm(ctx, term)),

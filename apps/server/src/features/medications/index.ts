@@ -21,6 +21,8 @@ export const medications: ServerFeature = {
       return loadChart({ ...ctx, now: services.clock.now() }, patient);
     }),
 
-    command(releaseDose, allow.nurses, async (ctx, { patientId, ...dose }) => release(ctx, await loadPatient(ctx, patientId), dose)),
+    command(releaseDose, allow.nurses, async (ctx, { patientId, ...dose }) =>
+      release(ctx, await loadPatient(ctx, patientId), dose),
+    ),
   ],
 };

@@ -70,10 +70,7 @@ async function identifyDrug(
   };
 }
 
-export async function enter(
-  ctx: CallerContext,
-  input: InputOf<typeof enterOrder>,
-): Promise<void> {
+export async function enter(ctx: CallerContext, input: InputOf<typeof enterOrder>): Promise<void> {
   const { patientId, orderId, order: entered } = input;
   await lockPatient(ctx, patientId);
   const taken = await ctx.db.selectFrom('orders').select('id').where('id', '=', orderId).executeTakeFirst();
@@ -105,20 +102,14 @@ export async function enter(
   );
 }
 
-export async function stop(
-  ctx: CallerContext,
-  input: InputOf<typeof stopOrder>,
-): Promise<void> {
+export async function stop(ctx: CallerContext, input: InputOf<typeof stopOrder>): Promise<void> {
   const { patient, order } = await lockOrder(ctx, input);
   if (order.externalId !== null) throw new Problem('refused', 'Only the hospital can stop its own orders.');
   const stopped = await changeOrder(ctx, patient, order, { status: 'discontinued' });
   await auditOrder(ctx, 'order-stopped', patient, stopped, input.reason);
 }
 
-export async function complete(
-  ctx: CallerContext,
-  input: InputOf<typeof completeOrder>,
-): Promise<void> {
+export async function complete(ctx: CallerContext, input: InputOf<typeof completeOrder>): Promise<void> {
   const { patient, order } = await lockOrder(ctx, input);
   const { order: entered, remember } = input;
   if (!order.review) throw new Problem('conflict', 'This order no longer waits for review.');

@@ -3,7 +3,15 @@ import { emptyEntry } from '@bedside/clinical/drugs';
 import { enteredOrderSchema, type MedOrder } from '@bedside/clinical/orders';
 import type { Patient } from '@bedside/clinical/patients';
 import { addHours } from '@bedside/clinical/time';
-import { completeOrder, enterOrder, forgetOrderSpelling, getOrderReviews, getOrderSpellings, reopenOrderReview, stopOrder } from '@bedside/contract/orders';
+import {
+  completeOrder,
+  enterOrder,
+  forgetOrderSpelling,
+  getOrderReviews,
+  getOrderSpellings,
+  reopenOrderReview,
+  stopOrder,
+} from '@bedside/contract/orders';
 import type { Dosage, MedicationRequest } from '@medplum/fhirtypes';
 import { describe, expect } from 'vitest';
 import { anOrder, aPhase, type OrderOverrides } from '../../../../../test/support/orders.ts';

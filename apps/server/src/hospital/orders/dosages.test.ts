@@ -1,6 +1,13 @@
 import type { Dosage, TimingRepeat } from '@medplum/fhirtypes';
 import { describe, expect, test } from 'vitest';
-import { createDosage, daily, listDoses, mg, readContent, summarizeOrder } from '../../../../../test/support/read-order.ts';
+import {
+  createDosage,
+  daily,
+  listDoses,
+  mg,
+  readContent,
+  summarizeOrder,
+} from '../../../../../test/support/read-order.ts';
 
 describe('frequency spellings', () => {
   test.each([
@@ -93,9 +100,15 @@ describe('coded timing', () => {
 
   test('a last day is given in full, and a duration stops short of the next day’s dose', () => {
     const until = { ...daily, boundsPeriod: { end: '2027-02-11' } };
-    expect(listDoses([createDosage({ timing: { repeat: until } })])).toEqual(['10 09:00 20 mg', '11 09:00 20 mg']);
+    expect(listDoses([createDosage({ timing: { repeat: until } })])).toEqual([
+      '10 09:00 20 mg',
+      '11 09:00 20 mg',
+    ]);
     const oneDay: TimingRepeat = { period: 12, periodUnit: 'h', boundsDuration: { value: 1, code: 'd' } };
-    expect(listDoses([createDosage({ timing: { repeat: oneDay } })])).toEqual(['09 10:00 20 mg', '09 22:00 20 mg']);
+    expect(listDoses([createDosage({ timing: { repeat: oneDay } })])).toEqual([
+      '09 10:00 20 mg',
+      '09 22:00 20 mg',
+    ]);
   });
 
   test('listed instants are one dose each', () => {
@@ -110,9 +123,11 @@ describe('coded timing', () => {
   });
 
   test('a rescue drug that is only "PRN" is not held to the once a day that Epic fills in', () => {
-    expect(summarizeOrder([createDosage({ asNeededBoolean: true, timing: { repeat: daily, code: { text: 'PRN' } } })])).toBe(
-      '20 mg oral: As needed',
-    );
+    expect(
+      summarizeOrder([
+        createDosage({ asNeededBoolean: true, timing: { repeat: daily, code: { text: 'PRN' } } }),
+      ]),
+    ).toBe('20 mg oral: As needed');
   });
 });
 
@@ -132,7 +147,9 @@ describe('coded doses', () => {
     [[{ doseQuantity: { value: 2, unit: 'mg/kg/day' } }], 'daily-total'],
     [[{ rateQuantity: { value: 50, unit: 'mL/hr' } }], 'rate-without-amount'],
   ])('%j is %s', (doseAndRate, expected) => {
-    expect(summarizeOrder([createDosage({ doseAndRate })]).replace(' oral: Daily at 09:00', '')).toBe(expected);
+    expect(summarizeOrder([createDosage({ doseAndRate })]).replace(' oral: Daily at 09:00', '')).toBe(
+      expected,
+    );
   });
 
   test('a volume over a time is an hourly rate', () => {
@@ -175,7 +192,9 @@ describe('several steps', () => {
     const days = (value: number) => ({ boundsDuration: { value, code: 'd' } });
     expect(listDoses([step(2, 20, { count: 2 }), step(1, 40, days(2)), step(3, 10, days(1))])).toEqual(taper);
     expect(
-      listDoses([{ text: '40 mg PO daily x 2 days, then 20 mg daily x 2 doses. Then 10 mg daily for one day' }]),
+      listDoses([
+        { text: '40 mg PO daily x 2 days, then 20 mg daily x 2 doses. Then 10 mg daily for one day' },
+      ]),
     ).toEqual(taper);
   });
 
@@ -191,4 +210,3 @@ describe('several steps', () => {
     expect(summarizeOrder([step(1, 20, {}), step(2, 10, {})])).toBe('unclear-steps');
   });
 });
-

@@ -2,7 +2,14 @@ import { orderContentSchema } from '@bedside/clinical/orders';
 import type { Medication, MedicationRequest, TimingRepeat } from '@medplum/fhirtypes';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { createDosage, listDoses, mg, readContent, readRequest, summarizeOrder } from '../../../../../test/support/read-order.ts';
+import {
+  createDosage,
+  listDoses,
+  mg,
+  readContent,
+  readRequest,
+  summarizeOrder,
+} from '../../../../../test/support/read-order.ts';
 
 describe('directions in words alone', () => {
   test.each([
@@ -125,7 +132,9 @@ describe('the request itself', () => {
     ],
     [{ medicationCodeableConcept: { text: '10 mL Vial' } }, 'no-drug'],
     [{ medicationReference: { reference: 'Medication/1', display: 'prednisone' } }, 'medication-missing'],
-  ])('%j waits for review', (changes, cause) => expect(summarizeOrder([createDosage()], changes)).toBe(cause));
+  ])('%j waits for review', (changes, cause) =>
+    expect(summarizeOrder([createDosage()], changes)).toBe(cause),
+  );
 
   test('a Medication is found inside the request or beside it, and takes a pack that the dosage names', () => {
     const coding = [{ system: 'http://hl7.org/fhir/sid/ndc', code: '12345-6789-0' }];
@@ -135,7 +144,10 @@ describe('the request itself', () => {
       code: { text: 'Oxycodone', coding },
     };
     const dosages = [createDosage({ text: '10mg ER Tablet' })];
-    const contained = readContent(dosages, { medicationReference: { reference: '#m' }, contained: [medication] });
+    const contained = readContent(dosages, {
+      medicationReference: { reference: '#m' },
+      contained: [medication],
+    });
     expect(contained).toMatchObject({
       review: null,
       ndcBarcode: '12345-6789-0',
@@ -149,7 +161,7 @@ describe('the request itself', () => {
 });
 
 describe('whatever the hospital sends', () => {
-  const expectStorable = (...given: Parameters<typeof read>) => {
+  const expectStorable = (...given: Parameters<typeof readRequest>) => {
     const reading = readRequest(...given);
     if (reading.outcome === 'skipped') return;
     const { phases, review } = orderContentSchema.parse(reading.content);
