@@ -23,6 +23,8 @@ test("a role change and a deactivation reach the nurse's open phone", async ({ w
   await admin.tap('Save');
   await expect(nurse.byRole('tab', /^Unit/)).toBeVisible();
 
+  await admin.button(/^Amara Okafor Charge nurse/).waitFor();
+  await admin.expectAccessible();
   await admin.tap(/^Amara Okafor Charge nurse/);
   await admin.tap('Deactivate');
   await admin.byRole('dialog').getByRole('button', { name: 'Deactivate' }).click();
@@ -48,7 +50,10 @@ test("an administrator sets a unit's printer and prints a test label", async ({ 
   await admin.tap(/^Units and printers/);
   await admin.tap(/^4 West Medical/);
   await admin.field(/^Label printer/).fill(printer.address);
+  await admin.expectAccessible();
   await admin.tap('Save');
+  await admin.button(/^4 West Medical Printer at/).waitFor();
+  await admin.expectAccessible();
   await admin.tap(/^4 West Medical Printer at/);
   await admin.tap('Print a test label');
   await expect.poll(() => printer.labels).toHaveLength(1);
@@ -71,6 +76,7 @@ test("a new phone's camera reads the set-up code from the Admin screen", async (
   const admin = await openPhone('admin', { colorScheme: 'dark' });
   await admin.tap(/^Set-up code/);
   const picture = await admin.byRole('img', 'Set-up code').screenshot();
+  await admin.expectAccessible();
 
   const newPhone = await openPhone(null, { camera: true });
   await newPhone.tap('Use the camera');
@@ -99,6 +105,8 @@ test('an expired licence blocks an offline phone until an administrator renews i
   await admin.signIn(people.admin.name);
   await admin.field('Licence key').fill(await issueLicence(ward));
   await admin.tap('Renew licence');
-  await expect(admin.button(/^Licence Active until 31 Dec 2035/)).toBeVisible();
+  await admin.tap(/^Licence Active until 31 Dec 2035/);
+  await admin.field('Licence key').waitFor();
+  await admin.expectAccessible();
   await expect(nurse.text(patient.name)).toBeVisible({ timeout: 45_000 });
 });

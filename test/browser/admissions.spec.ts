@@ -67,6 +67,7 @@ test("a transfer puts the patient on the other unit's list without a refresh", a
   await openPatientMenu(phone, patient, 'Transfer');
   await phone.choose('2 East Mother-Baby');
   await phone.field('Room').fill('201');
+  await phone.expectAccessible();
   await phone.tap('Transfer patient');
   await expect(targetPhone.text(patient.name)).toBeVisible();
   await expect(phone.text('Nobody is admitted to your units')).toBeVisible();
@@ -77,6 +78,7 @@ test('a replaced band is a stop, and the new one is ready to print', async ({ wa
   const phone = await openPhone('charge');
   await openPatientMenu(phone, patient, 'Replace wristband');
   await phone.choose('Lost');
+  await phone.expectAccessible();
   await phone.tap('Retire the old band');
   await expect(phone.button('Use another printer')).toBeVisible();
   const { wristbandCode } = (await ward.as('charge').chart(patient)).patient;
@@ -85,4 +87,24 @@ test('a replaced band is a stop, and the new one is ready to print', async ({ wa
   await phone.tap('Back');
   await phone.scan(patient.wristbandCode);
   await expect(phone.stop()).toContainText('This band was replaced');
+});
+
+test("the discharge screen shows the patient's open alerts", async ({ ward, openPhone }) => {
+  const patient = await ward.admit();
+  await ward.as('nurse').record(patient, 'vitals', { spo2: 85 });
+  const phone = await openPhone('charge');
+  await openPatientMenu(phone, patient, 'Discharge');
+  await expect(phone.byRole('heading', 'Open alerts')).toBeVisible();
+  await expect(phone.text(/High: SpO2 85% ·/)).toBeVisible();
+  await phone.expectAccessible();
+});
+
+test("a charge nurse corrects a patient's name", async ({ ward, openPhone }) => {
+  const patient = await ward.admit();
+  const phone = await openPhone('charge');
+  await openPatientMenu(phone, patient, 'Edit details');
+  await phone.field('Name').fill('Núñez, Zoë');
+  await phone.expectAccessible();
+  await phone.tap('Save details');
+  await expect(phone.text('Núñez, Zoë').first()).toBeVisible();
 });

@@ -74,6 +74,7 @@ test('a 30-bed unit is assigned and published in three taps, and copied to the n
   await charge.tap('Team');
   await charge.field('Add from another unit').fill('dana');
   await charge.tap('Add Dana Whitfield');
+  await charge.expectAccessible();
   await charge.tap('Done');
   await charge.tap('Suggest');
   await expect(charge.byRole('radio', /Dana Whitfield/)).toContainText('10 patients');
@@ -86,6 +87,14 @@ test('a 30-bed unit is assigned and published in three taps, and copied to the n
   const start = await centreOf(charge.byRole('checkbox').nth(4));
   await dragByTouch(charge, start, { x: start.x + 4, y: start.y - 200 });
   await expect(first, 'An upright stroke scrolls the patients').not.toBeInViewport();
+});
+
+test('the grid lists unassigned patients first', async ({ ward, openPhone }) => {
+  await ward.admit({ room: '401' });
+  await ward.admit({ room: '402', nurse: null });
+  const charge = await openPhone('charge');
+  await openAssignments(charge);
+  await expect(charge.byRole('checkbox')).toHaveText([/^402.*Unassigned/, /^401.*Amara Okafor/]);
 });
 
 test("a change that crosses someone else's is refused aloud, and theirs is shown", async ({

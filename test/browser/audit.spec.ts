@@ -27,6 +27,7 @@ test('a charge nurse filters the audit trail and exports the result, with no MRN
   await phone.field('Patient MRN').fill(patient.mrn);
   await phone.choose('Mismatch');
   await phone.choose('Today');
+  await phone.expectAccessible();
   await phone.tap('Search');
   await expect(phone.byRole('article')).toHaveText([/Wrong patient stopped.*Amara Okafor.*MRN-X1/]);
   await phone.expectAccessible();
@@ -43,6 +44,8 @@ test('the safety report compares the scan rate with the standard', async ({ ward
   await ward.as('nurse').record(patient, 'dose', unscannedDose);
   const phone = await openPhone('charge');
   await phone.openTab('More');
+  await expect(phone.byRole('heading')).toHaveText(['Chloe Nguyen', 'My shift', 'My unit', 'Safety']);
+  await phone.expectAccessible();
   await phone.tap('Safety report');
   await expect(phone.byRole('group', 'Drug scan rate')).toContainText(
     /50%.*1 of 2.*1 week below the 95% standard/,

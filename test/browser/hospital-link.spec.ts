@@ -46,6 +46,27 @@ test('an administrator links the hospital, mends a wrong secret, and patients ar
   hospital.close();
 });
 
+test('offline, a cached link status is not shown as connected', async ({ ward, openPhone }) => {
+  await (await linkHospital(ward)).sync();
+  const admin = await openPhone('admin');
+  await admin.tap('Hospital link');
+  await expect(admin.text(/^Connected$/)).toBeVisible();
+
+  await admin.setOffline(true);
+  await expect(admin.text('Offline – this screen needs Wi-Fi')).toBeVisible();
+  await expect(admin.text('The link cannot be checked now')).toBeVisible();
+  await expect(admin.text(/^Connected$/)).toBeHidden();
+});
+
+test('the Admin tab reports an outage without a refresh', async ({ ward, openPhone }) => {
+  const hospital = await linkHospital(ward);
+  await hospital.admit();
+  const admin = await openPhone('admin');
+  hospital.fail(/./, faults.dropRequest);
+  await hospital.sync();
+  await expect(admin.text('Hospital link: Down since')).toBeVisible();
+});
+
 test('where the hospital cannot list a ward, a nurse adds a patient by scanning the band', async ({
   ward,
   openPhone,
@@ -83,6 +104,7 @@ test('a charge nurse declares downtime while the link is down, and ends it after
   await expect(nurse.text('Downtime since')).toBeVisible();
   await nurse.expectAccessible();
 
+  await charge.byRole('tab', /^Unit/).click();
   mend();
   await hospital.sync();
   await expect(charge.text('The hospital link is back')).toBeVisible();

@@ -9,7 +9,7 @@ import { t } from './strings';
 import { Text } from './text';
 import { space, useTheme } from './theme';
 
-export function OfflineBanner(): ReactNode {
+export function OfflineBanner({ requiresNetwork }: { requiresNetwork?: boolean }): ReactNode {
   const backgroundColor = useTheme().tones.neutral.ink;
   const isSignedIn = useStore(useRuntime().session.state, ({ signIn }) => signIn !== null);
   if (useIsOnline() || !isSignedIn) return null;
@@ -17,7 +17,7 @@ export function OfflineBanner(): ReactNode {
     <Row role="status" style={[styles.banner, { backgroundColor }]}>
       <Icon of={WifiOff} color="onSolid" size={15} />
       <Text variant="label" color="onSolid">
-        {t('offline')}
+        {t(requiresNetwork ? 'offlineNetworkRequired' : 'offline')}
       </Text>
     </Row>
   );

@@ -19,8 +19,15 @@ import { Text } from './text';
 import { columnWidth, space, useTheme } from './theme';
 import { useAction } from './use-action';
 
-/** Holds a `Header`, a `Body` or `List`, and a `Footer`. A `wide` one uses all of a large display. */
-export function Screen({ wide, children }: PropsWithChildren<{ wide?: boolean }>): ReactNode {
+interface ScreenProps {
+  /** Uses all of a large display. */
+  wide?: boolean;
+  /** Its actions are not queued offline, so the offline banner must not promise to send them. */
+  requiresNetwork?: boolean;
+}
+
+/** Holds a `Header`, a `Body` or `List`, and a `Footer`. */
+export function Screen({ wide, requiresNetwork, children }: PropsWithChildren<ScreenProps>): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
@@ -30,7 +37,7 @@ export function Screen({ wide, children }: PropsWithChildren<{ wide?: boolean }>
       style={[styles.fill, { backgroundColor: useTheme().colors.ground }]}
     >
       <View style={[styles.fill, insets]}>
-        <OfflineBanner />
+        <OfflineBanner requiresNetwork={requiresNetwork} />
         <View style={[styles.fill, !wide && styles.column]}>{children}</View>
       </View>
     </KeyboardAvoidingView>
@@ -130,7 +137,13 @@ export function List<Item>({
 
 /** The main action, under the thumb. */
 export function Footer({ children }: PropsWithChildren): ReactNode {
-  return <View style={[styles.footer, { borderColor: useTheme().colors.line }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { borderColor: useTheme().colors.line }]}>
+      <Stack gap="s" style={styles.column}>
+        {children}
+      </Stack>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -141,5 +154,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.m, paddingTop: space.s, paddingBottom: space.l },
   stacked: { flexGrow: 1, gap: space.m },
   gap: { height: space.s },
-  footer: { gap: space.s, paddingHorizontal: space.m, paddingVertical: space.s, borderTopWidth: 1 },
+  footer: { paddingHorizontal: space.m, paddingVertical: space.s, borderTopWidth: 1 },
 });

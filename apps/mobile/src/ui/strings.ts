@@ -7,6 +7,7 @@ export const t = defineStrings('ui', {
   loading: 'Loading',
   retry: 'Retry',
   offline: 'Offline – will send',
+  offlineNetworkRequired: 'Offline – this screen needs Wi-Fi',
   closeFirst: 'Scan ignored. Finish or close this first.',
   notLoaded: 'This could not be loaded',
   notLoadedOffline: 'Not on this phone yet',

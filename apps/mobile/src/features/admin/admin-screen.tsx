@@ -13,6 +13,7 @@ import { formatDay } from '../../ui/format';
 import { LinkList } from '../../ui/link-list';
 import { Notice } from '../../ui/notice';
 import { Body, Header, Screen } from '../../ui/screen';
+import { LinkWarning } from '../hospital-link/link-status-notice';
 import { LicenceWarning } from '../licence/licence-warning';
 import { t as licenceText } from '../licence/strings';
 import { t } from './strings';
@@ -82,12 +83,13 @@ export function AdminScreen(): ReactNode {
   const { facility } = useWorkingSet();
   const facilityLinks = useFacilityLinks();
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header isRoot title={t('title')} subtitle={facility.name} />
       <Body>
         <LicenceWarning>
           <Button label={licenceText('renew')} onPress={() => open({ name: 'Licence' })} />
         </LicenceWarning>
+        <LinkWarning />
         <NextStep />
         <Section title={t('facilitySection')}>
           <LinkList links={facilityLinks} />

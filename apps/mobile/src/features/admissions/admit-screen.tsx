@@ -98,7 +98,7 @@ export function AdmitScreen({ navigation }: ScreenProps<'AdmitPatient'>): ReactN
   const unitIds = facility.hasHospitalLink ? downtimeUnitIds : me.unitIds;
   const obstacle = facility.hasHospitalLink ? 'hospitalAdmits' : 'noUnit';
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('admitTitle')} />
       {unitIds.length > 0 ? (
         <AdmitForm units={units.filter(({ id }) => unitIds.includes(id))} navigation={navigation} />

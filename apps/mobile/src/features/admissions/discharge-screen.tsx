@@ -1,4 +1,5 @@
 import { getPatientVersion } from '@bedside/clinical/admissions';
+import { isSilent } from '@bedside/clinical/alerts';
 import type { Patient } from '@bedside/clinical/patients';
 import { dischargePatient } from '@bedside/contract/admissions';
 import type { Chart } from '@bedside/contract/patients';
@@ -10,11 +11,28 @@ import { useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
 import { LinkCard, Section } from '../../ui/card';
 import { useTimes } from '../../ui/format';
+import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Body, Footer } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
+import { useAlerts } from '../alerts/use-alerts';
+import { AgedAlertPill } from '../board/bed-card';
 import { PatientScreen } from '../patients/patient-screen';
 import { t } from './strings';
+
+function UnresolvedAlerts({ patient }: { patient: Patient }): ReactNode {
+  const alerts = useAlerts().filter((alert) => alert.patientId === patient.id && !isSilent(alert));
+  if (alerts.length === 0) return null;
+  return (
+    <Section title={t('unresolvedAlerts')}>
+      <Row wrap gap="xs">
+        {alerts.map((alert) => (
+          <AgedAlertPill key={alert.id} alert={alert} />
+        ))}
+      </Row>
+    </Section>
+  );
+}
 
 function DueTasks({ chart }: { chart: Chart }): ReactNode {
   const [workingSet, open, { now, when }] = [useWorkingSet(), useOpen(), useTimes()];
@@ -39,10 +57,11 @@ export function DischargeScreen({ route, navigation }: ScreenProps<'DischargePat
     navigation.popToTop();
   };
   return (
-    <PatientScreen patientId={route.params.patientId} title={t('title.discharge')}>
+    <PatientScreen requiresNetwork patientId={route.params.patientId} title={t('title.discharge')}>
       {(chart) => (
         <>
           <Body>
+            <UnresolvedAlerts patient={chart.patient} />
             <Notice tone="caution" title={t('dischargeWarning')} message={t('dischargeWarningHelp')} />
             <DueTasks chart={chart} />
           </Body>

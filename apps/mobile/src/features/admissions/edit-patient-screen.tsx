@@ -48,7 +48,7 @@ function EditForm({ patient }: { patient: Patient }): ReactNode {
 
 export function EditPatientScreen({ route }: ScreenProps<'EditPatient'>): ReactNode {
   return (
-    <PatientScreen patientId={route.params.patientId} title={t('title.details')}>
+    <PatientScreen requiresNetwork patientId={route.params.patientId} title={t('title.details')}>
       {({ patient }) => <EditForm patient={patient} />}
     </PatientScreen>
   );

@@ -47,7 +47,7 @@ function ReplaceBandForm({ patient, onDone }: { patient: Patient; onDone: () => 
 
 export function ReplaceBandScreen({ route: { params }, navigation }: ScreenProps<'ReplaceBand'>): ReactNode {
   return (
-    <PatientScreen patientId={params.patientId} title={t('title.band')}>
+    <PatientScreen requiresNetwork patientId={params.patientId} title={t('title.band')}>
       {({ patient }) => (
         <ReplaceBandForm patient={patient} onDone={() => navigation.replace('Wristband', params)} />
       )}

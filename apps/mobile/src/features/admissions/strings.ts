@@ -59,6 +59,7 @@ export const t = defineStrings('admissions', {
   dischargeWarning: 'This ends the stay',
   dischargeWarningHelp:
     'Medication orders, open lab orders, rounding and assignments end. The chart is kept. A readmission does not bring the orders back.',
+  unresolvedAlerts: 'Open alerts',
   stillOpen: 'Due and not done',
 
   'title.band': 'Replace wristband',

@@ -45,7 +45,7 @@ function TransferForm({ patient, onDone }: { patient: Patient; onDone: () => voi
 
 export function TransferScreen({ route, navigation }: ScreenProps<'TransferPatient'>): ReactNode {
   return (
-    <PatientScreen patientId={route.params.patientId} title={t('title.transfer')}>
+    <PatientScreen requiresNetwork patientId={route.params.patientId} title={t('title.transfer')}>
       {({ patient }) => <TransferForm patient={patient} onDone={() => navigation.popToTop()} />}
     </PatientScreen>
   );

@@ -106,7 +106,7 @@ function GatewayForm({
 export function PushGatewayScreen(): ReactNode {
   const query = useQuery(`${PUSH}/gateway`, getPushGateway, {});
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('push')} />
       <Loaded query={query}>
         {(gateway) => <GatewayForm key={gateway.version} gateway={gateway} onSaved={query.refresh} />}

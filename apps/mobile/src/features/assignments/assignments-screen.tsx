@@ -2,9 +2,7 @@ import { handoffBefore } from '@bedside/clinical/assignments';
 import { nextShift, type Shift, shiftAt } from '@bedside/clinical/time';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../shell/routes';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { Button, IconButton } from '../../ui/button';
@@ -17,7 +15,6 @@ import { Footer, Header, Screen } from '../../ui/screen';
 import { EmptyState, Unloaded } from '../../ui/states';
 import { Tabs } from '../../ui/tabs';
 import { Text } from '../../ui/text';
-import { columnWidth } from '../../ui/theme';
 import { toast } from '../../ui/toasts';
 import { Grid } from './grid';
 import { t } from './strings';
@@ -53,7 +50,7 @@ function Planner({ sheet, shift, tabs }: { sheet: Sheet; shift: Shift; tabs: Rea
     <>
       <Row gap="none">
         <Stack grow>{tabs}</Stack>
-        <Button kind="quiet" icon={Users} label={t('team')} onPress={() => setTeamOpen(true)} />
+        <Button kind="quiet" label={t('team')} onPress={() => setTeamOpen(true)} />
       </Row>
       {beds.length > 0 ? (
         <Grid beds={beds} plan={plan} onChange={change} />
@@ -61,26 +58,26 @@ function Planner({ sheet, shift, tabs }: { sheet: Sheet; shift: Shift; tabs: Rea
         <EmptyState icon={BedDouble} title={t('noPatients')} message={t('noPatientsHelp')} />
       )}
       <Footer>
-        <Stack gap="s" style={styles.actions}>
-          <PlanState sheet={sheet} editor={editor} />
-          <Row>
-            <Button
-              grow
-              kind="secondary"
-              label={t('suggest')}
-              onPress={plan.nurseIds.length > 0 ? editor.suggest : () => setTeamOpen(true)}
-            />
-            <Button
-              grow
-              kind="secondary"
-              label={t('copyLast')}
-              disabled={!copyLast}
-              onPress={() => copyLast?.()}
-            />
-            <IconButton icon={Undo2} label={t('undo')} disabled={!undo} onPress={() => undo?.()} />
-          </Row>
-          <Button label={t('publish')} disabled={editor.state === 'published'} onPress={publish} />
-        </Stack>
+        <PlanState sheet={sheet} editor={editor} />
+        <Row>
+          <Button
+            grow
+            kind="secondary"
+            label={t('suggest')}
+            onPress={plan.nurseIds.length > 0 ? editor.suggest : () => setTeamOpen(true)}
+          />
+          <Button
+            grow
+            kind="secondary"
+            label={t('copyLast')}
+            disabled={!copyLast}
+            onPress={() => copyLast?.()}
+          />
+        </Row>
+        <Row>
+          <IconButton icon={Undo2} label={t('undo')} disabled={!undo} onPress={() => undo?.()} />
+          <Button grow label={t('publish')} disabled={editor.state === 'published'} onPress={publish} />
+        </Row>
       </Footer>
       {isTeamOpen && (
         <TeamSheet
@@ -112,7 +109,7 @@ export function AssignmentsScreen({ route: { params } }: ScreenProps<'Assignment
   ];
   const tabs = <Tabs options={options} value={shift.startsAt} onChange={setStartsAt} />;
   return (
-    <Screen wide>
+    <Screen wide requiresNetwork>
       <Header
         title={t('title')}
         subtitle={t(`shift.${shift.shift}`, { unit, from: clock(shift.startsAt), to: clock(shift.endsAt) })}
@@ -128,5 +125,3 @@ export function AssignmentsScreen({ route: { params } }: ScreenProps<'Assignment
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ actions: { width: '100%', maxWidth: columnWidth, alignSelf: 'center' } });

@@ -46,7 +46,7 @@ export function BreakCoverScreen(): ReactNode {
   const { mine, theirs } = useCovers();
   const mayAsk = (!mine || mine.state === 'declined') && theirs.every(({ state }) => state !== 'covering');
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('breakCover')} />
       <Body>
         <CoverNotices />

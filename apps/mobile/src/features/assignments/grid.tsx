@@ -30,6 +30,12 @@ export function Grid({ beds, plan, onChange }: GridProps): ReactNode {
   const targets = [NOBODY, ...plan.nurseIds];
   const target = targets.find((one) => one === tapped);
   const nurses = nurseByPatient(plan.assignments);
+  // Computed once, so that a tile does not move under the finger when it is assigned.
+  const [initiallyAssignedIds] = useState(() => new Set(nurses.keys()));
+  const unassignedFirst = [
+    ...beds.filter(({ id }) => !initiallyAssignedIds.has(id)),
+    ...beds.filter(({ id }) => initiallyAssignedIds.has(id)),
+  ];
   const nameOf = (userId: Id | undefined): string | undefined =>
     staff.find(({ id }) => id === userId)?.displayName;
   const move = (ids: Id[], to: string): void => {
@@ -65,7 +71,7 @@ export function Grid({ beds, plan, onChange }: GridProps): ReactNode {
           contentContainerStyle={styles.list}
         >
           <Columns narrowest={NARROWEST_TILE}>
-            {beds.map((bed) => {
+            {unassignedFirst.map((bed) => {
               const carried = patientIds.includes(bed.id) ? patientIds : [bed.id];
               return (
                 <Draggable

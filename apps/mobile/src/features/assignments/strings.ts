@@ -19,7 +19,7 @@ export const t = defineStrings('assignments', {
   publishedNextToast: 'Published. Nurses see their patients from {{when}}.',
   publishedWithGaps_one: 'Published. 1 patient without a nurse falls to the charge nurse.',
   publishedWithGaps_other: 'Published. {{count}} patients without a nurse fall to the charge nurse.',
-  howTo: 'Tap patients and then a nurse, or drag them across.',
+  howTo: 'Tap or drag a patient to a nurse.',
   chooseNurse_one: '1 patient chosen. Tap a nurse.',
   chooseNurse_other: '{{count}} patients chosen. Tap a nurse.',
   choosePatients: 'Tap patients to move them to {{name}}.',

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useStaff } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
 import { ChoiceField, MultiChoiceField, type Option } from '../../ui/chips';
+import { matchesSearch } from '../../ui/matches-search';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
 import { t } from './strings';
@@ -17,8 +18,7 @@ export function staffOption({ id, displayName }: StaffMember): Option<Id> {
 }
 
 export function withNameLike(staff: StaffMember[], typed: string): StaffMember[] {
-  const wanted = typed.trim().toLowerCase();
-  return staff.filter(({ displayName }) => displayName.toLowerCase().includes(wanted)).slice(0, MOST_FOUND);
+  return staff.filter(({ displayName }) => matchesSearch(displayName, typed)).slice(0, MOST_FOUND);
 }
 
 interface TeamSheetProps {

@@ -63,7 +63,7 @@ export function AuditScreen(): ReactNode {
     await shareCsv(`audit-${today}.csv`, csv);
   };
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header
         title={t('trail')}
         subtitle={formatFilter(filter, staff) || t(me.role === 'admin' ? 'scope.facility' : 'scope.units')}

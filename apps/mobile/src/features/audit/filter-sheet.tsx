@@ -10,6 +10,7 @@ import { ChoiceField } from '../../ui/chips';
 import { Bound } from '../../ui/form';
 import { useTimes } from '../../ui/format';
 import { Row } from '../../ui/layout';
+import { matchesSearch } from '../../ui/matches-search';
 import { Segmented } from '../../ui/segmented';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
@@ -66,9 +67,9 @@ export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps): Re
     },
   });
   const [staffName, firstDay, lastDay] = useWatch({ control, name: ['staffName', 'firstDay', 'lastDay'] });
-  const staffQuery = staffName.trim().toLowerCase();
+  const staffQuery = staffName.trim();
   const staffOptions = staff
-    .filter(({ displayName }) => staffQuery !== '' && displayName.toLowerCase().includes(staffQuery))
+    .filter(({ displayName }) => staffQuery !== '' && matchesSearch(displayName, staffQuery))
     .slice(0, MAX_STAFF_OPTIONS)
     .map(({ id, displayName }) => ({ value: id, label: displayName }));
   const periodOptions = [

@@ -16,7 +16,7 @@ import { useNow } from '../../shell/runtime-context';
 import { useChart } from '../../sync/use-chart';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { Card } from '../../ui/card';
-import { formatDuration } from '../../ui/format';
+import { formatDuration, useTimes } from '../../ui/format';
 import { Row, Stack } from '../../ui/layout';
 import { Pill } from '../../ui/pill';
 import { Text } from '../../ui/text';
@@ -34,10 +34,13 @@ function ageOf(since: Instant, now: Instant): string {
 }
 
 export function AgedAlertPill({ alert }: { alert: Alert }): ReactNode {
+  const { relative } = useTimes();
   const words = {
     priority: alertWords(`priority.${alert.priority}`),
-    words: alert.words,
-    age: ageOf(alert.createdAt, useNow()),
+    // The age follows on the same line, so a trailing period is removed.
+    words: alert.words.replace(/\.$/, ''),
+    // Non-breaking spaces, so that the age's number cannot wrap next to the reading's.
+    age: relative(alert.createdAt).replaceAll(' ', '\u00a0'),
   };
   const look = priorityLooks[alert.priority];
   return isUnanswered(alert) ? (

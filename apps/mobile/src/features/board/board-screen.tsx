@@ -5,14 +5,17 @@ import BedDouble from 'lucide-react-native/icons/bed-double';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useOpen } from '../../shell/routes';
+import { useIsOnline } from '../../shell/runtime-context';
 import { useStaff, useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { Columns } from '../../ui/columns';
+import { Notice } from '../../ui/notice';
 import { Body, Footer, Header, Screen } from '../../ui/screen';
 import { EmptyState, Unloaded } from '../../ui/states';
 import { Tabs } from '../../ui/tabs';
 import { useAlerts } from '../alerts/use-alerts';
+import { LinkNotices } from '../hospital-link/link-notices';
 import { BedCard } from './bed-card';
 import { t } from './strings';
 import { useStaffing, useUnitCharts } from './use-board';
@@ -41,6 +44,7 @@ function Board({ staffing }: { staffing: Staffing }): ReactNode {
   const charts = useUnitCharts(staffing.unitId);
   const { refresh } = useStaffing();
   const alerts = useAlerts();
+  const isOnline = useIsOnline();
   const patients = useWorkingSet().census.filter(({ unitId }) => unitId === staffing.unitId);
   if (charts.data === undefined) return <Unloaded query={charts} />;
 
@@ -49,11 +53,13 @@ function Board({ staffing }: { staffing: Staffing }): ReactNode {
   return (
     // Every bed stays mounted, since only a mounted chart follows its hints.
     <Body onRefresh={() => Promise.all([charts.refresh(), refresh()])}>
+      {!isOnline && <Notice tone="caution" title={t('notLive')} message={t('notLiveHelp')} />}
       <BedSection
         title={t('urgentBeds', { count: urgentPatients.length })}
         patients={urgentPatients}
         staffing={staffing}
       />
+      <LinkNotices onlyUnitId={staffing.unitId} />
       <WaitingList staffing={staffing} />
       <BedSection
         title={t(urgentPatients.length > 0 ? 'otherBeds' : 'beds', { count: otherPatients.length })}

@@ -83,7 +83,7 @@ function HeldCard({ item }: { item: HeldFact }): ReactNode {
 export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>): ReactNode {
   const [query, { list }] = [useReviews(), route.params];
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('reviews')} />
       <Loaded query={query}>
         {(reviews) => (

@@ -82,7 +82,7 @@ function SettingsForm({ settings }: { settings: FacilitySettings }): ReactNode {
 export function SettingsScreen(): ReactNode {
   const query = useQuery(FACILITY_SETTINGS, getFacilitySettings, {});
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('settings')} />
       <Loaded query={query}>{(settings) => <SettingsForm settings={settings} />}</Loaded>
     </Screen>

@@ -83,7 +83,7 @@ function UnitForm({ unit }: { unit: UnitSettings | undefined }): ReactNode {
 export function UnitScreen({ route: { params } }: ScreenProps<'UnitSettings'>): ReactNode {
   const query = useQuery(UNIT_SETTINGS, getUnitSettings, {});
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t(params.unitId ? 'editUnit' : 'newUnit')} />
       <Loaded query={query}>
         {({ units }) => <UnitForm unit={units.find(({ id }) => id === params.unitId)} />}

@@ -42,7 +42,7 @@ export function UnitsScreen(): ReactNode {
   const open = useOpen();
   const query = useQuery(UNIT_SETTINGS, getUnitSettings, {});
   return (
-    <Screen wide>
+    <Screen wide requiresNetwork>
       <Header title={t('units')} />
       <Body onRefresh={query.refresh}>
         <Loaded query={query}>{({ units }) => <UnitCards units={units} />}</Loaded>

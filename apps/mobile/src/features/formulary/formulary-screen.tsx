@@ -20,7 +20,7 @@ export function FormularyScreen({ route, navigation }: ScreenProps<'Formulary'>)
     return { value, label: count ? t('waiting', { label, count }) : label };
   });
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('title')} />
       <Tabs options={tabs} value={tab} onChange={(chosen) => navigation.setParams({ tab: chosen })} />
       {tab === 'products' && <ProductList />}

@@ -142,7 +142,7 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactNode {
   const { productId = '', barcode = '' } = route.params;
   const query = useQuery(productId ? `${FORMULARY}/products/${productId}` : null, getProduct, { productId });
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header
         title={t(productId ? 'product' : 'newProduct')}
         subtitle={query.data && t(`source.${query.data.source}`)}

@@ -44,7 +44,7 @@ export function AddPatientScreen({ route, navigation }: ScreenProps<'AddPatientB
   });
 
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('addPatient')} />
       <Body>
         {lookUp.state === 'asking' && <Notice tone="info" title={t('lookingUp')} />}

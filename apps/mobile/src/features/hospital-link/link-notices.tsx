@@ -1,3 +1,4 @@
+import type { Id } from '@bedside/clinical/fields';
 import { policy } from '@bedside/clinical/policy';
 import { minutesBetween } from '@bedside/clinical/time';
 import type { UnitLink } from '@bedside/contract/hospital-link';
@@ -57,8 +58,9 @@ function OutageNotice({ unit, titled }: { unit: UnitLink; titled: (title: string
   );
 }
 
-export function LinkNotices(): ReactNode {
-  const units = useUnitLinks();
+/** For each of the user's units, or only for `onlyUnitId`. */
+export function LinkNotices({ onlyUnitId }: { onlyUnitId?: Id }): ReactNode {
+  const units = useUnitLinks().filter(({ unitId }) => !onlyUnitId || unitId === onlyUnitId);
   const open = useOpen();
   const now = useNow();
   return units.map((unit) => {

@@ -3,37 +3,20 @@ import Cable from 'lucide-react-native/icons/cable';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useOpen } from '../../shell/routes';
-import { useRuntime } from '../../shell/runtime-context';
+import { useIsOnline, useRuntime } from '../../shell/runtime-context';
 import { Button } from '../../ui/button';
 import { Card, LinkCard, Section } from '../../ui/card';
 import { useTimes } from '../../ui/format';
 import { Row, Stack } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
 import { Pill } from '../../ui/pill';
 import { Body, Footer, Header, Screen } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toasts';
 import { FailureCard } from './failure-card';
+import { LinkStatusNotice } from './link-status-notice';
 import { t } from './strings';
 import { useLinkStatus } from './use-link';
-
-function Standing({ link: { outage, offers, failures } }: { link: LinkStatus }): ReactNode {
-  const times = useTimes();
-  if (outage) {
-    return (
-      <Notice
-        tone="caution"
-        title={t('downSince', { when: times.when(outage.since) })}
-        message={outage.cause.message}
-      />
-    );
-  }
-  if (!offers) return <Notice tone="info" title={t('connecting')} />;
-  const trouble = failures.find(({ isRetrying }) => isRetrying);
-  if (trouble) return <Notice tone="caution" title={t('needsAttention')} message={trouble.cause.message} />;
-  return <Notice tone="pass" title={t('connected')} />;
-}
 
 function Figures({ link: { lastReadAt, patientCount, backlog } }: { link: LinkStatus }): ReactNode {
   const times = useTimes();
@@ -74,7 +57,13 @@ function OfferRow({ offer, isOffered }: { offer: Offer; isOffered: boolean }): R
   );
 }
 
-function Linked({ link, refresh }: { link: LinkStatus; refresh: () => Promise<unknown> }): ReactNode {
+interface LinkedProps {
+  link: LinkStatus;
+  isStale: boolean;
+  refresh: () => Promise<unknown>;
+}
+
+function Linked({ link, isStale, refresh }: LinkedProps): ReactNode {
   const { session } = useRuntime();
   const open = useOpen();
   const { settings, failures, offers, keysUrl } = link;
@@ -86,7 +75,7 @@ function Linked({ link, refresh }: { link: LinkStatus; refresh: () => Promise<un
   return (
     <>
       <Body onRefresh={refresh}>
-        <Standing link={link} />
+        <LinkStatusNotice link={link} isStale={isStale} />
         <Figures link={link} />
         <LinkCard
           icon={Settings}
@@ -144,11 +133,15 @@ function NotLinked(): ReactNode {
 
 export function LinkScreen(): ReactNode {
   const query = useLinkStatus();
+  const isOnline = useIsOnline();
+  const isStale = !isOnline || Boolean(query.error);
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('title')} />
       <Loaded query={query}>
-        {({ link }) => (link ? <Linked link={link} refresh={query.refresh} /> : <NotLinked />)}
+        {({ link }) =>
+          link ? <Linked link={link} isStale={isStale} refresh={query.refresh} /> : <NotLinked />
+        }
       </Loaded>
     </Screen>
   );

@@ -129,7 +129,7 @@ function SettingsForm({
 export function SettingsScreen(): ReactNode {
   const query = useLinkStatus();
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('settings')} />
       <Loaded query={query}>{({ link }) => <SettingsForm link={link} refresh={query.refresh} />}</Loaded>
     </Screen>

@@ -79,7 +79,7 @@ function LinkMother({ chart, onDone }: { chart: Chart; onDone: () => void }): Re
 
 export function LinkMotherScreen({ route, navigation }: ScreenProps<'LinkMother'>): ReactNode {
   return (
-    <PatientScreen patientId={route.params.patientId} title={t('linkMother')}>
+    <PatientScreen requiresNetwork patientId={route.params.patientId} title={t('linkMother')}>
       {(chart) => <LinkMother chart={chart} onDone={() => navigation.goBack()} />}
     </PatientScreen>
   );

@@ -11,7 +11,7 @@ import { t } from './strings';
 export function LicenceScreen(): ReactNode {
   const { name, licenseExpires } = useWorkingSet().facility;
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('title')} />
       <LicenceForm>
         <Card>

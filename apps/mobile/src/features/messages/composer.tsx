@@ -2,12 +2,13 @@ import { type MessageWords, messageWordsSchema } from '@bedside/clinical/message
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../ui/button';
 import { LeaveGuard } from '../../ui/form';
 import { Row } from '../../ui/layout';
 import { Footer } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
+import { space } from '../../ui/theme';
 import { useAction } from '../../ui/use-action';
 import { t } from './strings';
 
@@ -32,7 +33,12 @@ export function Composer({ onSend, awaitsReply }: ComposerProps): ReactNode {
   return (
     <Footer>
       {awaitsReply && isEmpty && !isUrgent && (
-        <Row wrap>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.replies}
+        >
           {(['onMyWay', 'done', 'thanks'] as const).map((reply) => (
             <Button
               key={reply}
@@ -42,7 +48,7 @@ export function Composer({ onSend, awaitsReply }: ComposerProps): ReactNode {
               onPress={() => onSend({ text: t(`reply.${reply}`), isUrgent })}
             />
           ))}
-        </Row>
+        </ScrollView>
       )}
       <Row gap="xs" style={styles.line}>
         <IconButton
@@ -74,4 +80,7 @@ export function Composer({ onSend, awaitsReply }: ComposerProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ line: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  replies: { flexGrow: 1, gap: space.s },
+  line: { alignItems: 'flex-end' },
+});

@@ -1,6 +1,6 @@
 import { canTakePatients } from '@bedside/clinical/assignments';
 import type { Id } from '@bedside/clinical/fields';
-import { type Addressees, messageFacts, threadRoleSchema } from '@bedside/clinical/messages';
+import { type Addressees, messageFacts, type ThreadRole, threadRoleSchema } from '@bedside/clinical/messages';
 import { zodResolver } from '@hookform/resolvers/zod';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -64,17 +64,25 @@ function AddresseesField({ value, onChange, error, patientId }: AddresseesFieldP
   );
 }
 
+/** The default addressee of a new thread. It is never a role that the user holds. */
+function useDefaultRoles(patientId: Id | null): ThreadRole[] {
+  const { me } = useWorkingSet();
+  const ownPatientIds = useResponsiblePatientIds();
+  if (patientId !== null && !ownPatientIds.includes(patientId)) return ['patient-nurse'];
+  return me.role === 'charge' ? [] : ['charge-nurse'];
+}
+
 function NewThreadForm({ route: { params }, navigation }: ScreenProps<'NewThread'>): ReactNode {
   const { patientId, contextType, contextId, orderKind = null, subject = null, firstWords = '' } = params;
   const [{ newId }, record] = [useRuntime(), useRecordFacts()];
   const [threadId, setThreadId] = useState<Id | null>(null);
   const tag = { contextType, contextId, orderKind, subject };
-  const isOthers = !useResponsiblePatientIds().some((id) => id === patientId) && patientId !== null;
+  const defaultRoles = useDefaultRoles(patientId);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(messageFacts.thread),
     defaultValues: {
       tag,
-      to: { userIds: [], roles: [isOthers ? 'patient-nurse' : 'charge-nurse'] },
+      to: { userIds: [], roles: defaultRoles },
       text: firstWords,
       isUrgent: false,
     },

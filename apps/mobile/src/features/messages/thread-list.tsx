@@ -45,9 +45,9 @@ function ThreadCard({ thread, isInChart }: { thread: ShownThread; isInChart: boo
     <Card onPress={() => open({ name: 'Thread', params: { patientId, threadId } })}>
       <Stack gap="none">
         <Row top>
-          <Text variant={unread > 0 ? 'heading' : 'strong'} grow>
-            {isInChart ? othersIn(thread, me.id).join(', ') : about}
-          </Text>
+          <Stack grow>
+            <Text variant="strong">{isInChart ? othersIn(thread, me.id).join(', ') : about}</Text>
+          </Stack>
           <Text variant="caption" color="muted">
             {when(writtenAt)}
           </Text>

@@ -13,7 +13,7 @@ export function NewOrderScreen({ route }: ScreenProps<'NewOrder'>): ReactNode {
   // One id for the life of the form, so that saving again after a lost reply cannot double the order.
   const [orderId] = useState(useRuntime().newId);
   return (
-    <PatientScreen patientId={patientId} title={t('newOrder')}>
+    <PatientScreen requiresNetwork patientId={patientId} title={t('newOrder')}>
       {(chart) => (
         <OrderForm chart={chart} onSave={(order) => send(enterOrder, { patientId, orderId, order })} />
       )}

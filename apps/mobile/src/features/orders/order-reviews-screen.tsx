@@ -22,6 +22,11 @@ function WaitingOrder({ order }: { order: MedOrder }): ReactNode {
   const { relative } = useTimes();
   return (
     <Card onPress={() => open({ name: 'ReviewOrder', params: { patientId, orderId } })}>
+      {patient && (
+        <Text variant="label" color="action">
+          {[patient.room, patient.name].filter(Boolean).join(' · ')}
+        </Text>
+      )}
       <Row top>
         <Text variant="heading" grow>
           {tallMan(order.drugName)}
@@ -30,7 +35,7 @@ function WaitingOrder({ order }: { order: MedOrder }): ReactNode {
       </Row>
       <Text color="caution">{order.review?.message}</Text>
       <Text variant="caption" color="muted">
-        {[patient?.room, patient?.name, relative(order.changedAt)].filter(Boolean).join(' · ')}
+        {relative(order.changedAt)}
       </Text>
     </Card>
   );
@@ -40,7 +45,7 @@ export function OrderReviewsScreen({ route }: ScreenProps<'OrderReviews'>): Reac
   const query = useOrderReviews(route.params?.unitId);
   const open = useOpen();
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header
         title={t('reviews')}
         subtitle={query.data?.length ? t('waiting', { count: query.data.length }) : undefined}
@@ -58,7 +63,7 @@ export function OrderReviewsScreen({ route }: ScreenProps<'OrderReviews'>): Reac
         )}
       </Loaded>
       <Footer>
-        <Button kind="quiet" label={t('spellings')} onPress={() => open({ name: 'OrderSpellings' })} />
+        <Button kind="secondary" label={t('spellings')} onPress={() => open({ name: 'OrderSpellings' })} />
       </Footer>
     </Screen>
   );

@@ -163,7 +163,7 @@ function Orders({ chart: { patient, orders } }: { chart: Chart }): ReactNode {
 
 export function PatientOrdersScreen({ route }: ScreenProps<'PatientOrders'>): ReactNode {
   return (
-    <PatientScreen patientId={route.params.patientId} title={t('orders')}>
+    <PatientScreen requiresNetwork patientId={route.params.patientId} title={t('orders')}>
       {(chart) => <Orders chart={chart} />}
     </PatientScreen>
   );

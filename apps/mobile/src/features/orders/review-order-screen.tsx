@@ -65,7 +65,7 @@ function Review({ chart, orderId }: { chart: Chart; orderId: Id }): ReactNode {
 export function ReviewOrderScreen({ route }: ScreenProps<'ReviewOrder'>): ReactNode {
   const { patientId, orderId } = route.params;
   return (
-    <PatientScreen patientId={patientId} title={t('reviewOrder')}>
+    <PatientScreen requiresNetwork patientId={patientId} title={t('reviewOrder')}>
       {(chart) => <Review key={orderId} chart={chart} orderId={orderId} />}
     </PatientScreen>
   );

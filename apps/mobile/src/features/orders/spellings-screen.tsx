@@ -46,7 +46,7 @@ export function SpellingsScreen(): ReactNode {
     setChosen(null);
   };
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('spellings')} />
       <Loaded query={query}>
         {({ spellings }) => (

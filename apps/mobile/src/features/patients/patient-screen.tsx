@@ -16,6 +16,7 @@ import { useOpenByScan } from './scan-anywhere';
 interface PatientScreenProps {
   patientId: Id;
   title: string;
+  requiresNetwork?: boolean;
   /** Buttons for the banner. */
   actions?: (chart: Chart) => ReactNode;
   children: (chart: Chart) => ReactNode;
@@ -55,7 +56,7 @@ const PatientContent = memo(function PatientContent({
 
 /** Any screen about one patient. It keeps their chart fresh, shows the banner and audits the view. */
 export function PatientScreen(props: PatientScreenProps): ReactNode {
-  const { patientId, title } = props;
+  const { patientId, title, requiresNetwork } = props;
   const navigation = useNavigation();
   const audit = useAuditTrail();
   const query = useChart(patientId);
@@ -68,7 +69,7 @@ export function PatientScreen(props: PatientScreenProps): ReactNode {
   }, [isShown, audit, patientId]);
 
   return (
-    <Screen>
+    <Screen requiresNetwork={requiresNetwork}>
       <FocusEffects patientId={patientId} />
       {chart ? (
         <PatientContent {...props} chart={navigation.isFocused() ? chart : (deferredChart ?? chart)} />

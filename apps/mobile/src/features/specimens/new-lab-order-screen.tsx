@@ -85,7 +85,7 @@ function OrderForm({ patientId }: { patientId: Id }): ReactNode {
 
 export function NewLabOrderScreen({ route: { params } }: ScreenProps<'NewLabOrder'>): ReactNode {
   return (
-    <PatientScreen patientId={params.patientId} title={t('newOrderTitle')}>
+    <PatientScreen requiresNetwork patientId={params.patientId} title={t('newOrderTitle')}>
       {() => <OrderForm patientId={params.patientId} />}
     </PatientScreen>
   );

@@ -12,6 +12,7 @@ import { useStaff, useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
 import { LinkCard } from '../../ui/card';
 import { Row } from '../../ui/layout';
+import { matchesSearch } from '../../ui/matches-search';
 import { Pill } from '../../ui/pill';
 import { Footer, Header, List, Screen } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
@@ -33,11 +34,9 @@ function describeUser({ role, unitIds }: User, units: Unit[]): string {
 }
 
 function filterUsers(users: User[], units: Unit[], search: string): User[] {
-  const terms = search.toLowerCase().split(/\s+/);
-  return users.filter((user) => {
-    const text = `${user.displayName} ${user.authSubject} ${describeUser(user, units)}`.toLowerCase();
-    return terms.every((term) => text.includes(term));
-  });
+  return users.filter((user) =>
+    matchesSearch(`${user.displayName} ${user.authSubject} ${describeUser(user, units)}`, search),
+  );
 }
 
 function UserList({ users, onRefresh }: { users: User[]; onRefresh: () => Promise<unknown> }): ReactNode {
@@ -82,7 +81,7 @@ export function StaffScreen(): ReactNode {
   });
 
   return (
-    <Screen wide>
+    <Screen wide requiresNetwork>
       <Header title={t('title')} />
       <View style={styles.search}>
         <TextField

@@ -87,7 +87,7 @@ function UserForm({ user }: { user: User | undefined }): ReactNode {
 export function UserScreen({ route: { params } }: ScreenProps<'User'>): ReactNode {
   const query = useUsers();
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t(params.userId ? 'editUser' : 'newUser')} />
       <Loaded query={query}>
         {({ users }) => <UserForm user={users.find(({ id }) => id === params.userId)} />}

@@ -47,7 +47,7 @@ export function SafetyReportScreen(): ReactNode {
     .map(({ id, name }) => ({ value: id, label: name }));
   const [unitId, setUnitId] = useState(options[0]?.value);
   return (
-    <Screen>
+    <Screen requiresNetwork>
       <Header title={t('report')} subtitle={t('byWeek')} />
       {unitId ? (
         <>

@@ -3,6 +3,7 @@ import type { Patient } from '@bedside/clinical/patients';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useChart } from '../../../sync/use-chart';
 import { useWorkingSet } from '../../../sync/use-working-set';
 import { Button } from '../../../ui/button';
@@ -24,8 +25,8 @@ function PatientRow({ patient }: { patient: Patient }): ReactNode {
   const { relative } = useTimes();
   return (
     <Card role="article" aria-label={patient.name}>
-      <Text variant="strong">{formatPatient(patient)}</Text>
-      <Row>
+      <Row wrap style={styles.row}>
+        <Text variant="strong">{formatPatient(patient)}</Text>
         {chart ? (
           <Pill label={t('readAgo', { ago: relative(chart.readAt) })} />
         ) : (
@@ -75,3 +76,5 @@ export function UnitRecordScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ row: { justifyContent: 'space-between' } });
