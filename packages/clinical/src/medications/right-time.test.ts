@@ -245,3 +245,11 @@ test('an effect check is overdue 15 minutes after it is due', () => {
     effectChecks({ orders: [order], records: [aDose(order, {}, { indication: 'pain' })] }),
   ).toMatchObject([{ dueAt: '2027-02-09T16:00:00.000Z', overdueAt: '2027-02-09T16:15:00.000Z' }]);
 });
+
+test.for([
+  [119, ['same-ingredient']],
+  [120, []],
+])('the same ingredient on another order %i minutes earlier finds %j', ([minutes, expected]) => {
+  const records = [{ ...aDose(anOrder()), occurredAt: addMinutes(NOW, -minutes) }];
+  expect(tryDose(anOrder(), { records }).findings.map(({ code }) => code)).toEqual(expected);
+});

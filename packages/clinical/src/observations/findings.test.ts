@@ -164,6 +164,18 @@ describe('prescribed limits', () => {
     expectEdges(years(40), { spo2: '91H 93H 94-' }, [prescription({ spo2: { low: 94 } })]);
   });
 
+  test.for([
+    ['an adult', years(40), { respiratoryRate: { low: 12 } }, { respiratoryRate: '8C 9H' }],
+    ['a newborn', days(2), { systolic: { low: 65 } }, { systolic: '59C 60H' }],
+    ["a mother's systolic", mother(1), { systolic: { high: 140 } }, { systolic: '159H 160C' }],
+  ])('leave the critical threshold unchanged when stricter, for %s', ([, who, limits, edges]) => {
+    expectEdges(who, edges, [prescription(limits)]);
+  });
+
+  test('make an SpO2 of 92 high, not medium, when it is above their maximum', () => {
+    expectEdges(years(70), { spo2: '91- 92H' }, [prescription({ spo2: { high: 91 } }, 2)]);
+  });
+
   test('SpO2 scale 2 aims at 88 to 92, and alerts on too much oxygen', () => {
     const scale2 = [prescription({}, 2)];
     expectEdges(years(70), { spo2: '79C 80H 87H 88- 91- 97-' }, scale2);
