@@ -1,4 +1,4 @@
-import { addHours } from '@bedside/clinical/time';
+import { addMinutes } from '@bedside/clinical/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aChart, me, openApp } from '../../../../../test/screens/app';
 import { eventOf, feedingFrom, labelOf, someMilk } from '../../../../../test/support/infants.ts';
@@ -53,12 +53,14 @@ test('frozen milk is fed only once its thaw is recorded', async () => {
 });
 
 test('milk that expires after its scan can still be recorded as fed', async () => {
-  const milk = someMilk(mother.id, { expressedAt: addHours(NOW, -3.9) });
+  const minutesLeft = 4;
+  const milk = someMilk(mother.id, { expressedAt: addMinutes(NOW, minutesLeft - 4 * 60) });
   const app = await atTheCot(milk);
   await app.scan(labelOf(milk).code);
   await fireEvent.changeText(await screen.findByLabelText('Volume fed'), '20');
 
-  jest.spyOn(ServerClock.prototype, 'now').mockReturnValue(addHours(NOW, 0.25));
+  const getRealTime = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + minutesLeft * 60_000);
   await app.scan(labelOf(milk).code);
   await press('Go back', 'Record feeding');
   await waitFor(() =>
