@@ -31,4 +31,14 @@ export function chartHint(patientId: string): Hint {
   return `${CHARTS}/${patientId}`;
 }
 
+/** Says that the hospital has a record. Phones apply it to their cache, which saves a chart read for each write. */
+export function formatDeliveredHint(patientId: string, recordId: string): Hint {
+  return `delivered/${patientId}/${recordId}`;
+}
+
+export function parseDeliveredHint(hint: Hint): { patientId: string; recordId: string } | null {
+  const [prefix, patientId, recordId] = hint.split('/');
+  return prefix === 'delivered' && patientId && recordId ? { patientId, recordId } : null;
+}
+
 export type FeedMessage = { type: 'ready' } | { type: 'heartbeat' } | { type: 'hints'; hints: Hint[] };

@@ -1,25 +1,39 @@
 import type { Id } from '@bedside/clinical/fields';
-import { coversKey, WORKING_SET } from '@bedside/contract/feed';
+import type { WorkingSet } from '@bedside/contract/patients';
+import { chartHint, CHARTS, coversKey, parseDeliveredHint, WORKING_SET } from '@bedside/contract/feed';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { SWRConfig, type SWRConfiguration, useSWRConfig } from 'swr';
+import { type ScopedMutator, SWRConfig, type SWRConfiguration, useSWRConfig } from 'swr';
 import { onForeground, onNetworkChange } from '../platform/wake-events';
 import { useRuntime } from '../shell/runtime-context';
 import { openFeed } from './feed';
 import { ReadCache } from './read-cache';
 import { isRefusal } from './transport';
+import { markDelivered } from './use-chart';
 
 const RETRY_MS = 5000;
+
+/** The working set contains the assigned patients' charts, so those are not read a second time. */
+async function revalidateAll(mutate: ScopedMutator): Promise<void> {
+  void mutate((key) => key !== WORKING_SET && !coversKey(CHARTS, key));
+  const workingSet = await mutate<WorkingSet>(WORKING_SET);
+  const assignedChartKeys = new Set<unknown>(workingSet?.assignedPatientIds.map(chartHint));
+  await mutate((key) => coversKey(CHARTS, key) && !assignedChartKeys.has(key));
+}
 
 /** Turns the feed's hints, and the network coming and going, into fresh reads. */
 function FeedReader(): null {
   const { session } = useRuntime();
-  const { mutate } = useSWRConfig();
+  const { cache, mutate } = useSWRConfig();
   useEffect(() => {
     // Only a request can tell whether the server is really gone, or really back.
     const probe = (): void => void mutate(WORKING_SET);
     const feed = openFeed(session, {
-      onReady: () => void mutate(() => true),
-      onHints: (hints) => void mutate((key) => hints.some((hint) => coversKey(hint, key))),
+      onReady: () => void revalidateAll(mutate),
+      onHints: (hints) => {
+        for (const delivered of hints.flatMap((hint) => parseDeliveredHint(hint) ?? []))
+          void markDelivered({ cache, mutate }, delivered);
+        void mutate((key) => hints.some((hint) => coversKey(hint, key)));
+      },
       onLost: probe,
     });
     const stopWatching = onNetworkChange((isConnected) => {
@@ -31,7 +45,7 @@ function FeedReader(): null {
       stopWatching();
       feed.close();
     };
-  }, [session, mutate]);
+  }, [session, cache, mutate]);
   return null;
 }
 

@@ -1,12 +1,12 @@
 import type { Id } from '@bedside/clinical/fields';
 import { policy } from '@bedside/clinical/policy';
-import { isAuditOnly } from '@bedside/clinical/records';
+import { type Delivery, isAuditOnly } from '@bedside/clinical/records';
 import { minutesBetween } from '@bedside/clinical/time';
 import { chartHint } from '@bedside/contract/feed';
 import { type Chart, getChart } from '@bedside/contract/patients';
 import { dequal } from 'dequal';
 import { useMemo } from 'react';
-import { type ScopedMutator, useSWRConfig } from 'swr';
+import { type Cache, type ScopedMutator, type State, useSWRConfig } from 'swr';
 import { useRuntime } from '../shell/runtime-context';
 import { type QueueEntry, withQueued } from './queue-entry';
 import { FOLLOW, type Query, type QueryOptions, useCached } from './use-query';
@@ -30,6 +30,19 @@ export async function keepChart(mutate: ScopedMutator, chart: Chart): Promise<Ch
     return isCachedNewer ? cached : shareUnchangedSections(chart, cached);
   };
   return (await mutate<Chart>(chartHint(chart.patient.id), selectNewer, { revalidate: false })) ?? chart;
+}
+
+/** Marks a cached record as in the hospital's record. If the cache may be behind, it reads the chart instead. */
+export function markDelivered(
+  { cache, mutate }: { cache: Cache; mutate: ScopedMutator },
+  { patientId, recordId }: { patientId: Id; recordId: Id },
+): Promise<unknown> {
+  const key = chartHint(patientId);
+  const { data: chart, isValidating } = (cache.get(key) ?? {}) as State<Chart>;
+  if (isValidating || !chart?.records.some(({ id }) => id === recordId)) return mutate(key);
+  const delivery: Delivery = { hop: 'hospital', syncState: 'sent', cause: null };
+  const records = chart.records.map((record) => (record.id === recordId ? { ...record, delivery } : record));
+  return mutate(key, { ...chart, records }, { revalidate: false });
 }
 
 function belongsInChart({ fact }: QueueEntry, patientId: Id | null): boolean {

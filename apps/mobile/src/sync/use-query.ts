@@ -15,7 +15,7 @@ export interface Query<Data> {
 
 export type QueryOptions = Pick<
   SWRConfiguration,
-  'refreshInterval' | 'revalidateIfStale' | 'keepPreviousData'
+  'refreshInterval' | 'dedupingInterval' | 'revalidateIfStale' | 'keepPreviousData'
 >;
 
 /** For readers of something that another mounted hook keeps fresh. */

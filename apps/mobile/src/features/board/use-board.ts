@@ -29,7 +29,8 @@ export function useUnitCharts(unitId: Id): Query<number> {
     await Promise.all(charts.map((chart) => keepChart(mutate, chart)));
     return charts.length;
   };
-  return useCached(`unit-charts/${unitId}`, load, { refreshInterval: CHARTS_POLL_MS });
+  // Every mount reads again, because a chart misses its hints for as long as it is not mounted.
+  return useCached(`unit-charts/${unitId}`, load, { refreshInterval: CHARTS_POLL_MS, dedupingInterval: 0 });
 }
 
 export function useStaffing(): Query<{ units: Staffing[] }> {

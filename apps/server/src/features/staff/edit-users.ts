@@ -20,7 +20,7 @@ export async function saveNewUser(
   { badgeBarcode = null, ...fields }: InputOf<typeof addUser>,
 ): Promise<Id> {
   const after = buildUser({ ...fields, badgeBarcode });
-  await saveChange(ctx, await lockUsers(ctx, ctx.caller.facility.id), { before: undefined, after });
+  await saveChange(ctx, await lockUsers(ctx, ctx.caller.facility.id, [after]), { before: undefined, after });
   return after.id;
 }
 
@@ -28,7 +28,7 @@ export async function saveExistingUser(
   ctx: CallerContext,
   { userId, ...fields }: InputOf<typeof updateUser>,
 ): Promise<void> {
-  const storedUsers = await lockUsers(ctx, ctx.caller.facility.id);
+  const storedUsers = await lockUsers(ctx, ctx.caller.facility.id, [{ ...fields, id: userId }]);
   const before = storedUsers.find(({ id }) => id === userId);
   if (!before) throw new NotPermitted();
   if (before.version !== fields.version) {

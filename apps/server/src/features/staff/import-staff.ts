@@ -60,7 +60,11 @@ function listWarnings({ row, before, after }: RowChange): RowRemark[] {
 
 /** Matches rows to users by subject. Users who are not in the file stay as they are. */
 export async function planStaffImport(ctx: Context, actor: Actor, rows: StaffRow[]): Promise<ImportPlan> {
-  const storedUsers = await lockUsers(ctx, actor.facilityId);
+  const storedUsers = await lockUsers(
+    ctx,
+    actor.facilityId,
+    rows.map(({ values }) => ({ authSubject: values.subject, badgeBarcode: values.badge })),
+  );
   const usersBySubject = new Map(storedUsers.map((user) => [user.authSubject, user]));
   const units = await listUnits(ctx, actor.facilityId);
   const unitIdsByName = new Map(units.map(({ id, name }) => [name.toLowerCase(), id]));

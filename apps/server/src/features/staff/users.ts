@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { Id } from '@bedside/clinical/fields';
 import type { Role } from '@bedside/clinical/staff';
 import { STAFF } from '@bedside/contract/staff';
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import type { Tables } from '../../db/tables.ts';
 import { lockFacility } from '../facility/queries.ts';
 import { unitIdsOfUser } from './queries.ts';
 
@@ -26,19 +27,39 @@ export function buildUser(fields: NewUser): StoredUser {
   return { ...fields, id: randomUUID(), active: true, version: 1 };
 }
 
-export function listUsers({ db }: Context, facilityId: Id): Promise<StoredUser[]> {
+function selectUsers({ db }: Context, facilityId: Id): SelectQueryBuilder<Tables, 'users', StoredUser> {
   return db
     .selectFrom('users')
     .select(['id', 'authSubject', 'displayName', 'role', 'badgeBarcode', 'active', 'version', unitIdsOfUser])
-    .where('facilityId', '=', facilityId)
-    .orderBy('displayName')
-    .execute();
+    .where('facilityId', '=', facilityId);
 }
 
-/** Serialises changes to a facility's users, so that two administrators cannot remove each other. */
-export async function lockUsers(ctx: Context, facilityId: Id): Promise<StoredUser[]> {
+export function listUsers(ctx: Context, facilityId: Id): Promise<StoredUser[]> {
+  return selectUsers(ctx, facilityId).orderBy('displayName').execute();
+}
+
+/**
+ * Serialises changes to a facility's users, so that two administrators cannot remove each other. Returns the
+ * administrators, and the users who share an id, a subject or a badge with one of `changedUsers`.
+ */
+export async function lockUsers(
+  ctx: Context,
+  facilityId: Id,
+  changedUsers: { id?: Id; authSubject: string; badgeBarcode?: string | null }[],
+): Promise<StoredUser[]> {
+  const subjects = changedUsers.map(({ authSubject }) => authSubject);
+  const badges = changedUsers.flatMap(({ badgeBarcode }) => badgeBarcode ?? []);
   await lockFacility(ctx, facilityId);
-  return listUsers(ctx, facilityId);
+  return selectUsers(ctx, facilityId)
+    .where(({ eb, or }) =>
+      or([
+        eb('role', '=', 'admin'),
+        eb('id', '=', anyOf(changedUsers.flatMap(({ id }) => id ?? []))),
+        eb('authSubject', '=', sql<string>`any(${subjects}::text[])`),
+        eb('badgeBarcode', '=', sql<string>`any(${badges}::text[])`),
+      ]),
+    )
+    .execute();
 }
 
 /** Inserts or updates `users`. They travel as one JSON value, since a statement takes at most 65,535 parameters. */

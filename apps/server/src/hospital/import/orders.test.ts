@@ -47,6 +47,13 @@ async function linked(ward, options) {
   };
 }
 
+test('an order whose status is unknown waits for review', async ({ ward }) => {
+  const { order, standings, wait } = await linked(ward);
+  await order({ id: 'a', status: 'unknown' });
+  await wait(30);
+  expect(await standings()).toEqual({ a: 'review' });
+});
+
 describe.for(['full', 'epic-like', 'oracle-like'])('with a %s hospital', (behaviour) => {
   test('orders, lab orders and doses given elsewhere arrive, over several pages', async ({ ward }) => {
     const { hospital, visit, chart, order, standings } = await linked(ward, { behaviour, pageSize: 2 });

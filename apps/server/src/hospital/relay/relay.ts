@@ -1,9 +1,10 @@
 import type { Id } from '@bedside/clinical/fields';
 import { addMinutes, type Instant } from '@bedside/clinical/time';
+import { formatDeliveredHint } from '@bedside/contract/feed';
 import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
 import { sql } from 'kysely';
 import { type Context, outsideTransaction, type Services } from '../../context.ts';
-import { hintChart } from '../../feed/audiences.ts';
+import { hintCareTeam, hintChart } from '../../feed/audiences.ts';
 import { connect, LEASE_MINUTES } from '../client/connect.ts';
 import { asFailure, type HospitalFailure } from '../client/failure.ts';
 import { addMs, backOffMs, drain } from '../jobs.ts';
@@ -80,9 +81,14 @@ async function deliver(services: Services, job: Job): Promise<void> {
     .catch((error: unknown) => asFailure(error, services.log));
   const ctx = outsideTransaction(services);
   await (failure ? markFailed(ctx, job, failure) : markSent(ctx, job));
-  hintChart(ctx, { id: job.patientId, unitId: job.unitId });
+  const patient = { id: job.patientId, unitId: job.unitId };
   const mayHaveFailedBefore = job.attempts > 1 || job.version > 1;
-  if (failure || mayHaveFailedBefore) ctx.hint(`unit:${job.unitId}`, RECORDS_FOR_REVIEW);
+  if (failure || mayHaveFailedBefore) {
+    hintChart(ctx, patient);
+    ctx.hint(`unit:${job.unitId}`, RECORDS_FOR_REVIEW);
+  } else {
+    hintCareTeam(ctx, patient, formatDeliveredHint(job.patientId, job.recordId));
+  }
 }
 
 /** Drains the outbox to the hospital. */

@@ -40,7 +40,7 @@ export const orders: Section = {
   isNeededForDoses: true,
   read: async (hospital, { facility, person, encounter }) => {
     const found = await searchOfPatient(hospital, 'MedicationRequest', person.id, {
-      status: 'active,on-hold',
+      status: 'active,on-hold,unknown',
       _include: 'MedicationRequest:medication',
     });
     const listed = ofType('MedicationRequest', found);
