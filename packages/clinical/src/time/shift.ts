@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays, addMinutes, clockTimeSchema, daySchema, type Instant, instantSchema } from './instant.ts';
+import { addDays, addMinutes, clockTimeSchema, daySchema, type Instant } from './instant.ts';
 import { instantAt, wallClock, type Zone } from './zone.ts';
 
 export const shiftTimesSchema = z
@@ -14,8 +14,10 @@ export type ShiftTimes = z.infer<typeof shiftTimesSchema>;
 export const shiftKeySchema = z.object({ shiftDate: daySchema, shift: z.enum(['day', 'night']) });
 export type ShiftKey = z.infer<typeof shiftKeySchema>;
 
-const shiftSchema = shiftKeySchema.extend({ startsAt: instantSchema, endsAt: instantSchema });
-export type Shift = z.infer<typeof shiftSchema>;
+export interface Shift extends ShiftKey {
+  startsAt: Instant;
+  endsAt: Instant;
+}
 
 export interface ShiftCalendar {
   zone: Zone;

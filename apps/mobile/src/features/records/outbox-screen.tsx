@@ -13,7 +13,7 @@ import { Footer, Header, List, Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { RecordCard, useRecordViews } from './record-card';
+import { RecordCard } from './record-card';
 import { t } from './strings';
 
 function isUnsent({ fact, receivedAt }: QueueEntry): boolean {
@@ -27,7 +27,6 @@ export function UnsentCountPill(): ReactNode {
 
 export function OutboxScreen(): ReactNode {
   const { me, census } = useWorkingSet();
-  const viewOf = useRecordViews();
   const unsent = useQueued(isUnsent);
   const own = unsent.filter(({ author }) => author.userId === me.id);
   return (
@@ -53,7 +52,7 @@ export function OutboxScreen(): ReactNode {
 }
 
 export function FailedRecordsNotice(): ReactNode {
-  const [{ me }, open, viewOf] = [useWorkingSet(), useOpen(), useRecordViews()];
+  const [{ me }, open] = [useWorkingSet(), useOpen()];
   const failed = useQueued(
     ({ fact, failure, author }) => failure !== null && author.userId === me.id && !isAuditOnly(fact.kind),
   );

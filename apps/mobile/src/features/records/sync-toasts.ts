@@ -6,12 +6,11 @@ import { useWorkingSet } from '../../sync/use-working-set';
 import { Explained } from '../../ui/explain';
 import { showFailure } from '../../ui/use-action';
 import { toast } from '../../ui/toasts';
-import { useRecordViews } from './record-card';
 import { t } from './strings';
 
 /** Tells the nurse, wherever they are, when a record is refused and when an offline backlog has gone. */
 export function SyncToasts(): null {
-  const [{ me }, viewOf, isOnline] = [useWorkingSet(), useRecordViews(), useIsOnline()];
+  const [{ me }, isOnline] = [useWorkingSet(), useIsOnline()];
   const unsent = useQueued(
     ({ fact, author, receivedAt }) => !receivedAt && author.userId === me.id && !isAuditOnly(fact.kind),
   );

@@ -4,13 +4,11 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { blankToNull } from '../../ui/form';
 
-export const userFormSchema = userFieldsSchema
-  .omit({ badgeBarcode: true })
-  .extend({
-    newBadge: blankToNull.pipe(badgeSchema.nullable()),
-    removesBadge: z.boolean(),
-    version: z.int(),
-  });
+export const userFormSchema = userFieldsSchema.omit({ badgeBarcode: true }).extend({
+  newBadge: blankToNull.pipe(badgeSchema.nullable()),
+  removesBadge: z.boolean(),
+  version: z.int(),
+});
 
 type FormInput = z.input<typeof userFormSchema>;
 type FormOutput = z.output<typeof userFormSchema>;

@@ -6,7 +6,7 @@ import { ORDER_REVIEWS } from '@bedside/contract/orders';
 import type { Context } from '../../context.ts';
 import { hintCareTeam, hintChart } from '../../feed/audiences.ts';
 import { lockPatient } from '../patients/queries.ts';
-import { findOrder, ordersOf } from './queries.ts';
+import { ordersOf } from './queries.ts';
 
 export interface StatedOrder {
   content: OrderContent;

@@ -6,7 +6,7 @@ import { describe, expect } from 'vitest';
 import { orderLab } from '../../../../../test/support/order-lab.ts';
 import { NOW } from '../../../../../test/support/samples.ts';
 import { test } from '../../../../../test/support/server-test.ts';
-import { aLabOrder, collectionOf } from '../../../../../test/support/specimens.ts';
+import { collectionOf } from '../../../../../test/support/specimens.ts';
 import { dischargePatient } from '../patients/stays.ts';
 import { saveLabOrders } from './save-lab-orders.ts';
 

@@ -51,8 +51,8 @@ export async function lockUsers(
   const badges = changedUsers.flatMap(({ badgeBarcode }) => badgeBarcode ?? []);
   await lockFacility(ctx, facilityId);
   return selectUsers(ctx, facilityId)
-    .where(({ eb, or }) =>
-      or([
+    .where((eb) =>
+      eb.or([
         eb('role', '=', 'admin'),
         eb('id', '=', anyOf(changedUsers.flatMap(({ id }) => id ?? []))),
         eb('authSubject', '=', sql<string>`any(${subjects}::text[])`),

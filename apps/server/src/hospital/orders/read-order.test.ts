@@ -5,7 +5,6 @@ import { describe, expect, test } from 'vitest';
 import {
   createDosage,
   listDoses,
-  mg,
   readContent,
   readRequest,
   summarizeOrder,
