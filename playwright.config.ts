@@ -3,7 +3,7 @@ import { getLaunchOptions, PHONE_VIEWPORT } from './test/support/chromium.ts';
 
 export default defineConfig({
   testDir: 'test/browser',
-  globalSetup: './test/support/check-database.ts',
+  globalSetup: './test/support/template-database.ts',
   fullyParallel: true,
   forbidOnly: true,
   workers: '75%',

@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     // Screens are `.test.tsx`, and run under jest-expo.
     include: ['{apps,packages}/*/src/**/*.test.ts', 'test/{server,stand-ins}/**/*.test.ts'],
-    globalSetup: 'test/support/check-database.ts',
+    globalSetup: 'test/support/template-database.ts',
     setupFiles: 'test/support/seed-properties.ts',
     // Each test has its own database and server, so files can share what they have loaded.
     isolate: false,

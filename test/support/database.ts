@@ -6,6 +6,7 @@ import { Problem } from '@bedside/server/problem';
 const DEFAULT_URL = 'postgres://postgres:postgres@localhost:5432/postgres';
 
 export interface ScratchDatabase {
+  name: string;
   url: string;
   drop: () => Promise<void>;
 }
@@ -19,12 +20,15 @@ async function execute(databaseUrl: string, statement: string): Promise<void> {
   }
 }
 
-/** A new, empty database on the PostgreSQL server that `DATABASE_URL` names. */
-export async function createDatabase(purpose: 'dev' | 'test' | 'bench'): Promise<ScratchDatabase> {
+/** A new database on the PostgreSQL server that `DATABASE_URL` names. The default `template` is empty. */
+export async function createDatabase(
+  purpose: 'dev' | 'test' | 'bench',
+  template = 'template0',
+): Promise<ScratchDatabase> {
   if (existsSync('.env')) process.loadEnvFile();
   const serverUrl = process.env.DATABASE_URL ?? DEFAULT_URL;
   const name = `bedside_${purpose}_${randomBytes(6).toString('hex')}`;
-  await execute(serverUrl, `create database ${name} encoding 'UTF8' template template0`).catch(
+  await execute(serverUrl, `create database ${name} encoding 'UTF8' template ${template}`).catch(
     (error: unknown) => {
       if (error instanceof Problem) throw error;
       throw new Problem(
@@ -35,5 +39,5 @@ export async function createDatabase(purpose: 'dev' | 'test' | 'bench'): Promise
   );
   const url = new URL(serverUrl);
   url.pathname = name;
-  return { url: url.href, drop: () => execute(serverUrl, `drop database ${name} with (force)`) };
+  return { name, url: url.href, drop: () => execute(serverUrl, `drop database ${name} with (force)`) };
 }

@@ -23,7 +23,7 @@ import { aFact, aPatient, bandOf, NOW } from './samples.ts';
 
 /** The real server, listening, on a database of its own that holds the invented facility and no patients. */
 export async function startWard(overrides: Partial<ServerDeps> = {}) {
-  const database = await createDatabase('test');
+  const database = await createDatabase('test', process.env.TEST_TEMPLATE_DATABASE);
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const clock = new MovableClock(NOW);
