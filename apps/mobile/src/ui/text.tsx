@@ -30,6 +30,7 @@ export function Text({
 const styles = StyleSheet.create({
   ...typeScale,
   wrap: { flexShrink: 1 },
-  grow: { flex: 1 },
+  // Without `minWidth`, a browser will not break a long word, and it pushes its neighbours off the screen.
+  grow: { flex: 1, minWidth: 0 },
   center: { textAlign: 'center' },
 });
