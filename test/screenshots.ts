@@ -1,12 +1,12 @@
 import path from 'node:path';
 import { outsideTransaction } from '@bedside/server/context';
 import { runProgram } from '@bedside/server/run-program';
-import { type Browser, chromium } from '@playwright/test';
+import { chromium } from '@playwright/test';
 import { MovableClock } from './stand-ins/clock.ts';
-import { people, type Who } from './stand-ins/invented-facility.ts';
-import { getLaunchOptions, PHONE_VIEWPORT, WEB_BUILD } from './support/chromium.ts';
+import { getLaunchOptions, WEB_BUILD } from './support/chromium.ts';
 import { createDatabase } from './support/database.ts';
-import { holdPhone, type Phone } from './support/phone.ts';
+import { openPhone } from './support/open-phone.ts';
+import type { Phone } from './support/phone.ts';
 import { freePort } from './support/ports.ts';
 import { NOW } from './support/samples.ts';
 import { startFacility } from '../dev/start-facility.ts';
@@ -14,20 +14,6 @@ import { listShelves, type Shelf } from '../dev/tray/supplies.ts';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../docs/screenshots');
 const ANIMATION_MS = 800;
-
-async function openPhone(
-  browser: Browser,
-  url: string,
-  who: Who,
-  colorScheme: 'light' | 'dark',
-): Promise<Phone> {
-  const page = await browser.newPage({ viewport: PHONE_VIEWPORT, deviceScaleFactor: 2, colorScheme });
-  await page.goto(url);
-  const phone = await holdPhone(page);
-  await phone.signIn(people[who].name);
-  await phone.byRole('tab', 'More').waitFor();
-  return phone;
-}
 
 async function saveScreenshot({ page }: Phone, name: string): Promise<void> {
   await page.waitForTimeout(ANIMATION_MS);
@@ -78,12 +64,12 @@ await runProgram(async () => {
   });
   const browser = resources.use(await chromium.launch(getLaunchOptions()));
 
-  const nurse = await openPhone(browser, url, 'nurse', 'light');
+  const nurse = await openPhone(browser, url, 'nurse', { deviceScaleFactor: 2 });
   await saveScreenshot(nurse, 'my-patients');
   await captureMedPass(nurse, await listShelves(outsideTransaction(server.services)));
   await captureVitals(nurse);
 
-  const chargeNurse = await openPhone(browser, url, 'charge', 'dark');
+  const chargeNurse = await openPhone(browser, url, 'charge', { deviceScaleFactor: 2, colorScheme: 'dark' });
   await chargeNurse.byRole('tab', /^Unit/).click();
   await saveScreenshot(chargeNurse, 'unit-board');
 });

@@ -10,4 +10,4 @@ export * from './search.ts';
 export * from './tall-man.ts';
 export * from './terms.ts';
 export { keyOf } from './tokens.ts';
-export { knownNames } from './vocabulary.ts';
+export { knownNames, vocabularyWith } from './vocabulary.ts';

@@ -1,5 +1,6 @@
-import type { Formulary } from '@bedside/clinical/drugs';
+import { type Formulary, vocabularyWith } from '@bedside/clinical/drugs';
 import { FORMULARY, getFormulary } from '@bedside/contract/formulary';
+import { useEffect } from 'react';
 import { useSWRConfig } from 'swr';
 import { useRuntime } from '../../shell/runtime-context';
 import type { Session } from '../../sync/session';
@@ -7,6 +8,7 @@ import { FOLLOW, type Query, type QueryOptions, useCached } from '../../sync/use
 
 type HeldFormulary = Formulary & { version: number };
 
+const VOCABULARY_BUILD_DELAY_MS = 2000;
 const EMPTY: HeldFormulary = { version: 0, products: [], terms: [] };
 
 async function catchUp(session: Session, held: HeldFormulary): Promise<HeldFormulary> {
@@ -32,6 +34,11 @@ export function useFormulary(): Formulary {
 
 /** Keeps the formulary on the phone, so that a stop can name any pack in a dead spot. */
 export function FormularyListener(): null {
-  useFormularyQuery();
+  const terms = useFormularyQuery().data?.terms;
+  useEffect(() => {
+    // Builds the drug vocabulary after start-up, or the first scan's verdict would wait for it.
+    const timer = setTimeout(() => vocabularyWith(terms), VOCABULARY_BUILD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [terms]);
   return null;
 }
