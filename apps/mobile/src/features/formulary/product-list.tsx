@@ -5,15 +5,13 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useScan } from '../../scanning/use-scan';
 import { useOpen } from '../../shell/routes';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Footer, List } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
-import { TextField } from '../../ui/text-field';
-import { space } from '../../ui/theme';
+import { SearchField } from '../../ui/search-field';
 import { toast } from '../../ui/toasts';
 import { ImportSheet } from '../imports/import-sheet';
 import { ProductCard } from './product-card';
@@ -34,15 +32,7 @@ function Products({ formulary }: { formulary: Formulary }): ReactNode {
   const barcode = found.length === 0 && readPackCode(search).kind === 'pack' ? search : undefined;
   return (
     <>
-      <View style={styles.search}>
-        <TextField
-          kind="code"
-          label={t('search')}
-          value={search}
-          onChange={setSearch}
-          enterKeyHint="search"
-        />
-      </View>
+      <SearchField label={t('search')} value={search} onChange={setSearch} />
       <List
         data={found}
         keyExtractor={({ id }) => id}
@@ -80,7 +70,3 @@ function Products({ formulary }: { formulary: Formulary }): ReactNode {
 export function ProductList(): ReactNode {
   return <Loaded query={useFormularyQuery()}>{(formulary) => <Products formulary={formulary} />}</Loaded>;
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.m, paddingVertical: space.xs },
-});

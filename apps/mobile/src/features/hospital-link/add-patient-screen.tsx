@@ -1,19 +1,14 @@
 import type { Scan } from '@bedside/clinical/identification';
 import { addPatientByBand } from '@bedside/contract/hospital-link';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import { type ReactNode, useState } from 'react';
 import { signal } from '../../platform/signal';
-import { TypedEntry } from '../../scanning/typed-entry';
 import { useScan } from '../../scanning/use-scan';
-import { Viewfinder } from '../../scanning/viewfinder';
+import { CameraScanner } from '../../scanning/camera-scanner';
 import type { ScreenProps } from '../../shell/routes';
 import { useRuntime } from '../../shell/runtime-context';
-import { Button } from '../../ui/button';
 import { explain } from '../../ui/explain';
 import { Notice } from '../../ui/notice';
-import { useIsInFront } from '../../ui/overlay';
-import { Body, Footer, Header, Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { Header, Screen } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
 import { t } from './strings';
 
@@ -22,7 +17,6 @@ type LookUp = { state: 'idle' | 'asking' } | { state: 'failed'; why: string };
 export function AddPatientScreen({ route, navigation }: ScreenProps<'AddPatientByBand'>): ReactNode {
   const { session } = useRuntime();
   const [lookUp, setLookUp] = useState<LookUp>({ state: 'idle' });
-  const [isTyping, setTyping] = useState(false);
 
   const add = async (scan: Scan): Promise<void> => {
     setLookUp({ state: 'asking' });
@@ -46,18 +40,10 @@ export function AddPatientScreen({ route, navigation }: ScreenProps<'AddPatientB
   return (
     <Screen requiresNetwork>
       <Header title={t('addPatient')} />
-      <Body>
+      <CameraScanner instructions={t('addPatientHelp')}>
         {lookUp.state === 'asking' && <Notice tone="info" title={t('lookingUp')} />}
         {lookUp.state === 'failed' && <Notice tone="caution" title={t('notAdded')} message={lookUp.why} />}
-        {useIsInFront() && <Viewfinder />}
-        <Text color="muted" center>
-          {t('addPatientHelp')}
-        </Text>
-      </Body>
-      <Footer>
-        <Button kind="secondary" icon={Keyboard} label={t('typeCode')} onPress={() => setTyping(true)} />
-      </Footer>
-      {isTyping && <TypedEntry onClose={() => setTyping(false)} />}
+      </CameraScanner>
     </Screen>
   );
 }

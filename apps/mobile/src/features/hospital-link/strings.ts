@@ -131,5 +131,4 @@ export const t = defineStrings('hospital-link', {
   lookingUp: 'Asking the hospital…',
   notAdded: 'Patient not added',
   added: 'Patient added. Check their name and birth date.',
-  typeCode: 'Type the code',
 });

@@ -56,7 +56,6 @@ export const t = defineStrings('patients', {
   bandScanned: 'Band scanned',
   refresh: 'Refresh',
   aim: 'Point the camera at the wristband, or use the built-in scanner.',
-  typeCode: 'Type the code',
   notABand: 'That is {{what}}. Scan the wristband first.',
   notUsableHere: 'That is {{what}}. It starts nothing here.',
   aBadge: 'a staff badge',

@@ -16,7 +16,7 @@ import { matchesSearch } from '../../ui/matches-search';
 import { Pill } from '../../ui/pill';
 import { Footer, Header, List, Screen } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
-import { TextField } from '../../ui/text-field';
+import { SearchField } from '../../ui/search-field';
 import { space } from '../../ui/theme';
 import { toast } from '../../ui/toasts';
 import { ImportSheet } from '../imports/import-sheet';
@@ -83,15 +83,7 @@ export function StaffScreen(): ReactNode {
   return (
     <Screen wide requiresNetwork>
       <Header title={t('title')} />
-      <View style={styles.search}>
-        <TextField
-          kind="code"
-          label={t('search')}
-          value={search}
-          onChange={setSearch}
-          enterKeyHint="search"
-        />
-      </View>
+      <SearchField label={t('search')} value={search} onChange={setSearch} />
       <Loaded query={query}>
         {({ users }) => <UserList users={filterUsers(users, units, search)} onRefresh={query.refresh} />}
       </Loaded>
@@ -114,6 +106,5 @@ export function StaffScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.m, paddingBottom: space.xs },
   cell: { paddingHorizontal: space.xs },
 });
