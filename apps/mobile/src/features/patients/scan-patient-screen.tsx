@@ -1,5 +1,5 @@
 import type { Chart } from '@bedside/contract/patients';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { CameraScanner } from '../../scanning/camera-scanner';
 import { type ScreenProps, useOpen } from '../../shell/routes';
 import { Header, Screen } from '../../ui/screen';
