@@ -1,3 +1,4 @@
+import type { Instant } from '@bedside/clinical/time';
 import ReconnectingSocket from 'partysocket/ws';
 import {
   FEED_ACCESS_ENDED,
@@ -14,8 +15,8 @@ interface FeedSession {
 }
 
 export interface FeedListener {
-  /** The subscription stands, so whatever is read from now on cannot miss a change. */
-  onReady: () => void;
+  /** The subscription stands, so whatever the server reads after `subscribedAt` cannot miss a change. */
+  onReady: (subscribedAt: Instant) => void;
   onHints: (hints: Hint[]) => void;
   onLost: () => void;
 }
@@ -57,7 +58,7 @@ export function connectToFeed(serverUrl: string, session: FeedSession, listener:
     if (message.type === 'hints') listener.onHints(message.hints);
     if (message.type === 'ready') {
       isReady = true;
-      listener.onReady();
+      listener.onReady(message.subscribedAt);
     }
   };
   socket.onclose = ({ code }) => {

@@ -1,3 +1,5 @@
+import type { Id } from '@bedside/clinical/fields';
+import type { Instant } from '@bedside/clinical/time';
 import { z } from 'zod';
 
 export const FEED_PATH = '/api/feed';
@@ -31,14 +33,31 @@ export function chartHint(patientId: string): Hint {
   return `${CHARTS}/${patientId}`;
 }
 
-/** Says that the hospital has a record. Phones apply it to their cache, which saves a chart read for each write. */
-export function formatDeliveredHint(patientId: string, recordId: string): Hint {
-  return `delivered/${patientId}/${recordId}`;
+/** A change to one record. Phones apply it to their cached chart, which saves reading the whole chart. */
+export interface RecordChange {
+  /** `delivered` means that the hospital has the record. */
+  event: 'stored' | 'delivered';
+  patientId: Id;
+  recordId: Id;
 }
 
-export function parseDeliveredHint(hint: Hint): { patientId: string; recordId: string } | null {
-  const [prefix, patientId, recordId] = hint.split('/');
-  return prefix === 'delivered' && patientId && recordId ? { patientId, recordId } : null;
+export function formatRecordHint({ event, patientId, recordId }: RecordChange): Hint {
+  return `${event}/${patientId}/${recordId}`;
 }
 
-export type FeedMessage = { type: 'ready' } | { type: 'heartbeat' } | { type: 'hints'; hints: Hint[] };
+export function parseRecordHint(hint: Hint): RecordChange | null {
+  const [event, patientId, recordId] = hint.split('/');
+  const isRecordEvent = event === 'stored' || event === 'delivered';
+  return isRecordEvent && patientId && recordId ? { event, patientId, recordId } : null;
+}
+
+/** The last change that `hints` report for each record. */
+export function listRecordChanges(hints: Hint[]): RecordChange[] {
+  const changes = hints.flatMap((hint) => parseRecordHint(hint) ?? []);
+  return [...new Map(changes.map((change) => [change.recordId, change])).values()];
+}
+
+export type FeedMessage =
+  | { type: 'ready'; subscribedAt: Instant }
+  | { type: 'heartbeat' }
+  | { type: 'hints'; hints: Hint[] };

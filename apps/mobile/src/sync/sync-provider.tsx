@@ -1,37 +1,38 @@
 import type { Id } from '@bedside/clinical/fields';
-import type { WorkingSet } from '@bedside/contract/patients';
-import { chartHint, CHARTS, coversKey, parseDeliveredHint, WORKING_SET } from '@bedside/contract/feed';
+import type { Instant } from '@bedside/clinical/time';
+import { CHARTS, coversKey, listRecordChanges, WORKING_SET } from '@bedside/contract/feed';
+import type { Chart } from '@bedside/contract/patients';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { type ScopedMutator, SWRConfig, type SWRConfiguration, useSWRConfig } from 'swr';
+import { type Cache, type ScopedMutator, SWRConfig, type SWRConfiguration, useSWRConfig } from 'swr';
 import { onForeground, onNetworkChange } from '../platform/wake-events';
 import { useRuntime } from '../shell/runtime-context';
+import { applyRecordChange } from './apply-record-change';
 import { openFeed } from './feed';
 import { ReadCache } from './read-cache';
 import { isRefusal } from './transport';
-import { markDelivered } from './use-chart';
 
 const RETRY_MS = 5000;
 
-/** The working set contains the assigned patients' charts, so those are not read a second time. */
-async function revalidateAll(mutate: ScopedMutator): Promise<void> {
-  void mutate((key) => key !== WORKING_SET && !coversKey(CHARTS, key));
-  const workingSet = await mutate<WorkingSet>(WORKING_SET);
-  const assignedChartKeys = new Set<unknown>(workingSet?.assignedPatientIds.map(chartHint));
-  await mutate((key) => coversKey(CHARTS, key) && !assignedChartKeys.has(key));
+/** Reads everything again. Charts go last, because the working set and the unit board bring most of them. */
+async function revalidateAll(cache: Cache, mutate: ScopedMutator, subscribedAt: Instant): Promise<void> {
+  const wasReadSince = (key: unknown): boolean =>
+    ((cache.get(String(key))?.data as Partial<Chart> | undefined)?.readAt ?? '') > subscribedAt;
+  await mutate((key) => !coversKey(CHARTS, key));
+  await mutate((key) => coversKey(CHARTS, key) && !wasReadSince(key));
 }
 
 /** Turns the feed's hints, and the network coming and going, into fresh reads. */
 function FeedReader(): null {
-  const { session } = useRuntime();
+  const { session, clock } = useRuntime();
   const { cache, mutate } = useSWRConfig();
   useEffect(() => {
     // Only a request can tell whether the server is really gone, or really back.
     const probe = (): void => void mutate(WORKING_SET);
     const feed = openFeed(session, {
-      onReady: () => void revalidateAll(mutate),
+      onReady: (subscribedAt) => void revalidateAll(cache, mutate, subscribedAt),
       onHints: (hints) => {
-        for (const delivered of hints.flatMap((hint) => parseDeliveredHint(hint) ?? []))
-          void markDelivered({ cache, mutate }, delivered);
+        for (const change of listRecordChanges(hints))
+          void applyRecordChange({ cache, mutate, session, clock }, change);
         void mutate((key) => hints.some((hint) => coversKey(hint, key)));
       },
       onLost: probe,
@@ -45,7 +46,7 @@ function FeedReader(): null {
       stopWatching();
       feed.close();
     };
-  }, [session, cache, mutate]);
+  }, [session, clock, cache, mutate]);
   return null;
 }
 

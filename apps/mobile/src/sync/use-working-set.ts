@@ -8,7 +8,7 @@ import { getStaff, STAFF } from '@bedside/contract/staff';
 import { createContext, use } from 'react';
 import { useSWRConfig } from 'swr';
 import { useRuntime } from '../shell/runtime-context';
-import { keepChart } from './use-chart';
+import { keepChart } from './chart-cache';
 import { FOLLOW, type Query, type QueryOptions, useCached } from './use-query';
 
 /** Longer than any chart stays fresh enough to give a dose from. */

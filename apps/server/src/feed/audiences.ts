@@ -1,6 +1,6 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Patient } from '@bedside/clinical/patients';
-import { chartHint, type Hint } from '@bedside/contract/feed';
+import { chartHint, formatRecordHint, type Hint, type RecordChange } from '@bedside/contract/feed';
 import type { Context } from '../context.ts';
 
 /** Whose phones get a hint. A patient's audience is the nurses assigned to them. */
@@ -17,4 +17,12 @@ export function hintCareTeam(ctx: Context, patient: Pick<Patient, 'id' | 'unitId
 
 export function hintChart(ctx: Context, patient: Pick<Patient, 'id' | 'unitId'>): void {
   hintCareTeam(ctx, patient, chartHint(patient.id));
+}
+
+export function hintRecord(
+  ctx: Context,
+  patient: Pick<Patient, 'id' | 'unitId'>,
+  { event, recordId }: Omit<RecordChange, 'patientId'>,
+): void {
+  hintCareTeam(ctx, patient, formatRecordHint({ event, patientId: patient.id, recordId }));
 }

@@ -18,6 +18,7 @@ import { type Caller, outsideTransaction, type Services } from '../context.ts';
 import { Problem } from '../problem.ts';
 import { ACCESS_CHANGED, type Audience } from './audiences.ts';
 import type { AddressedHint } from './hint-bus.ts';
+import { HintSender } from './hint-sender.ts';
 
 const HELLO_TIMEOUT_MS = 10_000;
 /** Shifts, sign-ins and licences also end by the clock, with nobody acting. */
@@ -30,6 +31,7 @@ const CONCURRENT_ADMISSION_COUNT = 8;
 
 interface Subscriber {
   socket: WebSocket;
+  hintSender: HintSender;
   sessionId: string;
   audiences: Audience[];
   recheckAt: Instant;
@@ -59,14 +61,15 @@ class Subscribers {
     const ctx = outsideTransaction(this.#services);
     const caller = await authenticate(ctx, token, 'access');
     if (socket.readyState !== socket.OPEN) return;
-    const subscriber: Subscriber = { socket, sessionId: caller.sessionId, audiences: [], recheckAt: ctx.now };
+    const hintSender = new HintSender((hints) => send(socket, { type: 'hints', hints }));
+    const subscriber: Subscriber = { socket, hintSender, sessionId: caller.sessionId, audiences: [], recheckAt: ctx.now };
     this.#all.add(subscriber);
     socket.once('close', () => {
       this.#all.delete(subscriber);
       this.#tune(subscriber, []);
     });
     await this.#grant(subscriber, caller);
-    send(socket, { type: 'ready' });
+    send(socket, { type: 'ready', subscribedAt: this.#services.clock.now() });
   }
 
   deliver(hints: AddressedHint[]): void {
@@ -77,11 +80,9 @@ class Subscribers {
       }
     }
     for (const [subscriber, own] of bySubscriber) {
-      const pass = (): void => {
-        if (own.size > 0) send(subscriber.socket, { type: 'hints', hints: [...own] });
-      };
-      if (own.delete(ACCESS_CHANGED)) void this.#recheck(subscriber).then(pass);
-      else pass();
+      const sendHints = (): void => subscriber.hintSender.send([...own]);
+      if (own.delete(ACCESS_CHANGED)) void this.#recheck(subscriber).then(sendHints);
+      else sendHints();
     }
   }
 

@@ -13,7 +13,7 @@ import type { Endpoint, InputOf } from '@bedside/contract/endpoint';
 import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
 import { useSWRConfig } from 'swr';
 import { useRuntime } from '../../shell/runtime-context';
-import { keepChart } from '../../sync/use-chart';
+import { keepChart } from '../../sync/chart-cache';
 import { type Query, useCached, useQuery } from '../../sync/use-query';
 import { useWorkingSet } from '../../sync/use-working-set';
 

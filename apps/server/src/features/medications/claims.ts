@@ -80,7 +80,7 @@ const deleteSettledClaims = prepareQuery(
   ) =>
     deleteClaims({ db }, patientId, dose).where((other) =>
       other.or([other('userId', '=', userId), other('lapsesAt', '<=', now)]),
-    ),
+    ).returning('userId'),
 );
 
 /** A dose's record answers its author's claim, and any lapsed one that it took over. */
@@ -91,5 +91,6 @@ export async function settleClaims(
 ): Promise<void> {
   const { orderId, dueAt } = body;
   if (orderId === null) return;
-  await deleteSettledClaims(ctx, { patientId: patient.id, orderId, dueAt, userId, now: ctx.now });
+  const settled = await deleteSettledClaims(ctx, { patientId: patient.id, orderId, dueAt, userId, now: ctx.now });
+  if (settled.length > 0) hintChart(ctx, patient);
 }

@@ -8,7 +8,7 @@ import type { Insertable } from 'kysely';
 import type { CallerContext } from '../../context.ts';
 import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
-import { hintChart } from '../../feed/audiences.ts';
+import { hintChart, hintRecord } from '../../feed/audiences.ts';
 import { audit, type AuditEntry } from '../audit/audit.ts';
 import type { Submission } from './judge.ts';
 
@@ -118,7 +118,12 @@ export async function storeRecord(
     ? { hop: 'hospital', syncState: 'pending', cause: null }
     : { hop: 'server', syncState: 'sent', cause: null };
 
-  if (patient && row.inChartUntil) hintChart(ctx, patient);
+  if (patient && row.inChartUntil) {
+    // A correction can bring earlier versions back into the chart, and an earlier stay's record may stay out.
+    const isPlainAddition = row.version === 1 && row.stayId === patient.stayId;
+    if (isPlainAddition) hintRecord(ctx, patient, { event: 'stored', recordId: fact.id });
+    else hintChart(ctx, patient);
+  }
   if (patient && flags.length > 0) ctx.hint(`unit:${patient.unitId}`, RECORDS_FOR_REVIEW);
   return { ...fact, userId: caller.userId, userName: caller.displayName, receivedAt, flags, delivery };
 }

@@ -1,10 +1,9 @@
 import type { Id } from '@bedside/clinical/fields';
 import { addMinutes, type Instant } from '@bedside/clinical/time';
-import { formatDeliveredHint } from '@bedside/contract/feed';
 import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
 import { sql } from 'kysely';
 import { type Context, outsideTransaction, type Services } from '../../context.ts';
-import { hintCareTeam, hintChart } from '../../feed/audiences.ts';
+import { hintChart, hintRecord } from '../../feed/audiences.ts';
 import { connect, LEASE_MINUTES } from '../client/connect.ts';
 import { asFailure, type HospitalFailure } from '../client/failure.ts';
 import { addMs, backOffMs, drain } from '../jobs.ts';
@@ -87,7 +86,7 @@ async function deliver(services: Services, job: Job): Promise<void> {
     hintChart(ctx, patient);
     ctx.hint(`unit:${job.unitId}`, RECORDS_FOR_REVIEW);
   } else {
-    hintCareTeam(ctx, patient, formatDeliveredHint(job.patientId, job.recordId));
+    hintRecord(ctx, patient, { event: 'delivered', recordId: job.recordId });
   }
 }
 

@@ -4,7 +4,7 @@ import { claimDose, releaseDose } from '@bedside/contract/medications';
 import { useEffect, useLayoutEffect } from 'react';
 import { useSWRConfig } from 'swr';
 import { useIsOnline, useRuntime } from '../../../shell/runtime-context';
-import { keepChart } from '../../../sync/use-chart';
+import { keepChart } from '../../../sync/chart-cache';
 import { type CheckedLine, isScanned, type Pass } from './pass';
 
 const lastRequests = new Map<Id, Promise<unknown>>();

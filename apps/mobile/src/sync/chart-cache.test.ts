@@ -2,7 +2,7 @@ import { addMinutes } from '@bedside/clinical/time';
 import { mutate } from 'swr';
 import { expect, test } from 'vitest';
 import { aPatient, NOW } from '../../../../test/support/samples.ts';
-import { keepChart } from './use-chart';
+import { keepChart } from './chart-cache';
 
 test('a delayed reply does not replace a chart that was read after it', async () => {
   const patient = aPatient();
