@@ -58,6 +58,4 @@ export function listRecordChanges(hints: Hint[]): RecordChange[] {
 }
 
 export type FeedMessage =
-  | { type: 'ready'; subscribedAt: Instant }
-  | { type: 'heartbeat' }
-  | { type: 'hints'; hints: Hint[] };
+  { type: 'ready'; subscribedAt: Instant } | { type: 'heartbeat' } | { type: 'hints'; hints: Hint[] };

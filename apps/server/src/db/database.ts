@@ -13,6 +13,8 @@ type Query = (config: pg.QueryConfig | pg.QueryArrayConfig) => Promise<pg.QueryR
 /** The pool, or the one connection of a transaction. */
 interface ConnectionSource {
   query: Query;
+  /** Only a transaction has this. */
+  defer?: (statement: Promise<unknown>) => void;
   connect: () => Promise<{ query: Query; release: (isBroken?: boolean) => void }>;
 }
 
@@ -41,6 +43,15 @@ export class Database extends Kysely<Tables> {
   constructor(source: ConnectionSource) {
     super({ dialect: createDialect(source), plugins: [columnNames] });
     this.#source = source;
+  }
+
+  /**
+   * Lets a transaction carry on without the result of a prepared query that it has just called, which saves a
+   * round trip. If `statement` fails, so does the transaction. Outside a transaction it waits as usual.
+   */
+  async defer(statement: Promise<unknown>): Promise<void> {
+    if (this.#source.defer) this.#source.defer(statement);
+    else await statement;
   }
 
   /** For `prepareQuery`. Kysely's driver cannot name a statement. */

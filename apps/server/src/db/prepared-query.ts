@@ -4,6 +4,9 @@ import type { Database } from './database.ts';
 /** One expression for each value that a prepared query takes. */
 export type Placeholders<Values> = { [Name in keyof Values]-?: RawBuilder<Values[Name]> };
 
+/** For a query fragment that serves both prepared and plain queries. */
+export type ValueOrPlaceholder<Value> = Value | RawBuilder<Value>;
+
 export type PreparedQuery<Values, Row> = (ctx: { db: Database }, values: Values) => Promise<Row[]>;
 
 class Placeholder {

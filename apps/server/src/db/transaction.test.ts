@@ -63,3 +63,28 @@ test('prepares a statement again if its first use was in an aborted transaction'
 
   expect(await ward.run((ctx) => selectCode(ctx, {}))).toEqual([{ code: 'ALDER' }]);
 });
+
+test('commits a deferred statement', async ({ ward }) => {
+  await ward.run((ctx) => ctx.db.defer(renameFacility(ctx, { name: 'Changed' })));
+
+  expect(await getFacilityName(ward)).toBe('Changed');
+});
+
+test("rolls back and reports a deferred statement's error", async ({ ward }) => {
+  const transaction = ward.run(async (ctx) => {
+    await renameFacility(ctx, { name: 'Changed' });
+    await ctx.db.defer(renameFacility(ctx, { name: null }));
+  });
+
+  await expect(transaction).rejects.toThrow('not-null');
+  expect(await getFacilityName(ward)).toBe(ORIGINAL_NAME);
+});
+
+test("reports a deferred statement's error rather than that of the statement after it", async ({ ward }) => {
+  const transaction = ward.run(async (ctx) => {
+    await ctx.db.defer(renameFacility(ctx, { name: null }));
+    await renameFacility(ctx, { name: 'Changed' });
+  });
+
+  await expect(transaction).rejects.toThrow('not-null');
+});

@@ -1,12 +1,6 @@
 import type pg from 'pg';
 import { Database } from './database.ts';
-
-/** Statements that are issued in the same tick leave in one write to the socket. */
-function batchWrites({ connection: { stream } }: pg.PoolClient): void {
-  if (stream.writableCorked > 0) return;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-}
+import { batchWrites } from './pipelining.ts';
 
 /**
  * Unlike Kysely's own transaction, this one pipelines: statements that `work` issues without awaiting
@@ -26,19 +20,28 @@ export async function runTransaction<Result>(
     batchWrites(client);
     return client.query(config);
   };
-  const db = new Database({ query, connect: () => Promise.resolve({ query, release: () => undefined }) });
+  const deferredStatements: Promise<unknown>[] = [];
+  const deferredErrors: unknown[] = [];
+  const db = new Database({
+    query,
+    defer: (statement) =>
+      deferredStatements.push(statement.catch((error: unknown) => deferredErrors.push(error))),
+    connect: () => Promise.resolve({ query, release: () => undefined }),
+  });
 
   try {
     const [, result] = await Promise.all([query({ text: 'begin' }), Promise.try(work, db)]);
+    const commit = query({ text: 'commit' });
     isOpen = false;
-    const { command } = await client.query('commit');
-    // PostgreSQL answers ROLLBACK if a statement failed and `work` caught its error.
+    const [{ command }] = await Promise.all([commit, ...deferredStatements]);
+    // PostgreSQL answers ROLLBACK if a statement failed and `work` did not see its error.
     if (command !== 'COMMIT') throw new Error('The transaction was rolled back after a failed statement');
     return result;
   } catch (error) {
     isOpen = false;
     await client.query('rollback').catch(() => (isClientBroken = true));
-    throw error;
+    // Every statement after a failed one fails too, with a message that hides the cause.
+    throw deferredErrors[0] ?? error;
   } finally {
     client.release(isClientBroken);
   }

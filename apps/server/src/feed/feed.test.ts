@@ -1,4 +1,4 @@
-import { chartHint, FEED_ACCESS_ENDED } from '@bedside/contract/feed';
+import { chartHint, FEED_ACCESS_ENDED, formatRecordHint } from '@bedside/contract/feed';
 import { signOut } from '@bedside/contract/sign-in';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
@@ -20,6 +20,16 @@ test("a hint crosses nodes, and reaches only the patient's unit", async ({ ward 
   await expect.poll(() => feeds.every(({ hints }) => hints.includes('last'))).toBe(true);
   expect(feeds.map(({ hints }) => hints.includes(chartHint(patient.id)))).toEqual([true, false, false]);
   await otherNode.close();
+});
+
+test('a new record is hinted by its id, not as the whole chart', async ({ ward }) => {
+  const patient = await ward.admit();
+  const feed = await feedOf(ward, 'colleague');
+  const { id: recordId } = await ward.as('nurse').record(patient, 'vitals', { heartRate: 72 });
+
+  await expect
+    .poll(() => feed.hints.at(-1))
+    .toBe(formatRecordHint({ event: 'stored', patientId: patient.id, recordId }));
 });
 
 test('work that rolls back hints at nothing', async ({ ward }) => {

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { connectOrExplain, type Database } from '../db/database.ts';
+import { type Placeholders, prepareQuery } from '../db/prepared-query.ts';
 import type { Audience } from './audiences.ts';
 
 const CHANNEL = 'hints';
@@ -11,6 +12,10 @@ const COALESCE_MS = 15;
 const RETRY_MS = 1000;
 /** PostgreSQL takes 8,000 bytes in one notification, and a line is under 150. */
 const LINES_PER_NOTIFICATION = 50;
+
+const notifyNodes = prepareQuery((db, { payload }: Placeholders<{ payload: string }>) =>
+  db.selectNoFrom(sql`pg_notify(${CHANNEL}, ${payload})`.as('result')),
+);
 
 export interface AddressedHint {
   audience: Audience;
@@ -78,7 +83,7 @@ export class HintBus extends EventEmitter<{ hints: [AddressedHint[]]; gap: [] }>
     try {
       for (let start = 0; start < lines.length; start += LINES_PER_NOTIFICATION) {
         const payload = lines.slice(start, start + LINES_PER_NOTIFICATION).join('\n');
-        await sql`select pg_notify(${CHANNEL}, ${payload})`.execute(this.#db);
+        await notifyNodes({ db: this.#db }, { payload });
       }
     } catch (err) {
       this.#log.warn({ err }, 'hints not sent');

@@ -62,7 +62,13 @@ class Subscribers {
     const caller = await authenticate(ctx, token, 'access');
     if (socket.readyState !== socket.OPEN) return;
     const hintSender = new HintSender((hints) => send(socket, { type: 'hints', hints }));
-    const subscriber: Subscriber = { socket, hintSender, sessionId: caller.sessionId, audiences: [], recheckAt: ctx.now };
+    const subscriber: Subscriber = {
+      socket,
+      hintSender,
+      sessionId: caller.sessionId,
+      audiences: [],
+      recheckAt: ctx.now,
+    };
     this.#all.add(subscriber);
     socket.once('close', () => {
       this.#all.delete(subscriber);

@@ -1,9 +1,9 @@
 import { SERVER_TIME_HEADER } from '@bedside/contract/problem';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { fastify, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Policy } from '../access/policy.ts';
 import type { Services } from '../context.ts';
 import { serveOAuth } from '../features/sign-in/oauth-routes.ts';
@@ -42,7 +42,8 @@ function requireAccessPolicies(app: FastifyInstance): void {
 }
 
 async function setHeaders(app: FastifyInstance, services: Services, appOrigins: string[]): Promise<void> {
-  await app.register(helmet, {
+  // Fastify's helmet plugin would build these headers again for every request.
+  const setSecurityHeaders = helmet({
     // The default, same-origin, cuts the sign-in popup off from the app that opened it.
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
@@ -55,6 +56,9 @@ async function setHeaders(app: FastifyInstance, services: Services, appOrigins: 
       },
     },
   });
+  app.addHook('onRequest', ({ raw: request }, { raw: response }, done) =>
+    setSecurityHeaders(request, response, () => done()),
+  );
   if (appOrigins.length > 0) {
     await app.register(cors, { origin: appOrigins, exposedHeaders: [SERVER_TIME_HEADER], maxAge: 600 });
   }

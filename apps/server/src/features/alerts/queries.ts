@@ -4,6 +4,7 @@ import { addHours } from '@bedside/clinical/time';
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 
 const RESOLVED_HOURS = 24;
@@ -14,8 +15,8 @@ type AlertQuery = SelectQueryBuilder<Tables, 'alerts', StoredAlert>;
 
 /** Any of the units, or any of the patients. */
 interface Scope {
-  unitIds?: readonly Id[];
-  patientIds?: readonly Id[];
+  unitIds: Id[];
+  patientIds: Id[];
 }
 
 const patient = sql<Alert['patient']>`(
@@ -24,20 +25,31 @@ const patient = sql<Alert['patient']>`(
   where patients.id = alerts.patient_id)`.as('patient');
 
 /** It checks no access. */
-export function selectAlerts({ db }: Context): AlertQuery {
-  return db.selectFrom('alerts').selectAll().select(patient);
+export function selectAlerts({ db }: Pick<Context, 'db'>): AlertQuery {
+  return db
+    .selectFrom('alerts')
+    .select(['id', 'facilityId', 'unitId', 'patientId', 'subjectId', 'state', 'ackBy', 'deadline', 'version'])
+    .select(['type', 'priority', 'severity', 'words', 'recordId', 'observedAt', 'reach', 'calledBy'])
+    .select(['notifiedAt', 'notifiedUserIds', 'createdAt', 'acknowledgedAt', 'escalatedAt', 'resolvedAt'])
+    .select(['history', patient]);
 }
 
-export function alertsIn(ctx: Context, { unitIds = [], patientIds = [] }: Scope): AlertQuery {
+export function alertsIn(
+  ctx: Pick<Context, 'db'>,
+  { unitIds, patientIds }: Scope | Placeholders<Scope>,
+): AlertQuery {
   return selectAlerts(ctx).where((alert) =>
     alert.or([alert('unitId', '=', anyOf(unitIds)), alert('patientId', '=', anyOf(patientIds))]),
   );
 }
 
+const selectUnresolvedAlerts = prepareQuery((db, scope: Placeholders<Scope>) =>
+  alertsIn({ db }, scope).where('resolvedAt', 'is', null).orderBy('type'),
+);
+
 /** Most urgent first, in one query however many patients there are. */
 export async function unresolvedAlerts(ctx: Context, scope: Scope): Promise<Alert[]> {
-  const alerts = await alertsIn(ctx, scope).where('resolvedAt', 'is', null).orderBy('type').execute();
-  return alerts.sort(byUrgency);
+  return (await selectUnresolvedAlerts(ctx, scope)).sort(byUrgency);
 }
 
 export function recentlyResolvedAlerts(ctx: Context, scope: Scope): Promise<Alert[]> {

@@ -1,20 +1,25 @@
 import { handoffBefore, shiftsInReach, type ShiftsInReach } from '@bedside/clinical/assignments';
 import type { Id } from '@bedside/clinical/fields';
 import type { Day, Instant } from '@bedside/clinical/time';
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { isExpression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
-import { hideFromPlanner, type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
+import {
+  hideFromPlanner,
+  type Placeholders,
+  prepareQuery,
+  type ValueOrPlaceholder,
+} from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 
 /** Parallel lists, so that a query has the same text for any number of shifts. */
-interface ShiftLists {
+export interface ShiftLists {
   shiftDates: Day[];
   shiftNames: string[];
 }
 
 type AssignmentQuery = SelectQueryBuilder<Tables, 'assignments', object>;
 
-function toShiftLists({ ended, current, coming }: Partial<ShiftsInReach>): ShiftLists {
+export function toShiftLists({ ended, current, coming }: Partial<ShiftsInReach>): ShiftLists {
   const shifts = [ended, current, coming].flatMap((shift) => shift ?? []);
   return {
     shiftDates: shifts.map(({ shiftDate }) => shiftDate),
@@ -22,17 +27,20 @@ function toShiftLists({ ended, current, coming }: Partial<ShiftsInReach>): Shift
   };
 }
 
-function selectPublished(
+/** `publishedIn` for a prepared query. */
+export function selectPublished(
   db: Context['db'],
   { shiftDates, shiftNames }: ShiftLists | Placeholders<ShiftLists>,
 ): AssignmentQuery {
+  const dates = isExpression(shiftDates) ? hideFromPlanner(shiftDates, 'date[]') : shiftDates;
+  const names = isExpression(shiftNames) ? hideFromPlanner(shiftNames, 'text[]') : shiftNames;
   // The second condition implies the first, but only the first can use an index.
   return db
     .selectFrom('assignments')
     .where('published', '=', sql.lit(true))
-    .where('shiftDate', '=', sql<Day>`any(${shiftDates}::date[])`)
+    .where('shiftDate', '=', sql<Day>`any(${dates}::date[])`)
     .where(
-      sql<boolean>`((shift_date, shift) in (select * from unnest(${shiftDates}::date[], ${shiftNames}::text[]))) is true`,
+      sql<boolean>`((shift_date, shift) in (select * from unnest(${dates}::date[], ${names}::text[]))) is true`,
     );
 }
 
@@ -43,9 +51,9 @@ export function publishedIn({ db }: Context, shifts: Partial<ShiftsInReach>): As
 
 /** The nurse, and whoever they were covering for at some time between the two instants. */
 function selfOrCovered(
-  userId: Id | RawBuilder<Id>,
-  from: Instant | RawBuilder<Instant>,
-  to: Instant | RawBuilder<Instant>,
+  userId: ValueOrPlaceholder<Id>,
+  from: ValueOrPlaceholder<Instant>,
+  to: ValueOrPlaceholder<Instant>,
 ): RawBuilder<Id> {
   return sql`any(${userId}::uuid || array(
     select user_id from break_covers
@@ -56,8 +64,8 @@ const currentUnitId = sql<Id>`(
   select unit_id from stays where patient_id = assignments.patient_id and discharged_at is null)`;
 
 const selectAssignedPatients = prepareQuery(
-  (db, { userId, now, shiftDates, shiftNames }: Placeholders<ShiftLists & { userId: Id; now: Instant }>) =>
-    selectPublished(db, { shiftDates: hideFromPlanner(shiftDates, 'date[]'), shiftNames })
+  (db, { userId, now, ...shifts }: Placeholders<ShiftLists & { userId: Id; now: Instant }>) =>
+    selectPublished(db, shifts)
       .select('assignments.patientId')
       .distinct()
       .where('userId', '=', selfOrCovered(userId, now, now))

@@ -1,12 +1,13 @@
 import { shiftsInReach } from '@bedside/clinical/assignments';
 import type { Id } from '@bedside/clinical/fields';
 import { policy } from '@bedside/clinical/policy';
-import { addMinutes, shiftAt } from '@bedside/clinical/time';
+import { addMinutes, type Instant, shiftAt } from '@bedside/clinical/time';
 import { type actOnCover, type BreakCover, type Person, TEAM } from '@bedside/contract/assignments';
 import type { InputOf } from '@bedside/contract/endpoint';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import { type Placeholders, prepareQuery, type ValueOrPlaceholder } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 import { NotPermitted, Problem } from '../../problem.ts';
 import { audit } from '../audit/audit.ts';
@@ -16,7 +17,13 @@ import { lockAssignments } from './plans.ts';
 import { hintNurses } from './publish.ts';
 
 /** Those that have neither been ended nor lapsed. A declined one stays until the nurse who asked has seen it. */
-export function openCovers({ db, now }: Context): SelectQueryBuilder<Tables, 'breakCovers', BreakCover> {
+export function openCovers({
+  db,
+  now,
+}: {
+  db: Context['db'];
+  now: ValueOrPlaceholder<Instant>;
+}): SelectQueryBuilder<Tables, 'breakCovers', BreakCover> {
   return db
     .selectFrom('breakCovers')
     .select(['id', 'state', 'acceptedAt'])
@@ -25,11 +32,14 @@ export function openCovers({ db, now }: Context): SelectQueryBuilder<Tables, 'br
     .where('endsAt', '>', now);
 }
 
-export function coversOf(ctx: Context, userId: Id): Promise<BreakCover[]> {
-  return openCovers(ctx)
+const selectUserCovers = prepareQuery((db, { userId, now }: Placeholders<{ userId: Id; now: Instant }>) =>
+  openCovers({ db, now })
     .where((cover) => cover.or({ userId, coverUserId: userId }))
-    .orderBy('askedAt')
-    .execute();
+    .orderBy('askedAt'),
+);
+
+export function coversOf(ctx: Context, userId: Id): Promise<BreakCover[]> {
+  return selectUserCovers(ctx, { userId, now: ctx.now });
 }
 
 async function unitsWorked(ctx: CallerContext, userId: Id): Promise<Id[]> {

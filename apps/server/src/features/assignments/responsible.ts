@@ -6,11 +6,13 @@ import {
 } from '@bedside/clinical/assignments';
 import type { Id } from '@bedside/clinical/fields';
 import type { Patient } from '@bedside/clinical/patients';
+import type { Day, Instant } from '@bedside/clinical/time';
 import { sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import { hideFromPlanner, type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import { toFacility } from '../facility/queries.ts';
-import { publishedIn } from './access.ts';
+import { selectPublished, type ShiftLists, toShiftLists } from './access.ts';
 import { isSignedIn } from './people.ts';
 
 type Bed = Pick<Patient, 'id' | 'unitId'>;
@@ -26,17 +28,22 @@ async function shiftsOfUnit(ctx: Context | CallerContext, unitId: Id): Promise<S
   return shiftsInReach(ctx.now, toFacility(facility, ctx.now));
 }
 
-async function inCharge({ db }: Context, unitId: Id, { ended, current }: ShiftsInReach): Promise<Id[]> {
-  const teams = await db
-    .selectFrom('shiftTeams')
-    .innerJoin('users', 'users.id', 'chargeUserId')
-    .innerJoin('unitMembers', 'unitMembers.userId', 'users.id')
-    .select(['shiftDate', 'shift', 'chargeUserId'])
-    .where((team) => team.and({ published: true, active: true, role: 'charge' }))
-    .where('shiftTeams.unitId', '=', unitId)
-    .where('unitMembers.unitId', '=', unitId)
-    .where('shiftDate', 'in', [current.shiftDate, (ended ?? current).shiftDate])
-    .execute();
+const selectChargeNurses = prepareQuery(
+  (db, { unitId, shiftDates }: Placeholders<{ unitId: Id; shiftDates: Day[] }>) =>
+    db
+      .selectFrom('shiftTeams')
+      .innerJoin('users', 'users.id', 'chargeUserId')
+      .innerJoin('unitMembers', 'unitMembers.userId', 'users.id')
+      .select(['shiftDate', 'shift', 'chargeUserId'])
+      .where((team) => team.and({ published: true, active: true, role: 'charge' }))
+      .where('shiftTeams.unitId', '=', unitId)
+      .where('unitMembers.unitId', '=', unitId)
+      .where('shiftDate', '=', sql<Day>`any(${hideFromPlanner(shiftDates, 'date[]')})`),
+);
+
+async function inCharge(ctx: Context, unitId: Id, { ended, current }: ShiftsInReach): Promise<Id[]> {
+  const { shiftDates } = toShiftLists({ ended, current });
+  const teams = await selectChargeNurses(ctx, { unitId, shiftDates });
   const team =
     teams.find((one) => isSameShift(one, current)) ?? teams.find((one) => ended && isSameShift(one, ended));
   return team ? [team.chargeUserId] : [];
@@ -73,32 +80,34 @@ export async function backUpOfUnit(ctx: Context, unitId: Id): Promise<Id[]> {
   return backUpOf(ctx, unitId, await shiftsOfUnit(ctx, unitId));
 }
 
+const selectDuties = prepareQuery(
+  (db, { patientIds, now, ...shifts }: Placeholders<ShiftLists & { patientIds: Id[]; now: Instant }>) =>
+    selectPublished(db, shifts)
+      .innerJoin('users as nurse', 'nurse.id', 'assignments.userId')
+      .leftJoin('breakCovers', (join) =>
+        join.onRef('breakCovers.userId', '=', 'nurse.id').on('state', '=', 'covering').on('endsAt', '>', now),
+      )
+      .leftJoin('users as cover', (join) =>
+        join
+          .onRef('cover.id', '=', 'coverUserId')
+          .on('cover.active', '=', true)
+          .on('cover.role', '<>', 'admin'),
+      )
+      .select(['patientId', 'assignments.userId', 'shiftDate', 'shift', 'assignments.acceptedAt', 'unitId'])
+      .select(['cover.id as coverId', isSignedIn(sql`coalesce(cover.id, nurse.id)`, now).as('isSignedIn')])
+      .where('patientId', '=', anyOf(patientIds))
+      .where('endedAt', 'is', null)
+      .where('nurse.active', '=', true)
+      .where('nurse.role', '<>', 'admin'),
+);
+
 /** The same few queries for one patient of a facility as for a whole unit. */
 export async function responsibleForEach(ctx: Context, patients: readonly Bed[]): Promise<Map<Id, Id[]>> {
   const [first] = patients;
   if (!first) return new Map();
   const shifts = await shiftsOfUnit(ctx, first.unitId);
-  const duties = await publishedIn(ctx, shifts)
-    .innerJoin('users as nurse', 'nurse.id', 'assignments.userId')
-    .leftJoin('breakCovers', (join) =>
-      join
-        .onRef('breakCovers.userId', '=', 'nurse.id')
-        .on('state', '=', 'covering')
-        .on('endsAt', '>', ctx.now),
-    )
-    .leftJoin('users as cover', (join) =>
-      join
-        .onRef('cover.id', '=', 'coverUserId')
-        .on('cover.active', '=', true)
-        .on('cover.role', '<>', 'admin'),
-    )
-    .select(['patientId', 'assignments.userId', 'shiftDate', 'shift', 'assignments.acceptedAt', 'unitId'])
-    .select(['cover.id as coverId', isSignedIn(sql`coalesce(cover.id, nurse.id)`, ctx.now).as('isSignedIn')])
-    .where('patientId', '=', anyOf(patients.map(({ id }) => id)))
-    .where('endedAt', 'is', null)
-    .where('nurse.active', '=', true)
-    .where('nurse.role', '<>', 'admin')
-    .execute();
+  const patientIds = patients.map(({ id }) => id);
+  const duties = await selectDuties(ctx, { ...toShiftLists(shifts), patientIds, now: ctx.now });
 
   const covers = new Map(
     duties.flatMap(({ userId, coverId }) => (coverId ? [[userId, coverId] as const] : [])),

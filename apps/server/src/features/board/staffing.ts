@@ -6,18 +6,22 @@ import type { Staffing } from '@bedside/contract/board';
 import { sql } from 'kysely';
 import type { CallerContext, Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import { publishedIn } from '../assignments/access.ts';
 import { openCovers } from '../assignments/break-cover.ts';
 import { person } from '../assignments/people.ts';
 import { loadPlans } from '../assignments/plans.ts';
 import { chargeNursesOnDuty } from '../assignments/responsible.ts';
 
-export async function noteCheckIn({ db, now, caller }: CallerContext): Promise<void> {
-  await db
+const upsertCheckIn = prepareQuery((db, { sessionId, at }: Placeholders<{ sessionId: Id; at: Instant }>) =>
+  db
     .insertInto('checkIns')
-    .values({ sessionId: caller.sessionId, at: now })
-    .onConflict((conflict) => conflict.column('sessionId').doUpdateSet({ at: now }))
-    .execute();
+    .values({ sessionId, at })
+    .onConflict((conflict) => conflict.column('sessionId').doUpdateSet({ at })),
+);
+
+export async function noteCheckIn(ctx: CallerContext): Promise<void> {
+  await upsertCheckIn(ctx, { sessionId: ctx.caller.sessionId, at: ctx.now });
 }
 
 async function unreachableAmong({ db, now }: Context, nurses: Person[]): Promise<Staffing['unreachable']> {

@@ -5,6 +5,7 @@ import { LINK_FOR_UNITS, type UnitLink } from '@bedside/contract/hospital-link';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import { hintChart } from '../../feed/audiences.ts';
 import { offersOf } from '../../hospital/client/capabilities.ts';
 import { Problem } from '../../problem.ts';
@@ -12,30 +13,36 @@ import { audit } from '../audit/audit.ts';
 import { listAdmitted } from '../patients/queries.ts';
 import { findLink } from './settings.ts';
 
+const selectUnitOutages = prepareQuery(
+  (db, { facilityId, unitIds }: Placeholders<{ facilityId: Id; unitIds: Id[] }>) =>
+    db
+      .selectFrom('units')
+      .select(['id as unitId', 'name', 'downtimeSince', 'externalId'])
+      .select((unit) =>
+        unit
+          .selectFrom('hospitalReads as reads')
+          .innerJoin('patients', 'patients.externalId', 'reads.externalId')
+          .innerJoin('stays', 'stays.id', 'patients.stayId')
+          .select((read) => read.fn.min('failingSince').filterWhere('isOutage', '=', true).as('since'))
+          .where('reads.facilityId', '=', facilityId)
+          .where('patients.facilityId', '=', facilityId)
+          .where('dischargedAt', 'is', null)
+          .whereRef('stays.unitId', '=', 'units.id')
+          .having(sql<boolean>`avg(is_outage::int) > 0.5`)
+          .as('failingSince'),
+      )
+      .where('id', '=', anyOf(unitIds))
+      .orderBy('name'),
+);
+
 /** The link is down for a unit while the hospital fails its polls, or the reads of most of its patients. */
 export async function unitLinks(ctx: CallerContext, unitIds: Id[]): Promise<UnitLink[]> {
   const facilityId = ctx.caller.facility.id;
-  const link = await findLink(ctx, facilityId);
+  const [link, units] = await Promise.all([
+    findLink(ctx, facilityId),
+    selectUnitOutages(ctx, { facilityId, unitIds }),
+  ]);
   const listsWards = !link?.capabilities || offersOf(link.capabilities).includes('ward-lists');
-  const units = await ctx.db
-    .selectFrom('units')
-    .select(['id as unitId', 'name', 'downtimeSince', 'externalId'])
-    .select((unit) =>
-      unit
-        .selectFrom('hospitalReads as reads')
-        .innerJoin('patients', 'patients.externalId', 'reads.externalId')
-        .innerJoin('stays', 'stays.id', 'patients.stayId')
-        .select((read) => read.fn.min('failingSince').filterWhere('isOutage', '=', true).as('since'))
-        .where('reads.facilityId', '=', facilityId)
-        .where('patients.facilityId', '=', facilityId)
-        .where('dischargedAt', 'is', null)
-        .whereRef('stays.unitId', '=', 'units.id')
-        .having(sql<boolean>`avg(is_outage::int) > 0.5`)
-        .as('failingSince'),
-    )
-    .where('id', '=', anyOf(unitIds))
-    .orderBy('name')
-    .execute();
   return units.map(({ externalId, failingSince, ...unit }) => ({
     ...unit,
     downSince: link?.outage?.since ?? failingSince,

@@ -3,6 +3,7 @@ import { WORKING_SET } from '@bedside/contract/feed';
 import { HOSPITAL_LINK, type LinkForm, type LinkSettings } from '@bedside/contract/hospital-link';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 import { hasUsableSigningKey, newSigningKey, sealClientSecret } from '../../hospital/client/credentials.ts';
 import { Problem } from '../../problem.ts';
@@ -15,14 +16,17 @@ export interface Link extends Omit<
   settings: LinkSettings;
 }
 
-export async function findLink({ db }: Pick<Context, 'db'>, facilityId: Id): Promise<Link | undefined> {
-  const row = await db
+const selectLink = prepareQuery((db, { facilityId }: Placeholders<{ facilityId: Id }>) =>
+  db
     .selectFrom('hospitalLinks')
     .innerJoin('facilities', 'facilities.id', 'facilityId')
     .select(['facilityId', 'hospitalLinks.version', 'interfaceUrl', 'settings', 'capabilities', 'outage'])
     .select(['sealedClientSecret', 'sealedPrivateKey', 'publicKey'])
-    .where('facilityId', '=', facilityId)
-    .executeTakeFirst();
+    .where('facilityId', '=', facilityId),
+);
+
+export async function findLink(ctx: Pick<Context, 'db'>, facilityId: Id): Promise<Link | undefined> {
+  const [row] = await selectLink(ctx, { facilityId });
   return row?.interfaceUrl
     ? { ...row, settings: { ...row.settings, interfaceUrl: row.interfaceUrl } }
     : undefined;

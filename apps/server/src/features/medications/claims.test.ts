@@ -1,9 +1,10 @@
+import { chartHint } from '@bedside/contract/feed';
 import { claimDose, releaseDose } from '@bedside/contract/medications';
 import { expect } from 'vitest';
 import { giveDose } from '../../../../../test/support/give-dose.ts';
 import { placeOrder } from '../../../../../test/support/place-order.ts';
 import { NOW } from '../../../../../test/support/samples.ts';
-import { test } from '../../../../../test/support/server-test.ts';
+import { listenToFeed, test } from '../../../../../test/support/server-test.ts';
 
 async function aDueDose(ward, dueAt = NOW) {
   const patient = await ward.admit();
@@ -52,6 +53,19 @@ test('a lapsed claim is taken over with an audited reason, and the record clears
     outcome: 'override',
     detail: { overrides: [{ code: 'lapsed-claim', message: 'Handed over' }] },
   });
+});
+
+test('a dose that clears a claim makes other phones read the chart', async ({ ward }) => {
+  const { patient, order, claim } = await aDueDose(ward);
+  const feed = await listenToFeed(ward.url, (await ward.tokensOf('colleague')).access_token);
+  await claim('nurse');
+  await ward.run(async (ctx) => ctx.hint(`unit:${patient.unitId}`, 'sentinel'));
+  await expect.poll(() => feed.hints).toContain('sentinel');
+  feed.hints.length = 0;
+
+  await giveDose(ward, 'nurse', patient, order);
+
+  await expect.poll(() => feed.hints).toContain(chartHint(patient.id));
 });
 
 test("a dose cannot be claimed from another unit, or through another patient's chart", async ({ ward }) => {

@@ -78,9 +78,9 @@ const deleteSettledClaims = prepareQuery(
     db,
     { patientId, userId, now, ...dose }: Placeholders<DoseKey & { patientId: Id; userId: Id; now: Instant }>,
   ) =>
-    deleteClaims({ db }, patientId, dose).where((other) =>
-      other.or([other('userId', '=', userId), other('lapsesAt', '<=', now)]),
-    ).returning('userId'),
+    deleteClaims({ db }, patientId, dose)
+      .where((other) => other.or([other('userId', '=', userId), other('lapsesAt', '<=', now)]))
+      .returning('userId'),
 );
 
 /** A dose's record answers its author's claim, and any lapsed one that it took over. */
@@ -91,6 +91,6 @@ export async function settleClaims(
 ): Promise<void> {
   const { orderId, dueAt } = body;
   if (orderId === null) return;
-  const settled = await deleteSettledClaims(ctx, { patientId: patient.id, orderId, dueAt, userId, now: ctx.now });
-  if (settled.length > 0) hintChart(ctx, patient);
+  const deletion = deleteSettledClaims(ctx, { patientId: patient.id, orderId, dueAt, userId, now: ctx.now });
+  await ctx.db.defer(deletion.then((settled) => settled.length > 0 && hintChart(ctx, patient)));
 }

@@ -24,7 +24,7 @@ import type { CallerContext } from '../../context.ts';
 import type { FactRule, FactRules } from '../../feature.ts';
 import { withdrawalOnly } from '../records/withdrawal-only.ts';
 import { settleClaims } from './claims.ts';
-import { findOrderVersions, situationOf } from './situation.ts';
+import { findOrderVersions, loadSituation } from './situation.ts';
 import { judgeWitness } from './witness.ts';
 
 const unknownOrder = refused('unknown-order', 'This patient has no such order.');
@@ -35,11 +35,10 @@ const notAmendable = refused(
 
 async function judgeDose(ctx: CallerContext, fact: Fact<'dose'>, patient: Patient): Promise<Judgement> {
   const { id, body } = fact;
+  const { versions, situation } = await loadSituation(ctx, fact, patient);
   if (body.status === 'given' && body.identifiedBy === 'unscanned' && body.orderId === null)
-    return judgeUnscannedDose(id, body, undefined, await situationOf(ctx, fact, patient));
-  const versions = await findOrderVersions(ctx, fact, patient);
+    return judgeUnscannedDose(id, body, undefined, situation);
   if (!versions) return unknownOrder;
-  const situation = await situationOf(ctx, fact, patient, versions);
   if (body.status !== 'given') return judgeWithheldDose(id, body, versions.seen, situation);
   if (body.identifiedBy === 'unscanned') return judgeUnscannedDose(id, body, versions.seen, situation);
   return combineJudgements(
@@ -65,13 +64,8 @@ async function judgeCorrectedDose(
   if (!isDeepStrictEqual(body, amendDose(before, body))) return notAmendable;
   if (fact.correction?.enteredInError) return {};
 
-  const versions = await findOrderVersions(ctx, fact, patient);
-  return judgeAmendedDose(
-    body,
-    { ...previous, body: before },
-    versions?.seen,
-    await situationOf(ctx, fact, patient, versions),
-  );
+  const { versions, situation } = await loadSituation(ctx, fact, patient);
+  return judgeAmendedDose(body, { ...previous, body: before }, versions?.seen, situation);
 }
 
 const inChart: FactRule<'dose'>['inChart'] = ({ body, documentedAt }) => {
@@ -108,10 +102,10 @@ export const medicationRules: FactRules = {
     inChart: () => 'for-the-stay',
     judge: async (ctx: CallerContext, fact: Fact<'infusion-change'>, patient: Patient) => {
       const { id, body } = fact;
-      const versions = await findOrderVersions(ctx, fact, patient);
+      const { versions, situation } = await loadSituation(ctx, fact, patient);
       if (!versions) return unknownOrder;
       return combineJudgements(
-        judgeInfusionChange(fact, versions, await situationOf(ctx, fact, patient, versions)),
+        judgeInfusionChange(fact, versions, situation),
         'rate' in body
           ? await judgeWitness(ctx, body.witness, witnessSubject(id, body.orderId, body.rate))
           : {},

@@ -3,6 +3,7 @@ import type { Id } from '@bedside/clinical/fields';
 import {
   dependsOnVitals,
   givenRecords,
+  type MedicationKind,
   medicationKinds,
   type OrderVersions,
   selectRecordsAsOf,
@@ -10,7 +11,7 @@ import {
 } from '@bedside/clinical/medications';
 import type { MedOrder } from '@bedside/clinical/orders';
 import type { Patient } from '@bedside/clinical/patients';
-import { type ChartRecord, earlierVersions, type Fact, type FactKind } from '@bedside/clinical/records';
+import { type ChartRecord, earlierVersions, type Fact } from '@bedside/clinical/records';
 import { earliest, type Instant } from '@bedside/clinical/time';
 import type { CallerContext } from '../../context.ts';
 import { loadFormulary } from '../formulary/queries.ts';
@@ -20,10 +21,7 @@ import { dosesGivenElsewhere } from './doses-elsewhere.ts';
 
 export async function findOrderVersions(
   ctx: CallerContext,
-  {
-    body,
-    occurredAt,
-  }: Pick<Fact, 'occurredAt'> & { body: { orderId: Id | null; orderVersion: number | null } },
+  { body, occurredAt }: Fact<MedicationKind>,
   patient: Patient,
 ): Promise<OrderVersions | undefined> {
   if (body.orderId === null || body.orderVersion === null) return undefined;
@@ -58,26 +56,26 @@ async function loadPatchAndInfusionOrders(
 }
 
 /**
- * The patient as of the time of care. `versions` is undefined for a dose that had no order.
+ * The patient as of the time of care. `versions` is undefined for a fact that names none of their orders.
  * Claims only keep nurses apart beforehand, so they play no part.
  */
-export async function situationOf(
+export async function loadSituation(
   ctx: CallerContext,
-  fact: Fact,
+  fact: Fact<MedicationKind>,
   patient: Patient,
-  versions?: OrderVersions,
-): Promise<Situation> {
+): Promise<{ versions: OrderVersions | undefined; situation: Situation }> {
   const { facility, userId } = ctx.caller;
   const now = fact.occurredAt;
-  const kinds: FactKind[] = [...medicationKinds, 'allergy'];
-  if (dependsOnVitals(versions ? [versions.seen, versions.actual] : [], patient, now, facility.zone))
-    kinds.push('vitals');
-  const [chartRecords, elsewhere, formulary] = await Promise.all([
-    // A fact that waited days in a queue is checked against records that have left the chart since.
-    recordsInCharts({ ...ctx, now: earliest(ctx.now, now) }, [patient], ...kinds),
+  // A fact that waited days in a queue is checked against records that have left the chart since.
+  const ctxAtCare = { ...ctx, now: earliest(ctx.now, now) };
+  const [versions, chartRecords, elsewhere, formulary] = await Promise.all([
+    findOrderVersions(ctx, fact, patient),
+    recordsInCharts(ctxAtCare, [patient], ...medicationKinds, 'allergy'),
     dosesGivenElsewhere(ctx, [patient.id]),
     loadFormulary(ctx.db, facility.id),
   ]);
+  if (dependsOnVitals(versions ? [versions.seen, versions.actual] : [], patient, now, facility.zone))
+    chartRecords.push(...(await recordsInCharts(ctxAtCare, [patient], 'vitals')));
   const records = recordsBearingOn(fact, chartRecords);
   const seenOrders = versions ? [versions.seen] : [];
   const otherOrders = (await loadPatchAndInfusionOrders(ctx, patient.id, records, now)).filter(
@@ -94,5 +92,5 @@ export async function situationOf(
     doseClaims: [],
     dosesElsewhere: elsewhere.get(patient.id) ?? [],
   };
-  return { chart, formulary, userId, now, zone: facility.zone };
+  return { versions, situation: { chart, formulary, userId, now, zone: facility.zone } };
 }

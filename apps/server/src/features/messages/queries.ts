@@ -2,15 +2,20 @@ import type { Id } from '@bedside/clinical/fields';
 import type { Instant } from '@bedside/clinical/time';
 import type { Message, Thread } from '@bedside/contract/messages';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import type { CallerContext, Context } from '../../context.ts';
+import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
-import { hideFromPlanner, type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
+import {
+  hideFromPlanner,
+  type Placeholders,
+  prepareQuery,
+  type ValueOrPlaceholder,
+} from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 import { person } from '../assignments/people.ts';
 
 const MESSAGE_PAGE = 30;
 
-/** Its unread count is the caller's, whether or not it is addressed to them. */
+/** Its unread count is one user's, whether or not it is addressed to them. */
 export interface StoredThread extends Thread {
   /** Where the patient is at this moment. */
   unitId: Id;
@@ -41,14 +46,14 @@ const patient = sql<Thread['patient']>`(select json_build_object('name', name, '
 const unitId = sql<Id>`coalesce((select stays.unit_id ${itsStay}), threads.unit_id)`;
 
 /** Newest first. It checks no access. */
-export function selectThreads({
-  db,
-  caller,
-}: CallerContext): SelectQueryBuilder<Tables, 'threads', StoredThread> {
+export function selectThreads(
+  db: Context['db'],
+  userId: ValueOrPlaceholder<Id>,
+): SelectQueryBuilder<Tables, 'threads', StoredThread> {
   const unread = sql`
     from messages
-    where thread_id = threads.id and user_id <> ${caller.userId} and sequence > coalesce(
-      (select read_sequence from thread_people where thread_id = threads.id and user_id = ${caller.userId}), 0)`;
+    where thread_id = threads.id and user_id <> ${userId} and sequence > coalesce(
+      (select read_sequence from thread_people where thread_id = threads.id and user_id = ${userId}), 0)`;
   return db
     .selectFrom('threads')
     .select(['id', 'patientId', 'contextType', 'contextId', 'orderKind', 'subject', 'chatChannelId', 'roles'])
@@ -58,6 +63,11 @@ export function selectThreads({
     .select(sql<boolean>`exists(select ${unread} and is_urgent)`.as('hasUrgentUnread'))
     .orderBy('lastMessageAt', 'desc');
 }
+
+export const selectThreadsByIds = prepareQuery(
+  (db, { threadIds, userId }: Placeholders<{ threadIds: Id[]; userId: Id }>) =>
+    selectThreads(db, userId).where('id', '=', anyOf(threadIds)),
+);
 
 /** Enough to decide whom a thread is for. It costs a small fraction of a `StoredThread`. */
 export type ThreadAddress = Pick<StoredThread, 'id' | 'patientId' | 'unitId' | 'roles'>;

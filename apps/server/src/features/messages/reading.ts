@@ -5,9 +5,14 @@ import type { OutputOf } from '@bedside/contract/endpoint';
 import type { getThread, Thread } from '@bedside/contract/messages';
 import { visibleScope } from '../../access/policy.ts';
 import type { CallerContext } from '../../context.ts';
-import { anyOf } from '../../db/any-of.ts';
 import { NotPermitted } from '../../problem.ts';
-import { pageOfMessages, selectRecentAddresses, selectThreads, type StoredThread } from './queries.ts';
+import {
+  pageOfMessages,
+  selectRecentAddresses,
+  selectThreads,
+  selectThreadsByIds,
+  type StoredThread,
+} from './queries.ts';
 import { findRoleHolders } from './roles.ts';
 
 const PATIENT_THREADS = 200;
@@ -28,7 +33,7 @@ function asSeenBy(userId: Id, thread: StoredThread, roleHolderIds: Id[]): Thread
 /** Whoever may see the patient may see the thread. One that does not exist gets the same answer. */
 export async function requireThread(ctx: CallerContext, threadId: Id): Promise<StoredThread> {
   const ownUnits = ctx.db.selectFrom('units').select('id').where('facilityId', '=', ctx.caller.facility.id);
-  const thread = await selectThreads(ctx)
+  const thread = await selectThreads(ctx.db, ctx.caller.userId)
     .where('id', '=', threadId)
     .where('threads.unitId', 'in', ownUnits)
     .executeTakeFirst();
@@ -46,7 +51,7 @@ export async function readInbox(ctx: CallerContext): Promise<{ threads: Thread[]
     .filter((thread) => thread.isUserNamed || holdersOf(thread).includes(userId))
     .map(({ id }) => id);
   if (addressedIds.length === 0) return { threads: [] };
-  const addressedThreads = await selectThreads(ctx).where('id', '=', anyOf(addressedIds)).execute();
+  const addressedThreads = await selectThreadsByIds(ctx, { threadIds: addressedIds, userId });
 
   // What was said to a role stays with it for as long as nobody has read it.
   const isNews = ({ lastMessageAt, lastMessage, people }: StoredThread): boolean =>
@@ -64,7 +69,7 @@ export async function readPatientThreads(
   ctx: CallerContext,
   { patientId }: { patientId: Id },
 ): Promise<{ threads: Thread[] }> {
-  const threads = await selectThreads(ctx)
+  const threads = await selectThreads(ctx.db, ctx.caller.userId)
     .where('patientId', '=', patientId)
     .limit(PATIENT_THREADS)
     .execute();

@@ -51,7 +51,9 @@ export async function appendMessage(
   // Writing is not reading: a message written offline can land after others that its author has not seen.
   await notePeople(ctx, [{ threadId, userId, isNamed: true, readSequence: 0 }]);
 
-  const thread = await selectThreads(ctx).where('id', '=', threadId).executeTakeFirstOrThrow();
+  const thread = await selectThreads(ctx.db, ctx.caller.userId)
+    .where('id', '=', threadId)
+    .executeTakeFirstOrThrow();
   for (const hint of [THREADS, thread.chatChannelId]) hintThoseWhoSee(ctx, thread, hint);
   if (body.isUrgent) await pushUrgent(ctx, thread);
 }

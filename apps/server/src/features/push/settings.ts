@@ -1,18 +1,20 @@
+import type { Id } from '@bedside/clinical/fields';
 import type { InputOf } from '@bedside/contract/endpoint';
 import { PUSH, type PushGateway, type setPushGateway } from '@bedside/contract/push';
 import type { CallerContext } from '../../context.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import { Problem } from '../../problem.ts';
 import { audit } from '../audit/audit.ts';
 import { liveDevices } from './devices.ts';
 
 export const CREDENTIAL_PURPOSE = 'push gateway';
 
-export async function isPushOn({ db, caller }: CallerContext): Promise<boolean> {
-  const gateway = await db
-    .selectFrom('pushGateways')
-    .select('address')
-    .where('facilityId', '=', caller.facility.id)
-    .executeTakeFirst();
+const selectGatewayAddress = prepareQuery((db, { facilityId }: Placeholders<{ facilityId: Id }>) =>
+  db.selectFrom('pushGateways').select('address').where('facilityId', '=', facilityId),
+);
+
+export async function isPushOn(ctx: CallerContext): Promise<boolean> {
+  const [gateway] = await selectGatewayAddress(ctx, { facilityId: ctx.caller.facility.id });
   return Boolean(gateway?.address);
 }
 

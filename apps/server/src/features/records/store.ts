@@ -102,7 +102,7 @@ export async function storeRecord(
   const entry = auditEntry(ctx, fact, patient);
   const own = rule.audit?.(fact);
   const goesToHospital = Boolean(patient?.externalId && rule.goesToHospital?.(fact));
-  await Promise.all([
+  const inserts = Promise.all([
     insertRecord(ctx, row),
     audit(ctx, {
       ...entry,
@@ -113,6 +113,7 @@ export async function storeRecord(
     }),
     goesToHospital && insertDelivery(ctx, { recordId: fact.id, nextAttemptAt: receivedAt }),
   ]);
+  await ctx.db.defer(inserts);
 
   const delivery: Delivery = goesToHospital
     ? { hop: 'hospital', syncState: 'pending', cause: null }

@@ -37,6 +37,10 @@ export async function listStaff(ctx: Context, facilityId: Id, ids?: Id[]): Promi
   }));
 }
 
+const selectStaffStamp = prepareQuery((db, { facilityId }: Placeholders<{ facilityId: Id }>) =>
+  db.selectFrom('facilities').select('staffStamp').where('id', '=', facilityId),
+);
+
 /** Every phone asks for the staff when it reconnects, and 2,000 users are half a megabyte. */
 export async function readStaffIfChanged(
   ctx: CallerContext,
@@ -44,10 +48,6 @@ export async function readStaffIfChanged(
 ): Promise<OutputOf<typeof getStaff>> {
   const facilityId = ctx.caller.facility.id;
   // The stamp is read first, so the list is never older than the stamp that it goes with.
-  const { staffStamp: stamp } = await ctx.db
-    .selectFrom('facilities')
-    .select('staffStamp')
-    .where('id', '=', facilityId)
-    .executeTakeFirstOrThrow();
+  const [{ staffStamp: stamp }] = (await selectStaffStamp(ctx, { facilityId })) as [{ staffStamp: Id }];
   return { stamp, staff: stamp === input.stamp ? [] : await listStaff(ctx, facilityId) };
 }

@@ -1,5 +1,6 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Practitioner, Reference } from '@medplum/fhirtypes';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import { can } from '../client/capabilities.ts';
 import type { Hospital } from '../client/connect.ts';
 import { unlessRefused } from '../client/failure.ts';
@@ -46,9 +47,8 @@ async function performerOf(
   return id ? { reference: `Practitioner/${id}`, display } : { type: 'Practitioner', identifier, display };
 }
 
-/** The Encounter is that of the record's own stay, and the Patient is the one who survived any merge. */
-export async function referencesFor(hospital: Hospital, originalId: Id): Promise<HospitalReferences> {
-  const { patient, survivor, encounter, ...user } = await hospital.services.db
+const selectExternalIds = prepareQuery((db, { originalId }: Placeholders<{ originalId: Id }>) =>
+  db
     .selectFrom('records')
     .innerJoin('users', 'users.id', 'records.userId')
     .innerJoin('patients', 'patients.id', 'records.patientId')
@@ -57,8 +57,14 @@ export async function referencesFor(hospital: Hospital, originalId: Id): Promise
     .leftJoin('patients as survivors', 'survivors.id', 'survivorId')
     .select(['records.userId', 'authSubject', 'displayName', 'stays.externalId as encounter'])
     .select(['patients.externalId as patient', 'survivors.externalId as survivor'])
-    .where('records.id', '=', originalId)
-    .executeTakeFirstOrThrow();
+    .where('records.id', '=', originalId),
+);
+
+/** The Encounter is that of the record's own stay, and the Patient is the one who survived any merge. */
+export async function referencesFor(hospital: Hospital, originalId: Id): Promise<HospitalReferences> {
+  const [row] = await selectExternalIds(hospital.services, { originalId });
+  if (!row) throw new Error(`The record with originalId ${originalId} has no patient or stay`);
+  const { patient, survivor, encounter, ...user } = row;
   return {
     subject: { reference: `Patient/${survivor ?? patient}` },
     encounter: encounter === null ? undefined : { reference: `Encounter/${encounter}` },

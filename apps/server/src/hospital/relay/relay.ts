@@ -3,6 +3,7 @@ import { addMinutes, type Instant } from '@bedside/clinical/time';
 import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
 import { sql } from 'kysely';
 import { type Context, outsideTransaction, type Services } from '../../context.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import { hintChart, hintRecord } from '../../feed/audiences.ts';
 import { connect, LEASE_MINUTES } from '../client/connect.ts';
 import { asFailure, type HospitalFailure } from '../client/failure.ts';
@@ -25,9 +26,10 @@ interface Job extends RecordVersion {
  * back by itself if the node dies. A record's versions go one at a time, oldest first, but one that was
  * given up on does not hold back the correction that may mend it.
  */
-async function claim({ db, clock }: Services, count: number): Promise<Job[]> {
-  const now = clock.now();
-  const { rows } = await sql<Job>`
+const leaseJobs = prepareQuery(
+  (db, { now, leasedUntil, count }: Placeholders<{ now: Instant; leasedUntil: Instant; count: number }>) => ({
+    compile: () =>
+      sql<Job>`
     with due as materialized (
       select record_id, original_id, version, facility_id, patient_id
       from deliveries join records on id = record_id
@@ -41,24 +43,29 @@ async function claim({ db, clock }: Services, count: number): Promise<Job[]> {
       for update of deliveries skip locked
     )
     update deliveries
-    set sync_state = 'pending', attempts = attempts + 1, next_attempt_at = ${addMinutes(now, LEASE_MINUTES)}
+    set sync_state = 'pending', attempts = attempts + 1, next_attempt_at = ${leasedUntil}
     from due join patients on patients.id = due.patient_id join stays on stays.id = patients.stay_id
     where deliveries.record_id = due.record_id
     returning due.*, unit_id, attempts, next_attempt_at as leased_until
-  `.execute(db);
-  return rows;
+  `.compile(db),
+  }),
+);
+
+function claim(services: Services, count: number): Promise<Job[]> {
+  const now = services.clock.now();
+  return leaseJobs(services, { now, leasedUntil: addMinutes(now, LEASE_MINUTES), count });
 }
 
 /** Earlier versions are settled too, since the hospital now holds what replaced them. */
-async function markSent({ db }: Context, { originalId, version }: Job): Promise<void> {
-  const versions = db.selectFrom('records').select('id').where('originalId', '=', originalId);
-  await db
-    .updateTable('deliveries')
-    .set({ syncState: 'sent', cause: null, nextAttemptAt: null })
-    .where('recordId', 'in', versions.where('version', '<=', version))
-    .where('syncState', '<>', 'sent')
-    .execute();
-}
+const markSent = prepareQuery(
+  (db, { originalId, version }: Placeholders<Omit<RecordVersion, 'recordId'>>) => {
+    const versions = db.selectFrom('records').select('id').where('originalId', '=', originalId);
+    return db
+      .updateTable('deliveries')
+      .set({ syncState: 'sent', cause: null, nextAttemptAt: null })
+      .where('recordId', 'in', versions.where('version', '<=', version));
+  },
+);
 
 async function markFailed({ db, now }: Context, job: Job, failure: HospitalFailure): Promise<void> {
   const waitMs = backOffMs(job.attempts, LONGEST_WAIT_MS, failure);

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Id } from '@bedside/clinical/fields';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 import { can } from '../client/capabilities.ts';
 import type { Hospital } from '../client/connect.ts';
@@ -38,30 +39,52 @@ async function forget({ services }: Hospital, { originalId, name }: Part): Promi
     .execute();
 }
 
+type PartKey = Pick<Part, 'originalId' | 'name'>;
+
+const updateSentPart = prepareQuery(
+  (
+    db,
+    { version, externalId, ...key }: Placeholders<PartKey & { version: number; externalId: string | null }>,
+  ) =>
+    db
+      .updateTable('deliveredParts')
+      .set({
+        sentVersion: version,
+        externalId: sql`coalesce(${externalId}, external_id)`,
+        // Without an `externalId`, what was posted is the only way to find the resource again.
+        posted: sql`case when ${externalId}::text is null then posted end`,
+      })
+      .where((part) => part.and(key)),
+);
+
 async function markSent({ services }: Hospital, part: Part, externalId: string | undefined): Promise<void> {
-  await services.db
-    .updateTable('deliveredParts')
-    .set({ sentVersion: part.version, ...(externalId && { externalId, posted: null }) })
-    .where('originalId', '=', part.originalId)
-    .where('name', '=', part.name)
-    .execute();
+  const { originalId, name, version } = part;
+  await updateSentPart(services, { originalId, name, version, externalId: externalId || null });
 }
+
+const upsertIntent = prepareQuery(
+  (
+    db,
+    {
+      originalId,
+      name,
+      ...intent
+    }: Placeholders<PartKey & Pick<KnownPart, 'resourceType' | 'postedAt'> & { posted: string }>,
+  ) =>
+    db
+      .insertInto('deliveredParts')
+      .values({ originalId, name, ...intent })
+      .onConflict((conflict) =>
+        conflict.columns(['originalId', 'name']).doUpdateSet({ ...intent, sentVersion: null }),
+      ),
+);
 
 async function create(hospital: Hospital, part: Part, resource: OutboundResource): Promise<void> {
   const { originalId, name } = part;
   const { resourceType } = resource;
-  const intent = {
-    resourceType,
-    posted: JSON.stringify(resource),
-    postedAt: hospital.services.clock.now(),
-    sentVersion: null,
-  };
+  const intent = { resourceType, posted: JSON.stringify(resource), postedAt: hospital.services.clock.now() };
   // Committed first, so that whoever takes over from a node killed mid-POST looks before it sends.
-  await hospital.services.db
-    .insertInto('deliveredParts')
-    .values({ originalId, name, ...intent })
-    .onConflict((conflict) => conflict.columns(['originalId', 'name']).doUpdateSet(intent))
-    .execute();
+  await upsertIntent(hospital.services, { originalId, name, ...intent });
 
   const { system, value } = partIdentifier(originalId, name);
   const condition = isConditional(hospital, resourceType) ? { identifier: token(system, value) } : undefined;

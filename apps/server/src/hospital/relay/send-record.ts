@@ -1,6 +1,7 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { FactKind } from '@bedside/clinical/records';
 import { outsideTransaction } from '../../context.ts';
+import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import { selectRecords } from '../../features/records/queries.ts';
 import { can } from '../client/capabilities.ts';
 import type { Hospital } from '../client/connect.ts';
@@ -33,23 +34,33 @@ function requireAccepted({ capabilities }: Hospital, resources: OutboundResource
   );
 }
 
+const selectRecord = prepareQuery((db, { recordId }: Placeholders<{ recordId: Id }>) =>
+  selectRecords({ db }).where('records.id', '=', recordId),
+);
+
+const selectKnownParts = prepareQuery((db, { originalId }: Placeholders<{ originalId: Id }>) =>
+  db
+    .selectFrom('deliveredParts')
+    .select(['originalId', 'name', 'resourceType', 'externalId', 'posted', 'postedAt', 'sentVersion'])
+    .where('originalId', '=', originalId),
+);
+
 async function partsOf(
   hospital: Hospital,
   { recordId, originalId, version }: RecordVersion,
 ): Promise<Part[]> {
   const ctx = outsideTransaction(hospital.services);
-  const record = await selectRecords(ctx).where('records.id', '=', recordId).executeTakeFirstOrThrow();
+  const [[record], rows] = await Promise.all([
+    selectRecord(ctx, { recordId }),
+    selectKnownParts(ctx, { originalId }),
+  ]);
+  if (!record) throw new Error(`No record has the recordId ${recordId}`);
   const exporter = exporters[record.kind] as Exporter<FactKind> | undefined;
   if (!exporter) throw new Error(`No exporter writes records of kind ${record.kind}`);
   const exported = await exporter(record, await referencesFor(hospital, originalId), ctx);
   requireAccepted(hospital, Object.values(exported));
 
   const wanted = new Map(record.correction?.enteredInError ? [] : Object.entries(exported));
-  const rows = await ctx.db
-    .selectFrom('deliveredParts')
-    .selectAll()
-    .where('originalId', '=', originalId)
-    .execute();
   const known = new Map(rows.map((row) => [row.name, row]));
   return [...new Set([...wanted.keys(), ...known.keys()])].map((name) => {
     const plain = wanted.get(name);
