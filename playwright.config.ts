@@ -6,7 +6,9 @@ export default defineConfig({
   globalSetup: './test/support/template-database.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: '100%',
+  // Node strips the types itself, which is much faster than Playwright's Babel transform.
+  build: { external: ['**/apps/server/**', '**/packages/**'] },
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -1,13 +1,15 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { FACILITY_CODE } from '../stand-ins/invented-facility.ts';
 
 /** One handheld, as its user sees it: screens beneath the top one, and whatever a sheet covers, do not count. */
 export async function holdPhone(page: Page) {
   const devtools = await page.context().newCDPSession(page);
-  const inReach = page.locator(':not([inert] *)').filter({ visible: true });
+  // Visibility is filtered last, so that it is computed for the matches and not for every element.
+  const filterReachable = (locator: Locator) =>
+    locator.and(page.locator(':not([inert] *)')).filter({ visible: true });
   const byRole = (role: Parameters<Page['getByRole']>[0], name?: string | RegExp) =>
-    page.getByRole(role, { name, exact: true }).and(inReach);
+    filterReachable(page.getByRole(role, { name, exact: true }));
 
   /** Keys carry their own timestamps, so a busy machine cannot slow a scanner down to a typist. */
   const sendKeys = async (code: string, gapMs: number) => {
@@ -34,16 +36,16 @@ export async function holdPhone(page: Page) {
     byRole,
     button: (name: string | RegExp) => byRole('button', name),
     field: (label: string | RegExp) =>
-      page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).and(inReach),
-    text: (words: string | RegExp) => page.getByText(words).and(inReach),
+      filterReachable(page.getByLabel(label, { exact: true }).and(page.locator('input, textarea'))),
+    text: (words: string | RegExp) => filterReachable(page.getByText(words)),
     /** The full-screen red stop. */
     stop: () => byRole('alertdialog'),
 
     tap: (name: string | RegExp) => phone.button(name).click(),
     choose: (name: string | RegExp) => byRole('radio', name).or(byRole('checkbox', name)).click(),
-    openTab: (name: string) => page.getByRole('tab', { name }).and(inReach).click(),
+    openTab: (name: string) => filterReachable(page.getByRole('tab', { name })).click(),
     openChart: (patient: { name: string }) =>
-      page.getByRole('button', { name: patient.name }).and(inReach).click(),
+      filterReachable(page.getByRole('button', { name: patient.name })).click(),
 
     /** Counts the pointer presses that the page receives from now on. The returned function reads the count. */
     startTapCounter: async () => {
