@@ -37,7 +37,11 @@ export function reply<E extends Endpoint>(endpoint: E, answer: (input) => Output
   const route = endpoint.method === 'GET' ? http.get : http.post;
   cannedServer.use(
     route(SERVER_URL + endpoint.path, async ({ request, params }) => {
-      const output = answer({ ...params, ...(endpoint.method === 'POST' && (await request.json())) });
+      const fields =
+        endpoint.method === 'POST'
+          ? await request.json()
+          : Object.fromEntries(new URL(request.url).searchParams);
+      const output = answer({ ...params, ...fields });
       return output instanceof Response ? output : json(output);
     }),
   );

@@ -32,7 +32,8 @@ export const adminRoutes = [
   defineCase(facility.updateUnit, ADMIN, 'facility', ({ unitId }) => ({ ...unit, unitId, version: 1 })),
   defineCase(facility.printTestLabel, ADMIN, 'facility', ({ unitId }) => ({ unitId })),
 
-  defineCase(staff.getUsers, ADMIN),
+  defineCase(staff.getUsers, ADMIN, 'caller', () => ({ search: 'nurse' })),
+  defineCase(staff.getUser, ADMIN, 'facility', ({ userIds }) => ({ userId: userIds.colleague })),
   defineCase(staff.addUser, ADMIN, 'facility', ({ unitId }) => ({ ...user, unitIds: [unitId] })),
   defineCase(staff.updateUser, ADMIN, 'facility', ({ unitId, userIds }) => ({
     ...user,

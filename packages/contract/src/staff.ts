@@ -39,9 +39,22 @@ export type User = z.infer<typeof userSchema>;
 export const getUsers = endpoint({
   method: 'GET',
   path: '/api/users',
-  summary: "The facility's user accounts, deactivated ones included.",
-  input: nothing,
-  output: z.object({ users: z.array(userSchema) }),
+  summary: "A page of the facility's user accounts by name, deactivated ones included.",
+  input: z.object({
+    /** Each of its words must occur in the name, sign-on ID, role or units. Case and diacritics are ignored. */
+    search: z.string().max(255, 'At most 255 characters').optional(),
+    /** The `next` of the previous page. */
+    after: idSchema.optional(),
+  }),
+  output: z.object({ users: z.array(userSchema), next: idSchema.nullable() }),
+});
+
+export const getUser = endpoint({
+  method: 'GET',
+  path: '/api/users/:userId',
+  summary: 'One user account.',
+  input: z.object({ userId: idSchema }),
+  output: userSchema,
 });
 
 export const addUser = endpoint({

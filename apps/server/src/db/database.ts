@@ -109,10 +109,13 @@ export async function connectOrExplain(databaseUrl: string): Promise<pg.Client> 
   }
 }
 
+export function createMigrator(db: Database): Migrator {
+  const migrationFolder = path.join(import.meta.dirname, 'migrations');
+  return new Migrator({ db, provider: new FileMigrationProvider({ fs, path, migrationFolder }) });
+}
+
 /** Safe to run from several nodes at once: Kysely takes a lock. */
 export async function migrate(db: Database): Promise<void> {
-  const migrationFolder = path.join(import.meta.dirname, 'migrations');
-  const provider = new FileMigrationProvider({ fs, path, migrationFolder });
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await createMigrator(db).migrateToLatest();
   if (error) throw new Error('The database could not be migrated', { cause: error });
 }

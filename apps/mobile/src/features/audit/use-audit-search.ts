@@ -1,8 +1,9 @@
 import { type AuditFilter, searchAudit } from '@bedside/contract/audit';
 import type { OutputOf } from '@bedside/contract/endpoint';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useRuntime } from '../../shell/runtime-context';
 import type { Query } from '../../sync/use-query';
+import { useUncached } from '../../sync/use-uncached';
 
 type AuditPage = OutputOf<typeof searchAudit>;
 
@@ -16,10 +17,9 @@ interface AuditSearch extends Query<AuditPage> {
  */
 export function useAuditSearch(filter: AuditFilter): AuditSearch {
   const { session } = useRuntime();
-  const [data, setData] = useState<AuditPage>();
-  const [error, setError] = useState<unknown>();
-  const refresh = useCallback(() => session.call(searchAudit, filter).then(setData), [session, filter]);
-  useEffect(() => void refresh().catch(setError), [refresh]);
+  const { data, error, refresh, setData } = useUncached(
+    useCallback(() => session.call(searchAudit, filter), [session, filter]),
+  );
 
   const loadNextPage = async (): Promise<void> => {
     if (!data?.nextCursor) return;

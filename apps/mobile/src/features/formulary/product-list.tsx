@@ -1,19 +1,15 @@
 import { normalisedCodes, readPackCode } from '@bedside/clinical/barcodes';
 import { type Formulary, searchProducts } from '@bedside/clinical/drugs';
 import { importProducts } from '@bedside/contract/formulary';
-import FileUp from 'lucide-react-native/icons/file-up';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useScan } from '../../scanning/use-scan';
 import { useOpen } from '../../shell/routes';
-import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
-import { Footer, List } from '../../ui/screen';
+import { List } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
 import { SearchField } from '../../ui/search-field';
 import { toast } from '../../ui/toasts';
-import { ImportSheet } from '../imports/import-sheet';
+import { ImportOrAddFooter } from '../imports/import-or-add-footer';
 import { ProductCard } from './product-card';
 import { t } from './strings';
 import { useFormularyQuery } from './use-formulary';
@@ -21,7 +17,6 @@ import { useFormularyQuery } from './use-formulary';
 function Products({ formulary }: { formulary: Formulary }): ReactNode {
   const open = useOpen();
   const [search, setSearch] = useState('');
-  const [isImporting, setImporting] = useState(false);
   const found = useMemo(() => searchProducts(search, formulary), [search, formulary]);
   useScan(({ code }) => {
     const [normalised] = normalisedCodes(code);
@@ -44,25 +39,11 @@ function Products({ formulary }: { formulary: Formulary }): ReactNode {
         )}
         ListEmptyComponent={<EmptyState icon={PillBottle} title={t(empty)} message={t(`${empty}Help`)} />}
       />
-      <Footer>
-        <Row>
-          <Button kind="secondary" icon={FileUp} label={t('import')} onPress={() => setImporting(true)} />
-          <Button
-            grow
-            icon={Plus}
-            label={t('addProduct')}
-            onPress={() => open({ name: 'Product', params: { barcode } })}
-          />
-        </Row>
-      </Footer>
-      {isImporting && (
-        <ImportSheet
-          title={t('importTitle')}
-          help={t('importHelp')}
-          endpoint={importProducts}
-          onClose={() => setImporting(false)}
-        />
-      )}
+      <ImportOrAddFooter
+        importSheet={{ title: t('importTitle'), help: t('importHelp'), endpoint: importProducts }}
+        addLabel={t('addProduct')}
+        onAdd={() => open({ name: 'Product', params: { barcode } })}
+      />
     </>
   );
 }

@@ -14,7 +14,6 @@ export const t = defineStrings('formulary', {
   noMatch: 'No product matches',
   noMatchHelp: 'Try the generic name, or add the product.',
   addProduct: 'Add product',
-  import: 'Import',
   importTitle: 'Import products',
   importHelp:
     'The file needs a Name column. It may also have NDC, GTIN, Barcode, Ingredients, Strength, Form, Release, Pack size, RxNorm and High alert.',

@@ -66,7 +66,7 @@ function Outcome({ attempt }: { attempt: Attempt }): ReactNode {
   );
 }
 
-interface ImportSheetProps {
+export interface ImportSheetProps {
   title: string;
   /** Which columns the file needs, and which it may have. */
   help: string;

@@ -8,8 +8,9 @@ export const t = defineStrings('staff', {
   unknownBadge: 'Nobody has this badge',
   deactivated: 'Deactivated',
   noUnit: 'No unit',
+  showMore: 'Show more',
+  loadingMore: 'Loading…',
   addUser: 'Add user',
-  import: 'Import',
   importTitle: 'Import staff',
   importHelp:
     'The file needs the columns name, subject (the sign-on ID) and role (nurse, charge or admin). It may have units, with semicolons between them, and badge.',

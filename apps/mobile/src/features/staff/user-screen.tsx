@@ -1,3 +1,5 @@
+import type { Id } from '@bedside/clinical/fields';
+import { coversKey } from '@bedside/contract/feed';
 import { addUser, STAFF, updateUser, type User } from '@bedside/contract/staff';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
@@ -13,12 +15,12 @@ import { Question } from '../../ui/sheet';
 import { Loaded } from '../../ui/states';
 import { toast } from '../../ui/toasts';
 import { t } from './strings';
-import { USERS, useUsers } from './use-users';
+import { useUser } from './use-users';
 import { UserFields } from './user-fields';
 import { UserSessions } from './user-sessions';
 import { toFormValues, toUserFields, userFormSchema } from './user-values';
 
-function UserForm({ user }: { user: User | undefined }): ReactNode {
+function UserForm({ user }: { user?: User }): ReactNode {
   const { session } = useRuntime();
   const { mutate } = useSWRConfig();
   const [isDone, setDone] = useState(false);
@@ -29,7 +31,7 @@ function UserForm({ user }: { user: User | undefined }): ReactNode {
   });
 
   const closeForm = async (message: string): Promise<void> => {
-    await Promise.all([mutate(USERS), mutate(STAFF)]);
+    await mutate((key) => coversKey(STAFF, key));
     toast.success(message);
     setDone(true);
   };
@@ -84,14 +86,19 @@ function UserForm({ user }: { user: User | undefined }): ReactNode {
   );
 }
 
-export function UserScreen({ route: { params } }: ScreenProps<'User'>): ReactNode {
-  const query = useUsers();
+function StoredUserForm({ userId }: { userId: Id }): ReactNode {
+  return <Loaded query={useUser(userId)}>{(user) => <UserForm user={user} />}</Loaded>;
+}
+
+export function UserScreen({
+  route: {
+    params: { userId },
+  },
+}: ScreenProps<'User'>): ReactNode {
   return (
     <Screen requiresNetwork>
-      <Header title={t(params.userId ? 'editUser' : 'newUser')} />
-      <Loaded query={query}>
-        {({ users }) => <UserForm user={users.find(({ id }) => id === params.userId)} />}
-      </Loaded>
+      <Header title={t(userId ? 'editUser' : 'newUser')} />
+      {userId ? <StoredUserForm key={userId} userId={userId} /> : <UserForm />}
     </Screen>
   );
 }

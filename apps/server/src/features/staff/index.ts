@@ -1,6 +1,7 @@
 import {
   addUser,
   getStaff,
+  getUser,
   getUsers,
   getUserSessions,
   importStaff,
@@ -14,19 +15,15 @@ import { importRoute } from '../../imports/import-route.ts';
 import { saveExistingUser, saveNewUser } from './edit-users.ts';
 import { planStaffImport } from './import-staff.ts';
 import { readStaffIfChanged } from './queries.ts';
+import { loadUser, searchUsers } from './search-users.ts';
 import { endLostSession, listSessions } from './sessions.ts';
 import { staffColumns } from './staff-file.ts';
-import { listUsers } from './users.ts';
 
 export const staff: ServerFeature = {
   routes: [
     query(getStaff, allow.staff, readStaffIfChanged),
-    query(getUsers, allow.administrators, async (ctx) => {
-      const users = await listUsers(ctx, ctx.caller.facility.id);
-      return {
-        users: users.map(({ badgeBarcode, ...user }) => ({ ...user, hasBadge: badgeBarcode !== null })),
-      };
-    }),
+    query(getUsers, allow.administrators, searchUsers),
+    query(getUser, allow.administrators, loadUser),
     command(addUser, allow.administrators, async (ctx, fields) => ({
       userId: await saveNewUser(ctx, fields),
     })),

@@ -27,15 +27,14 @@ export function buildUser(fields: NewUser): StoredUser {
   return { ...fields, id: randomUUID(), active: true, version: 1 };
 }
 
-function selectUsers({ db }: Context, facilityId: Id): SelectQueryBuilder<Tables, 'users', StoredUser> {
+export function selectUsers(
+  { db }: Context,
+  facilityId: Id,
+): SelectQueryBuilder<Tables, 'users', StoredUser> {
   return db
     .selectFrom('users')
     .select(['id', 'authSubject', 'displayName', 'role', 'badgeBarcode', 'active', 'version', unitIdsOfUser])
     .where('facilityId', '=', facilityId);
-}
-
-export function listUsers(ctx: Context, facilityId: Id): Promise<StoredUser[]> {
-  return selectUsers(ctx, facilityId).orderBy('displayName').execute();
 }
 
 /**
