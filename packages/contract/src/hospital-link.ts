@@ -83,6 +83,7 @@ const linkStatusSchema = z.object({
   offers: z.array(offerSchema).nullable(),
   outage: z.object({ since: instantSchema, cause: causeSchema }).nullable(),
   lastReadAt: instantSchema.nullable(),
+  /** The admitted patients whose orders and allergies have been read through the link. */
   patientCount: z.int(),
   backlog: z.object({ count: z.int(), since: instantSchema.nullable() }),
   failures: z.array(failureSchema),

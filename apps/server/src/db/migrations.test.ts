@@ -1,9 +1,10 @@
-import { createLog } from '../log.ts';
-import { expect, onTestFinished, test } from 'vitest';
 import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
 import { createDatabase } from '../../../../test/support/database.ts';
+import { createLog } from '../log.ts';
 import { createMigrator, createPool, Database, migrate } from './database.ts';
 
+/** Has one facility. */
 async function openDatabaseAt(migrationName: string) {
   const database = await createDatabase('test');
   const pool = createPool(database.url, createLog('silent'));
@@ -14,18 +15,48 @@ async function openDatabaseAt(migrationName: string) {
   const db = new Database(pool);
   const { error } = await createMigrator(db).migrateTo(migrationName);
   if (error) throw error;
+  await sql`
+    insert into facilities (code, name, time_zone, shift_times, ward_times)
+    values ('ALDER', 'Alder', 'UTC', '{}', '{}')`.execute(db);
   return db;
 }
 
 test('users stored before the search column keep their fields and get a search text', async () => {
   const db = await openDatabaseAt('0012-board');
   await sql`
-    insert into facilities (code, name, time_zone, shift_times, ward_times) values ('ALDER', 'Alder', 'UTC', '{}', '{}');
     insert into users (facility_id, auth_subject, role, display_name, badge_barcode)
     select id, 'IDuarte', 'nurse', 'Inês Duarte', 'STAFF-1' from facilities`.execute(db);
   const storedUser = await db.selectFrom('users').selectAll().executeTakeFirstOrThrow();
   await migrate(db);
   expect(await db.selectFrom('users').selectAll().execute()).toEqual([
     { ...storedUser, searchText: 'ines duarte iduarte' },
+  ]);
+});
+
+test("followed patients keep their schedule and get their patient's last read", async () => {
+  const db = await openDatabaseAt('0012-board');
+  const readAt = '2027-02-10T15:00:00.000Z';
+  await sql
+    .raw(
+      `
+    insert into units (facility_id, name) select id, '4 West' from facilities;
+    insert into patients (id, facility_id, external_id, mrn, name, sex, wristband_code, retired_bands,
+      allergy_status, allergies, is_infant, stay_id, hospital_read_at)
+    select gen_random_uuid(), id, 'admitted', '1', 'Doe, Jane', 'female', '1', '[]', 'none-known', '[]', false,
+      gen_random_uuid(), '${readAt}' from facilities;
+    insert into stays (id, patient_id, unit_id, room, admitted_at, registered_at)
+    select stay_id, patients.id, units.id, '401', now(), now() from patients, units;
+    insert into hospital_links (facility_id, version, settings, next_poll_at, seen_changes)
+    select id, 1, '{}', now(), '[]' from facilities;
+    insert into hospital_reads (facility_id, external_id, due_at)
+    select id, unnest(array['admitted', 'unread']), now() from facilities`,
+    )
+    .execute(db);
+  const selectReads = db.selectFrom('hospitalReads').selectAll().orderBy('externalId');
+  const [admitted, unread] = await selectReads.execute();
+  await migrate(db);
+  expect(await selectReads.execute()).toEqual([
+    { ...admitted, readAt },
+    { ...unread, readAt: null },
   ]);
 });

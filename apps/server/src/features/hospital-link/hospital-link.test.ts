@@ -53,6 +53,21 @@ describe('settings', () => {
     await expect(ward.as('admin').call(testLink, {})).resolves.toEqual({});
   });
 
+  test('saving the link has every patient read again, once', async ({ ward }) => {
+    const hospital = await linkHospital(ward);
+    const visit = await hospital.admit();
+    const sweepAfterOneMinute = async () => {
+      ward.clock.advanceMinutes(1);
+      await hospital.sweep();
+      return (await hospital.ours(visit)).hospitalReadAt;
+    };
+    const firstReadAt = await sweepAfterOneMinute();
+    await ward.as('admin').call(saveLink, { ...hospital.linkForm, version: 1 });
+    const secondReadAt = await sweepAfterOneMinute();
+    expect(secondReadAt).not.toBe(firstReadAt);
+    expect(await sweepAfterOneMinute()).toBe(secondReadAt);
+  });
+
   test('a server with TLS refuses a hospital without', async ({ ward }) => {
     ward.server.services.publicUrl = 'https://bedside.example';
     await expect(linkHospital(ward)).rejects.toThrow('must start with https://');
@@ -118,6 +133,27 @@ test.for(['none', 'client-secret', 'signed-assertion'])(
     expect(hospital.requests.filter((line) => line.includes('token'))).toHaveLength(auth === 'none' ? 0 : 3);
   },
 );
+
+describe('status', () => {
+  test("only the hospital's admitted patients are counted", async ({ ward }) => {
+    const hospital = await linkHospital(ward);
+    await ward.admit({ externalId: null });
+    await hospital.admit();
+    const { encounter } = await hospital.admit();
+    await hospital.put({ ...encounter, status: 'finished' });
+    await hospital.sync();
+    expect(await statusOf(ward)).toMatchObject({ patientCount: 1 });
+  });
+
+  test('a failed read keeps the count and the time of the last read', async ({ ward }) => {
+    const hospital = await linkHospital(ward);
+    const { patient } = await hospital.admit();
+    ward.clock.advanceMinutes(10);
+    hospital.fail(/^GET MedicationRequest/, faults.status(500));
+    await hospital.sync();
+    expect(await statusOf(ward)).toMatchObject({ patientCount: 1, lastReadAt: patient.hospitalReadAt });
+  });
+});
 
 describe('adding a patient by band', () => {
   async function atHospital(ward, unit, settings) {

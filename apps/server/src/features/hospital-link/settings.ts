@@ -11,7 +11,7 @@ import { selectPatients } from '../patients/queries.ts';
 
 export interface Link extends Omit<
   Selectable<Tables['hospitalLinks']>,
-  'settings' | 'seenChanges' | `${string}At`
+  'settings' | 'seenChanges' | 'hasNewSettings' | `${string}At`
 > {
   settings: LinkSettings;
 }
@@ -87,16 +87,12 @@ export async function saveLinkSettings(ctx: Context, facilityId: Id, form: LinkF
     nextPollAt: ctx.now,
     censusAt: null,
     seenChanges: '[]',
+    hasNewSettings: true,
   };
   await ctx.db
     .insertInto('hospitalLinks')
     .values({ facilityId, ...row })
     .onConflict((conflict) => conflict.column('facilityId').doUpdateSet(row))
-    .execute();
-  await ctx.db
-    .updateTable('hospitalReads')
-    .set({ dueAt: ctx.now })
-    .where('facilityId', '=', facilityId)
     .execute();
   await setAddress(ctx, facilityId, form.interfaceUrl);
 }

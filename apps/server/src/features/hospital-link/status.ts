@@ -32,20 +32,17 @@ export async function linkStatus(ctx: CallerContext): Promise<LinkStatus | null>
   const facilityId = ctx.caller.facility.id;
   const link = await findLink(ctx, facilityId);
   if (!link) return null;
-  const count = sql<number>`count(*)::int`;
   const [reads, backlog, failures] = await Promise.all([
     ctx.db
-      .selectFrom('stays')
-      .innerJoin('patients', 'patients.id', 'patientId')
-      .select([count.as('patientCount'), sql<Instant | null>`max(hospital_read_at)`.as('lastReadAt')])
-      .where('dischargedAt', 'is', null)
+      .selectFrom('hospitalReads')
+      .select(sql<number>`count(read_at)::int`.as('patientCount'))
+      .select(sql<Instant | null>`max(read_at)`.as('lastReadAt'))
       .where('facilityId', '=', facilityId)
-      .where('patients.externalId', 'is not', null)
       .executeTakeFirstOrThrow(),
     ctx.db
       .selectFrom('deliveries')
       .innerJoin('records', 'records.id', 'recordId')
-      .select([count.as('count'), sql<Instant | null>`min(received_at)`.as('since')])
+      .select([sql<number>`count(*)::int`.as('count'), sql<Instant | null>`min(received_at)`.as('since')])
       .where('facilityId', '=', facilityId)
       .where('syncState', '<>', 'sent')
       .where('nextAttemptAt', 'is not', null)

@@ -24,6 +24,8 @@ declare module '../../db/tables.ts' {
       censusAt: Instant | null;
       /** The resource versions in the last poll, which the next one overlaps. */
       seenChanges: Json<string[]>;
+      /** Until the next poll has made every followed patient due. */
+      hasNewSettings: boolean;
       outage: Json<LinkStatus['outage']>;
     };
     /** The hospital's patients whom we follow, and when each is next read. */
@@ -32,6 +34,8 @@ declare module '../../db/tables.ts' {
       externalId: string;
       dueAt: Instant;
       leasedUntil: Instant | null;
+      /** When the last read that stored their orders and allergies began. */
+      readAt: Instant | null;
       attempts: Generated<number>;
       cause: Json<Cause | null>;
       failingSince: Instant | null;

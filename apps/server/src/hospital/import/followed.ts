@@ -2,7 +2,7 @@ import type { Id } from '@bedside/clinical/fields';
 import { addMinutes, type Instant, toInstant } from '@bedside/clinical/time';
 import { LINK_FOR_UNITS } from '@bedside/contract/hospital-link';
 import { type RawBuilder, sql } from 'kysely';
-import type { Context } from '../../context.ts';
+import type { Context, Services } from '../../context.ts';
 import { LEASE_MINUTES } from '../client/connect.ts';
 import type { HospitalFailure } from '../client/failure.ts';
 import { addMs, backOffMs } from '../jobs.ts';
@@ -48,6 +48,15 @@ export async function readAtOnce(
     .execute();
 }
 
+export async function markAllDue({ db, clock }: Services, facilityId: Id): Promise<void> {
+  await db
+    .updateTable('hospitalReads')
+    .set({ dueAt: clock.now() })
+    .where('facilityId', '=', facilityId)
+    .where('dueAt', '>', clock.now())
+    .execute();
+}
+
 export async function claimTurns(
   { db, now }: Context,
   count: number,
@@ -85,13 +94,15 @@ export async function holdTurn({ db }: Context, turn: Turn): Promise<boolean> {
 export interface TurnResult {
   /** Null for a patient who is on none of our units. */
   againInMs: number | null;
+  /** Undefined keeps the stored value. */
+  readAt?: Instant | null;
   failure?: HospitalFailure;
   isOutage?: boolean;
 }
 
 /** A change that was noticed during the turn has moved `dueAt`, and then the patient stays due. */
 export async function endTurn(ctx: Context, turn: Turn, result: TurnResult): Promise<void> {
-  const { againInMs, failure, isOutage = false } = result;
+  const { againInMs, readAt, failure, isOutage = false } = result;
   if (againInMs === null && !failure) {
     await ctx.db
       .deleteFrom('hospitalReads')
@@ -105,6 +116,7 @@ export async function endTurn(ctx: Context, turn: Turn, result: TurnResult): Pro
     .set({
       dueAt: sql`case when due_at = leased_until then ${addMs(ctx.now, waitMs)} else due_at end`,
       leasedUntil: null,
+      readAt,
       attempts: failure ? turn.attempts : 0,
       cause: failure ? JSON.stringify(failure.toCause()) : null,
       failingSince: failure

@@ -7,6 +7,7 @@ import { connect, LEASE_MINUTES } from '../client/connect.ts';
 import { asFailure } from '../client/failure.ts';
 import { addMs, drain } from '../jobs.ts';
 import { noticeChanges, takeCensus } from './changes.ts';
+import { markAllDue } from './followed.ts';
 
 const POLL_EVERY_MS = { 'across-patients': 5000, 'per-patient': 15_000, none: 15_000 };
 const RETRY_MS = 10_000;
@@ -53,6 +54,7 @@ async function lookForNews(services: Services, last: Poll): Promise<Outcome> {
 
 async function poll(services: Services, last: Poll): Promise<void> {
   const { db, clock, log, hints, stopping } = services;
+  if (last.hasNewSettings) await markAllDue(services, last.facilityId);
   const outcome = await lookForNews(services, last).catch((error: unknown): Outcome => {
     if (stopping.aborted) return { nextPollAt: clock.now() };
     const failure = asFailure(error, log);
@@ -63,7 +65,7 @@ async function poll(services: Services, last: Poll): Promise<void> {
   });
   await db
     .updateTable('hospitalLinks')
-    .set(outcome)
+    .set({ ...outcome, hasNewSettings: false })
     .where('facilityId', '=', last.facilityId)
     .where('nextPollAt', '=', last.nextPollAt)
     .execute();

@@ -28,7 +28,7 @@ const PATIENTS_AT_ONCE = 5;
 /** Polls bring changes sooner. These reads catch what a poll cannot see, such as a deleted order. */
 const READ_EVERY_MINUTES = { 'across-patients': 5, 'per-patient': 3, none: 2 };
 
-const GONE: TurnResult = { againInMs: null };
+const GONE: TurnResult = { againInMs: null, readAt: null };
 
 /** Stores what was read, in one transaction. */
 type Store = (ctx: Context) => Promise<TurnResult>;
@@ -80,7 +80,7 @@ async function saveSections(
     .where('id', '=', patient.id)
     .execute();
   hintChart(ctx, patient);
-  return { failure: lesser };
+  return { readAt: beganAt, failure: lesser };
 }
 
 /** Only "410 Gone" ends a stay. "404 Not Found" is also what a wrong address gives, for everyone at once. */

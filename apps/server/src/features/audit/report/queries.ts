@@ -18,26 +18,37 @@ function toInterval(minutes: number): RawBuilder<unknown> {
 }
 
 export async function queryDoseFigures(scope: ReportScope): Promise<DoseFigures[]> {
+  // A correction needs no band scan, so the band comes from the first version.
+  const band = sql`case version
+    when 1 then band else (select band from records original where original.id = records.original_id) end`;
   const isOnTime = sql`case
     when body ->> 'dueAt' is null then null
     when body ->> 'identifiedBy' = 'unscanned'
       then abs(extract(epoch from occurred_at - (body ->> 'dueAt')::timestamptz)) <= ${policy.medications.windowMinutes * 60}
     else not body -> 'overrides' ?| array['early', 'late'] end`;
   const { rows } = await sql<DoseFigures>`
-    select ${selectWeek(scope, 'occurredAt')} as first_day,
-      ${selectRatio(sql`band ->> 'method' <> 'typed' and body ->> 'identifiedBy' <> 'unscanned'`)} as band_scans,
-      ${selectRatio(sql`body ->> 'identifiedBy' = 'scan'`)} as drug_scans,
-      ${selectRatio(isOnTime)} as on_time_doses
-    from (
-      -- A correction needs no band scan, so the band comes from the first version.
-      select records.occurred_at, records.body, original.band
-      from audit_events
-      join records original on original.id = record_id
-      join records on records.original_id = record_id
+    with unit_doses as (
+      select patient_id, array_agg(record_id) as record_ids from audit_events
       where unit_id = ${scope.unitId} and at >= ${scope.since} and action = 'dose' and outcome <> 'refused'
-        and ${isCurrentRecord(['dose'])} and records.body ->> 'status' = 'given'
-    ) doses
-    group by 1`.execute(scope.db);
+      group by patient_id
+    ),
+    doses as materialized (
+      select ${selectWeek(scope, 'occurredAt')} as first_day,
+        ${band} ->> 'method' <> 'typed' and body ->> 'identifiedBy' <> 'unscanned' as is_band_scanned,
+        body ->> 'identifiedBy' = 'scan' as is_drug_scanned,
+        ${isOnTime} as is_on_time
+      from unit_doses cross join lateral (
+        select * from records where patient_id = unit_doses.patient_id and kind = 'dose' and occurred_at >= ${scope.since}
+        -- Keeps the lookup by patient. A lookup by id reads another index page for each dose.
+        offset 0
+      ) records
+      where original_id = any(record_ids) and ${isCurrentRecord(['dose'])} and body ->> 'status' = 'given'
+    )
+    select first_day,
+      ${selectRatio(sql`is_band_scanned`)} as band_scans,
+      ${selectRatio(sql`is_drug_scanned`)} as drug_scans,
+      ${selectRatio(sql`is_on_time`)} as on_time_doses
+    from doses group by 1`.execute(scope.db);
   return rows;
 }
 

@@ -75,6 +75,26 @@ describe('doses', () => {
     expect((await getCurrentWeek(ward)).drugScans.total).toBe(0);
   });
 
+  test('a corrected dose counts once, with the band scan of its first version', async ({ ward }) => {
+    const patient = await ward.admit();
+    const order = await placeOrder(ward, patient, ofDrug('lisinopril 10 mg tablet', '10 mg'));
+    const { id, body, occurredAt } = await giveDose(ward, 'nurse', patient, order);
+    const correction = { of: id, reason: 'Wrong time', enteredInError: false };
+    await ward.as('nurse').record(patient, 'dose', body, { occurredAt, correction, band: null });
+    expect((await getCurrentWeek(ward)).bandScans).toEqual({ count: 1, total: 1 });
+  });
+
+  test("a patient's doses are divided between the units that they were on", async ({ ward }) => {
+    const patient = await ward.admit();
+    await ward.as('nurse').record(patient, 'dose', unscannedDose);
+    await ward.run((ctx) =>
+      movePatient(ctx, patient, { unitId: ward.facility.unitIds.maternity, room: '201' }),
+    );
+    await ward.as('maternityCharge').record(patient, 'dose', unscannedDose);
+    expect((await getCurrentWeek(ward, 'medical')).drugScans.total).toBe(1);
+    expect((await getCurrentWeek(ward, 'maternity')).drugScans.total).toBe(1);
+  });
+
   test('a dose stays with the unit on which it was given', async ({ ward }) => {
     const patient = await ward.admit();
     await ward.as('nurse').record(patient, 'dose', unscannedDose);

@@ -24,5 +24,7 @@ export function isCurrentRecord(kinds: FactKind[]): RawBuilder<boolean> {
     and (records.correction is null or not (records.correction ->> 'enteredInError')::boolean)
     and not exists (
       select from records newer
-      where newer.original_id = records.original_id and newer.version > records.version)`;
+      -- The first two conditions are implied, and select the small index of corrections.
+      where newer.patient_id = records.patient_id and newer.version > 1
+        and newer.original_id = records.original_id and newer.version > records.version)`;
 }
