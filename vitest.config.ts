@@ -8,6 +8,8 @@ export default defineConfig({
     setupFiles: 'test/support/seed-properties.ts',
     // Each test has its own database and server, so files can share what they have loaded.
     isolate: false,
+    // The default leaves a core free, and a worker often waits for PostgreSQL.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },

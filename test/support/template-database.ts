@@ -1,9 +1,9 @@
 import { createPool, Database, migrate } from '@bedside/server/db/database';
 import { createLog } from '@bedside/server/log';
-import { createDatabase } from './database.ts';
+import { createDatabase, dropTemplateAndCopies } from './database.ts';
 
 /**
- * Global setup. Migrates one database, which `startWard` copies for each test, and returns its teardown.
+ * Global setup. Migrates one database, which each worker copies, and returns its teardown.
  * An unreachable PostgreSQL is reported here in one line, and not as a failure in every file.
  */
 export default async function createTemplateDatabase() {
@@ -15,5 +15,5 @@ export default async function createTemplateDatabase() {
   await migrate(new Database(pool));
   await pool.end();
   process.env.TEST_TEMPLATE_DATABASE = template.name;
-  return template.drop;
+  return () => dropTemplateAndCopies(template.name);
 }

@@ -17,13 +17,13 @@ import { MovableClock } from '../stand-ins/clock.ts';
 import { startIdentityProvider } from '../stand-ins/identity-provider.ts';
 import { accounts, setUpFacility, type UnitKey, type Who } from '../stand-ins/invented-facility.ts';
 import { publisher } from '../stand-ins/publisher.ts';
-import { createDatabase } from './database.ts';
 import { freePort } from './ports.ts';
 import { aFact, aPatient, bandOf, NOW } from './samples.ts';
+import { acquireDatabase } from './ward-database.ts';
 
 /** The real server, listening, on a database of its own that holds the invented facility and no patients. */
 export async function startWard(overrides: Partial<ServerDeps> = {}) {
-  const database = await createDatabase('test', process.env.TEST_TEMPLATE_DATABASE);
+  const database = await acquireDatabase();
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const clock = new MovableClock(NOW);
@@ -163,7 +163,7 @@ export async function startWard(overrides: Partial<ServerDeps> = {}) {
     close: async () => {
       identityProvider.close();
       await stop();
-      await database.drop();
+      await database.release();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { promises as fs } from 'node:fs';
 import path from 'node:path';
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient, sql } from 'kysely';
 import { FileMigrationProvider, Migrator } from 'kysely/migration';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -109,13 +109,27 @@ export async function connectOrExplain(databaseUrl: string): Promise<pg.Client> 
   }
 }
 
+const migrationFolder = path.join(import.meta.dirname, 'migrations');
+const migrationProvider = new FileMigrationProvider({ fs, path, migrationFolder });
+
 export function createMigrator(db: Database): Migrator {
-  const migrationFolder = path.join(import.meta.dirname, 'migrations');
-  return new Migrator({ db, provider: new FileMigrationProvider({ fs, path, migrationFolder }) });
+  return new Migrator({ db, provider: migrationProvider });
+}
+
+async function listAppliedMigrations(db: Database): Promise<string[]> {
+  const { rows: tables } =
+    await sql`select from pg_class where oid = to_regclass('kysely_migration')`.execute(db);
+  if (tables.length === 0) return [];
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
+  return rows.map(({ name }) => name);
 }
 
 /** Safe to run from several nodes at once: Kysely takes a lock. */
 export async function migrate(db: Database): Promise<void> {
+  const applied = new Set(await listAppliedMigrations(db));
+  const available = new Set(Object.keys(await migrationProvider.getMigrations()));
+  // The migrator reads every column of the database twice, even when it has nothing to do.
+  if (applied.symmetricDifference(available).size === 0) return;
   const { error } = await createMigrator(db).migrateToLatest();
   if (error) throw new Error('The database could not be migrated', { cause: error });
 }
