@@ -31,9 +31,13 @@ export const json = (body: unknown, status = 200) =>
   HttpResponse.json(body, { status, headers: { [SERVER_TIME_HEADER]: NOW } });
 export const problem = (code: ProblemCode, message: string) => json({ code, message }, problemStatus[code]);
 export const unreachable = () => HttpResponse.error();
+export const neverRespond = () => new Promise<never>(() => undefined);
 
 /** Cans the reply to an endpoint. The newest one wins. */
-export function reply<E extends Endpoint>(endpoint: E, answer: (input) => OutputOf<E> | Response) {
+export function reply<E extends Endpoint>(
+  endpoint: E,
+  answer: (input) => OutputOf<E> | Response | Promise<OutputOf<E>>,
+) {
   const route = endpoint.method === 'GET' ? http.get : http.post;
   cannedServer.use(
     route(SERVER_URL + endpoint.path, async ({ request, params }) => {
@@ -41,7 +45,7 @@ export function reply<E extends Endpoint>(endpoint: E, answer: (input) => Output
         endpoint.method === 'POST'
           ? await request.json()
           : Object.fromEntries(new URL(request.url).searchParams);
-      const output = answer({ ...params, ...fields });
+      const output = await answer({ ...params, ...fields });
       return output instanceof Response ? output : json(output);
     }),
   );
@@ -142,5 +146,6 @@ export async function openApp({
     /** The facts of one kind that have reached the server. */
     sent: (kind: Fact['kind']) => facts.filter((fact) => fact.kind === kind),
     scan: (code: string) => act(async () => report({ method: 'scanner', code })),
+    typeCode: (code: string) => act(async () => report({ method: 'typed', code, reason: 'Damaged label' })),
   };
 }

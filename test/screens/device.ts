@@ -21,3 +21,29 @@ export async function resumeAfterMinutes(minutes: number) {
     dateNow.mockRestore();
   });
 }
+
+/** Until the test ends, timeouts and intervals that are set from now on fire only through `advanceTimers`. */
+export function freezeTimers() {
+  jest.useFakeTimers({
+    doNotFake: [
+      'Date',
+      'hrtime',
+      'nextTick',
+      'performance',
+      'queueMicrotask',
+      'setImmediate',
+      'clearImmediate',
+    ],
+  });
+}
+
+export const advanceTimers = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** `waitFor` would advance the timers. */
+export async function waitWithFrozenTimers(condition: () => boolean) {
+  const deadlineMs = Date.now() + 20_000;
+  while (!condition()) {
+    if (Date.now() > deadlineMs) throw new Error(`Timed out waiting for ${String(condition)}`);
+    await act(() => new Promise(setImmediate));
+  }
+}

@@ -7,9 +7,25 @@ configure({ asyncUtilTimeout: 20_000 });
 // The default cleanup yields to the event loop first, where the app's timers would update it outside `act`.
 afterEach(async () => {
   await cleanup();
+  jest.useRealTimers();
   // Toasts and their timers are in a module-level store, which outlives the app.
   jest.requireActual('sonner-native').toast.dismiss();
 });
+
+// SWR's deduplication, slow-load and retry timeouts cannot be cancelled, and Jest's Node environment does not clear
+// a file's timeouts as jsdom does. Left running, they keep the worker from exiting.
+const timeouts = new Set<ReturnType<typeof setTimeout>>();
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply: (target, _, args) => {
+    const timeout = Reflect.apply(target, undefined, args);
+    timeouts.add(timeout);
+    return timeout;
+  },
+});
+afterAll(() => timeouts.forEach(clearTimeout));
+
+// The preset's `jest.fn` would record each of React's calls, several for every component that renders.
+performance.now = Date.now;
 
 // React Native's `window` has no events, and SWR and msw both listen to it.
 Object.assign(window, { addEventListener: () => undefined, removeEventListener: () => undefined });

@@ -8,15 +8,12 @@ const { wristbandCode: code, name } = chart.patient;
 /** Sends change events, and then Enter unless the text has its own, with no time between them. */
 function sendScannerInput({ props }, texts: string[]) {
   const nowMs = performance.now();
-  return act(async () =>
-    jest.mocked(performance.now).withImplementation(
-      () => nowMs,
-      () => {
-        for (const text of texts) props.onChangeText(text);
-        if (!texts.at(-1).endsWith('\n')) props.onSubmitEditing();
-      },
-    ),
-  );
+  return act(async () => {
+    const performanceNow = jest.spyOn(performance, 'now').mockReturnValue(nowMs);
+    for (const text of texts) props.onChangeText(text);
+    if (!texts.at(-1).endsWith('\n')) props.onSubmitEditing();
+    performanceNow.mockRestore();
+  });
 }
 
 test.each([

@@ -9,7 +9,22 @@ import {
   requestPermissionsAsync,
 } from 'expo-notifications';
 import { Vibration } from 'react-native';
-import { aChart, colleague, me, openApp, problem, reply, unreachable } from '../../../../../test/screens/app';
+import {
+  aChart,
+  colleague,
+  me,
+  neverRespond,
+  openApp,
+  problem,
+  reply,
+  unreachable,
+} from '../../../../../test/screens/app';
+import {
+  advanceTimers,
+  freezeTimers,
+  resumeAfterMinutes,
+  waitWithFrozenTimers,
+} from '../../../../../test/screens/device';
 import { anAlert } from '../../../../../test/support/alerts.ts';
 import { NOW } from '../../../../../test/support/samples.ts';
 
@@ -79,6 +94,35 @@ test.each([
   await tap(/Alvarez/);
   await tap('I need help here');
   expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+test('a call for help that is unanswered for 3 seconds says that the team was not notified', async () => {
+  await openApp({ charts });
+  await tap(/Alvarez/);
+  reply(submitFact, neverRespond);
+  freezeTimers();
+  await fireEvent.press(screen.getByRole('button', { name: 'I need help here' }));
+  await advanceTimers(2999);
+  expect(screen.queryByText('Team not notified: call now')).toBeNull();
+  await advanceTimers(1);
+  expect(screen.getByText('Team not notified: call now')).toBeOnTheScreen();
+});
+
+test.each([
+  ['critical', 15_000],
+  ['high', 60_000],
+])('an unanswered %s alert rings again after %d ms, under the lock too', async (priority, intervalMs) => {
+  const response = Promise.withResolvers();
+  reply(getAlerts, () => response.promise);
+  await openApp({ charts });
+  await resumeAfterMinutes(10);
+  freezeTimers();
+  response.resolve({ alerts: [anAlert({ patientId, priority })] });
+  await waitWithFrozenTimers(() => vibrate.mock.calls.length > 0);
+  await advanceTimers(intervalMs - 1);
+  expect(vibrate).toHaveBeenCalledTimes(1);
+  await advanceTimers(1);
+  expect(vibrate).toHaveBeenCalledTimes(2);
 });
 
 describe('pushes', () => {

@@ -11,8 +11,8 @@ const mine = (kind, body, hoursAgo = 1) => ({
   userName: me.displayName,
 });
 
-async function openRecord(tab, record, others = []) {
-  const app = await openApp({ charts: [aChart(patient, { records: [record, ...others] })] });
+async function openRecord(tab, record, others = [], role = 'nurse') {
+  const app = await openApp({ role, charts: [aChart(patient, { records: [record, ...others] })] });
   await press(/Alvarez/);
   await press(tab, 'tab');
   await press(new RegExp(record.userName));
@@ -71,4 +71,42 @@ test.each([
   await openRecord('Vitals/I&O', record);
   expect(await screen.findByText(why)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Correct|Entered in error|addendum/ })).toBeNull();
+});
+
+describe("a charge nurse's addendum", () => {
+  const record = aRecord('vitals', { heartRate: 70 }, { patientId: patient.id });
+
+  async function startAddendum() {
+    const app = await openRecord('Vitals/I&O', record, [], 'charge');
+    await press('Add an addendum');
+    return app;
+  }
+
+  test('is a fact of its own that names the record', async () => {
+    const app = await startAddendum();
+    await fireEvent.changeText(screen.getByLabelText('Addendum'), 'Taken after a walk');
+    await press('Save addendum');
+    await waitFor(() =>
+      expect(app.sent('addendum')).toMatchObject([
+        {
+          patientId: patient.id,
+          correction: null,
+          body: { recordId: record.id, note: 'Taken after a walk' },
+        },
+      ]),
+    );
+  });
+
+  test('needs a note', async () => {
+    await startAddendum();
+    await press('Save addendum');
+    expect(await screen.findByText('Required')).toBeOnTheScreen();
+  });
+
+  test('keeps its text when the sheet is closed', async () => {
+    await startAddendum();
+    await fireEvent.changeText(screen.getByLabelText('Addendum'), 'Taken after');
+    for (const name of ['Close', 'Add an addendum']) await press(name);
+    expect(screen.getByLabelText('Addendum')).toHaveDisplayValue('Taken after');
+  });
 });

@@ -1,6 +1,7 @@
 import { addMinutes } from '@bedside/clinical/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aChart, me, openApp } from '../../../../../test/screens/app';
+import { resumeAfterMinutes } from '../../../../../test/screens/device';
 import { eventOf, feedingFrom, labelOf, someMilk } from '../../../../../test/support/infants.ts';
 import { aPatient, aRecord, NOW } from '../../../../../test/support/samples.ts';
 import { ServerClock } from '../../sync/server-clock';
@@ -38,6 +39,41 @@ test('a mother on another unit pairs, and the match is withdrawn when a stranger
   expect(screen.getByText('Wrong mother')).toBeOnTheScreen();
   await press('Go back');
   expect(screen.getByText("Scan the mother's band")).toBeOnTheScreen();
+});
+
+describe('the pairing check', () => {
+  async function openPairing() {
+    const app = await atTheCot(someMilk(mother.id));
+    await press('Check pairing');
+    return app;
+  }
+
+  test('warns of a staff badge', async () => {
+    await (await openPairing()).scan(me.badge);
+    expect(screen.getByText(/^That is a staff badge/)).toBeOnTheScreen();
+  });
+
+  test('stops an unknown code that has the shape of a drug code', async () => {
+    await (await openPairing()).scan('312345678906');
+    expect(screen.getByText('Wrong mother')).toBeOnTheScreen();
+  });
+
+  test("asks for the mother's band again 5 minutes after its scan", async () => {
+    const app = await openPairing();
+    await app.scan(mother.wristbandCode);
+    await resumeAfterMinutes(5);
+    await app.scan(baby.wristbandCode);
+    expect(screen.getByText("Scan the mother's band")).toBeOnTheScreen();
+  });
+});
+
+test('a staff badge scanned in place of milk is a warning and not a stop', async () => {
+  const milk = someMilk(mother.id);
+  const app = await atTheCot(milk);
+  await app.scan(labelOf(milk).code);
+  await screen.findByLabelText('Volume fed');
+  await app.scan(me.badge);
+  expect(screen.getByText(/^That is a staff badge/)).toBeOnTheScreen();
 });
 
 test('frozen milk is fed only once its thaw is recorded', async () => {

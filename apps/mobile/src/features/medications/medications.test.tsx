@@ -2,13 +2,15 @@ import { addHours, addMinutes } from '@bedside/clinical/time';
 import { claimDose } from '@bedside/contract/medications';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { aChart, colleague, openApp, reply } from '../../../../../test/screens/app';
+import { aChart, colleague, neverRespond, openApp, reply } from '../../../../../test/screens/app';
+import { advanceTimers, freezeTimers } from '../../../../../test/screens/device';
 import { aDose, asNeeded, doseOf, ofDrug, packOf } from '../../../../../test/support/doses.ts';
 import { aProduct } from '../../../../../test/support/drugs.ts';
 import { anOrder, aPhase } from '../../../../../test/support/orders.ts';
 import { aPatient, aRecord, NOW } from '../../../../../test/support/samples.ts';
 
 const patient = aPatient();
+const otherPatient = aPatient({ name: 'Brooks, Walter' });
 const ordered = (overrides = {}) => anOrder({ patientId: patient.id, ...overrides });
 const metoprolol = ordered();
 
@@ -175,6 +177,122 @@ test('a pack that fits two orders asks which', async () => {
   await choose('palpitations');
   await tap('Confirm');
   await expectSent(app, 'dose', [{ body: { orderId: prn.id, dueAt: null, indication: 'palpitations' } }]);
+});
+
+describe('a pack scanned before the band', () => {
+  const WARNING = /^That is .*\. Scan the wristband first\.$/;
+
+  test('on the chart opens no pass', async () => {
+    const app = await openApp({ charts: [aChart(patient, { orders: [metoprolol] })] });
+    await tap(new RegExp(patient.name));
+    await app.scan(packOf(metoprolol));
+    expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
+  });
+
+  test('on the pass adds no dose', async () => {
+    const app = await openApp({ charts: [aChart(patient, { orders: [metoprolol] })] });
+    for (const name of [new RegExp(patient.name), 'Start med pass']) await tap(name);
+    await app.scan(packOf(metoprolol));
+    expect(screen.getByText(WARNING)).toBeOnTheScreen();
+    expect(screen.queryAllByLabelText(/^Right drug/)).toEqual([]);
+  });
+});
+
+test("opening another patient's chart ends the band scan", async () => {
+  const app = await atBedside({}, [], { others: [aChart(otherPatient)] });
+  for (const name of ['Back', new RegExp(otherPatient.name), 'Back']) await tap(name);
+  await app.scan(packOf(metoprolol));
+  expect(screen.getByText(/Scan the wristband first/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['a staff badge', colleague.badge],
+  ['a milk label', 'BM-0123456789AB'],
+])('%s on the pass is a warning and not a stop', async (description, code) => {
+  await atBedside({}, [packOf(metoprolol), code]);
+  expect(await screen.findByText(`That is ${description}. Scan a medication.`)).toBeOnTheScreen();
+  expect(button('Confirm')).toBeEnabled();
+});
+
+test('a pack scanned behind a stop is not added to the pass', async () => {
+  const app = await atBedside({}, ['0100312345678907']);
+  await screen.findByRole('button', { name: 'Go back' });
+  await app.scan(packOf(metoprolol));
+  await tap('Go back');
+  expect(button('Confirm')).toBeDisabled();
+});
+
+describe('while the claim of a dose is unanswered', () => {
+  async function confirmUnclaimedDose() {
+    const order = ordered();
+    const app = await atBedside({ orders: [order] }, [], { others: [aChart(otherPatient)] });
+    reply(claimDose, neverRespond);
+    freezeTimers();
+    await app.scan(packOf(order));
+    await fireEvent.press(button('Confirm'));
+    return { app, order };
+  }
+
+  test('Confirm waits for 2 seconds, and then charts the dose as unchecked', async () => {
+    await confirmUnclaimedDose();
+    await advanceTimers(1999);
+    expect(screen.queryAllByText('Offline: not checked with other nurses')).toEqual([]);
+    expect(button('Confirm')).toBeOnTheScreen();
+    await advanceTimers(1);
+    expect(screen.getByText('Offline: not checked with other nurses')).toBeOnTheScreen();
+  });
+
+  test('a pack scanned after Confirm is ignored', async () => {
+    const { app, order } = await confirmUnclaimedDose();
+    await app.scan(packOf(order));
+    expect(screen.getByText('Scan ignored. The doses are being charted.')).toBeOnTheScreen();
+  });
+
+  test("another patient's band scanned after Confirm cancels the charting", async () => {
+    const { app } = await confirmUnclaimedDose();
+    await app.scan(otherPatient.wristbandCode);
+    await advanceTimers(2000);
+    await tap('Go back');
+    expect(button('Confirm')).toBeDisabled();
+  });
+});
+
+test('Confirm charts no dose of a pass if the answer to a claim puts one order on hold', async () => {
+  const amlodipine = ordered(ofDrug('amlodipine 5 mg tablet', '5 mg'));
+  const app = await atBedside({ orders: [metoprolol, amlodipine] }, [packOf(metoprolol)]);
+  const claim = Promise.withResolvers();
+  reply(claimDose, () => claim.promise);
+  freezeTimers();
+  await app.scan(packOf(amlodipine));
+  await fireEvent.press(button('Confirm 2 doses'));
+  jest.useRealTimers();
+  const orders = [metoprolol, { ...amlodipine, status: 'on-hold' }];
+  claim.resolve(aChart(patient, { orders, readAt: addMinutes(NOW, 0.02) }));
+  await screen.findAllByText(/Order on hold/);
+  expect(button('Confirm 2 doses')).toBeDisabled();
+});
+
+describe('a witness', () => {
+  const warfarin = ordered(ofDrug('warfarin 5 mg tablet', '5 mg', { highAlert: true }));
+
+  async function askForWitness() {
+    const app = await atBedside({ orders: [warfarin] }, [packOf(warfarin)]);
+    await tap('Get a witness');
+    return app;
+  }
+
+  test('cannot type a badge', async () => {
+    const app = await askForWitness();
+    await app.typeCode(colleague.badge);
+    expect(screen.getByText('That is not a staff badge')).toBeOnTheScreen();
+  });
+
+  test('with an unknown badge is audited without its code', async () => {
+    const app = await askForWitness();
+    await app.scan('STAFF-00000');
+    await expectSent(app, 'mismatch', [{ body: { check: 'witness', scan: { code: 'withheld' } } }]);
+  });
 });
 
 test('a sliding scale shows its arithmetic, and takes a site and a witness', async () => {
