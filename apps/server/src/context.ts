@@ -55,6 +55,8 @@ export interface Caller {
   role: Role;
   unitIds: Id[];
   facility: Facility;
+  /** Changes with every edit of the facility's formulary. Null while it has none. */
+  formularyStamp: string | null;
   signedInAt: Instant;
   signInEndsAt: Instant;
   /** Only an upload can come from a caller who is not `signed-in`. */

@@ -39,34 +39,21 @@ const bodies: { [Kind in FactKind]: z.ZodType<FactBodies[Kind]> } = {
 
 const factKinds = Object.keys(bodies) as [FactKind, ...FactKind[]];
 
-function withBody(envelope: z.ZodObject, kind: FactKind): z.ZodObject {
-  return envelope.extend({ kind: z.literal(kind), body: bodies[kind] });
-}
-
-/** The envelope around each kind's body. The compiler cannot follow that pairing through a loop. */
-function withBodies<Result>(envelope: z.ZodObject): z.ZodType<Result, Result> {
-  const options = factKinds.map((kind) => withBody(envelope, kind));
-  const union = z.discriminatedUnion('kind', options as unknown as [z.ZodObject]);
-  return union as unknown as z.ZodType<Result, Result>;
-}
-
-export const factSchema = withBodies<Fact>(factEnvelopeSchema);
-
-const compiledRecordSchemas: Partial<Record<FactKind, z.ZodType>> = {};
-
-/** Records are most of a chart. Each kind is compiled on its own, because compiling the union takes 60 MB. */
-function parseRecordCompiled(input: unknown): ChartRecord | typeof z.INVALID {
-  const kind = (input as Partial<ChartRecord> | null | undefined)?.kind;
-  if (typeof kind !== 'string' || !Object.hasOwn(bodies, kind)) return z.INVALID;
-  const schema = (compiledRecordSchemas[kind] ??= z.compile(withBody(recordEnvelopeSchema, kind)));
-  const result = schema.safeParse(input);
-  return result.success ? (result.data as ChartRecord) : z.INVALID;
-}
-
-export const chartRecordSchema = z.withParser(
-  withBodies<ChartRecord>(recordEnvelopeSchema),
-  parseRecordCompiled,
+const factOptions = factKinds.map((kind) =>
+  factEnvelopeSchema.extend({ kind: z.literal(kind), body: bodies[kind] }),
 );
+
+/** The cast pairs each kind with its body, which the compiler cannot follow through a loop. */
+export const factSchema = z.discriminatedUnion(
+  'kind',
+  factOptions as unknown as [z.ZodObject],
+) as unknown as z.ZodType<Fact, Fact>;
+
+/** For replies only. A body was parsed when it was submitted and never changes, so it is not parsed again. */
+export const chartRecordSchema = recordEnvelopeSchema.extend({
+  kind: z.enum(factKinds),
+  body: z.unknown().describe('As it was submitted to POST /api/records.'),
+}) as unknown as z.ZodType<ChartRecord, ChartRecord>;
 
 /** A unit's held facts changed, or its flagged records did. */
 export const RECORDS_FOR_REVIEW: Hint = 'records-for-review';

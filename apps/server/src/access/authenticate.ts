@@ -15,7 +15,8 @@ const selectCaller = prepareQuery((db, { sessionId }: Placeholders<{ sessionId: 
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('facilities', 'facilities.id', 'users.facilityId')
-    .select(facilityColumns)
+    .leftJoin('formularies', 'formularies.facilityId', 'facilities.id')
+    .select([...facilityColumns, 'formularies.stamp as formularyStamp'])
     .select(['userId', 'startedAt', 'expiresAt', 'endedAs', 'displayName', 'role', 'active', unitIdsOfUser])
     .where('sessions.id', '=', sessionId),
 );
@@ -38,6 +39,7 @@ export async function loadCaller(ctx: Context, sessionId: Id): Promise<Caller> {
     signInEndsAt,
     standing,
     facility: toFacility(row, now),
+    formularyStamp: row.formularyStamp,
   };
 }
 

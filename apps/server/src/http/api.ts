@@ -1,3 +1,4 @@
+import { memoizeByReference } from '@bedside/clinical/memoize';
 import { type Endpoint, pathFields } from '@bedside/contract/endpoint';
 import { problemSchema } from '@bedside/contract/problem';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
@@ -51,6 +52,13 @@ async function answer(services: Services, route: Route, request: FastifyRequest)
   return route.handle(ctx, input);
 }
 
+const compileSchema = memoizeByReference((schema: z.ZodType) => z.compile(schema));
+
+/** Parsing a reply drops whatever the contract does not name. A schema is compiled on its first use. */
+function createSerializer(schema: z.ZodType): (reply: unknown) => string {
+  return (reply) => JSON.stringify(compileSchema(schema).parse(reply));
+}
+
 export function serveApi(app: FastifyInstance, services: Services): void {
   for (const route of services.features.flatMap((feature) => feature.routes ?? [])) {
     app.route({
@@ -60,11 +68,7 @@ export function serveApi(app: FastifyInstance, services: Services): void {
       schema: describe(route.endpoint, route.policy === 'public'),
       // `answer` checks the input whole, since its rules can span the path and the body.
       validatorCompiler: () => () => true,
-      // Parsing a reply drops whatever the contract does not name.
-      serializerCompiler:
-        ({ schema }) =>
-        (reply) =>
-          JSON.stringify((schema as z.ZodType).parse(reply)),
+      serializerCompiler: ({ schema }) => createSerializer(schema as z.ZodType),
       onRequest: (request) => admit(services, route, request),
       handler: async (request) => (await answer(services, route, request)) ?? {},
     });

@@ -17,7 +17,7 @@ import { command, query } from '../../http/route.ts';
 import { importRoute } from '../../imports/import-route.ts';
 import { requireProduct, retire, saveEntry, settleBarcode } from './edit-products.ts';
 import { productImporter } from './import-products.ts';
-import { loadFormulary, productOf } from './queries.ts';
+import { loadCallerFormulary, productOf } from './queries.ts';
 import { addTerm, listUnreadNames, removeTerm } from './terms.ts';
 import { listUnknownBarcodes, noteUnknownScan } from './unknown-barcodes.ts';
 
@@ -25,8 +25,8 @@ const keepers = allow.chargeNursesAndAdministrators;
 
 export const formulary: ServerFeature = {
   routes: [
-    query(getFormulary, allow.staff, async ({ db, caller }, { since }) => {
-      const { version, rows, terms } = await loadFormulary(db, caller.facility.id);
+    query(getFormulary, allow.staff, async (ctx, { since }) => {
+      const { version, rows, terms } = await loadCallerFormulary(ctx);
       const changed = rows.filter((row) => row.version > since);
       return {
         version,
@@ -35,9 +35,7 @@ export const formulary: ServerFeature = {
         retiredIds: changed.filter((row) => row.isRetired).map(({ id }) => id),
       };
     }),
-    query(getProduct, keepers, async ({ db, caller }, seen) =>
-      requireProduct(await loadFormulary(db, caller.facility.id), seen),
-    ),
+    query(getProduct, keepers, async (ctx, seen) => requireProduct(await loadCallerFormulary(ctx), seen)),
     command(addProduct, keepers, (ctx, { entry }) => saveEntry(ctx, entry)),
     command(changeProduct, keepers, (ctx, { entry, ...seen }) => saveEntry(ctx, entry, seen)),
     command(retireProduct, keepers, retire),

@@ -2,7 +2,7 @@ import { type Formulary, fullNameOf, type Product } from '@bedside/clinical/drug
 import type { Id } from '@bedside/clinical/fields';
 import type { Selectable } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Context } from '../../context.ts';
+import type { CallerContext, Context } from '../../context.ts';
 import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 
@@ -46,4 +46,10 @@ export async function loadFormulary(db: Context['db'], facilityId: Id): Promise<
   const formulary = { ...head, terms, rows, products: rows.filter((row) => !row.isRetired).map(productOf) };
   cache.set(facilityId, formulary);
   return formulary;
+}
+
+/** The formulary as of the start of the request, with no query while it is unchanged. Not for code that edits it. */
+export async function loadCallerFormulary({ db, caller }: CallerContext): Promise<StoredFormulary> {
+  const cached = cache.get(caller.facility.id);
+  return cached?.stamp === caller.formularyStamp ? cached : loadFormulary(db, caller.facility.id);
 }

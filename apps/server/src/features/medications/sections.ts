@@ -5,7 +5,7 @@ import type { Patient } from '@bedside/clinical/patients';
 import { policy } from '@bedside/clinical/policy';
 import { addHours, type Instant } from '@bedside/clinical/time';
 import type { CallerContext } from '../../context.ts';
-import { loadFormulary } from '../formulary/queries.ts';
+import { loadCallerFormulary } from '../formulary/queries.ts';
 import { ordersOf } from '../orders/queries.ts';
 import { claimsOn } from './claims.ts';
 import { dosesGivenElsewhere } from './doses-elsewhere.ts';
@@ -32,7 +32,7 @@ export async function loadSections(
     ordersOf(ctx, patients),
     claimsOn(ctx, ids),
     dosesGivenElsewhere(ctx, ids),
-    loadFormulary(ctx.db, ctx.caller.facility.id),
+    loadCallerFormulary(ctx),
   ]);
   return ({ id }) => {
     const orders = all.filter((order) => order.patientId === id && isStillWanted(order, ctx.now));

@@ -14,7 +14,7 @@ import type { Patient } from '@bedside/clinical/patients';
 import { type ChartRecord, earlierVersions, type Fact } from '@bedside/clinical/records';
 import { earliest, type Instant } from '@bedside/clinical/time';
 import type { CallerContext } from '../../context.ts';
-import { loadFormulary } from '../formulary/queries.ts';
+import { loadCallerFormulary } from '../formulary/queries.ts';
 import { orderAsOf, orderAtVersion } from '../orders/queries.ts';
 import { recordsInCharts } from '../records/queries.ts';
 import { dosesGivenElsewhere } from './doses-elsewhere.ts';
@@ -72,7 +72,7 @@ export async function loadSituation(
     findOrderVersions(ctx, fact, patient),
     recordsInCharts(ctxAtCare, [patient], ...medicationKinds, 'allergy'),
     dosesGivenElsewhere(ctx, [patient.id]),
-    loadFormulary(ctx.db, facility.id),
+    loadCallerFormulary(ctx),
   ]);
   if (dependsOnVitals(versions ? [versions.seen, versions.actual] : [], patient, now, facility.zone))
     chartRecords.push(...(await recordsInCharts(ctxAtCare, [patient], 'vitals')));
