@@ -77,7 +77,7 @@ export async function transact<Result>(
 ): Promise<Result> {
   const hints: [Audience, Hint][] = [];
   const hint = (audience: Audience, changed: Hint): void => void hints.push([audience, changed]);
-  const result = await runTransaction(services.pool, (db) =>
+  const result = await runTransaction(services.pool, 'write', (db) =>
     work({ db, now: services.clock.now(), hint, services }),
   );
   for (const [audience, changed] of hints) services.hints.publish(audience, changed);

@@ -1,6 +1,25 @@
-import type pg from 'pg';
+import pg from 'pg';
 import { Database } from './database.ts';
-import { batchWrites } from './pipelining.ts';
+
+const BEGIN_STATEMENTS = {
+  write: 'begin',
+  /** Every statement sees the database as it was at the first one. */
+  snapshot: 'begin isolation level repeatable read read only',
+};
+
+const IN_FAILED_SQL_TRANSACTION = '25P02';
+
+/** Every statement after a failed one fails too, with an error that does not name the cause. */
+function isAfterFailure(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === IN_FAILED_SQL_TRANSACTION;
+}
+
+/** Statements that are issued in the same tick leave in one write to the socket. */
+function batchWrites({ connection: { stream } }: pg.PoolClient): void {
+  if (stream.writableCorked > 0) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
 
 /**
  * Unlike Kysely's own transaction, this one pipelines: statements that `work` issues without awaiting
@@ -8,6 +27,7 @@ import { batchWrites } from './pipelining.ts';
  */
 export async function runTransaction<Result>(
   pool: pg.Pool,
+  mode: keyof typeof BEGIN_STATEMENTS,
   work: (db: Database) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
@@ -30,7 +50,7 @@ export async function runTransaction<Result>(
   });
 
   try {
-    const [, result] = await Promise.all([query({ text: 'begin' }), Promise.try(work, db)]);
+    const [, result] = await Promise.all([query({ text: BEGIN_STATEMENTS[mode] }), Promise.try(work, db)]);
     const commit = query({ text: 'commit' });
     isOpen = false;
     const [{ command }] = await Promise.all([commit, ...deferredStatements]);
@@ -40,8 +60,7 @@ export async function runTransaction<Result>(
   } catch (error) {
     isOpen = false;
     await client.query('rollback').catch(() => (isClientBroken = true));
-    // Every statement after a failed one fails too, with a message that hides the cause.
-    throw deferredErrors[0] ?? error;
+    throw deferredErrors.find((deferredError) => !isAfterFailure(deferredError)) ?? error;
   } finally {
     client.release(isClientBroken);
   }

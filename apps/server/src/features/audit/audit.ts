@@ -31,7 +31,7 @@ export async function auditAs(
   { facilityId, userId }: { facilityId: Id; userId: Id | null },
   entry: AuditEntry,
 ): Promise<void> {
-  await insertAuditEvent(ctx, {
+  const insertion = insertAuditEvent(ctx, {
     facilityId,
     userId,
     patientId: entry.patientId ?? null,
@@ -43,6 +43,7 @@ export async function auditAs(
     at: entry.at ?? ctx.now,
     receivedAt: ctx.now,
   });
+  await ctx.db.defer(insertion);
 }
 
 export function audit(ctx: CallerContext, entry: AuditEntry): Promise<void> {

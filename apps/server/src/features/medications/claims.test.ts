@@ -1,5 +1,6 @@
 import { chartHint } from '@bedside/contract/feed';
 import { claimDose, releaseDose } from '@bedside/contract/medications';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { giveDose } from '../../../../../test/support/give-dose.ts';
 import { placeOrder } from '../../../../../test/support/place-order.ts';
@@ -66,6 +67,22 @@ test('a dose that clears a claim makes other phones read the chart', async ({ wa
   await giveDose(ward, 'nurse', patient, order);
 
   await expect.poll(() => feed.hints).toContain(chartHint(patient.id));
+});
+
+test('a chart whose records were read before a claim was cleared still shows the claim', async ({ ward }) => {
+  const { patient, claim } = await aDueDose(ward);
+  await claim('nurse');
+  const blockedReads = sql`select from pg_locks where relation = 'dose_claims'::regclass and not granted`;
+
+  let chartRead;
+  await ward.run(async ({ db }) => {
+    await sql`lock table dose_claims`.execute(db);
+    chartRead = ward.as('colleague').chart(patient);
+    await expect.poll(async () => (await blockedReads.execute(db)).rows).not.toHaveLength(0);
+    await db.deleteFrom('doseClaims').execute();
+  });
+
+  expect((await chartRead).doseClaims).toHaveLength(1);
 });
 
 test("a dose cannot be claimed from another unit, or through another patient's chart", async ({ ward }) => {

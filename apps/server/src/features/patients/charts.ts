@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { signedOut } from '../../access/authenticate.ts';
 import { visibleScope } from '../../access/policy.ts';
 import type { CallerContext } from '../../context.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { listUnits } from '../facility/queries.ts';
 import { recordsInCharts } from '../records/queries.ts';
 import { listStaff } from '../staff/queries.ts';
@@ -30,7 +31,11 @@ export async function loadCharts(ctx: CallerContext, patients: Patient[]): Promi
   if (patients.length === 0) return [];
   // A transaction that waited here would hold a connection that the running reads may need.
   const isInTransaction = ctx.db !== ctx.services.db;
-  return isInTransaction ? readCharts(ctx, patients) : limitChartReads(readCharts, ctx, patients);
+  if (isInTransaction) return readCharts(ctx, patients);
+  // A dose replaces its claim in one commit. Without a snapshot, a chart could show neither.
+  return limitChartReads(() =>
+    runTransaction(ctx.services.pool, 'snapshot', (db) => readCharts({ ...ctx, db }, patients)),
+  );
 }
 
 export async function loadChart(ctx: CallerContext, patient: Patient): Promise<Chart> {
