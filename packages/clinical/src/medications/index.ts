@@ -11,6 +11,7 @@ export * from './given.ts';
 export * from './group-orders.ts';
 export * from './infusion-change.ts';
 export * from './judge.ts';
+export * from './look-back.ts';
 export * from './ordered-dose.ts';
 export * from './pack-arithmetic.ts';
 export * from './place-scan.ts';

@@ -7,6 +7,7 @@ export const medicationPolicy = {
   /** † How long Confirm waits for the answer to a claim. */ claimWaitSeconds: 2,
   /** † The share of a schedule's interval that must lie between two doses. */ tooSoonShare: 0.5,
   /** † */ sameIngredientMinutes: 120,
+  /** † How far back doses are imported for an order whose schedule is not yet known. */ reviewLookBackDays: 35,
   /** † How old a glucose may be for a sliding scale. */ glucoseMinutes: 30,
   /** † */ effectCheckMinutes: { intravenous: 30, other: 60 },
   /** † How long after it is due an effect check becomes overdue. */ effectCheckGraceMinutes: 15,

@@ -1,9 +1,14 @@
 import { readDrug } from '@bedside/clinical/drugs';
 import type { Id } from '@bedside/clinical/fields';
-import { contentsOf, type DoseElsewhere, mergeContents } from '@bedside/clinical/medications';
+import {
+  contentsOf,
+  type DoseElsewhere,
+  getLookBackStart,
+  mergeContents,
+} from '@bedside/clinical/medications';
+import type { MedOrder } from '@bedside/clinical/orders';
 import type { Patient } from '@bedside/clinical/patients';
-import { policy } from '@bedside/clinical/policy';
-import { addHours } from '@bedside/clinical/time';
+import type { Instant } from '@bedside/clinical/time';
 import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/any-of.ts';
 import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
@@ -15,10 +20,11 @@ export interface StatedDose extends Omit<DoseElsewhere, 'orderId' | 'contents'> 
   orderExternalId: string | null;
 }
 
-async function readDoses(ctx: Context, patient: Patient, stated: StatedDose[]): Promise<DoseElsewhere[]> {
-  const orders = await ordersOf(ctx, [patient]);
-  return stated.map(({ orderExternalId, ...dose }) => {
+/** Leaves out the doses that are too old to affect a check. */
+function readDoses(stated: StatedDose[], orders: MedOrder[], now: Instant): DoseElsewhere[] {
+  return stated.flatMap(({ orderExternalId, ...dose }) => {
     const order = orders.find(({ externalId }) => externalId !== null && externalId === orderExternalId);
+    if (dose.givenAt <= getLookBackStart(order ? [order] : [], now)) return [];
     const drugs = [readDrug(dose.drugName), ...(order ? [order.drug] : [])];
     const contents = mergeContents(...drugs.map((drug) => contentsOf(drug, dose.amount)));
     return {
@@ -30,17 +36,15 @@ async function readDoses(ctx: Context, patient: Patient, stated: StatedDose[]): 
   });
 }
 
-/** Replaces the patient's list, so it takes every recent dose that was not charted here. Save orders first. */
+/** Replaces the patient's list, so `stated` holds every dose that was not charted here. Save orders first. */
 export async function saveDosesGivenElsewhere(
   ctx: Context,
   patient: Patient,
   stated: StatedDose[],
 ): Promise<void> {
-  const since = addHours(ctx.now, -policy.records.recentHours);
-  const recent = stated
-    .filter(({ givenAt }) => givenAt > since)
-    .sort((a, b) => a.externalId.localeCompare(b.externalId));
-  const doses = JSON.stringify(recent.length > 0 ? await readDoses(ctx, patient, recent) : []);
+  const orders = stated.length > 0 ? await ordersOf(ctx, [patient]) : [];
+  const sorted = stated.toSorted((a, b) => a.externalId.localeCompare(b.externalId));
+  const doses = JSON.stringify(readDoses(sorted, orders, ctx.now));
   const changed = await ctx.db
     .insertInto('dosesElsewhere')
     .values({ patientId: patient.id, doses })

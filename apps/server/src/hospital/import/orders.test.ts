@@ -9,6 +9,7 @@ import {
   aServiceRequest,
   referenceTo,
 } from '../../../../../test/stand-ins/hospital/resources.ts';
+import { tryDose } from '../../../../../test/support/doses.ts';
 import { linkHospital } from '../../../../../test/support/hospital.ts';
 import { listenToFeed, test } from '../../../../../test/support/server-test.ts';
 import { createServer } from '../../server.ts';
@@ -23,6 +24,12 @@ const lisinopril = {
     coding: [{ system: 'http://hl7.org/fhir/sid/ndc', code: '12345-1111-1' }],
   },
 };
+
+function createWeeklyOrder(start) {
+  const repeat = { frequency: 1, period: 168, periodUnit: 'h', boundsPeriod: { start } };
+  const doseAndRate = [{ doseQuantity: { value: 25, unit: 'mg' } }];
+  return { dosageInstruction: [{ timing: { repeat }, route: { text: 'oral' }, doseAndRate }] };
+}
 
 async function linked(ward, options) {
   const hospital = await linkHospital(ward, options);
@@ -75,6 +82,32 @@ describe.for(['full', 'epic-like', 'oracle-like'])('with a %s hospital', (behavi
       labOrders: [{ test: 'Complete blood count' }],
       dosesElsewhere: [{ givenAt, amount: { value: '25', unit: 'mg' }, orderId: expect.any(String) }],
     });
+  });
+
+  test('a dose given elsewhere three days ago makes the next dose of a weekly order too soon', async ({
+    ward,
+  }) => {
+    const { hospital, visit, chart, order, wait } = await linked(ward, { behaviour });
+    const [daily, weekly] = [await order(), await order(createWeeklyOrder(ward.clock.now()))];
+    const givenAt = addHours(ward.clock.now(), -72);
+    await hospital.put(
+      ...[daily, weekly].map((request) => ({
+        resourceType: 'MedicationAdministration',
+        status: 'completed',
+        subject: referenceTo(visit.person),
+        request: referenceTo(request),
+        effectiveDateTime: givenAt,
+      })),
+    );
+    await hospital.sync();
+    await wait(2);
+
+    const imported = await chart();
+    const weeklyOrder = imported.orders.find(({ externalId }) => externalId === weekly.id);
+    expect(imported.dosesElsewhere).toMatchObject([{ givenAt, orderId: weeklyOrder.id }]);
+    expect(tryDose(weeklyOrder, imported).findings).toContainEqual(
+      expect.objectContaining({ code: 'too-soon', at: givenAt }),
+    );
   });
 
   test('when page two of three fails, no order is dropped or ended and freshness is not renewed', async ({

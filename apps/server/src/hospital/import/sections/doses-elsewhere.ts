@@ -1,15 +1,20 @@
 import { readAmount } from '@bedside/clinical/amounts';
-import { policy } from '@bedside/clinical/policy';
-import { addHours, type Zone } from '@bedside/clinical/time';
+import { getLookBackStart } from '@bedside/clinical/medications';
+import type { Patient } from '@bedside/clinical/patients';
+import type { Instant, Zone } from '@bedside/clinical/time';
 import type { Medication, MedicationAdministration } from '@medplum/fhirtypes';
 import { z } from 'zod';
+import { type Context, outsideTransaction } from '../../../context.ts';
 import { anyOf } from '../../../db/any-of.ts';
 import { saveDosesGivenElsewhere, type StatedDose } from '../../../features/medications/doses-elsewhere.ts';
+import { ordersOf } from '../../../features/orders/queries.ts';
 import { can } from '../../client/capabilities.ts';
 import { ofType } from '../../client/fhir-client.ts';
 import { referencedId } from '../../points-at.ts';
 import { readInstant } from '../../read-instant.ts';
 import { ourRecordIdOf } from '../../relay/identifier.ts';
+import { readAtOnce } from '../followed.ts';
+import { findKnown } from '../known-patients.ts';
 import { searchOfPatient } from '../searches.ts';
 import { namedMedication } from './named-medication.ts';
 import type { Section } from './section.ts';
@@ -63,12 +68,21 @@ function readDose(
   ];
 }
 
+async function loadLookBackStart(ctx: Context, patient: Patient | undefined): Promise<Instant> {
+  return getLookBackStart(patient ? await ordersOf(ctx, [patient]) : [], ctx.now);
+}
+
 export const dosesElsewhere: Section = {
   isNeededForDoses: true,
   read: async (hospital, { facility, person }) => {
     if (!can(hospital.capabilities, 'MedicationAdministration', 'search-type')) return undefined;
+    const beforeRead = outsideTransaction(hospital.services);
+    const searchStart = await loadLookBackStart(
+      beforeRead,
+      await findKnown(beforeRead, facility.id, person.id),
+    );
     const found = await searchOfPatient(hospital, 'MedicationAdministration', person.id, {
-      'effective-time': `ge${addHours(hospital.services.clock.now(), -policy.records.recentHours)}`,
+      'effective-time': `ge${searchStart}`,
       _include: 'MedicationAdministration:medication',
     });
     const administrations = await Promise.all(
@@ -98,6 +112,9 @@ export const dosesElsewhere: Section = {
         patient,
         others.flatMap(({ doses }) => doses),
       );
+      // An order that arrived with this read can depend on doses from before `searchStart`.
+      if ((await loadLookBackStart(ctx, patient)) < searchStart)
+        await readAtOnce(ctx, facility.id, [person.id]);
     };
   },
 };
