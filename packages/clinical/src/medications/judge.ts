@@ -73,10 +73,13 @@ export function dependsOnVitals(orders: MedOrder[], patient: Patient, now: Insta
 const flag = (finding: Finding): Judgement => flagged(finding.code, messageOf(finding));
 const refuse = (finding: Finding): Judgement => refused(finding.code, messageOf(finding));
 
-/** Anything else rests on allergies, other doses, vitals or the formulary, which can change unseen. */
-function isPlain({ code }: Finding, { order, ordered }: DoseCheck): boolean {
+/**
+ * Anything else rests on allergies, other doses, vitals or the formulary, which can change unseen. For a
+ * missing witness, the server also checks the formulary that the phone had.
+ */
+function isPlain({ code }: Finding, { ordered }: DoseCheck): boolean {
   if (code === 'wrong-dose') return ordered?.basis === undefined;
-  return code === 'no-witness' ? order.highAlert : plainToThePhone.includes(code);
+  return code === 'no-witness' || plainToThePhone.includes(code);
 }
 
 function recheck(id: Id, body: GivenDose, order: MedOrder, situation: Situation): DoseCheck {
@@ -204,7 +207,7 @@ export function judgeInfusionChange(
     ...checkRate(versions.seen, body.rate, situation).map((finding) =>
       (finding.code === 'discharged' ? flag : refuse)(finding),
     ),
-    isUnwitnessed ? (versions.seen.highAlert ? refuse : flag)({ code: 'no-witness' }) : {},
+    isUnwitnessed ? refuse({ code: 'no-witness' }) : {},
     judgeOrderChange(versions, (order) => checkRate(order, body.rate, situation).length > 0),
   );
 }

@@ -11,6 +11,7 @@ import type { Id } from '@bedside/clinical/fields';
 import { FORMULARY } from '@bedside/contract/formulary';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { recordFormularyChange } from './history.ts';
 import { loadFormulary, type ProductRow, type StoredFormulary } from './queries.ts';
 
 export type ProductChange = Omit<ProductRow, 'version'>;
@@ -54,6 +55,10 @@ export async function changeFormulary(
   { products, terms }: { products: ProductChange[]; terms?: DrugTerm[] },
 ): Promise<void> {
   if (products.length === 0 && !terms) return;
+  await recordFormularyChange(ctx, facilityId, {
+    productIds: products.map(({ id }) => id),
+    changesTerms: terms !== undefined,
+  });
   const { version } = await ctx.db
     .updateTable('formularies')
     .set((row) => ({

@@ -1,4 +1,4 @@
-import type { Drug, DrugTerm, ProductEntry } from '@bedside/clinical/drugs';
+import type { Drug, DrugTerm, Product, ProductEntry } from '@bedside/clinical/drugs';
 import type { Id } from '@bedside/clinical/fields';
 import type { Instant } from '@bedside/clinical/time';
 import type { ColumnType, Generated } from 'kysely';
@@ -24,6 +24,17 @@ declare module '../../db/tables.ts' {
       entry: Json<ProductEntry>;
       /** What `entry` reads as. */
       drug: Json<Drug>;
+    };
+    /** What each version replaced. */
+    formularyChanges: {
+      facilityId: Id;
+      version: number;
+      changedAt: Instant;
+      /** The products that it added, changed or retired. */
+      productIds: Json<Id[]>;
+      previousProducts: Json<Product[]>;
+      /** Null if the terms did not change. */
+      previousTerms: ColumnType<DrugTerm[] | null, string | null, never>;
     };
     /** Scans of codes that are still not in the formulary. */
     unknownScans: {

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { emptyEntry } from '@bedside/clinical/drugs';
 import { aboutOrder, amendDose, attest, timetable, witnessSubject } from '@bedside/clinical/medications';
 import { addHours, addMinutes } from '@bedside/clinical/time';
+import { addProduct, changeProduct, getFormulary, getProduct } from '@bedside/contract/formulary';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { people } from '../../../../../test/stand-ins/invented-facility.ts';
 import { asNeeded, doseOf, ofDrug, tryDose } from '../../../../../test/support/doses.ts';
-import { packCode } from '../../../../../test/support/drugs.ts';
+import { anNdc, packCode } from '../../../../../test/support/drugs.ts';
 import { getFlagCodes, giveDose, giveOffline } from '../../../../../test/support/give-dose.ts';
 import { amendOrder, placeOrder } from '../../../../../test/support/place-order.ts';
 import { newYork, NOW } from '../../../../../test/support/samples.ts';
@@ -151,6 +153,82 @@ describe('a high-alert dose', () => {
     const { send } = await giveWitnessed(ward, patient, 'nurse');
     await expect(send()).rejects.toThrow('another nurse');
     await expect(send({ witness: null })).rejects.toThrow('no witness');
+  });
+});
+
+describe('when a product starts to need a witness', () => {
+  /** Returns an order for a product that needs no witness, and a function that makes it need one. */
+  async function orderUnwitnessedProduct(ward, patient, content) {
+    const order = await placeOrder(ward, patient, content);
+    const { call } = ward.as('charge');
+    const entry = { ...emptyEntry, name: order.drugName, barcodes: [order.ndcBarcode], highAlert: false };
+    await call(addProduct, { entry });
+    const [{ id: productId }] = (await call(getFormulary, { since: 0 })).products;
+    const changeEntry = async (changes) => {
+      ward.clock.advanceMinutes(1);
+      const stored = await call(getProduct, { productId });
+      await call(changeProduct, {
+        productId,
+        version: stored.version,
+        entry: { ...stored.entry, ...changes },
+      });
+      ward.clock.advanceMinutes(1);
+    };
+    ward.clock.advanceMinutes(20);
+    return { order, changeEntry };
+  }
+
+  describe.for([
+    ['a high-alert class', ofDrug('warfarin 5 mg tablet', '5 mg', { highAlert: true })],
+    ['another class', {}],
+  ])('for a drug of %s', ([, content]) => {
+    test('a dose from a phone that had not seen the change is charted and flagged', async ({
+      ward,
+      patient,
+    }) => {
+      const { order, changeEntry } = await orderUnwitnessedProduct(ward, patient, content);
+      const { send } = await giveOffline(ward, 'nurse', patient, order);
+      await changeEntry({ highAlert: true });
+      expect(await getFlagCodes(ward, await send())).toEqual(['no-witness']);
+    });
+
+    test('a dose from a phone that had seen it is refused, whatever else changed since', async ({
+      ward,
+      patient,
+    }) => {
+      const { order, changeEntry } = await orderUnwitnessedProduct(ward, patient, content);
+      const { body } = await giveOffline(ward, 'nurse', patient, order);
+      await changeEntry({ highAlert: true });
+      const ordersReadAt = ward.clock.now();
+      await changeEntry({ barcodes: [order.ndcBarcode, anNdc()] });
+      await expect(ward.as('nurse').record(patient, 'dose', { ...body, ordersReadAt })).rejects.toThrow(
+        'no witness',
+      );
+    });
+  });
+
+  test('a rate change is flagged while a phone could have missed the change, and refused afterwards', async ({
+    ward,
+    patient,
+  }) => {
+    const { order, changeEntry } = await orderUnwitnessedProduct(ward, patient, {
+      ...ofDrug('heparin 100 units/mL injection', '5000 units', { highAlert: true, routes: ['intravenous'] }),
+      dosing: doseOf('500-1500 units/h', 'infusion'),
+      schedule: { kind: 'continuous' },
+    });
+    await giveDose(ward, 'nurse', patient, order, { dose: '1000' });
+    await changeEntry({ highAlert: true });
+    const body = {
+      ...aboutOrder(order),
+      change: 'rate',
+      rate: { value: '900', unit: 'units/h' },
+      witness: null,
+    };
+    const changeRate = () => ward.as('nurse').record(patient, 'infusion-change', body);
+
+    expect(await getFlagCodes(ward, await changeRate())).toEqual(['no-witness']);
+    ward.clock.advanceMinutes(15);
+    await expect(changeRate()).rejects.toThrow('no witness');
   });
 });
 

@@ -25,7 +25,7 @@ import type { FactRule, FactRules } from '../../feature.ts';
 import { withdrawalOnly } from '../records/withdrawal-only.ts';
 import { settleClaims } from './claims.ts';
 import { findOrderVersions, loadSituation } from './situation.ts';
-import { judgeWitness } from './witness.ts';
+import { allowForFormularyChange, judgeWitness } from './witness.ts';
 
 const unknownOrder = refused('unknown-order', 'This patient has no such order.');
 const notAmendable = refused(
@@ -42,7 +42,9 @@ async function judgeDose(ctx: CallerContext, fact: Fact<'dose'>, patient: Patien
   if (body.status !== 'given') return judgeWithheldDose(id, body, versions.seen, situation);
   if (body.identifiedBy === 'unscanned') return judgeUnscannedDose(id, body, versions.seen, situation);
   return combineJudgements(
-    judgeScannedDose(id, body, versions, situation),
+    await allowForFormularyChange(ctx, situation, body.ordersReadAt, (candidate) =>
+      judgeScannedDose(id, body, versions, candidate),
+    ),
     await judgeWitness(ctx, body.witness, witnessSubject(id, body.orderId, amountGiven(body))),
   );
 }
@@ -104,8 +106,12 @@ export const medicationRules: FactRules = {
       const { id, body } = fact;
       const { versions, situation } = await loadSituation(ctx, fact, patient);
       if (!versions) return unknownOrder;
+      // The fact has no read time, but a phone sets no rate from a chart that is older than this.
+      const readAt = addMinutes(fact.occurredAt, -policy.medications.freshOrdersMinutes);
       return combineJudgements(
-        judgeInfusionChange(fact, versions, situation),
+        await allowForFormularyChange(ctx, situation, readAt, (candidate) =>
+          judgeInfusionChange(fact, versions, candidate),
+        ),
         'rate' in body
           ? await judgeWitness(ctx, body.witness, witnessSubject(id, body.orderId, body.rate))
           : {},

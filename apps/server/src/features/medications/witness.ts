@@ -1,6 +1,9 @@
-import { attest, type Witness, witnessProblem } from '@bedside/clinical/medications';
-import { flagged, type Judgement, refused } from '@bedside/clinical/records';
+import { productsFor } from '@bedside/clinical/drugs';
+import { attest, type Situation, type Witness, witnessProblem } from '@bedside/clinical/medications';
+import { type Cause, combineJudgements, flagged, type Judgement, refused } from '@bedside/clinical/records';
+import type { Instant } from '@bedside/clinical/time';
 import type { CallerContext } from '../../context.ts';
+import { loadFormularyAsOf } from '../formulary/history.ts';
 
 export async function judgeWitness(
   { db, caller }: CallerContext,
@@ -23,4 +26,27 @@ export async function judgeWitness(
   const isProven =
     user.badgeBarcode !== null && attest(user.id, user.badgeBarcode, subject).witness.proof === witness.proof;
   return isProven ? {} : flagged('witness-unverified', "The witness's badge does not vouch for this dose.");
+}
+
+function isMissingWitness({ code }: Cause): boolean {
+  return code === 'no-witness';
+}
+
+/** Runs `judge`. A missing witness is flagged, not refused, if the formulary at `readAt` did not require one. */
+export async function allowForFormularyChange(
+  ctx: CallerContext,
+  situation: Situation,
+  readAt: Instant | null,
+  judge: (situation: Situation) => Judgement,
+): Promise<Judgement> {
+  const judgement = judge(situation);
+  if (readAt === null || !judgement.refusals?.some(isMissingWitness)) return judgement;
+
+  const formulary = await loadFormularyAsOf(ctx, ctx.caller.facility.id, readAt);
+  const chart = { ...situation.chart, products: productsFor(situation.chart.orders, formulary.products) };
+  if (judge({ ...situation, chart, formulary }).refusals?.some(isMissingWitness)) return judgement;
+  return combineJudgements(
+    { ...judgement, refusals: judgement.refusals.filter((cause) => !isMissingWitness(cause)) },
+    flagged('no-witness', 'The drug had started to need a witness before this reached the server.'),
+  );
 }
