@@ -50,3 +50,15 @@ test('the next person is asked who they are, and inherits no patients', async ({
   await phone.openTab('Whole unit');
   await expect(phone.text('Nobody is admitted to your units')).toBeVisible();
 });
+
+test('a sign-out made offline ends the session once the network is back', async ({ ward, openPhone }) => {
+  const phone = await openPhone('nurse');
+  await phone.setOffline(true);
+  await phone.signOut();
+  await expect(phone.button('Single sign-on')).toBeVisible();
+
+  await phone.setOffline(false);
+  await expect
+    .poll(ward.auditTrail)
+    .toContainEqual(expect.objectContaining({ action: 'sign-out', userId: ward.facility.userIds.nurse }));
+});

@@ -2,7 +2,7 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import type { Role } from '@bedside/clinical/staff';
 import { type Endpoint, toHttpRequest } from '@bedside/contract/endpoint';
 import { submitFact } from '@bedside/contract/records';
-import type { TokenResponse } from '@bedside/contract/sign-in';
+import { type TokenResponse, uploadSignOut } from '@bedside/contract/sign-in';
 import { admitPatient } from '@bedside/server/features/patients/stays';
 import { startSession } from '@bedside/server/features/sign-in/sessions';
 import { createLog } from '@bedside/server/log';
@@ -91,7 +91,8 @@ async function startApi() {
     endpoint: Endpoint,
     input: Record<string, unknown>,
   ) => {
-    const token = endpoint === submitFact ? credentials?.upload_grant : credentials?.access_token;
+    const takesUploadGrant = endpoint === submitFact || endpoint === uploadSignOut;
+    const token = takesUploadGrant ? credentials?.upload_grant : credentials?.access_token;
     const headers = {
       'content-type': 'application/json',
       ...(token && { authorization: `Bearer ${token}` }),

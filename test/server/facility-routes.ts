@@ -7,7 +7,7 @@ import * as link from '@bedside/contract/hospital-link';
 import { getMonitoring } from '@bedside/contract/monitoring';
 import { forgetOrderSpelling, getOrderSpellings } from '@bedside/contract/orders';
 import * as push from '@bedside/contract/push';
-import { signOut } from '@bedside/contract/sign-in';
+import { signOut, uploadSignOut } from '@bedside/contract/sign-in';
 import { getStaff } from '@bedside/contract/staff';
 import { bandOf, NOW, sampleFacility } from '../support/samples.ts';
 import { ADMIN, CHARGE, CHARGE_AND_ADMIN, defineCase, NURSES, STAFF } from './route-case.ts';
@@ -29,6 +29,7 @@ function createPlanChange({ unitId, patientId, userIds }: WardObjects) {
 /** Routes that read or change staffing and the facility's settings. */
 export const facilityRoutes = [
   defineCase(signOut, STAFF),
+  defineCase(uploadSignOut, STAFF),
   defineCase(getStaff, STAFF),
   defineCase(getMonitoring, STAFF),
   defineCase(checkIn, NURSES),

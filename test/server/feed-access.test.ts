@@ -1,5 +1,5 @@
 import { FEED_ACCESS_ENDED } from '@bedside/contract/feed';
-import { signOut, type TokenResponse } from '@bedside/contract/sign-in';
+import { signOut, type TokenResponse, uploadSignOut } from '@bedside/contract/sign-in';
 import { expect } from 'vitest';
 import { PATIENT_DATA } from '../support/marked-patient.ts';
 import { listenToFeed } from '../support/server-test.ts';
@@ -17,7 +17,8 @@ async function collectHints(api: Api, listeners: TokenResponse[]) {
     listeners.map(({ access_token }) => listenToFeed(api.ward.url, access_token)),
   );
   // Signing out would close a listener's socket.
-  for (const [index, routeCase] of routeCases.filter(({ endpoint }) => endpoint !== signOut).entries()) {
+  const cases = routeCases.filter(({ endpoint }) => endpoint !== signOut && endpoint !== uploadSignOut);
+  for (const [index, routeCase] of cases.entries()) {
     await api.sendCase(api.getPermittedUser(routeCase), routeCase);
     // Hints are delivered in order, so the sentinel arrives after the hints of this request.
     const sentinel = `${SENTINEL}/${index}`;

@@ -21,7 +21,7 @@ export const tokenResponseSchema = z.object({
   access_token: z.string(),
   expires_in: z.number(),
   refresh_token: z.string(),
-  /** Uploads this sign-in's queued facts, even after it ends, and can read nothing. */
+  /** Uploads this sign-in's queued facts and its sign-out, even after it ends, and can read nothing. */
   upload_grant: z.string(),
   session_expires_at: instantSchema,
   user: z.object({ id: idSchema, displayName: z.string(), role: roleSchema }),
@@ -40,6 +40,14 @@ export const signOut = endpoint({
   method: 'POST',
   path: '/api/sign-out',
   summary: 'End this sign-in. Its queued facts can still be uploaded.',
+  input: nothing,
+  output: nothing,
+});
+
+export const uploadSignOut = endpoint({
+  method: 'POST',
+  path: '/api/sign-out/upload',
+  summary: 'End the sign-in of this upload grant, for a phone that has already erased its other tokens.',
   input: nothing,
   output: nothing,
 });

@@ -69,6 +69,7 @@ function keepTime({ vault, clock, transport, session, presence, ticks }: Runtime
   const tick = (): void => {
     presence.checkIdle();
     void session.endIfExpired();
+    void session.sendPendingSignOuts();
     ticks.setState((count) => count + 1);
   };
   let savedOffsetMs = Infinity;
@@ -84,7 +85,10 @@ function keepTime({ vault, clock, transport, session, presence, ticks }: Runtime
 
 /** Whoever is signed in, and even if nobody is. */
 function keepSending({ queue, session, transport }: Runtime): (() => void)[] {
-  const flush = (): void => void queue.flush();
+  const flush = (): void => {
+    void queue.flush();
+    void session.sendPendingSignOuts();
+  };
   flush();
   return [
     () => queue.stop(),

@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
 import { getChart, getWorkingSet } from '@bedside/contract/patients';
 import { oauth } from '@bedside/contract/sign-in';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { MemoryDisk, noCipher } from '../../../../test/stand-ins/memory-disk.ts';
 import { listen } from '../../../../test/support/ports.ts';
 import { test } from '../../../../test/support/server-test.ts';
@@ -63,6 +63,52 @@ test('a refresh that answers after a sign-out signs nobody back in', async ({ wa
   await session.signOut();
   await expect(refreshing).rejects.toThrow(SignedOut);
   expect(await vault.get('sign-in')).toBeUndefined();
+});
+
+/** Signs out while no request can be sent, and returns the tokens of that sign-in. */
+async function signOutOffline({ session, transport }) {
+  const { tokens } = session.state.getState().signIn;
+  const send = vi.spyOn(transport, 'send').mockRejectedValue(new Unreachable());
+  await session.signOut();
+  await session.sendPendingSignOuts();
+  send.mockRestore();
+  return tokens;
+}
+
+function findSessionEnd(ward, { user }) {
+  return ward.db.selectFrom('sessions').select('endedAs').where('userId', '=', user.id).executeTakeFirst();
+}
+
+test('an offline sign-out ends the session on the server, after a restart and token expiry', async ({
+  ward,
+}) => {
+  const phone = await signedInPhone(ward);
+  const tokens = await signOutOffline(phone);
+  ward.clock.advanceMinutes(60);
+
+  const restarted = await Session.restore(phone, phone.session.state.getState().setup);
+  await restarted.sendPendingSignOuts();
+  expect(await findSessionEnd(ward, tokens)).toEqual({ endedAs: 'signed-out' });
+  expect(await phone.vault.get('pending-sign-outs')).toEqual([]);
+});
+
+test('an offline sign-out leaves no token on the phone that can read', async ({ ward }) => {
+  const phone = await signedInPhone(ward);
+  await phone.session.refresh();
+  const tokens = await signOutOffline(phone);
+  const stored = JSON.stringify([...(await phone.vault.read(''))]);
+  expect(stored).not.toContain(tokens.access_token);
+  expect(stored).not.toContain(tokens.refresh_token);
+});
+
+test('a late sign-out does not clear the mark of a lost phone', async ({ ward }) => {
+  const phone = await signedInPhone(ward);
+  const tokens = await signOutOffline(phone);
+  await ward.db.updateTable('sessions').set({ endedAs: 'lost-phone' }).execute();
+
+  await phone.session.sendPendingSignOuts();
+  expect(await findSessionEnd(ward, tokens)).toEqual({ endedAs: 'lost-phone' });
+  expect(await phone.vault.get('pending-sign-outs')).toEqual([]);
 });
 
 test('a chart leaves the cache once the server says that it may not be seen', async ({ ward }) => {

@@ -3,18 +3,26 @@ import { type Endpoint, type InputOf, type OutputOf, toHttpRequest } from '@beds
 import {
   oauth,
   type Setup,
-  signOut,
   type TokenResponse,
   tokenResponseSchema,
+  uploadSignOut,
 } from '@bedside/contract/sign-in';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ServerClock } from './server-clock';
 import { isProblem, isRefusal, type Transport } from './transport';
 import type { Vault } from './vault';
 
+const PENDING_SIGN_OUTS = 'pending-sign-outs';
+
 export interface SignIn {
   tokens: TokenResponse;
   refreshAt: Instant;
+}
+
+/** A sign-out that the server has not acknowledged. Its token can read nothing. */
+interface PendingSignOut {
+  serverUrl: string;
+  uploadGrant: string;
 }
 
 interface SessionState {
@@ -35,10 +43,13 @@ export class Session {
   readonly state: StoreApi<SessionState>;
   readonly #deps: SessionDeps;
   #refreshing: Promise<string> | undefined;
+  #pendingSignOuts: PendingSignOut[] = [];
+  #sendingSignOuts: Promise<void> | undefined;
 
   static async restore(deps: SessionDeps, defaultSetup: Setup): Promise<Session> {
     const setup = (await deps.vault.get<Setup>('setup')) ?? defaultSetup;
     const session = new Session(deps, { setup, signIn: (await deps.vault.get<SignIn>('sign-in')) ?? null });
+    session.#pendingSignOuts = (await deps.vault.get<PendingSignOut[]>(PENDING_SIGN_OUTS)) ?? [];
     await session.endIfExpired();
     return session;
   }
@@ -56,14 +67,22 @@ export class Session {
   async start(grant: { code: string; code_verifier: string; redirect_uri: string }): Promise<void> {
     const signIn = await this.#requestTokens({ grant_type: 'authorization_code', ...grant });
     // From the lock screen, this takes the place of a sign-in that still stands.
-    this.#tellServerOfEnd();
+    this.#queueSignOut();
     await this.#keep(signIn);
   }
 
-  /** Works offline too: the phone forgets its tokens whether or not the server hears of it. */
+  /** Works offline too: the phone erases its tokens now, and tells the server when it can. */
   async signOut(): Promise<void> {
-    this.#tellServerOfEnd();
+    this.#queueSignOut();
     await this.#keep(null);
+  }
+
+  /** Never rejects. A sign-out that could not be sent stays for the next call. */
+  sendPendingSignOuts(): Promise<void> {
+    this.#sendingSignOuts ??= Promise.all(
+      this.#pendingSignOuts.map((pending) => this.#sendSignOut(pending)),
+    ).then(() => (this.#sendingSignOuts = undefined));
+    return this.#sendingSignOuts;
   }
 
   async endIfExpired(): Promise<void> {
@@ -93,9 +112,29 @@ export class Session {
     }
   };
 
-  #tellServerOfEnd(): void {
-    const token = this.state.getState().signIn?.tokens.access_token;
-    if (token) this.#send(signOut, {}, token).catch(() => undefined);
+  #queueSignOut(): void {
+    const { signIn, setup } = this.state.getState();
+    if (!signIn) return;
+    const pending = { serverUrl: setup.serverUrl, uploadGrant: signIn.tokens.upload_grant };
+    void this.#savePendingSignOuts([...this.#pendingSignOuts, pending]);
+    void this.sendPendingSignOuts();
+  }
+
+  async #sendSignOut(pending: PendingSignOut): Promise<void> {
+    const { serverUrl, uploadGrant: token } = pending;
+    try {
+      await this.#deps.transport.send({ ...toHttpRequest(uploadSignOut, {}), serverUrl, token });
+    } catch (error) {
+      // A refusal means that the session has already ended.
+      if (!isRefusal(error)) return;
+    }
+    await this.#savePendingSignOuts(this.#pendingSignOuts.filter((other) => other !== pending));
+  }
+
+  async #savePendingSignOuts(pendingSignOuts: PendingSignOut[]): Promise<void> {
+    this.#pendingSignOuts = pendingSignOuts;
+    // Full storage must not block a sign-out. It is then retried from memory.
+    await this.#deps.vault.write({ [PENDING_SIGN_OUTS]: pendingSignOuts }).catch(() => undefined);
   }
 
   #userId(): string | undefined {

@@ -1,11 +1,20 @@
 import { isLicensed } from '@bedside/clinical/facility';
-import { findFacility, signOut } from '@bedside/contract/sign-in';
+import { findFacility, signOut, uploadSignOut } from '@bedside/contract/sign-in';
+import { signedOut } from '../../access/authenticate.ts';
 import { allow, evenUnlicensed } from '../../access/policy.ts';
+import type { CallerContext } from '../../context.ts';
 import type { ServerFeature } from '../../feature.ts';
 import { command, publicQuery } from '../../http/route.ts';
 import { audit } from '../audit/audit.ts';
 import { facilityWithCode } from '../facility/queries.ts';
 import { endSession } from './sessions.ts';
+
+async function handleSignOut(ctx: CallerContext): Promise<void> {
+  // An upload grant outlives its session, and must not overwrite `lost-phone`.
+  if (ctx.caller.standing !== 'signed-in') throw signedOut();
+  await endSession(ctx, ctx.caller.sessionId, 'signed-out');
+  await audit(ctx, { action: 'sign-out' });
+}
 
 export const signIn: ServerFeature = {
   routes: [
@@ -13,16 +22,13 @@ export const signIn: ServerFeature = {
       const facility = await facilityWithCode(ctx, code);
       return { code: facility.code, name: facility.name, isLicensed: isLicensed(facility, ctx.now) };
     }),
-    command(signOut, evenUnlicensed(allow.staff), async (ctx) => {
-      await endSession(ctx, ctx.caller.sessionId, 'signed-out');
-      await audit(ctx, { action: 'sign-out' });
-    }),
+    command(signOut, evenUnlicensed(allow.staff), handleSignOut),
+    command(uploadSignOut, 'uploader', handleSignOut),
   ],
   facts: {
     unlock: {
       needs: 'nothing',
       evenFromAdministrators: true,
-      inChart: () => 'never',
       audit: ({ body }) => (body.isOwnBadge ? {} : { outcome: 'mismatch' }),
     },
   },
