@@ -19,7 +19,7 @@ interface RuleAbout<Kind extends FactKind, Subject> {
   ) => Awaitable<Judgement>;
   /** What else changes, in the same transaction, once a record or a new version of it is stored. */
   stored?: (ctx: CallerContext, record: ChartRecord<Kind>, patient: Subject) => Awaitable<void>;
-  /** How long phones get the record with the chart. Without this it is for as long as it is recent. */
+  /** How long phones get the record with the chart: by default while it is recent, and never if `isAuditOnly`. */
   inChart?: (fact: Fact<Kind>) => 'never' | 'while-recent' | 'for-the-stay' | 'always' | { until: Instant };
   /** Administrators see no charts, and otherwise can send no facts. */
   evenFromAdministrators?: true;

@@ -14,12 +14,11 @@ export const patients: ServerFeature = {
   ],
   facts: {
     allergy: { needs: 'patient', inChart: () => 'always', judgeCorrection: () => ({}) },
-    'chart-view': { needs: 'patient', inChart: () => 'never' },
-    'chart-print': { needs: 'patient', inChart: () => 'never' },
-    identification: { needs: 'band', inChart: () => 'never' },
+    'chart-view': { needs: 'patient' },
+    'chart-print': { needs: 'patient' },
+    identification: { needs: 'band' },
     mismatch: {
       needs: 'nothing',
-      inChart: () => 'never',
       audit: ({ body }) => ({
         action: `${body.check}-check`,
         outcome: 'mismatch',

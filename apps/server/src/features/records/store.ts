@@ -1,7 +1,14 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Patient } from '@bedside/clinical/patients';
 import { policy } from '@bedside/clinical/policy';
-import type { Cause, ChartRecord, Delivery, Fact, Judgement } from '@bedside/clinical/records';
+import {
+  type Cause,
+  type ChartRecord,
+  type Delivery,
+  type Fact,
+  isAuditOnly,
+  type Judgement,
+} from '@bedside/clinical/records';
 import { addHours, type Instant } from '@bedside/clinical/time';
 import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
 import type { Insertable } from 'kysely';
@@ -15,7 +22,7 @@ import type { Submission } from './judge.ts';
 const FOR_EVER: Instant = '9999-01-01T00:00:00.000Z';
 
 function lifetime({ fact, rule }: Submission): { inChartUntil: Instant | null; endsWithStay: boolean } {
-  const inChart = rule.inChart?.(fact) ?? 'while-recent';
+  const inChart = isAuditOnly(fact.kind) ? 'never' : (rule.inChart?.(fact) ?? 'while-recent');
   if (typeof inChart === 'object') return { inChartUntil: inChart.until, endsWithStay: false };
   const until = {
     never: null,
