@@ -35,6 +35,7 @@ function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart:
     milk,
     firstToUse,
     passedCheck,
+    isLastScanRejected,
     isStillGood,
   } = useFeedingMilk(chart, original, onScanned);
   const { save, isSaved, reasonSheet } = useSaveOrCorrect(original);
@@ -80,6 +81,9 @@ function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart:
           ) : (
             <Notice tone="info" title={t('noUsableMilk')} message={t('noMilkAdvice')} />
           ))}
+        {isExpressed && isLastScanRejected && (
+          <Notice tone="caution" title={t('lastScanRejected')} message={t('lastScanRejectedHelp')} />
+        )}
         {isExpressed && milk?.problem && (
           <Notice
             tone={milk.problem === 'frozen' ? 'caution' : 'stop'}
@@ -90,7 +94,7 @@ function Feed({ chart, patientId, scan, original }: Routes['Feeding'] & { chart:
         {isExpressed && milk && !original && (
           <MilkCard
             container={milk.container}
-            isPassed={!milk.problem && !needsBand}
+            isPassed={!milk.problem && !needsBand && !isLastScanRejected}
             onPress={() => open({ name: 'MilkContainer', params: { patientId, scan: milk.label } })}
           />
         )}

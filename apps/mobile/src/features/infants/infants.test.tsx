@@ -106,6 +106,34 @@ test('milk that expires after its scan can still be recorded as fed', async () =
   );
 });
 
+test('a wrong scan keeps the passed scan of milk that has since expired', async () => {
+  const minutesLeft = 4;
+  const milk = someMilk(mother.id, { expressedAt: addMinutes(NOW, minutesLeft - 4 * 60) });
+  const app = await atTheCot(milk);
+  await app.scan(labelOf(milk).code);
+  await fireEvent.changeText(await screen.findByLabelText('Volume fed'), '20');
+
+  const getRealTime = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + minutesLeft * 60_000);
+  await app.scan(labelOf(someMilk(aPatient().id)).code);
+  await press('Go back');
+  expect(screen.getByText('The last scan was not accepted')).toBeOnTheScreen();
+  await press('Record feeding');
+  await waitFor(() =>
+    expect(app.sent('feeding')).toMatchObject([{ body: { containerId: milk.containerId, volumeMl: '20' } }]),
+  );
+});
+
+test("after another mother's milk is scanned, the screen no longer says that the milk is right", async () => {
+  const milk = someMilk(mother.id);
+  const app = await atTheCot(milk);
+  await app.scan(labelOf(milk).code);
+  await screen.findByText('Right milk for this baby');
+  await app.scan(labelOf(someMilk(aPatient().id)).code);
+  await press('Go back');
+  expect(screen.queryByText('Right milk for this baby')).toBeNull();
+});
+
 test('a phone that cannot be sure of the time passes no milk', async () => {
   jest.spyOn(ServerClock.prototype, 'isVerified', 'get').mockReturnValue(false);
   const milk = someMilk(mother.id);

@@ -161,6 +161,8 @@ export const t = defineStrings('infants', {
   'advice.frozen': 'Tap the container below, and record the thaw first.',
   'stop.unverified': 'Expiry cannot be checked',
   'advice.unverified': 'This phone cannot be sure of the time. Connect to the network once, then go on.',
+  lastScanRejected: 'The last scan was not accepted',
+  lastScanRejectedHelp: 'Record only milk from the container below.',
   feedNoMore: 'It passed when you scanned it. Feed no more of it, and record what the baby has had.',
   milkOf: 'Milk of {{name}}',
   notHers: 'A label that is not among her containers',

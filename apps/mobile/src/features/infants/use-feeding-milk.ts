@@ -31,6 +31,8 @@ interface FeedingMilk {
   milk: { label: Scan; container: MilkContainer; problem: MilkProblem | 'unverified' | null } | null;
   /** Once this is set the baby may have been fed, so no later problem blocks the record. */
   passedCheck: PassedCheck | null;
+  /** True if another code was rejected after `passedCheck`, so the milk in hand may not be `milk`. */
+  isLastScanRejected: boolean;
   /** Without a `passedCheck`, checks the milk at the moment of saving, and shows the stop if it fails. */
   isStillGood: () => boolean;
 }
@@ -48,13 +50,17 @@ export function useFeedingMilk(
   const { identifyUsable } = useMilkScans(chart, stock);
   const [label, setLabel] = useState(original?.body.source === 'expressed' ? original.body.label : null);
   const [passedCheck, setPassedCheck] = useState<PassedCheck | null>(null);
+  const [isLastScanRejected, setLastScanRejected] = useState(false);
 
   const band = useBedsideScans(chart, (scan) => {
     if (original) return warnOfScan(t('nothingToScan'));
     const scanned = identifyUsable(scan);
     const isRescan =
       passedCheck !== null && containerWithLabel(scan.code, stock)?.id === passedCheck.container.id;
-    if (!scanned && isRescan) return;
+    // The baby may already have had the milk that passed, so a rejected scan must not clear it.
+    const keepsPassedCheck = !scanned && passedCheck !== null;
+    setLastScanRejected(keepsPassedCheck && !isRescan);
+    if (keepsPassedCheck) return;
     const hasPassed = scanned !== undefined && scanned.storage !== 'frozen' && clock.isVerified;
     setLabel(scanned ? scan : null);
     setPassedCheck(hasPassed ? { checkedAt: clock.now(), container: scanned } : null);
@@ -65,7 +71,7 @@ export function useFeedingMilk(
 
   const container = label && containerWithLabel(label.code, stock);
   const firstToUse = stock.find((stored) => isInStock(stored) && now < stored.expiresAt);
-  const always = { feedingId, band, firstToUse, passedCheck };
+  const always = { feedingId, band, firstToUse, passedCheck, isLastScanRejected };
   if (!container) return { ...always, milk: null, isStillGood: () => false };
   if (original) return { ...always, milk: { label, container, problem: null }, isStillGood: () => true };
   const problem = milkProblem(container, now) ?? (clock.isVerified ? null : 'unverified');
