@@ -5,10 +5,13 @@ import type { z } from 'zod';
 /** An error for the person who asked. Its message is shown as it is, and is never logged. */
 export class Problem extends Error {
   readonly code: ProblemCode;
+  /** The path of the input field at fault, if it is one field. */
+  readonly field: string | undefined;
 
-  constructor(code: ProblemCode, message: string) {
+  constructor(code: ProblemCode, message: string, field?: string) {
     super(message);
     this.code = code;
+    this.field = field;
   }
 }
 

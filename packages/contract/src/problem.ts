@@ -17,7 +17,12 @@ export const problemStatus = {
 export type ProblemCode = keyof typeof problemStatus;
 
 /** The body of every error reply. `message` is written to be shown as it is. */
-export const problemSchema = z.object({ code: z.string(), message: z.string() });
+export const problemSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** The path of the input field at fault, such as `details.mrn`. */
+  field: z.string().optional(),
+});
 
 /** Every reply carries the server's time in this header, and phones set their clock by it. */
 export const SERVER_TIME_HEADER = 'server-time';

@@ -12,12 +12,14 @@ export class Unreachable extends Error {}
 export class ServerProblem extends Error {
   readonly status: number;
   readonly code: string;
+  readonly field: string | undefined;
 
   constructor(status: number, body: unknown) {
     const problem = problemSchema.safeParse(body).data;
     super(problem?.message);
     this.status = status;
     this.code = problem?.code ?? 'invalid';
+    this.field = problem?.field;
   }
 }
 

@@ -6,8 +6,10 @@ import {
   type FieldPathValue,
   type FieldValues,
   useController,
+  type UseFormSetError,
 } from 'react-hook-form';
 import { z } from 'zod';
+import { ServerProblem } from '../sync/transport';
 import { DiscardQuestion } from './sheet';
 
 /** For an optional text field. Pipe it into the nullable schema of the value. */
@@ -38,6 +40,18 @@ export function Bound<Values extends FieldValues, Name extends FieldPath<Values>
     fieldState,
   } = useController({ control, name });
   return children({ value, onChange, onBlur, inputRef, error: fieldState.error?.message });
+}
+
+/** Shows `error` beside its field if the server blamed one of `fields`. Otherwise it rethrows `error`. */
+export function showFieldError<Values extends FieldValues>(
+  error: unknown,
+  setError: UseFormSetError<Values>,
+  fields: FieldPath<Values>[],
+): void {
+  if (!(error instanceof ServerProblem)) throw error;
+  const field = fields.find((name) => name === error.field);
+  if (!field) throw error;
+  setError(field, { message: error.message }, { shouldFocus: true });
 }
 
 /** Asks before a screen with unsaved entries is left. Once `isDone`, it leaves without asking. */

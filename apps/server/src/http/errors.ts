@@ -44,8 +44,8 @@ export function answerErrors(app: FastifyInstance, services: Services): void {
     const isOurReply = error instanceof Error && 'serialization' in error;
     const known = isOurReply ? null : toProblem(error);
     if (!known) services.log.error({ err: error, route }, 'request failed');
-    const { code, message } =
+    const { code, message, field } =
       known ?? new Problem('server-error', 'The server could not do that. Try again.');
-    return reply.status(problemStatus[code]).send({ code, message });
+    return reply.status(problemStatus[code]).send({ code, message, field });
   });
 }

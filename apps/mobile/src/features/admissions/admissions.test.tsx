@@ -1,7 +1,7 @@
 import { getPatientVersion } from '@bedside/clinical/admissions';
 import { admitPatient, editPatient } from '@bedside/contract/admissions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { aChart, openApp, problem, reply } from '../../../../../test/screens/app';
+import { aChart, json, openApp, problem, reply } from '../../../../../test/screens/app';
 import { sampleFacility } from '../../../../../test/support/samples.ts';
 
 const pressText = async (text: string) => fireEvent.press(await screen.findByText(text));
@@ -29,6 +29,20 @@ test("a newborn is admitted with today's date and the scanned band", async () =>
       [{ bandCode: 'BAND-77', details: { birthDate: '2027-02-09' } }],
     ]),
   );
+});
+
+test('a duplicate MRN is an error beside its field, until the MRN is changed', async () => {
+  const message = 'Another patient has this MRN.';
+  reply(admitPatient, () => json({ code: 'conflict', message, field: 'details.mrn' }, 409));
+  await openAdmission();
+  await fillField('Name', 'Rivera, Baby Girl');
+  await fillField('MRN', 'B200');
+  await fillField('Room', '201');
+  for (const text of ['Born today', 'Female', 'Not assessed', 'Admit']) await pressText(text);
+  await screen.findByText(message);
+
+  await fillField('MRN', 'B201');
+  await waitFor(() => expect(screen.queryByText(message)).toBeNull());
 });
 
 test('an ambiguous birth date is an error beside its field', async () => {

@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../shell/routes';
 import { useRuntime } from '../../shell/runtime-context';
 import { useWorkingSet } from '../../sync/use-working-set';
 import { Button } from '../../ui/button';
-import { Bound, LeaveGuard } from '../../ui/form';
+import { Bound, LeaveGuard, showFieldError } from '../../ui/form';
 import { Notice } from '../../ui/notice';
 import { Body, Footer, Header, Screen } from '../../ui/screen';
 import { Question } from '../../ui/sheet';
@@ -43,14 +43,19 @@ function AdmitForm({ units, navigation }: AdmitFormProps): ReactNode {
       details: { name: '', mrn: '', birthDate: '', allergies: [] },
     },
   });
-  const { control, formState, getValues, handleSubmit, setValue } = form;
+  const { control, formState, getValues, handleSubmit, setError, setValue } = form;
   useScan(({ code }) => setValue('bandCode', plainCode(code), { shouldDirty: true, shouldValidate: true }));
 
   const submitAdmission = (confirmedPatientId: Id | null): Promise<void> =>
     handleSubmit(async (values) => {
-      const result = await session.call(admitPatient, { ...values, confirmedPatientId });
-      await evictChart(mutate, result.patient.id);
-      setReply(result);
+      try {
+        const result = await session.call(admitPatient, { ...values, confirmedPatientId });
+        await evictChart(mutate, result.patient.id);
+        setReply(result);
+      } catch (error) {
+        showFieldError(error, setError, ['details.mrn', 'bandCode']);
+        setReply(null);
+      }
     })();
 
   // Navigation waits for the render in which `LeaveGuard` is released.

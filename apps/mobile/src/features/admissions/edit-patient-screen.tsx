@@ -7,7 +7,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import type { ScreenProps } from '../../shell/routes';
 import { useRuntime } from '../../shell/runtime-context';
 import { Button } from '../../ui/button';
-import { LeaveGuard } from '../../ui/form';
+import { LeaveGuard, showFieldError } from '../../ui/form';
 import { Notice } from '../../ui/notice';
 import { Body, Footer } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
@@ -25,9 +25,13 @@ function EditForm({ patient }: { patient: Patient }): ReactNode {
     defaultValues: { patientId: patient.id, version: getPatientVersion(patient), details: patient },
   });
   const saveDetails = form.handleSubmit(async (input) => {
-    await session.call(editPatient, input);
-    toast.success(t('detailsSaved'));
-    setSaved(true);
+    try {
+      await session.call(editPatient, input);
+      toast.success(t('detailsSaved'));
+      setSaved(true);
+    } catch (error) {
+      showFieldError(error, form.setError, ['details.mrn']);
+    }
   });
   const { name, mrn, birthDate } = form.formState.dirtyFields.details ?? {};
   return (

@@ -158,7 +158,10 @@ describe('changes', () => {
   test("an edit cannot take another patient's MRN", async ({ ward }) => {
     await requestAdmission(ward);
     const edit = ward.as('charge').call(editPatient, { ...getVersioned(await ward.admit()), details });
-    await expect(edit).rejects.toThrow('Another patient has this MRN.');
+    await expect(edit).rejects.toMatchObject({
+      message: 'Another patient has this MRN.',
+      field: 'details.mrn',
+    });
   });
 
   test('a transfer moves access to the target unit', async ({ ward }) => {

@@ -44,6 +44,7 @@ async function requireUnusedBandCode(
     throw new Problem(
       'conflict',
       "That wristband code is another patient's. Leave it empty to print a new band.",
+      'bandCode',
     );
   }
 }
@@ -61,12 +62,13 @@ async function lockReturningPatient(
     const location = (await maySeePatient(ctx, patient))
       ? `: ${patient.name}, room ${patient.room}`
       : ' on another unit';
-    throw new Problem('conflict', `A patient with this MRN is already admitted${location}.`);
+    throw new Problem('conflict', `A patient with this MRN is already admitted${location}.`, 'details.mrn');
   }
   if (patient.birthDate !== null && patient.birthDate !== details.birthDate) {
     throw new Problem(
       'conflict',
       'This MRN belongs to an earlier patient with another birth date. Check both.',
+      'details.mrn',
     );
   }
   return patient;

@@ -45,7 +45,7 @@ export async function handleEdit(
   const mrnHolder = await lockMrn(ctx, input.details.mrn);
   const patient = await lockForChange(ctx, input, 'details');
   if (input.details.mrn !== patient.mrn && mrnHolder && mrnHolder.id !== patient.id) {
-    throw new Problem('conflict', 'Another patient has this MRN.');
+    throw new Problem('conflict', 'Another patient has this MRN.', 'details.mrn');
   }
   await updatePatient(ctx, patient, input.details);
   if (input.details.birthDate !== patient.birthDate)
