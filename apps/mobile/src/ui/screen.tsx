@@ -17,6 +17,7 @@ import { OfflineBanner } from './offline-banner';
 import { t } from './strings';
 import { Text } from './text';
 import { columnWidth, space, useTheme } from './theme';
+import { ToastExclusionArea } from './toast-exclusion-area';
 import { useAction } from './use-action';
 
 interface ScreenProps {
@@ -138,11 +139,11 @@ export function List<Item>({
 /** The main action, under the thumb. */
 export function Footer({ children }: PropsWithChildren): ReactNode {
   return (
-    <View style={[styles.footer, { borderColor: useTheme().colors.line }]}>
+    <ToastExclusionArea style={[styles.footer, { borderColor: useTheme().colors.line }]}>
       <Stack gap="s" style={styles.column}>
         {children}
       </Stack>
-    </View>
+    </ToastExclusionArea>
   );
 }
 

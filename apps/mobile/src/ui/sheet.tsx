@@ -6,12 +6,13 @@ import { signal } from '../platform/signal';
 import type { ScanListener } from '../scanning/scan-router';
 import { useScanLayer } from '../scanning/use-scan';
 import { Button, IconButton } from './button';
-import { Row, Stack } from './layout';
+import { Row } from './layout';
 import { Overlay } from './overlay';
 import { t } from './strings';
 import { Text } from './text';
 import { TypingListenerContext } from './text-field';
 import { columnWidth, radius, space, useTheme } from './theme';
+import { ToastExclusionArea } from './toast-exclusion-area';
 import { toast } from './toasts';
 
 interface SheetProps {
@@ -60,11 +61,7 @@ export function Sheet({
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <TypingListenerContext value={() => setHasTypedText(true)}>{children}</TypingListenerContext>
           </ScrollView>
-          {footer ? (
-            <Stack gap="s" style={styles.footer}>
-              {footer}
-            </Stack>
-          ) : null}
+          {footer ? <ToastExclusionArea style={styles.footer}>{footer}</ToastExclusionArea> : null}
         </SafeAreaView>
       </KeyboardAvoidingView>
       {isConfirmingDiscard && (
@@ -129,5 +126,5 @@ const styles = StyleSheet.create({
   header: { padding: space.s, paddingLeft: space.l },
   title: { paddingTop: space.s + 2, paddingBottom: space.xs },
   content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.l },
-  footer: { paddingHorizontal: space.l, paddingBottom: space.m },
+  footer: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.m },
 });

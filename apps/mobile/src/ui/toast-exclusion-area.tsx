@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   type ComponentRef,
   type PropsWithChildren,
@@ -8,44 +7,62 @@ import {
   useRef,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { Keyboard, type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
-import { useIsOnline } from '../shell/runtime-context';
+import { useIsInFront } from './overlay';
 import { space } from './theme';
 
-/** The bottom edge of each exclusion area on the focused screen, in window coordinates. */
-const bottomEdges = createStore<ReadonlyMap<string, number>>(() => new Map());
+/** Clears the tab bar, which needs no exclusion area of its own. */
+const MIN_OFFSET = 72;
 
-/** The toasts' distance from the top of the window. Undefined if the focused screen has no exclusion area. */
-export function useToastOffset(): number | undefined {
-  return useStore(bottomEdges, (edges) =>
-    edges.size > 0 ? Math.max(...edges.values()) + space.xs : undefined,
-  );
+/** The top edge of each exclusion area in front, in window coordinates. */
+const topEdges = createStore<ReadonlyMap<string, number>>(() => new Map());
+
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setHeight(endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
 }
 
-/** While its screen has focus, toasts are positioned below `children`. */
-export function ToastExclusionArea({ children }: PropsWithChildren): ReactNode {
+/** The toasts' distance from the bottom of the window: above the keyboard and every exclusion area. */
+export function useToastOffset(): number {
+  const { height } = useWindowDimensions();
+  const obscuredHeight = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
+  const topEdge = useStore(topEdges, (edges) => Math.min(height, ...edges.values()));
+  return Math.max(obscuredHeight + MIN_OFFSET, height - topEdge) + space.s;
+}
+
+/** While it is in front, toasts are positioned above it. */
+export function ToastExclusionArea({
+  style,
+  children,
+}: PropsWithChildren<{ style: StyleProp<ViewStyle> }>): ReactNode {
   const id = useId();
   const view = useRef<ComponentRef<typeof View>>(null);
-  const [layoutBottom, setLayoutBottom] = useState(0);
-  const isFocused = useIsFocused();
-  // The offline banner moves this view without a layout event.
-  const isOnline = useIsOnline();
+  const [layoutTop, setLayoutTop] = useState<number>();
+  const isInFront = useIsInFront();
 
   useEffect(() => {
-    if (!isFocused || layoutBottom === 0) return;
+    if (!isInFront || layoutTop === undefined) return;
     let isCancelled = false;
     view.current?.measureInWindow((_x, y, _width, height) => {
-      if (!isCancelled) bottomEdges.setState((edges) => new Map(edges).set(id, y + height), true);
+      if (!isCancelled && height > 0) topEdges.setState((edges) => new Map(edges).set(id, y), true);
     });
     return () => {
       isCancelled = true;
-      bottomEdges.setState((edges) => new Map([...edges].filter(([key]) => key !== id)), true);
+      topEdges.setState((edges) => new Map([...edges].filter(([key]) => key !== id)), true);
     };
-  }, [id, isFocused, isOnline, layoutBottom]);
+  }, [id, isInFront, layoutTop]);
 
   return (
-    <View ref={view} onLayout={({ nativeEvent: { layout } }) => setLayoutBottom(layout.y + layout.height)}>
+    <View ref={view} style={style} onLayout={({ nativeEvent }) => setLayoutTop(nativeEvent.layout.y)}>
       {children}
     </View>
   );

@@ -20,7 +20,7 @@ export function Toasts(): ReactNode {
   ));
   return (
     <Toaster
-      position="top-center"
+      position="bottom-center"
       offset={useToastOffset()}
       duration={2500}
       visibleToasts={1}

@@ -18,10 +18,10 @@ export function Toasts(): ReactNode {
     borderRadius: radius.card,
     pointerEvents: 'none',
   };
-  const offset = { top: useToastOffset() };
+  const offset = { bottom: useToastOffset() };
   return (
     <Toaster
-      position="top-center"
+      position="bottom-center"
       offset={offset}
       mobileOffset={offset}
       duration={2500}

@@ -87,7 +87,7 @@ function GatewayForm({
         )}
       </Body>
       <Footer>
-        <Button label={t('save')} disabled={!formState.isDirty} onPress={handleSubmit(save)} />
+        <Button label={t('save')} onPress={handleSubmit(save)} />
       </Footer>
       {isAsking && (
         <Question

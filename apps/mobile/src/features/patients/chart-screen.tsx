@@ -8,7 +8,6 @@ import { type ScreenProps, useOpen } from '../../shell/routes';
 import { IconButton } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Tabs } from '../../ui/tabs';
-import { ToastExclusionArea } from '../../ui/toast-exclusion-area';
 import { useBand } from './identification';
 import { PatientScreen } from './patient-screen';
 import { t } from './strings';
@@ -59,13 +58,11 @@ function ChartTabs({
   if (!selectedTab) return null;
   return (
     <>
-      <ToastExclusionArea>
-        <Tabs
-          options={tabs.map(({ name, label }) => ({ value: name, label }))}
-          value={selectedTab.name}
-          onChange={(tab) => navigation.setParams({ tab })}
-        />
-      </ToastExclusionArea>
+      <Tabs
+        options={tabs.map(({ name, label }) => ({ value: name, label }))}
+        value={selectedTab.name}
+        onChange={(tab) => navigation.setParams({ tab })}
+      />
       <selectedTab.Content chart={chart} />
     </>
   );

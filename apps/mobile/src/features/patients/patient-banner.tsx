@@ -12,7 +12,6 @@ import { Pill } from '../../ui/pill';
 import { BackButton } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { radius, space, useTheme } from '../../ui/theme';
-import { ToastExclusionArea } from '../../ui/toast-exclusion-area';
 import { useBand } from './identification';
 import { formatAllergies, formatIdentifiers, useHasSimilarName } from './identity';
 import { t } from './strings';
@@ -65,37 +64,35 @@ export function PatientBanner({
   const { patient } = chart;
   const { today } = useTimes();
   return (
-    <ToastExclusionArea>
-      <Stack gap="xs" role="banner" style={[styles.banner, { backgroundColor: useTheme().colors.surface }]}>
-        <Row top gap="none">
-          <BackButton />
-          <Stack gap="none" grow style={styles.name}>
-            <Text variant="label" color="muted" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {t('place', { title, room: patient.room })}
-            </Text>
-            <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {patient.name}
-            </Text>
-          </Stack>
-          {children}
-        </Row>
-        <Stack gap="xs" style={styles.facts}>
-          <Row wrap gap="xs" style={styles.identifiers}>
-            <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {formatIdentifiers(patient, today)}
-            </Text>
-            <BandStatus patient={patient} />
-          </Row>
-          <Row wrap gap="xs">
-            <AllergyPill chart={chart} />
-            <SimilarNamePill patient={patient} maxFontScale={MAX_FONT_SCALE} />
-            {patient.dischargedAt !== null && (
-              <Pill solid label={t('discharged')} maxFontScale={MAX_FONT_SCALE} />
-            )}
-          </Row>
+    <Stack gap="xs" role="banner" style={[styles.banner, { backgroundColor: useTheme().colors.surface }]}>
+      <Row top gap="none">
+        <BackButton />
+        <Stack gap="none" grow style={styles.name}>
+          <Text variant="label" color="muted" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t('place', { title, room: patient.room })}
+          </Text>
+          <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {patient.name}
+          </Text>
         </Stack>
+        {children}
+      </Row>
+      <Stack gap="xs" style={styles.facts}>
+        <Row wrap gap="xs" style={styles.identifiers}>
+          <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {formatIdentifiers(patient, today)}
+          </Text>
+          <BandStatus patient={patient} />
+        </Row>
+        <Row wrap gap="xs">
+          <AllergyPill chart={chart} />
+          <SimilarNamePill patient={patient} maxFontScale={MAX_FONT_SCALE} />
+          {patient.dischargedAt !== null && (
+            <Pill solid label={t('discharged')} maxFontScale={MAX_FONT_SCALE} />
+          )}
+        </Row>
       </Stack>
-    </ToastExclusionArea>
+    </Stack>
   );
 }
 

@@ -70,7 +70,7 @@ function UserForm({ user }: { user?: User }): ReactNode {
         )}
       </Body>
       <Footer>
-        <Button label={t('save')} disabled={user !== undefined && !formState.isDirty} onPress={saveUser} />
+        <Button label={t('save')} onPress={saveUser} />
       </Footer>
       {user && isConfirming && (
         <Question

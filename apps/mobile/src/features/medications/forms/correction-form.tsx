@@ -41,7 +41,7 @@ function GivenCorrection({ original, body }: { original: ChartRecord; body: Give
         <GivenFields unit={body.doseUnit} routes={[route]} />
       </Body>
       <Footer>
-        <Button label={t('save')} disabled={!form.formState.isDirty} onPress={submit} />
+        <Button label={t('save')} onPress={submit} />
       </Footer>
       {reasonSheet}
       <LeaveGuard isDirty={form.formState.isDirty} isDone={isSaved} />
