@@ -80,6 +80,7 @@ test('one tap calls for help, and offline the phone says that nobody has heard i
 
   await colleague.tap('Get help');
   await colleague.field('Place').fill('East corridor');
+  await colleague.expectAccessible();
   await colleague.tap('Tell the team');
   await expect(colleague.byRole('article', 'Ben Castillo needs help: East corridor')).toContainText(
     '4 West Medical',

@@ -38,6 +38,7 @@ test('a plan is made and charted offline, and its outcome corrected afterwards',
   await phone.choose('Patient declined');
   await phone.tap('Save');
   await phone.byRole('dialog').getByRole('radio').first().click();
+  await phone.expectAccessible();
   await phone.tap('Save correction');
   await expect
     .poll(async () => (await ward.as('nurse').chart(patient)).records.find(({ correction }) => correction))

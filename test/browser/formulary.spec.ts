@@ -83,6 +83,7 @@ test('an unknown pack is stopped, approved by the charge nurse, and then given',
   await charge.field('Search products').fill('norvasc');
   await charge.expectAccessible();
   await charge.tap(/^amLODIPine besylate/);
+  await charge.expectAccessible();
   await Promise.all([formularyWith(nurse, '9999907771'), charge.tap('Approve')]);
   await expect(charge.text('No barcodes to review')).toBeVisible();
 

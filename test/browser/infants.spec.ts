@@ -153,6 +153,7 @@ test('milk labelled offline is chilled, frozen, thawed, pooled, fortified, split
     ['Thaw', '10 Feb'],
   ]) {
     await phone.tap(action);
+    await phone.expectAccessible();
     await phone.tap('Confirm');
     await expect(phone.byRole('figure')).toContainText(`USE BY ${expiry} 2027`);
     await phone.tap('Close');
@@ -162,6 +163,7 @@ test('milk labelled offline is chilled, frozen, thawed, pooled, fortified, split
   await phone.tap('Pool');
   await expect(phone.text('Scan each container to add')).toBeVisible();
   await phone.scan(older);
+  await phone.expectAccessible();
   await phone.tap('Pool 2 containers');
   await expect(phone.byRole('figure')).toContainText('USE BY 9 Feb 2027 16:00');
   await phone.scan(await takeLabel(phone));
@@ -171,6 +173,7 @@ test('milk labelled offline is chilled, frozen, thawed, pooled, fortified, split
   ]) {
     await phone.tap(action);
     await phone.field(field).fill(entry);
+    await phone.expectAccessible();
     await phone.tap('Confirm');
     await phone.scan(await takeLabel(phone));
   }
@@ -179,6 +182,7 @@ test('milk labelled offline is chilled, frozen, thawed, pooled, fortified, split
   await expect(phone.text('0.3 mL left · Thawed, fortified, warmed')).toBeVisible();
   await phone.tap('Discard');
   await phone.choose('Spilled or contaminated');
+  await phone.expectAccessible();
   await phone.tap('Confirm');
 
   await phone.setOffline(false);

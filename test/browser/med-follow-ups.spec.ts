@@ -102,6 +102,7 @@ test('refused, unscanned and corrected doses all reach the 24-hour record', asyn
   await phone.tap('Save');
 
   await phone.tap('More for this patient');
+  await phone.expectAccessible();
   await phone.tap('Record what happened');
   await phone.tap('A drug with no order here');
   await phone.field('Drug').fill('naloxone');
@@ -117,6 +118,7 @@ test('refused, unscanned and corrected doses all reach the 24-hour record', asyn
   await phone.expectAccessible();
   await phone.tap(/^Given: lisinopril/);
   await phone.tap('Correct');
+  await expect(phone.button('Save')).toBeEnabled();
   await phone.field('Amount given').fill('5');
   await phone.expectAccessible();
   await phone.tap('Save');
@@ -142,6 +144,27 @@ test('a patch stays on the Meds tab until its removal is recorded', async ({ war
   await phone.tap('Save');
   await expect(phone.byRole('article', /removed/i)).toContainText('Sent');
   await expect(patchCard).toBeHidden();
+});
+
+test('a toast covers neither the first card of a chart tab nor its main action', async ({
+  ward,
+  openPhone,
+}) => {
+  const patient = await ward.admit();
+  const order = await placeOrder(ward, patient);
+  await placeOrder(ward, patient, ofDrug('lisinopril 10 mg tablet', '10 mg'));
+  const phone = await openPhone('nurse');
+  await scanAtBedside(phone, patient, packOf(order));
+  await phone.tap('Confirm');
+
+  const card = await phone.button(/^lisinopril/).boundingBox();
+  const action = await phone.button('Use the camera').boundingBox();
+  const toast = phone.page.locator('[data-sonner-toast]');
+  await expect(async () => {
+    const { y, height } = await toast.boundingBox();
+    expect(y).toBeGreaterThanOrEqual(card.y + card.height);
+    expect(y + height).toBeLessThanOrEqual(action.y);
+  }).toPass({ intervals: [50], timeout: 20_000 });
 });
 
 test('the message about a missing dose links back to its order', async ({ ward, openPhone }) => {

@@ -3,7 +3,7 @@ import { aMedicationRequest } from '../stand-ins/hospital/resources.ts';
 import { people } from '../stand-ins/invented-facility.ts';
 import { expect, test } from '../support/browser-test.ts';
 import { drawBarcode, showPicture } from '../support/camera.ts';
-import { ofDrug, packOf } from '../support/doses.ts';
+import { asNeeded, ofDrug, packOf } from '../support/doses.ts';
 import { stock } from '../support/give-dose.ts';
 import { linkHospital } from '../support/hospital.ts';
 import { expectAudited, expectDoses, scanAtBedside } from '../support/med-pass.ts';
@@ -205,4 +205,20 @@ test('an order put on hold while the pass is open turns Confirm off and says why
   await expect(phone.byRole('article')).toContainText('Order on hold');
   await expect(phone.byRole('img', 'Right reason: failed')).toBeVisible();
   await expect(phone.button('Confirm')).toBeDisabled();
+});
+
+test('a pack that fits two orders asks which one it is for', async ({ ward, openPhone }) => {
+  const patient = await ward.admit();
+  const scheduled = await placeOrder(ward, patient);
+  const { id } = await placeOrder(ward, patient, { ndcBarcode: scheduled.ndcBarcode, schedule: asNeeded() });
+  const phone = await openPhone('nurse');
+  await scanAtBedside(phone, patient, packOf(scheduled));
+  const sheet = phone.byRole('dialog', 'Which order is this for?');
+  await expect(sheet.getByRole('button', { name: /^metoprolol/ })).toHaveCount(2);
+  await phone.expectAccessible();
+
+  await sheet.getByRole('button', { name: /as needed/i }).click();
+  await phone.choose('pain');
+  await phone.tap('Confirm');
+  await expectDoses(ward, patient).toMatchObject([{ body: { orderId: id } }]);
 });

@@ -39,6 +39,7 @@ test('a charge nurse completes a sliding scale, and its frequency is remembered'
   await phone.expectAccessible();
   await phone.tap('Check order');
   await expect(phone.text('150 to 199 mg/dL: 2 units')).toBeVisible();
+  await phone.expectAccessible();
   await phone.tap('Save order');
 
   await expect(phone.text('No orders to review')).toBeVisible();
@@ -86,6 +87,7 @@ test('a charge nurse enters a taper by hand, and stops it', async ({ ward, openP
   await phone.expectAccessible();
   await phone.tap(/^Stop /);
   await phone.choose('Prescriber stopped it');
+  await phone.expectAccessible();
   await phone.tap('Stop order');
   await expect(phone.byRole('heading', 'Ended')).toBeVisible();
   expect((await ward.as('charge').chart(patient)).orders).toMatchObject([

@@ -112,6 +112,7 @@ test('a failed attempt leaves the order open, and a redraw takes a new label and
   const phone = await atTheBedside(openPhone, patient);
   await phone.openTab('Specimens');
   await phone.tap(/^CBC/);
+  await phone.expectAccessible();
   await phone.tap('Unable to collect');
   await phone.choose('Difficult draw');
   await phone.expectAccessible();
@@ -131,6 +132,7 @@ test('a failed attempt leaves the order open, and a redraw takes a new label and
   await phone.scan(ownLabel(order.id, 2));
   await phone.tap(/^CBC.*Scanned/);
   await phone.choose('Pink (EDTA)');
+  await phone.expectAccessible();
   await phone.tap('Use this container');
   await expect(phone.text('Required')).toBeVisible();
   await phone.choose('Ordered tube not in stock');
