@@ -210,6 +210,7 @@ test('an unlinked baby has breast and formula feeds, until a charge nurse links 
   await phone.tap('Link mother');
   await expect(phone.button('Link mother and baby')).toBeDisabled();
   await phone.scan(mother.wristbandCode);
+  await expect(phone.text('14 May 1996')).toBeVisible();
   await phone.expectAccessible();
   await phone.tap('Link mother and baby');
   await expect(phone.text(`Mother: ${mother.name}`)).toBeVisible();

@@ -59,6 +59,7 @@ test('an infusion is started, changed, paused and rebagged, and stays in view un
   await setRate('75', 'Save');
 
   await phone.tap(/Running at 75 mL\/h/);
+  await expect(phone.byRole('dialog')).toContainText(/Running at 75 mL\/h.*Last bag hung at 125 mL\/h/);
   await phone.tap('Change, pause or stop');
   await phone.choose('Pause');
   await phone.choose('No IV access');
@@ -158,7 +159,7 @@ test('a toast covers neither the first card of a chart tab nor its main action',
   await phone.tap('Confirm');
 
   const card = await phone.button(/^lisinopril/).boundingBox();
-  const action = await phone.button('Use the camera').boundingBox();
+  const action = await phone.button('Start med pass').boundingBox();
   const toast = phone.page.locator('[data-sonner-toast]');
   await expect(async () => {
     const { y, height } = await toast.boundingBox();

@@ -15,6 +15,9 @@ import { columnWidth, radius, space, useTheme } from './theme';
 import { ToastExclusionArea } from './toast-exclusion-area';
 import { toast } from './toasts';
 
+/** The title does not scroll, so at larger scales a long drug name would leave no room for the content. */
+const MAX_TITLE_SCALE = 1.25;
+
 interface SheetProps {
   title: string;
   onClose: () => void;
@@ -53,7 +56,13 @@ export function Sheet({
           style={[styles.sheet, { backgroundColor: colors.ground }]}
         >
           <Row top style={styles.header}>
-            <Text variant="title" role="heading" grow style={styles.title}>
+            <Text
+              variant="title"
+              role="heading"
+              grow
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton kind="quiet" icon={X} label={t('close')} onPress={onClose} />
@@ -126,5 +135,5 @@ const styles = StyleSheet.create({
   header: { padding: space.s, paddingLeft: space.l },
   title: { paddingTop: space.s + 2, paddingBottom: space.xs },
   content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.l },
-  footer: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.m },
+  footer: { gap: space.s, paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.m },
 });

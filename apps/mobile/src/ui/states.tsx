@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { Unreachable } from '../sync/transport';
 import type { Query } from '../sync/use-query';
 import { Button } from './button';
@@ -51,13 +51,16 @@ export function Unloaded({ query: { error, refresh } }: { query: Query<unknown> 
     );
   const isOffline = error instanceof Unreachable;
   return (
-    <EmptyState
-      icon={isOffline ? WifiOff : CircleAlert}
-      title={t(isOffline ? 'notLoadedOffline' : 'notLoaded')}
-      message={explain(error)}
-    >
-      <Button kind="secondary" label={t('retry')} onPress={refresh} />
-    </EmptyState>
+    // With large text, Retry can fall below the bottom of a small screen.
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fill}>
+      <EmptyState
+        icon={isOffline ? WifiOff : CircleAlert}
+        title={t(isOffline ? 'notLoadedOffline' : 'notLoaded')}
+        message={explain(error)}
+      >
+        <Button kind="secondary" label={t('retry')} onPress={refresh} />
+      </EmptyState>
+    </ScrollView>
   );
 }
 
@@ -73,5 +76,6 @@ export function Loaded<Data>({
 
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.m, padding: space.xl },
+  fill: { flexGrow: 1 },
   disc: { padding: space.l, borderRadius: radius.pill },
 });

@@ -49,11 +49,17 @@ function HeldCard({ item }: { item: HeldFact }): ReactNode {
   const [settle, viewOf, { when }] = [useSettle(), useRecordViews(), useTimes()];
   const { fact, digest, author, refusals } = item;
   const { title, detail } = viewOf(fact.kind).describe(asRecord(item));
-  const subject = [placeOf(item), title].filter(Boolean).join('\n');
+  const place = placeOf(item);
+  const subject = [place, title].filter(Boolean).join('\n');
   return (
     <Card role="article" aria-label={title}>
       <Stack gap="none">
-        <Text variant="strong">{subject}</Text>
+        {place ? (
+          <Text variant="label" color="action">
+            {place}
+          </Text>
+        ) : null}
+        <Text variant="strong">{title}</Text>
         {detail ? <Text>{detail}</Text> : null}
         <Text variant="caption" color="muted">
           {when(fact.occurredAt)} · {author.displayName}

@@ -87,8 +87,8 @@ export const t = defineStrings('formulary', {
   approveHelp: 'From now on {{code}} counts as this product for every patient.',
   back: 'Choose another',
   approved: 'Barcode approved',
-  dismiss: 'Dismiss',
-  dismissed: 'Barcode dismissed',
+  dismiss: 'Reject',
+  dismissed: 'Barcode rejected',
 
   noNames: 'No names to explain',
   noNamesHelp:

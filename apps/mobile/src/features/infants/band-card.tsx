@@ -11,11 +11,12 @@ import { t } from './strings';
 interface BandCardProps {
   relation: Relative['relation'];
   wearer: string;
+  identifiers?: string;
   isScanned: boolean;
 }
 
 /** One of the two bands of a pair. */
-export function BandCard({ relation, wearer, isScanned }: BandCardProps): ReactNode {
+export function BandCard({ relation, wearer, identifiers, isScanned }: BandCardProps): ReactNode {
   return (
     <Card>
       <Row gap="m">
@@ -25,6 +26,7 @@ export function BandCard({ relation, wearer, isScanned }: BandCardProps): ReactN
             {t(isScanned ? 'bandScanned' : 'bandAwaited', { relation: t(`relation.${relation}`) })}
           </Text>
           <Text variant="strong">{wearer}</Text>
+          {identifiers ? <Text variant="caption">{identifiers}</Text> : null}
         </Stack>
       </Row>
     </Card>

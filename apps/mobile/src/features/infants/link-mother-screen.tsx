@@ -9,10 +9,12 @@ import { useScan } from '../../scanning/use-scan';
 import type { ScreenProps } from '../../shell/routes';
 import { useRuntime } from '../../shell/runtime-context';
 import { Button } from '../../ui/button';
+import { useTimes } from '../../ui/format';
 import { ReasonField } from '../../ui/reason-field';
 import { Body, Footer } from '../../ui/screen';
 import { toast } from '../../ui/toasts';
 import { useBand, useIdentifier, warnOfScan } from '../patients/identification';
+import { formatIdentifiers } from '../patients/identity';
 import { PatientScreen } from '../patients/patient-screen';
 import { BandCard } from './band-card';
 import { t } from './strings';
@@ -21,6 +23,7 @@ import { motherIn } from './use-milk';
 function LinkMother({ chart, onDone }: { chart: Chart; onDone: () => void }): ReactNode {
   const { patient } = chart;
   const [{ session }, infantBand] = [useRuntime(), useBand(patient.id)];
+  const { today } = useTimes();
   const { wearerOf, recognise, identify } = useIdentifier(chart);
   const [motherBand, setMotherBand] = useState<Scan | null>(null);
   const [former] = useState(() => motherIn(chart));
@@ -44,12 +47,8 @@ function LinkMother({ chart, onDone }: { chart: Chart; onDone: () => void }): Re
     onDone();
   };
 
-  const describe = (band: Scan): string => {
-    const wearer = wearerOf(band);
-    return wearer
-      ? t('who', { name: wearer.name, mrn: wearer.mrn })
-      : t('elsewhere', { code: plainCode(band.code) });
-  };
+  const mother = motherBand && wearerOf(motherBand);
+  const unnamedMother = motherBand ? t('elsewhere', { code: plainCode(motherBand.code) }) : t('anyMother');
   const hasBoth = infantBand !== null && motherBand !== null;
   return (
     <>
@@ -57,7 +56,8 @@ function LinkMother({ chart, onDone }: { chart: Chart; onDone: () => void }): Re
         <BandCard relation="baby" wearer={patient.name} isScanned={infantBand !== null} />
         <BandCard
           relation="mother"
-          wearer={motherBand ? describe(motherBand) : t('anyMother')}
+          wearer={mother?.name ?? unnamedMother}
+          identifiers={mother ? formatIdentifiers(mother, today) : undefined}
           isScanned={motherBand !== null}
         />
         {former && hasBoth && (

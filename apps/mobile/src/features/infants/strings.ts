@@ -5,7 +5,6 @@ export const t = defineStrings('infants', {
   aLabel: 'a milk label',
   aBand: 'a wristband',
   nothingToScan: 'Nothing more needs scanning here.',
-  who: '{{name}}, MRN {{mrn}}',
   expected: 'Expected',
   scanned: 'Scanned',
   reason: 'Reason',

@@ -19,6 +19,7 @@ import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { adviceOn, headlineOf } from './finding-words';
+import { InfusionPills } from './in-place-pills';
 import { OrderMarks, SlotPill } from './order-card';
 import { Instructions, LastDose } from './order-context';
 import { OrderDetails } from './order-details';
@@ -111,12 +112,13 @@ export function useDoseView(
     <>
       <Row wrap gap="xs">
         {slot && <SlotPill slot={slot} />}
+        {isRunning && <InfusionPills chart={chart} order={order} />}
         <OrderMarks order={order} />
       </Row>
       {stop && <Notice tone="stop" title={headlineOf(stop)} message={adviceOn(stop, times)} />}
       <OrderDetails order={order} />
       <Instructions order={order} chart={chart} />
-      <LastDose dose={dosesTaken(chart).findLast((taken) => taken.orderId === orderId)} />
+      <LastDose isBag={isRunning} dose={dosesTaken(chart).findLast((taken) => taken.orderId === orderId)} />
     </>
   );
   return { summary, actions, give: isOpen && !stop ? give : undefined };

@@ -27,7 +27,7 @@ export function Instructions({ order, chart: { records } }: { order: MedOrder; c
   return <Notice tone="info" title={order.instructions} message={readings.join('\n')} />;
 }
 
-export function LastDose({ dose }: { dose: DoseTaken | undefined }): ReactNode {
+export function LastDose({ dose, isBag }: { dose: DoseTaken | undefined; isBag?: boolean }): ReactNode {
   const { when, relative } = useTimes();
   const details =
     dose &&
@@ -36,5 +36,9 @@ export function LastDose({ dose }: { dose: DoseTaken | undefined }): ReactNode {
       `${when(dose.givenAt)} (${relative(dose.givenAt)})`,
       dose.givenBy,
     );
-  return <Text variant="label">{details ? t('lastDose', { details }) : t('notGivenLately')}</Text>;
+  return (
+    <Text variant="label">
+      {details ? t(isBag ? 'lastBag' : 'lastDose', { details }) : t('notGivenLately')}
+    </Text>
+  );
 }

@@ -30,6 +30,7 @@ export const t = defineStrings('medications', {
   highAlert: 'High-alert',
   lastGiven: 'Last given {{when}} ({{ago}})',
   lastDose: 'Last dose: {{details}}',
+  lastBag: 'Last bag hung at {{details}}',
   notGivenLately: 'None given in the last 2 days',
   noneInADay: 'No dose in the next 24 h',
   notRunning: 'Not running',
@@ -169,9 +170,9 @@ export const t = defineStrings('medications', {
   'changed.pause': 'Paused: {{drug}}',
   'changed.stop': 'Stopped: {{drug}}',
 
-  patch: 'Patch',
+  patch: 'Remove patch',
   removePatch: 'Record its removal',
-  removedAt: 'Removed',
+  removedAt: 'Time removed',
   patchRemoved: 'Patch removed: {{drug}}',
   beforeDose: 'That is before the dose was given',
 
@@ -183,7 +184,7 @@ export const t = defineStrings('medications', {
   'effect.adverse': 'Adverse effect',
   'effect.asleep': 'Asleep',
   note: 'Note (optional)',
-  notePlaceholder: 'Pain 3 of 10',
+  noteHint: 'For example, pain 3 of 10',
   effectChecked: 'Effect check: {{drug}}',
 
   recordWhatHappened: 'Record what happened',

@@ -96,7 +96,7 @@ export const t = defineStrings('observations', {
   'range.both': '{{lowest}} to {{highest}}',
   'range.from': '{{lowest}} or more',
   'range.upTo': 'up to {{highest}}',
-  'range.any': 'any',
+  'range.any': 'no limit',
 
   limits: 'Alert limits',
   'group.newborn': 'Newborn',
@@ -121,6 +121,7 @@ export const t = defineStrings('observations', {
   'scale.2': 'Scale 2 (88–92%)',
   low: '{{name}} from',
   high: '{{name}} up to',
+  usualRange: 'Usual: {{range}}',
   unworkable: 'No reading could meet these limits',
 
   fluidsTitle: 'Intake and output',

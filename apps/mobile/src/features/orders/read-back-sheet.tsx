@@ -93,6 +93,7 @@ export function ReadBackSheet({ chart, order, drug, unknown, onSave, onClose }: 
       onClose={onClose}
       footer={<Button label={t('save')} onPress={() => onSave(order, remember)} />}
     >
+      <Text variant="strong">{chart.patient.name}</Text>
       <Warnings chart={chart} order={order} drug={drug} />
       <Card>
         <OrderSummary order={order} />

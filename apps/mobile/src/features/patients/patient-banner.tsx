@@ -18,6 +18,8 @@ import { t } from './strings';
 
 /** The banner does not scroll, so at larger scales it and the keyboard would leave no room for a form. */
 const MAX_FONT_SCALE = 1.25;
+/** A longer name would wrap to many lines beside the buttons, so it gets the banner's full width. */
+const MAX_INLINE_NAME_LENGTH = 30;
 
 export function SimilarNamePill({
   patient,
@@ -63,21 +65,26 @@ export function PatientBanner({
 }: PropsWithChildren<{ chart: Chart; title: string }>): ReactNode {
   const { patient } = chart;
   const { today } = useTimes();
+  const isNameInline = patient.name.length <= MAX_INLINE_NAME_LENGTH;
+  const name = (
+    <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      {patient.name}
+    </Text>
+  );
   return (
     <Stack gap="xs" role="banner" style={[styles.banner, { backgroundColor: useTheme().colors.surface }]}>
-      <Row top gap="none">
+      <Row top={isNameInline} gap="none">
         <BackButton />
-        <Stack gap="none" grow style={styles.name}>
+        <Stack gap="none" grow style={isNameInline && styles.name}>
           <Text variant="label" color="muted" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('place', { title, room: patient.room })}
           </Text>
-          <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {patient.name}
-          </Text>
+          {isNameInline && name}
         </Stack>
         {children}
       </Row>
       <Stack gap="xs" style={styles.facts}>
+        {!isNameInline && name}
         <Row wrap gap="xs" style={styles.identifiers}>
           <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatIdentifiers(patient, today)}

@@ -43,7 +43,7 @@ function EffectForm({ chart, order }: OrderFormProps): ReactNode {
           {(field) => <ChoiceField {...field} label={t('effect')} options={effects} />}
         </Bound>
         <Bound control={control} name="note">
-          {(field) => <TextField {...field} label={t('note')} placeholder={t('notePlaceholder')} />}
+          {(field) => <TextField {...field} label={t('note')} hint={t('noteHint')} />}
         </Bound>
       </Body>
       <Footer>

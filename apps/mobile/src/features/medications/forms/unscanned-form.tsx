@@ -16,6 +16,7 @@ import { Notice } from '../../../ui/notice';
 import { Pill } from '../../../ui/pill';
 import { ReasonField } from '../../../ui/reason-field';
 import { Body } from '../../../ui/screen';
+import { DiscardQuestion } from '../../../ui/sheet';
 import { TextField } from '../../../ui/text-field';
 import { useSaveOrCorrect } from '../../corrections/use-save-or-correct';
 import { useBand } from '../../patients/identification';
@@ -71,7 +72,11 @@ function UnscannedForm({
       reason: '',
     },
   });
-  const { control } = form;
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
   const submit = form.handleSubmit(({ drugName, doseGiven: value, unit, occurredAt, ...entered }) => {
     const situation = { ...situationNow(), ...(occurredAt && { now: occurredAt }) };
     const body = unscannedDoseBody(
@@ -114,10 +119,17 @@ function UnscannedForm({
         <Bound control={control} name="reason">
           {(field) => <ReasonField {...field} label={t('reason')} reasons={chips('reasons.unscanned')} />}
         </Bound>
-        <Button kind="quiet" label={t('otherOrder')} onPress={onBack} />
+        <Button
+          kind="quiet"
+          label={t('otherOrder')}
+          onPress={isDirty ? () => setConfirmingDiscard(true) : onBack}
+        />
       </Body>
       <BandedFooter chart={chart} onSave={submit} />
-      <LeaveGuard isDirty={form.formState.isDirty} isDone={isSaved} />
+      {isConfirmingDiscard && (
+        <DiscardQuestion onConfirm={onBack} onClose={() => setConfirmingDiscard(false)} />
+      )}
+      <LeaveGuard isDirty={isDirty} isDone={isSaved} />
     </FormProvider>
   );
 }

@@ -6,6 +6,7 @@ import {
   measures,
   observationFacts,
   type PrescribedLimits,
+  UNLIMITED,
   unworkableLimits,
 } from '@bedside/clinical/observations';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -15,12 +16,13 @@ import { z } from 'zod';
 import { ChoiceField } from '../../../ui/chips';
 import { Bound } from '../../../ui/form';
 import { useTimes } from '../../../ui/format';
-import { Row } from '../../../ui/layout';
+import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { CareForm, type CareFormProps, useCareEntry, warnOfInvalid } from '../care-form';
 import { typedNumber } from '../fields';
 import { t } from '../strings';
+import { writeRange } from './wording';
 
 const ends = ['low', 'high'] as const;
 const scales = ([1, 2] as const).map((value) => ({ value, label: t(`scale.${value}`) }));
@@ -48,6 +50,7 @@ export function LimitsForm(props: CareFormProps<'prescribed-limits'>): ReactNode
   const { chart, original } = props;
   const [entry, { now, zone }] = [useCareEntry(props), useTimes()];
   const { group, prescribed } = limitsFor(chart, now, zone);
+  const usual = limitsUnder(null, chart.patient, now, zone).normal;
   // A new prescription replaces the whole of the last one, so it starts from it.
   const start = original?.body ?? prescribed;
   const workable = formSchema.transform((body, context) => {
@@ -79,21 +82,26 @@ export function LimitsForm(props: CareFormProps<'prescribed-limits'>): ReactNode
       )}
       <Text color="muted">{t('limitsHelp')}</Text>
       {limitedMeasureSchema.options.map((measure) => (
-        <Row key={measure} top>
-          {ends.map((end) => (
-            <Bound key={end} control={control} name={`limits.${measure}.${end}`}>
-              {(field) => (
-                <TextField
-                  {...field}
-                  grow
-                  kind="decimal"
-                  label={t(end, { name: measures[measure].name })}
-                  unit={measures[measure].unit}
-                />
-              )}
-            </Bound>
-          ))}
-        </Row>
+        <Stack key={measure} gap="xs">
+          <Row top>
+            {ends.map((end) => (
+              <Bound key={end} control={control} name={`limits.${measure}.${end}`}>
+                {(field) => (
+                  <TextField
+                    {...field}
+                    grow
+                    kind="decimal"
+                    label={t(end, { name: measures[measure].name })}
+                    unit={measures[measure].unit}
+                  />
+                )}
+              </Bound>
+            ))}
+          </Row>
+          <Text variant="caption" color="muted">
+            {t('usualRange', { range: writeRange(usual[measure] ?? UNLIMITED) })}
+          </Text>
+        </Stack>
       ))}
     </CareForm>
   );
