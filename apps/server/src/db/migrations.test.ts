@@ -1,6 +1,8 @@
+import { emptyEntry, readProductEntry } from '@bedside/clinical/drugs';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { createDatabase } from '../../../../test/support/database.ts';
+import { loadFormularyAsOf } from '../features/formulary/history.ts';
 import { createLog } from '../log.ts';
 import { createMigrator, createPool, Database, migrate } from './database.ts';
 
@@ -59,4 +61,20 @@ test("followed patients keep their schedule and get their patient's last read", 
     { ...admitted, readAt },
     { ...unread, readAt: null },
   ]);
+});
+
+test('a product stored before the change history is in the formulary as of any time', async () => {
+  const db = await openDatabaseAt('0012-board');
+  const entry = { ...emptyEntry, name: 'Digoxin 125 mcg tablet', highAlert: true };
+  const [entryJson, drugJson] = [JSON.stringify(entry), JSON.stringify(readProductEntry(entry, []))];
+  await sql`insert into formularies (facility_id, version) select id, 1 from facilities`.execute(db);
+  await sql`
+    insert into products (id, facility_id, version, source, is_retired, entry, drug)
+    select gen_random_uuid(), id, 1, 'form', false, ${entryJson}::jsonb, ${drugJson}::jsonb from facilities`.execute(
+    db,
+  );
+  await migrate(db);
+  const { id } = await db.selectFrom('facilities').select('id').executeTakeFirstOrThrow();
+  const { products } = await loadFormularyAsOf({ db }, id, '2020-01-01T00:00:00.000Z');
+  expect(products).toMatchObject([{ name: entry.name, highAlert: true }]);
 });

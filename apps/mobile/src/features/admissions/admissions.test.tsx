@@ -1,6 +1,6 @@
 import { getPatientVersion } from '@bedside/clinical/admissions';
 import { admitPatient, editPatient } from '@bedside/contract/admissions';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { aChart, json, openApp, problem, reply } from '../../../../../test/screens/app';
 import { sampleFacility } from '../../../../../test/support/samples.ts';
 
@@ -39,7 +39,8 @@ test('a duplicate MRN is an error beside its field, until the MRN is changed', a
   await fillField('MRN', 'B200');
   await fillField('Room', '201');
   for (const text of ['Born today', 'Female', 'Not assessed', 'Admit']) await pressText(text);
-  await screen.findByText(message);
+  const error = await screen.findByText(message);
+  expect(within(error.parent).getByLabelText('MRN')).toBeOnTheScreen();
 
   await fillField('MRN', 'B201');
   await waitFor(() => expect(screen.queryByText(message)).toBeNull());

@@ -18,7 +18,7 @@ import { t } from './strings';
 
 /** The banner does not scroll, so at larger scales it and the keyboard would leave no room for a form. */
 const MAX_FONT_SCALE = 1.25;
-/** A longer name would wrap to many lines beside the buttons, so it gets the banner's full width. */
+/** A longer name would wrap to many lines beside several buttons, so it gets the banner's full width. */
 const MAX_INLINE_NAME_LENGTH = 30;
 
 export function SimilarNamePill({
@@ -61,11 +61,12 @@ function BandStatus({ patient }: { patient: Patient }): ReactNode {
 export function PatientBanner({
   chart,
   title,
+  hasManyButtons,
   children,
-}: PropsWithChildren<{ chart: Chart; title: string }>): ReactNode {
+}: PropsWithChildren<{ chart: Chart; title: string; hasManyButtons: boolean }>): ReactNode {
   const { patient } = chart;
   const { today } = useTimes();
-  const isNameInline = patient.name.length <= MAX_INLINE_NAME_LENGTH;
+  const isNameInline = !hasManyButtons || patient.name.length <= MAX_INLINE_NAME_LENGTH;
   const name = (
     <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {patient.name}

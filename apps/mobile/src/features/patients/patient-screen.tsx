@@ -43,7 +43,7 @@ const PatientContent = memo(function PatientContent({
   const features = useFeatures();
   return (
     <>
-      <PatientBanner chart={chart} title={title}>
+      <PatientBanner chart={chart} title={title} hasManyButtons={actions !== undefined}>
         {features.map(
           ({ PatientAction }, index) => PatientAction && <PatientAction key={index} chart={chart} />,
         )}

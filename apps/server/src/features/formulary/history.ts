@@ -27,7 +27,7 @@ export async function recordFormularyChange(
 
 /** The formulary without the changes that were made at or after `instant`. */
 export async function loadFormularyAsOf(
-  { db }: Context,
+  { db }: Pick<Context, 'db'>,
   facilityId: Id,
   instant: Instant,
 ): Promise<Formulary> {
