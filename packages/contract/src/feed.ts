@@ -51,10 +51,8 @@ export function parseRecordHint(hint: Hint): RecordChange | null {
   return isRecordEvent && patientId && recordId ? { event, patientId, recordId } : null;
 }
 
-/** The last change that `hints` report for each record. */
-export function listRecordChanges(hints: Hint[]): RecordChange[] {
-  const changes = hints.flatMap((hint) => parseRecordHint(hint) ?? []);
-  return [...new Map(changes.map((change) => [change.recordId, change])).values()];
+export function listRecordChanges(hints: Hint[], event: RecordChange['event']): RecordChange[] {
+  return hints.flatMap((hint) => parseRecordHint(hint) ?? []).filter((change) => change.event === event);
 }
 
 export type FeedMessage =

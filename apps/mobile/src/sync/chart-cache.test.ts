@@ -2,7 +2,7 @@ import { addMinutes } from '@bedside/clinical/time';
 import { mutate } from 'swr';
 import { expect, test } from 'vitest';
 import { aPatient, aRecord, NOW } from '../../../../test/support/samples.ts';
-import { keepChart, keepRecord, markDelivered } from './chart-cache';
+import { keepChart, markDelivered } from './chart-cache';
 
 const PENDING = { hop: 'hospital', syncState: 'pending', cause: null };
 const A_SECOND_LATER = addMinutes(NOW, 1 / 60);
@@ -27,16 +27,15 @@ test("a new reply replaces a chart stamped before the server's clock was set bac
 });
 
 test('a chart that was read before a record was committed does not remove that record', async () => {
-  const [chart, record] = [await cacheChart(), createVitals()];
-  await keepRecord(mutate, chart.patient.id, record);
+  const record = createVitals();
+  const chart = await cacheChart([record]);
   expect((await readAgain(chart, { records: [] })).records).toEqual([record]);
 });
 
 test('a chart that was read before a delivery does not undo it', async () => {
-  const record = createVitals();
-  const chart = await cacheChart([record]);
-  await keepRecord(mutate, chart.patient.id, markDelivered(record));
-  expect((await readAgain(chart, { records: [record] })).records).toEqual([markDelivered(record)]);
+  const record = createVitals({ receivedAt: addMinutes(NOW, -60) });
+  const chart = await cacheChart(markDelivered({ records: [record] }, record.id).records);
+  expect((await readAgain(chart, { records: [record] })).records[0].delivery.syncState).toBe('sent');
 });
 
 test('a record that has aged out of the chart is removed', async () => {

@@ -13,19 +13,22 @@ export function getCachedChart(cache: Cache, patientId: Id): Chart | undefined {
   return cache.get(chartHint(patientId))?.data as Chart | undefined;
 }
 
-export function markDelivered(record: ChartRecord): ChartRecord {
-  return { ...record, delivery: DELIVERED };
+function isDelivered(record: ChartRecord | undefined): boolean {
+  return dequal(record?.delivery, DELIVERED);
 }
 
-/** `chart.records` with the single-record changes that overtook its read on their way into `cached`. */
+/** `chart.records` with the single-record changes in `cached` that may be newer than `chart`. */
 function mergeRecords(chart: Chart, cached: Chart): ChartRecord[] {
   if (chart.patient.stayId !== cached.patient.stayId) return chart.records;
   // `receivedAt` precedes the commit, so a record stamped shortly before the read can be missing from it.
   const since = addMinutes(chart.readAt, -policy.records.clockSkewMinutes);
-  const recentRecords = cached.records.filter(({ receivedAt }) => receivedAt !== null && receivedAt > since);
   const records = new Map(chart.records.map((record) => [record.id, record]));
-  for (const record of recentRecords) {
-    if (!records.has(record.id) || dequal(record.delivery, DELIVERED)) records.set(record.id, record);
+  for (const record of cached.records) {
+    const isRecent = record.receivedAt !== null && record.receivedAt > since;
+    const mayBeNewer = records.has(record.id)
+      ? isDelivered(record) && !isDelivered(records.get(record.id))
+      : isRecent;
+    if (mayBeNewer) records.set(record.id, record);
   }
   return [...records.values()];
 }
@@ -51,13 +54,18 @@ export async function keepChart(mutate: ScopedMutator, chart: Chart): Promise<Ch
   return (await mutate<Chart>(chartHint(chart.patient.id), selectNewer, { revalidate: false })) ?? chart;
 }
 
-/** Adds `record` to a cached chart, or settles its pending delivery there. `readAt` is not renewed. */
-export async function keepRecord(mutate: ScopedMutator, patientId: Id, record: ChartRecord): Promise<void> {
-  const addRecord = (chart: Chart): Chart => {
-    const known = chart.records.find(({ id }) => id === record.id);
-    if (!known) return { ...chart, records: [...chart.records, record] };
-    if (known.delivery.syncState !== 'pending' || record.delivery.syncState === 'pending') return chart;
-    return { ...chart, records: chart.records.map((other) => (other === known ? record : other)) };
-  };
-  await mutate<Chart>(chartHint(patientId), (cached) => cached && addRecord(cached), { revalidate: false });
+/** Adds `record` to `chart` unless it is there already. `readAt` is not renewed. */
+export function addRecord(chart: Chart, record: ChartRecord): Chart {
+  return hasRecord(chart, record.id) ? chart : { ...chart, records: [...chart.records, record] };
+}
+
+export function hasRecord({ records }: Chart, recordId: Id): boolean {
+  return records.some(({ id }) => id === recordId);
+}
+
+export function markDelivered(chart: Chart, recordId: Id): Chart {
+  const records = chart.records.map((record) =>
+    record.id === recordId ? { ...record, delivery: DELIVERED } : record,
+  );
+  return { ...chart, records };
 }

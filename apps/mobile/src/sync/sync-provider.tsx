@@ -1,14 +1,14 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Instant } from '@bedside/clinical/time';
-import { CHARTS, coversKey, listRecordChanges, WORKING_SET } from '@bedside/contract/feed';
+import { CHARTS, coversKey, WORKING_SET } from '@bedside/contract/feed';
 import type { Chart } from '@bedside/contract/patients';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { type Cache, type ScopedMutator, SWRConfig, type SWRConfiguration, useSWRConfig } from 'swr';
 import { onForeground, onNetworkChange } from '../platform/wake-events';
 import { useRuntime } from '../shell/runtime-context';
-import { applyRecordChange } from './apply-record-change';
 import { openFeed } from './feed';
 import { ReadCache } from './read-cache';
+import { applyRecordHints } from './record-hints';
 import { isRefusal } from './transport';
 
 const RETRY_MS = 5000;
@@ -23,7 +23,7 @@ async function revalidateAll(cache: Cache, mutate: ScopedMutator, subscribedAt: 
 
 /** Turns the feed's hints, and the network coming and going, into fresh reads. */
 function FeedReader(): null {
-  const { session, clock } = useRuntime();
+  const { session } = useRuntime();
   const { cache, mutate } = useSWRConfig();
   useEffect(() => {
     // Only a request can tell whether the server is really gone, or really back.
@@ -31,8 +31,7 @@ function FeedReader(): null {
     const feed = openFeed(session, {
       onReady: (subscribedAt) => void revalidateAll(cache, mutate, subscribedAt),
       onHints: (hints) => {
-        for (const change of listRecordChanges(hints))
-          void applyRecordChange({ cache, mutate, session, clock }, change);
+        void applyRecordHints({ cache, mutate, session }, hints);
         void mutate((key) => hints.some((hint) => coversKey(hint, key)));
       },
       onLost: probe,
@@ -46,7 +45,7 @@ function FeedReader(): null {
       stopWatching();
       feed.close();
     };
-  }, [session, clock, cache, mutate]);
+  }, [session, cache, mutate]);
   return null;
 }
 

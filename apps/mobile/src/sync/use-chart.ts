@@ -2,10 +2,11 @@ import type { Id } from '@bedside/clinical/fields';
 import { isAuditOnly } from '@bedside/clinical/records';
 import { chartHint } from '@bedside/contract/feed';
 import { type Chart, getChart } from '@bedside/contract/patients';
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { useSWRConfig } from 'swr';
 import { useRuntime } from '../shell/runtime-context';
 import { getCachedChart, keepChart } from './chart-cache';
+import { registerChartReader } from './mounted-charts';
 import { type QueueEntry, withQueued } from './queue-entry';
 import { FOLLOW, type Query, type QueryOptions, useCached } from './use-query';
 import { useQueued } from './use-queue';
@@ -26,6 +27,7 @@ export function useChart(patientId: Id | null, options: QueryOptions = FOLLOW): 
   const loadChart = async (): Promise<Chart> =>
     keepChart(mutate, await session.call(getChart, { patientId: patientId ?? '' }));
   const { data: stored, error, refresh } = useCached(patientId && chartHint(patientId), loadChart, options);
+  useLayoutEffect(() => (patientId ? registerChartReader(patientId) : undefined), [patientId]);
   const queued = useQueued((entry) => belongsInChart(entry, patientId));
   const data = useMemo(() => stored && mergeQueued(stored, queued), [stored, queued]);
   return { data, error, refresh };

@@ -88,3 +88,13 @@ test("reports a deferred statement's error rather than that of the statement aft
 
   await expect(transaction).rejects.toThrow('not-null');
 });
+
+test('rolls back when the driver rejects a deferred statement', async ({ ward }) => {
+  const transaction = ward.run(async (ctx) => {
+    await renameFacility(ctx, { name: 'Changed' });
+    await ctx.db.defer(renameFacility(ctx, { name: { unserializable: 1n } }));
+  });
+
+  await expect(transaction).rejects.toThrow('BigInt');
+  expect(await getFacilityName(ward)).toBe(ORIGINAL_NAME);
+});

@@ -14,11 +14,11 @@ function isAfterFailure(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === IN_FAILED_SQL_TRANSACTION;
 }
 
-/** Statements that are issued in the same tick leave in one write to the socket. */
+/** Statements that are issued in the same turn of the event loop leave in one write to the socket. */
 function batchWrites({ connection: { stream } }: pg.PoolClient): void {
   if (stream.writableCorked > 0) return;
   stream.cork();
-  process.nextTick(() => stream.uncork());
+  setImmediate(() => stream.uncork());
 }
 
 /**
@@ -51,6 +51,9 @@ export async function runTransaction<Result>(
 
   try {
     const [, result] = await Promise.all([query({ text: BEGIN_STATEMENTS[mode] }), Promise.try(work, db)]);
+    // A statement that the driver rejects never reaches PostgreSQL, which would commit the others.
+    await new Promise((resolve) => process.nextTick(resolve));
+    if (deferredErrors.length > 0) throw deferredErrors[0];
     const commit = query({ text: 'commit' });
     isOpen = false;
     const [{ command }] = await Promise.all([commit, ...deferredStatements]);

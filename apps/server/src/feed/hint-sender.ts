@@ -3,7 +3,7 @@ import { type Hint, parseRecordHint } from '@bedside/contract/feed';
 export const RECORD_HINT_INTERVAL_MS = 1000;
 
 /**
- * Sends one socket's hints. Every phone of a unit hears of each of its records, so record hints are limited
+ * Sends one socket's hints. Every phone of a unit gets a hint for each of its records, so record hints are limited
  * to one message per interval. Any other hint is sent at once, with the record hints that were waiting.
  */
 export class HintSender {

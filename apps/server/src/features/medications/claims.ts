@@ -92,5 +92,9 @@ export async function settleClaims(
   const { orderId, dueAt } = body;
   if (orderId === null) return;
   const deletion = deleteSettledClaims(ctx, { patientId: patient.id, orderId, dueAt, userId, now: ctx.now });
-  await ctx.db.defer(deletion.then((settled) => settled.length > 0 && hintChart(ctx, patient)));
+  await ctx.db.defer(
+    deletion.then((settled) => {
+      if (settled.length > 0) hintChart(ctx, patient);
+    }),
+  );
 }

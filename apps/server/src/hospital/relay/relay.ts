@@ -51,7 +51,7 @@ const leaseJobs = prepareQuery(
   }),
 );
 
-function claim(services: Services, count: number): Promise<Job[]> {
+function claimJobs(services: Services, count: number): Promise<Job[]> {
   const now = services.clock.now();
   return leaseJobs(services, { now, leasedUntil: addMinutes(now, LEASE_MINUTES), count });
 }
@@ -101,7 +101,7 @@ async function deliver(services: Services, job: Job): Promise<void> {
 export function relayRecords(services: Services): Promise<void> {
   return drain(services, {
     atOnce: RECORDS_AT_ONCE,
-    claim: (count) => claim(services, count),
+    claim: (count) => claimJobs(services, count),
     work: (job) => deliver(services, job),
   });
 }
