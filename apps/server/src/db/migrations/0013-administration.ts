@@ -22,5 +22,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     where (patients.facility_id, patients.external_id) = (reads.facility_id, reads.external_id)
       and discharged_at is null;
     create index on hospital_reads (facility_id) where cause is not null;
+
+    -- Without the second condition, the planner scans this whole index to list one unit's patients.
+    drop index stays_external_id_idx;
+    create index on stays (external_id) where discharged_at is null and external_id is not null;
   `.execute(db);
 }

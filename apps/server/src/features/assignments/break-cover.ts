@@ -60,10 +60,14 @@ export async function coverCandidates(ctx: CallerContext): Promise<(Person & { p
     .where('endedAt', 'is', null);
   const members = db.selectFrom('unitMembers').select('userId').where('unitId', '=', unitIds);
   const onBreak = openCovers(ctx).clearSelect().select('userId').where('state', '=', 'covering');
-  const count = working.select(sql`count(*)`.as('count')).where('userId', '=', sql.ref<Id>('users.id'));
+  // Counted once for the shift. A subquery for each user reads all of that user's past assignments.
+  const workloads = working
+    .select(['userId', sql<number>`count(*)::integer`.as('patientCount')])
+    .groupBy('userId');
   return db
     .selectFrom('users')
-    .select(['id', 'displayName', sql<number>`${count}::integer`.as('patients')])
+    .leftJoin(workloads.as('workloads'), 'workloads.userId', 'users.id')
+    .select(['id', 'displayName', sql<number>`coalesce(patient_count, 0)`.as('patients')])
     .where('id', 'in', members.union(working.select('userId')))
     .where('id', '<>', caller.userId)
     .where('active', '=', true)

@@ -1,6 +1,7 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { InputOf } from '@bedside/contract/endpoint';
 import { PUSH, type PushGateway, type setPushGateway } from '@bedside/contract/push';
+import { sql } from 'kysely';
 import type { CallerContext } from '../../context.ts';
 import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import { Problem } from '../../problem.ts';
@@ -25,7 +26,10 @@ export async function describeGateway(ctx: CallerContext): Promise<PushGateway> 
     .selectAll()
     .where('facilityId', '=', facilityId)
     .executeTakeFirst();
-  const devices = await liveDevices(ctx).select('sessionId').where('facilityId', '=', facilityId).execute();
+  const { deviceCount } = await liveDevices(ctx)
+    .select(sql<number>`count(*)::integer`.as('deviceCount'))
+    .where('facilityId', '=', facilityId)
+    .executeTakeFirstOrThrow();
   const {
     address = null,
     sealedCredential = null,
@@ -36,7 +40,7 @@ export async function describeGateway(ctx: CallerContext): Promise<PushGateway> 
   return {
     address,
     hasCredential: sealedCredential !== null,
-    deviceCount: devices.length,
+    deviceCount,
     lastSentAt,
     lastFailure,
     version,

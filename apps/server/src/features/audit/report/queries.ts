@@ -109,6 +109,8 @@ export async function queryAlertFigures(scope: ReportScope): Promise<AlertFigure
         as median_acknowledge_seconds
     from alerts
     where unit_id = ${scope.unitId} and created_at >= ${scope.since} and priority in ('high', 'critical')
+      -- Implied by created_at, and lets the unit's index skip older alerts.
+      and (resolved_at is null or resolved_at >= ${scope.since})
     group by 1`.execute(scope.db);
   return rows;
 }
