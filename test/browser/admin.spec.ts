@@ -1,4 +1,5 @@
 import { getFacilitySettings } from '@bedside/contract/facility';
+import { importStaff } from '@bedside/contract/staff';
 import { people } from '../stand-ins/invented-facility.ts';
 import { startPrinter } from '../stand-ins/printer.ts';
 import { expect, test } from '../support/browser-test.ts';
@@ -29,6 +30,19 @@ test("a role change and a deactivation reach the nurse's open phone", async ({ w
   await admin.tap('Deactivate');
   await admin.byRole('dialog').getByRole('button', { name: 'Deactivate' }).click();
   await expect(nurse.button('Single sign-on')).toBeVisible();
+});
+
+test('scrolling the staff list loads its next page', async ({ ward, openPhone }) => {
+  const rows = Array.from({ length: 60 }, (_, index) => `Hana Ito ${index + 10},hito-${index},nurse`);
+  const base64 = btoa(['name,subject,role', ...rows].join('\n'));
+  await ward.as('admin').call(importStaff, { base64, isDryRun: false });
+  const admin = await openPhone('admin');
+  await admin.tap(/^Staff/);
+  await admin.button(/^Amara Okafor/).hover();
+  await expect(async () => {
+    await admin.page.mouse.wheel(0, 2000);
+    expect(await admin.button(/^Hana Ito 69/).count()).toBe(1);
+  }).toPass({ intervals: [100] });
 });
 
 test('an administrator signs out a lost phone', async ({ ward, openPhone }) => {
