@@ -2,7 +2,7 @@ import { addHours } from '@bedside/clinical/time';
 import { aMedicationRequest } from '../stand-ins/hospital/resources.ts';
 import { people } from '../stand-ins/invented-facility.ts';
 import { expect, test } from '../support/browser-test.ts';
-import { drawBarcode, showPicture } from '../support/camera.ts';
+import { drawBarcode, showPicture, stallDecoder } from '../support/camera.ts';
 import { asNeeded, ofDrug, packOf } from '../support/doses.ts';
 import { stock } from '../support/give-dose.ts';
 import { linkHospital } from '../support/hospital.ts';
@@ -162,6 +162,28 @@ test('650 mg from 325 mg tablets passes on the second tablet, and a third is ref
   await expectDoses(ward, patient).toMatchObject([
     { flags: [], body: { doseGiven: '650', packs: [{}, {}] } },
   ]);
+});
+
+test("one tablet in the camera's view is not counted again after the app stalls", async ({
+  ward,
+  openPhone,
+}) => {
+  const patient = await ward.admit();
+  await placeOrder(
+    ward,
+    patient,
+    ofDrug('acetaminophen 325 mg tablet', '650 mg', { ndcBarcode: '12345-6789-0' }),
+  );
+  const phone = await openPhone('nurse', { camera: true });
+  await scanAtBedside(phone, patient);
+  await phone.tap('Start med pass');
+  await phone.tap('Use the camera');
+  await showPicture(phone.page, await drawBarcode('upca', '312345678906'));
+  await expect(phone.byRole('article')).toContainText('Scan 1 more');
+
+  await stallDecoder(phone.page, 2000);
+  await expect(phone.byRole('article')).toContainText('Scan 1 more');
+  await expect(phone.button('Confirm')).toBeDisabled();
 });
 
 test('after two charts, the witness dialog alone gets each scan', async ({ ward, openPhone }) => {

@@ -41,6 +41,22 @@ export async function showPicture(page: Page, png: Buffer | null) {
   }, png?.toString('base64'));
 }
 
+/** Blocks the page's main thread, and then waits until the decoder has finished with a new frame. */
+export async function stallDecoder(page: Page, durationMs: number) {
+  await page.evaluate(async (durationMs) => {
+    const endMs = performance.now() + durationMs;
+    while (performance.now() < endMs);
+    const captureFrame = window.createImageBitmap.bind(window);
+    let frameCount = 0;
+    await new Promise<void>((resolve) => {
+      window.createImageBitmap = (source: ImageBitmapSource) => {
+        if (++frameCount === 2) resolve();
+        return captureFrame(source);
+      };
+    });
+  }, durationMs);
+}
+
 /** `symbology` is bwip-js's name for it: code128, upca, gs1datamatrix, qrcode. */
 export function drawBarcode(symbology: string, text: string) {
   return bwipjs.toBuffer({ bcid: symbology, text, scale: 3, padding: 10, backgroundcolor: 'FFFFFF' });

@@ -82,6 +82,19 @@ describe('the camera', () => {
     ]);
   });
 
+  test('does not count a code again after the thread was blocked', () => {
+    const sightings = new CameraSightings();
+    sightings.recordHeartbeat(0);
+    expect([100, 5000].map((atMs) => sightings.isNew('pack', atMs))).toEqual([true, false]);
+  });
+
+  test('counts a code again after 1.5 s out of sight with the thread running', () => {
+    const sightings = new CameraSightings();
+    sightings.isNew('pack', 0);
+    for (let atMs = 0; atMs <= 1500; atMs += 250) sightings.recordHeartbeat(atMs);
+    expect(sightings.isNew('pack', 1501)).toBe(true);
+  });
+
   test('does not read the band a second time when the drug step starts its own preview', () => {
     const sightings = new CameraSightings();
     sightings.isNew('band', 0);

@@ -12,6 +12,7 @@ import { useRuntime } from '../shell/runtime-context';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { radius, viewfinderColors } from '../ui/theme';
+import { HEARTBEAT_INTERVAL_MS } from './camera-sightings';
 import { prepareDecoder } from './decoder';
 import { t } from './strings';
 
@@ -46,7 +47,15 @@ export function Viewfinder({ height }: { height?: number }): ReactNode {
   const [hasFailed, setFailed] = useState(false);
 
   useEffect(() => onForeground(() => void check()), [check]);
-  useEffect(() => () => sightings.pause(performance.now()), [sightings]);
+  useEffect(() => {
+    const recordHeartbeat = (): void => sightings.recordHeartbeat(performance.now());
+    const interval = setInterval(recordHeartbeat, HEARTBEAT_INTERVAL_MS);
+    recordHeartbeat();
+    return () => {
+      clearInterval(interval);
+      sightings.pause(performance.now());
+    };
+  }, [sightings]);
 
   // On web expo-camera keeps the first callback that it is given, so this one closes over nothing that changes.
   const onSighting = ({ raw, data }: BarcodeScanningResult): void => {
