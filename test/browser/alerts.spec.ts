@@ -94,8 +94,8 @@ test('a locked phone still sounds an alert, and shows nothing of the patient', a
   const patient = await ward.admit();
   const nurse = await openPhone('nurse');
   const heard = await listenTo(nurse);
-  ward.clock.advanceMinutes(10);
   await nurse.leaveIdle(10);
+  ward.clock.advanceMinutes(10);
   await expect(nurse.text('Scan your badge to unlock')).toBeVisible();
   await ward.as('colleague').record(patient, 'vitals', { spo2: 85 });
   await expect.poll(heard).toContain('alert_high');

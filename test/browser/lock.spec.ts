@@ -1,6 +1,9 @@
 import { people } from '../stand-ins/invented-facility.ts';
 import { expect, test } from '../support/browser-test.ts';
 
+// The second sign-in must meet the identity provider's cookie from the first.
+test.use({ usesSingleSignOn: true });
+
 async function startAnAllergy(phone, patient) {
   await phone.scan(patient.wristbandCode);
   for (const button of ['More for this patient', 'Allergies', 'Add an allergy']) await phone.tap(button);
@@ -16,8 +19,8 @@ test('ten idle minutes hide the patient, and offline the badge brings back a hal
   await startAnAllergy(phone, patient);
   await phone.setOffline(true);
 
-  ward.clock.advanceMinutes(10);
   await phone.leaveIdle(10);
+  ward.clock.advanceMinutes(10);
   await expect(phone.text('Scan your badge to unlock')).toBeVisible();
   expect(await phone.page.locator('body').innerText()).not.toContain(patient.name);
   await phone.expectAccessible();
@@ -36,8 +39,8 @@ test('five wrong badges force a sign-in, and restarting the app changes nothing'
   openPhone,
 }) => {
   const phone = await openPhone('nurse');
-  ward.clock.advanceMinutes(10);
   await phone.leaveIdle(10);
+  ward.clock.advanceMinutes(10);
   for (let count = 0; count < 5; count++) await phone.scan(people.colleague.badge);
   const wrongBadges = async () =>
     (await ward.auditTrail()).filter(({ action, outcome }) => action === 'unlock' && outcome === 'mismatch');
@@ -57,8 +60,8 @@ test('someone else who signs in at a locked phone inherits no screen and no cach
   const patient = await ward.admit();
   const phone = await openPhone('nurse');
   await startAnAllergy(phone, patient);
-  ward.clock.advanceMinutes(10);
   await phone.leaveIdle(10);
+  ward.clock.advanceMinutes(10);
   await phone.signOn('Sign in', people.maternityNurse.name);
 
   await expect(phone.text('No patients assigned')).toBeVisible();

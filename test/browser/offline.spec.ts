@@ -1,6 +1,9 @@
 import { people } from '../stand-ins/invented-facility.ts';
 import { expect, test } from '../support/browser-test.ts';
 
+// These tests read what a real sign-in leaves on the phone.
+test.use({ usesSingleSignOn: true });
+
 async function openAllergies(phone, patient) {
   await phone.openChart(patient);
   await phone.tap('More for this patient');

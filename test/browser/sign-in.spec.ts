@@ -1,6 +1,8 @@
 import { people } from '../stand-ins/invented-facility.ts';
 import { expect, test } from '../support/browser-test.ts';
 
+test.use({ usesSingleSignOn: true });
+
 test('a nurse with no assignment signs in and is told whom to ask', async ({ openPhone }) => {
   const phone = await openPhone(null);
   await expect(phone.button('Single sign-on')).toBeVisible();

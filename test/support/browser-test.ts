@@ -3,6 +3,7 @@ import { people, type Who } from '../stand-ins/invented-facility.ts';
 import { fitCamera } from './camera.ts';
 import { WEB_BUILD } from './chromium.ts';
 import { holdPhone, type Phone } from './phone.ts';
+import { storeSignIn } from './stored-sign-in.ts';
 import { startWard, type Ward } from './ward.ts';
 
 export { expect };
@@ -15,14 +16,21 @@ interface PhoneOptions extends BrowserContextOptions {
   url?: string;
 }
 
+interface Options {
+  /** Whether `openPhone` signs in through the identity provider, and not from a stored session. */
+  usesSingleSignOn: boolean;
+}
+
 interface Fixtures {
   /** The real server with the production web build, acting on its deadlines. */
   ward: Ward;
-  /** A phone with storage of its own, signed in through the identity provider unless `who` is null. */
+  /** A phone with storage of its own, signed in unless `who` is null. */
   openPhone: (who: Who | null, options?: PhoneOptions) => Promise<Phone>;
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures & Options>({
+  usesSingleSignOn: [false, { option: true }],
+
   ward: async ({}, provide) => {
     const ward = await startWard({ webRoot: WEB_BUILD });
     ward.server.startSweeping(500);
@@ -30,7 +38,7 @@ export const test = base.extend<Fixtures>({
     await ward.close();
   },
 
-  openPhone: async ({ browser, ward }, provide, testInfo) => {
+  openPhone: async ({ browser, ward, usesSingleSignOn }, provide, testInfo) => {
     const pages: Page[] = [];
     const complaints: string[] = [];
     await provide(async (who, { camera, url = ward.url, ...options } = {}) => {
@@ -42,12 +50,11 @@ export const test = base.extend<Fixtures>({
           complaints.push(line.text());
       });
       if (camera) await fitCamera(page);
+      if (who && !usesSingleSignOn) await storeSignIn(page, ward, who);
       await page.goto(url);
       const phone = await holdPhone(page);
-      if (who) {
-        await phone.signIn(people[who].name);
-        await expect(phone.byRole('tab', 'More')).toBeVisible();
-      }
+      if (who && usesSingleSignOn) await phone.signIn(people[who].name);
+      if (who) await expect(phone.byRole('tab', 'More')).toBeVisible();
       return phone;
     });
 

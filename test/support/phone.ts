@@ -61,7 +61,10 @@ export async function holdPhone(page: Page) {
     scan: (code: string) => sendKeys(code, 2),
     /** As fast as a very good typist, and then Enter. */
     typeOnKeyboard: (code: string) => sendKeys(code, 70),
-    /** As if the phone had slept that long and had then been picked up. */
+    /**
+     * As if the phone had slept that long and had then been picked up. Advance the ward's clock afterwards:
+     * a reply between the two would otherwise move the phone twice, and its facts would be in the future.
+     */
     leaveIdle: (minutes: number) =>
       page.evaluate((skippedMs) => {
         const now = Date.now;
@@ -101,6 +104,8 @@ export async function holdPhone(page: Page) {
     expectAccessible: async () => {
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
+        // Otherwise axe also builds a selector for every element that passes.
+        .options({ resultTypes: ['violations'] })
         // A toast that is fading in or out fails the contrast check.
         .exclude('[data-sonner-toaster]')
         .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])

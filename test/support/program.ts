@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+const COMPILE_CACHE_DIRECTORY = path.join(import.meta.dirname, '../../node_modules/.cache/node');
+
 /** Runs `npm start` or `npm run facility` as a process of its own, with only these settings and away from any `.env`. */
 export function startProgram(
   program: 'main' | 'facility',
@@ -10,7 +12,9 @@ export function startProgram(
   args: string[] = [],
 ) {
   const file = path.join(import.meta.dirname, `../../apps/server/src/${program}.ts`);
-  const child = spawn(process.execPath, [file, ...args], { cwd: tmpdir(), env: settings });
+  // Without the cache, every process strips and compiles the whole server again.
+  const env = { NODE_COMPILE_CACHE: COMPILE_CACHE_DIRECTORY, ...settings };
+  const child = spawn(process.execPath, [file, ...args], { cwd: tmpdir(), env });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', (text) => (output.stdout += text));
   child.stderr.on('data', (text) => (output.stderr += text));
