@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../shell/runtime-context';
 import { IconButton } from '../ui/button';
@@ -22,7 +22,10 @@ interface ScanPromptProps {
 }
 
 /** Asks for a scan, and offers the camera and typed entry. Whoever is listening gets the code. */
-export function ScanPrompt({ prompt, allowsTyping = true }: ScanPromptProps): ReactNode {
+export const ScanPrompt = memo(function ScanPrompt({
+  prompt,
+  allowsTyping = true,
+}: ScanPromptProps): ReactNode {
   const { camera } = useRuntime();
   const { isOn } = useStore(camera);
   const [isTyping, setTyping] = useState(false);
@@ -46,4 +49,4 @@ export function ScanPrompt({ prompt, allowsTyping = true }: ScanPromptProps): Re
       {isTyping && <TypedEntry onClose={() => setTyping(false)} />}
     </Stack>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '../monitoring/crash-boundary';
@@ -18,15 +18,23 @@ function TabCount({ useCount }: { useCount: () => number }): ReactNode {
   return <Count value={useCount()} style={styles.count} />;
 }
 
-function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: HomeTab[] }): ReactNode {
+interface TabBarProps {
+  tabs: HomeTab[];
+  selectedName: string | undefined;
+  bottomInset: number;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+/** Memoized, because the navigator re-renders whenever a screen covers it. */
+const TabBar = memo(function TabBar({ tabs, selectedName, bottomInset, navigation }: TabBarProps): ReactNode {
   const { colors, tones } = useTheme();
   return (
     <View
       role="tablist"
-      style={[styles.bar, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+      style={[styles.bar, { backgroundColor: colors.surface, paddingBottom: bottomInset }]}
     >
       {tabs.map(({ name, label, icon, useCount }) => {
-        const isSelected = state.routes[state.index]?.name === name;
+        const isSelected = name === selectedName;
         const color = isSelected ? 'action' : 'muted';
         return (
           <Tappable
@@ -54,11 +62,12 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
       })}
     </View>
   );
-}
+});
 
 function Scene({ children }: PropsWithChildren): ReactNode {
   // The tab bar has already cleared the home bar for the screens above it.
-  const insets = { ...useSafeAreaInsets(), bottom: 0 };
+  const { top, left, right } = useSafeAreaInsets();
+  const insets = useMemo(() => ({ top, left, right, bottom: 0 }), [top, left, right]);
   return (
     <SafeAreaInsetsContext value={insets}>
       <View style={useIsFocused() ? styles.shown : styles.behind}>
@@ -77,7 +86,14 @@ export function HomeTabs(): ReactNode {
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <Scene>{children}</Scene>}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+      tabBar={({ state, navigation, insets }) => (
+        <TabBar
+          tabs={tabs}
+          selectedName={state.routes[state.index]?.name}
+          bottomInset={insets.bottom}
+          navigation={navigation}
+        />
+      )}
     >
       {tabs.map(({ name, Screen }) => (
         <Tabs.Screen key={name} name={name} component={Screen} />

@@ -1,10 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { LucideProps } from 'lucide-react-native';
+import { type ComponentType, memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { type Ink, useInk } from './theme';
 
 /** Import each from `lucide-react-native/icons/…`, or the bundle gets all of them. */
-export type IconShape = LucideIcon;
+export type IconShape = ComponentType<LucideProps>;
 
 interface IconProps {
   of: IconShape;
@@ -14,9 +14,7 @@ interface IconProps {
 
 /** Decoration: the words beside it, or its button's label, carry the meaning. */
 export const Icon = memo(function Icon({ of: Shape, color = 'ink', size = 22 }: IconProps): ReactNode {
-  return (
-    <View aria-hidden>
-      <Shape size={size} color={useInk(color)} />
-    </View>
-  );
+  return <Shape size={size} color={useInk(color)} style={styles.icon} />;
 });
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

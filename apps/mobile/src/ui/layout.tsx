@@ -8,7 +8,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 'm', grow, style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[{ gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...props} style={[gapStyles[gap], grow && styles.grow, style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -24,6 +24,10 @@ export function Row({ gap = 's', wrap, top, style, ...props }: RowProps): ReactN
 export function Divider(): ReactNode {
   return <View style={{ height: 1, backgroundColor: useTheme().colors.line }} />;
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

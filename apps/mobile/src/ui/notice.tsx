@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import Siren from 'lucide-react-native/icons/siren';
@@ -7,6 +6,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Card } from './card';
 import { Icon, type IconShape } from './icon';
 import { Row, Stack } from './layout';
+import { PassIcon } from './pass-icon';
 import { Text } from './text';
 import type { Tone } from './theme';
 
@@ -14,7 +14,7 @@ import type { Tone } from './theme';
 export const toneIcons: Record<Tone, IconShape> = {
   neutral: Info,
   info: Info,
-  pass: CircleCheck,
+  pass: PassIcon,
   caution: TriangleAlert,
   urgent: Siren,
   stop: OctagonX,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { type Ink, typeScale, useInk } from './theme';
+import { type Ink, themes, typeScale, useInk } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -18,7 +18,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const ink = { color: useInk(color) };
+  const ink = inkStyles[useInk(color)];
   return (
     <NativeText
       {...props}
@@ -26,6 +26,18 @@ export function Text({
     />
   );
 }
+
+/** A static style for each colour of each theme, keyed by the colour's value. */
+const inkStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.values(themes)
+      .flatMap(({ colors, tones }) => [
+        ...Object.values(colors),
+        ...Object.values(tones).map(({ ink }) => ink),
+      ])
+      .map((color) => [color, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   ...typeScale,

@@ -1,5 +1,5 @@
 import type { MedOrder } from '../orders/index.ts';
-import { type DoseKey, isSameDose } from './chart.ts';
+import { type DoseKey, isSameDose, type MedChart } from './chart.ts';
 import { type DoseCheck, unscheduledPhase } from './check-dose.ts';
 import { type Finding, isStop, type StopCode } from './findings.ts';
 import { matchPack, type Scanned } from './right-drug.ts';
@@ -68,16 +68,15 @@ export function dosesForPack(
 export function ordersMeant(
   { product }: Scanned,
   onPass: readonly DoseCheck[],
-  { chart, now, zone }: Situation,
+  chart: MedChart,
+  slots: readonly DoseSlot[],
 ): MedOrder[] {
   const names = product?.ingredients.map(({ name }) => name) ?? [];
   const active = chart.orders.filter(({ status }) => status === 'active');
   const guesses = [
     onPass.filter(isWaitingForPack).map(({ order }) => order),
     active.filter(({ drug }) => drug.ingredients.some(({ name }) => names.includes(name))),
-    timetable(chart, now, zone)
-      .filter(isDueNow)
-      .map(({ order }) => order),
+    slots.filter(isDueNow).map(({ order }) => order),
   ];
   return [...new Set(guesses.find((orders) => orders.length > 0) ?? active)];
 }

@@ -1,6 +1,6 @@
 import { type DoseKey, isDueNow, isSameDose } from '@bedside/clinical/medications';
 import type { Chart } from '@bedside/contract/patients';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { Card, Section } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { DoseSheet } from './dose-sheet';
@@ -8,21 +8,21 @@ import { SlotCard } from './order-card';
 import { t } from './strings';
 import { useTimetable } from './use-timetable';
 
+/** The rows that fit on a small phone. The rest are deferred, so that the first frame does not wait for them. */
+const INITIAL_ROW_COUNT = 3;
+
 /** The doses to give now, STAT ones first. */
-export function DueDoses({
+export const DueDoses = memo(function DueDoses({
   chart,
   title,
   except = [],
-  initialCount,
 }: {
   chart: Chart;
   title: string;
   except?: DoseKey[];
-  /** The rows in the first frame. The rest are deferred, so that a scan's verdict does not wait for them. */
-  initialCount: number;
 }): ReactNode {
   const [picked, setPicked] = useState<DoseKey | null>(null);
-  const maxCount = useDeferredValue(Infinity, initialCount);
+  const maxCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const due = useTimetable(chart)
     .filter(
       (slot) =>
@@ -44,4 +44,4 @@ export function DueDoses({
       {picked && <DoseSheet chart={chart} dose={picked} onClose={() => setPicked(null)} />}
     </Section>
   );
-}
+});

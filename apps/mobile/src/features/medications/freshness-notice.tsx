@@ -2,7 +2,7 @@ import { checkFreshness } from '@bedside/clinical/medications';
 import type { Chart } from '@bedside/contract/patients';
 import type { ReactNode } from 'react';
 import { useRuntime } from '../../shell/runtime-context';
-import { useChart } from '../../sync/use-chart';
+import { useRefreshChart } from '../../sync/use-refresh-chart';
 import { Button } from '../../ui/button';
 import { useTimes } from '../../ui/format';
 import { Notice } from '../../ui/notice';
@@ -12,7 +12,7 @@ import { t } from './strings';
 /** Says when the orders are too old to give from or, in downtime, how old they are. */
 export function FreshnessNotice({ chart }: { chart: Chart }): ReactNode {
   const { id, externalId, downtimeSince, hospitalReadAt: readAt, dischargedAt } = chart.patient;
-  const [{ clock }, times, { refresh }] = [useRuntime(), useTimes(), useChart(id)];
+  const [{ clock }, times, refresh] = [useRuntime(), useTimes(), useRefreshChart(id)];
   const [stale] = checkFreshness(chart, { now: times.now, isVerified: clock.isVerified });
   if (dischargedAt !== null) return null;
   if (stale) {

@@ -13,7 +13,7 @@ import PillIcon from 'lucide-react-native/icons/pill';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { Children, type PropsWithChildren, type ReactNode, useDeferredValue, useState } from 'react';
 import { useOpen } from '../../shell/routes';
-import { useChart } from '../../sync/use-chart';
+import { useRefreshChart } from '../../sync/use-refresh-chart';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { useTimes } from '../../ui/format';
@@ -107,8 +107,8 @@ function OtherOrders({ chart }: { chart: Chart }): ReactNode {
 
 export function MedsTab({ chart }: { chart: Chart }): ReactNode {
   const params = { patientId: chart.patient.id };
-  const [open, { refresh }] = [useOpen(), useChart(params.patientId)];
-  // A band's verdict must not wait for what is out of view.
+  const [open, refresh] = [useOpen(), useRefreshChart(params.patientId)];
+  // The first frame does not wait for what is out of view.
   const isWhole = useDeferredValue(true, false);
   return (
     <>
@@ -117,7 +117,7 @@ export function MedsTab({ chart }: { chart: Chart }): ReactNode {
         {chart.orders.length === 0 ? (
           <EmptyState icon={PillIcon} title={t('noOrders')} message={t('noOrdersHelp')} />
         ) : (
-          <DueDoses chart={chart} title={t('dueNow')} initialCount={3} />
+          <DueDoses chart={chart} title={t('dueNow')} />
         )}
         <FollowUps chart={chart} />
         {isWhole && <OtherOrders chart={chart} />}

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useFeatures } from '../../shell/feature';
 import { Menu } from '../../shell/menu';
 import { type ScreenProps, useOpen } from '../../shell/routes';
+import { AfterFirstFrame } from '../../ui/after-first-frame';
 import { IconButton } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Tabs } from '../../ui/tabs';
@@ -69,14 +70,18 @@ function ChartTabs({
 }
 
 export function ChartScreen(props: ScreenProps<'Chart'>): ReactNode {
-  const { patientId } = props.route.params;
+  const { patientId, isOpenedByScan = false } = props.route.params;
   return (
     <PatientScreen
       patientId={patientId}
       title={t('chart')}
       actions={(chart) => <ChartActions chart={chart} />}
     >
-      {(chart) => <ChartTabs key={patientId} {...props} chart={chart} />}
+      {(chart) => (
+        <AfterFirstFrame isEnabled={isOpenedByScan}>
+          <ChartTabs key={patientId} {...props} chart={chart} />
+        </AfterFirstFrame>
+      )}
     </PatientScreen>
   );
 }

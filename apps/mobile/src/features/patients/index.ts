@@ -11,8 +11,8 @@ import { t } from './strings';
 
 declare module '../../shell/routes' {
   interface Routes {
-    /** `tab` is a chart tab's name. */
-    Chart: { patientId: Id; tab?: string };
+    /** `tab` is a chart tab's name. `isOpenedByScan` paints the banner, with the band's verdict, before the tabs. */
+    Chart: { patientId: Id; tab?: string; isOpenedByScan?: boolean };
     /** With a patient it checks the band against them. Without, it opens whoever wears it. */
     ScanPatient: { patientId: Id } | undefined;
     Allergies: { patientId: Id };

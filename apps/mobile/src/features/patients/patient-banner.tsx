@@ -1,6 +1,5 @@
 import { allergyList, type Patient } from '@bedside/clinical/patients';
 import type { Chart } from '@bedside/contract/patients';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Users from 'lucide-react-native/icons/users';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useTimes } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
+import { PassIcon } from '../../ui/pass-icon';
 import { Pill } from '../../ui/pill';
 import { BackButton } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -49,7 +49,7 @@ function BandStatus({ patient }: { patient: Patient }): ReactNode {
   if (!useBand(patient.id)) return null;
   return (
     <Row gap="xs">
-      <Icon of={CircleCheck} color="pass" size={15} />
+      <Icon of={PassIcon} color="pass" size={15} />
       <Text variant="label" color="pass" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {t('bandScanned')}
       </Text>

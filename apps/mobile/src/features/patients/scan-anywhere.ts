@@ -19,7 +19,7 @@ function useTurnToPatient(): (patientId: Id) => void {
     if (!state) return;
     const routes = [
       ...state.routes.slice(0, 1),
-      { key: `chart-${patientId}`, name: 'Chart', params: { patientId } },
+      { key: `chart-${patientId}`, name: 'Chart', params: { patientId, isOpenedByScan: true } },
     ];
     root?.dispatch({ ...CommonActions.reset({ ...state, routes, index: 1 }), target: state.key });
   };

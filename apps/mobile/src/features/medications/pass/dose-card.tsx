@@ -1,7 +1,7 @@
 import { type Finding, isStop, openFindings, rightOf, stateOfRight } from '@bedside/clinical/medications';
 import type { Chart } from '@bedside/contract/patients';
 import { dequal } from 'dequal';
-import { memo, type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { signal } from '../../../platform/signal';
 import { useOpen } from '../../../shell/routes';
@@ -63,6 +63,8 @@ export const DoseCard = memo(function DoseCard({
   isCrowded,
 }: DoseCardProps): ReactNode {
   const [isEditing, setEditing] = useState(false);
+  // Earlier cards tighten after the new card's verdict is painted.
+  const deferredIsCrowded = useDeferredValue(isCrowded);
   useClaim(pass, check);
   useLateStop(pass, check);
 
@@ -70,7 +72,7 @@ export const DoseCard = memo(function DoseCard({
   const findings = [...bedside, ...check.findings];
   const stop = check.findings.find(isStop);
   const isGreen = findings.length === 0;
-  const isTight = isCrowded && isGreen && attempt.isRoutine === true && !isEditing;
+  const isTight = deferredIsCrowded && isGreen && attempt.isRoutine === true && !isEditing;
   const isPutAway =
     attempt.isLeft && !isEditing && openFindings(check.findings, attempt.overrides).length === 0;
   const change = (changes: Partial<Line>): void => pass.change(attempt.id, { ...changes, isLeft: false });

@@ -6,20 +6,19 @@ import { useStore } from 'zustand';
 import { useArrivingScan } from '../../../scanning/use-arriving-scan';
 import type { ScreenProps } from '../../../shell/routes';
 import { useRuntime } from '../../../shell/runtime-context';
+import { AfterFirstFrame } from '../../../ui/after-first-frame';
 import { LeaveGuard } from '../../../ui/form';
 import { Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
-import { Body } from '../../../ui/screen';
 import { useBedsideScans, warnOfScan } from '../../patients/identification';
 import { PatientScreen } from '../../patients/patient-screen';
 import { DueDoses } from '../due-doses';
-import { FreshnessNotice } from '../freshness-notice';
 import { t } from '../strings';
 import { useSituation } from '../use-situation';
 import { DoseCard } from './dose-card';
 import { checkBedside, checkLines, isScanned, Pass } from './pass';
+import { PassBody } from './pass-body';
 import { PassFooter } from './pass-footer';
-import { StoppedScan } from './stopped-scan';
 import { useConfirm } from './use-confirm';
 import { usePackScans } from './use-pack-scans';
 import { WhichDoseSheet } from './which-dose-sheet';
@@ -51,9 +50,10 @@ function MedPass({
   const { patientId } = params;
   const { clock } = useRuntime();
   const [pass] = useState(() => new Pass());
-  const { lines, stopped, stage } = useStore(pass.state);
-  // The full-screen stop covers this notice at first, and must not wait for it.
-  const deferredStopped = useDeferredValue(stopped);
+  const lines = useStore(pass.state, (state) => state.lines);
+  const stage = useStore(pass.state, (state) => state.stage);
+  // Only the list of other doses reads this, and a verdict must not wait for that list.
+  const deferredLines = useDeferredValue(lines);
   const { situation, situationNow } = useSituation(chart);
   const { onPack, choice, choose } = usePackScans(pass, patientId, situationNow);
   const confirm = useConfirm(pass, situationNow);
@@ -73,11 +73,10 @@ function MedPass({
   const checks = checkLines(lines, situation);
   const scanned = checks.filter(({ attempt }) => isScanned(attempt));
   const bedside = checkBedside(situation, band, clock.isVerified);
+  const isOpenedByScan = params.scan !== undefined;
   return (
     <>
-      <Body topKey={stopped ?? lines[0]?.packs}>
-        <FreshnessNotice chart={chart} />
-        {stopped && deferredStopped && <StoppedScan finding={stopped} hasBand={band !== null} />}
+      <PassBody pass={pass} chart={chart} hasBand={band !== null}>
         {checks.length > 0 && (
           <Stack gap={checks.length >= CROWD ? 'xs' : 's'}>
             {checks.map((check) => (
@@ -95,14 +94,17 @@ function MedPass({
         {lines.some(({ claim }) => claim === 'unanswered') && (
           <Notice tone="caution" icon={WifiOff} title={t('unclaimed')} message={t('unclaimedHelp')} />
         )}
-        <DueDoses
-          chart={chart}
-          title={t(lines.length > 0 ? 'stillDue' : 'dueNow')}
-          except={lines}
-          initialCount={0}
-        />
-      </Body>
-      <PassFooter scanned={scanned} bedside={bedside} onConfirm={confirm} />
+        <AfterFirstFrame isEnabled={isOpenedByScan}>
+          <DueDoses
+            chart={chart}
+            title={t(deferredLines.length > 0 ? 'stillDue' : 'dueNow')}
+            except={deferredLines}
+          />
+        </AfterFirstFrame>
+      </PassBody>
+      <AfterFirstFrame isEnabled={isOpenedByScan}>
+        <PassFooter scanned={scanned} bedside={bedside} onConfirm={confirm} />
+      </AfterFirstFrame>
       {choice && <WhichDoseSheet chart={chart} doses={choice.doses} onChoose={choose} />}
       <LeaveGuard isDirty={scanned.length > 0} isDone={false} />
     </>

@@ -10,6 +10,7 @@ import {
   isSameDose,
   isStop,
   lookUpCode,
+  matchPack,
   openFindings,
   ordersMeant,
   checkFreshness,
@@ -29,8 +30,9 @@ import { useTimes } from '../../../ui/format';
 import { toast } from '../../../ui/toasts';
 import { adviceOn, headlineOf } from '../finding-words';
 import { t } from '../strings';
+import { getCachedTimetable } from '../use-timetable';
 import { nameOf } from '../wording';
-import { checkLines, type Pass } from './pass';
+import { checkLines, type Line, type Pass } from './pass';
 import { useNearMiss } from './use-near-miss';
 
 const MOST_NAMED = 3;
@@ -66,6 +68,13 @@ function verdictOn(
   const open = openFindings(findings, attempt.overrides);
   if (bedside.length > 0 || open.some(isStop)) return 'stop';
   return findings.length > 0 || isPartial || order.instructions ? 'caution' : 'pass';
+}
+
+/** The lines that `scanned` can be for: those that it matches, and those that may be waiting for a pack. */
+function selectCandidateLines(lines: Line[], scanned: Scanned, situation: Situation): Line[] {
+  const isMatch = ({ orderId }: Line): boolean =>
+    situation.chart.orders.some((order) => order.id === orderId && matchPack(scanned, order, situation));
+  return lines.filter((line) => !line.isRoutine || isMatch(line));
 }
 
 /** Puts each scanned pack with its dose, or stops it. */
@@ -118,7 +127,7 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
   const onPack = (scan: Scan): void => {
     const situation = situationNow();
     const scanned = lookUpCode(scan.code, situation);
-    const onPass = checkLines(pass.lines, situation);
+    const onPass = checkLines(selectCandidateLines(pass.lines, scanned, situation), situation);
     const doses = dosesForPack(scanned, onPass, situation);
     if (doses.length > 1) {
       signal('caution');
@@ -130,10 +139,11 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
     const isAnothers = census.some(({ id }) =>
       readCachedChart(id)?.orders.some((order) => isLabelOf(order, scan.code)),
     );
+    const { chart, now, zone } = situation;
     refuse(
       isAnothers ? { code: 'other-patient' } : strayPack(scanned),
       scan,
-      ordersMeant(scanned, onPass, situation),
+      ordersMeant(scanned, onPass, chart, getCachedTimetable(chart, now, zone)),
       situation,
     );
   };
