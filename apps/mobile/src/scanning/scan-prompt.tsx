@@ -21,6 +21,11 @@ interface ScanPromptProps {
   allowsTyping?: boolean;
 }
 
+/** A phone can run only one camera preview at a time. */
+function FrontViewfinder(): ReactNode {
+  return useIsInFront() && <Viewfinder height={120} />;
+}
+
 /** Asks for a scan, and offers the camera and typed entry. Whoever is listening gets the code. */
 export const ScanPrompt = memo(function ScanPrompt({
   prompt,
@@ -29,11 +34,9 @@ export const ScanPrompt = memo(function ScanPrompt({
   const { camera } = useRuntime();
   const { isOn } = useStore(camera);
   const [isTyping, setTyping] = useState(false);
-  // A phone can run only one camera preview at a time.
-  const isInFront = useIsInFront();
   return (
     <Stack gap="s">
-      {isOn && isInFront && <Viewfinder height={120} />}
+      {isOn && <FrontViewfinder />}
       <Row>
         <Icon of={ScanLine} color="action" />
         <Text variant="strong" color="action" grow aria-live="polite">

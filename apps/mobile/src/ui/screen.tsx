@@ -85,9 +85,10 @@ interface Refreshable {
 interface BodyProps extends Refreshable {
   /** Whenever this changes, the body goes back to its top. */
   topKey?: unknown;
+  onScroll?: (offsetY: number) => void;
 }
 
-export function Body({ onRefresh, topKey, children }: PropsWithChildren<BodyProps>): ReactNode {
+export function Body({ onRefresh, topKey, onScroll, children }: PropsWithChildren<BodyProps>): ReactNode {
   const { run, isRunning } = useAction(() => onRefresh?.());
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => {
@@ -96,6 +97,8 @@ export function Body({ onRefresh, topKey, children }: PropsWithChildren<BodyProp
   return (
     <ScrollView
       ref={scroller}
+      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
+      scrollEventThrottle={16}
       // In a browser, what scrolls must be within reach of the keyboard.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

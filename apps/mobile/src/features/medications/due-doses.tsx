@@ -16,13 +16,15 @@ export const DueDoses = memo(function DueDoses({
   chart,
   title,
   except = [],
+  maxRowCount,
 }: {
   chart: Chart;
   title: string;
   except?: DoseKey[];
+  maxRowCount: number;
 }): ReactNode {
   const [picked, setPicked] = useState<DoseKey | null>(null);
-  const maxCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+  const rowCount = useDeferredValue(maxRowCount, INITIAL_ROW_COUNT);
   const due = useTimetable(chart)
     .filter(
       (slot) =>
@@ -33,7 +35,7 @@ export const DueDoses = memo(function DueDoses({
   if (due.length === 0 && except.length > 0) return null;
   return (
     <Section title={title}>
-      {due.slice(0, maxCount).map((slot) => (
+      {due.slice(0, rowCount).map((slot) => (
         <SlotCard key={slot.order.id + slot.dueAt} slot={slot} onPress={setPicked} />
       ))}
       {due.length === 0 && (

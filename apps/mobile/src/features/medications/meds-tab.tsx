@@ -3,6 +3,7 @@ import {
   dosesTaken,
   effectChecks,
   groupOrders,
+  isDueNow,
   medicationKinds,
   patchesInPlace,
 } from '@bedside/clinical/medications';
@@ -29,6 +30,7 @@ import { FreshnessNotice } from './freshness-notice';
 import { InfusionPills, PatchPill } from './in-place-pills';
 import { OrderCard, SlotCard } from './order-card';
 import { t } from './strings';
+import { useRowLimit } from './use-row-limit';
 import { useTimetable } from './use-timetable';
 
 function Group({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
@@ -108,16 +110,18 @@ function OtherOrders({ chart }: { chart: Chart }): ReactNode {
 export function MedsTab({ chart }: { chart: Chart }): ReactNode {
   const params = { patientId: chart.patient.id };
   const [open, refresh] = [useOpen(), useRefreshChart(params.patientId)];
-  // The first frame does not wait for what is out of view.
-  const isWhole = useDeferredValue(true, false);
+  const { maxRowCount, onScroll } = useRowLimit();
+  const dueCount = useTimetable(chart).filter(isDueNow).length;
+  // What follows the due doses is mounted after the first frame, and only once all of those are.
+  const isWhole = useDeferredValue(dueCount <= maxRowCount, false);
   return (
     <>
-      <Body onRefresh={refresh}>
+      <Body onRefresh={refresh} onScroll={onScroll}>
         <FreshnessNotice chart={chart} />
         {chart.orders.length === 0 ? (
           <EmptyState icon={PillIcon} title={t('noOrders')} message={t('noOrdersHelp')} />
         ) : (
-          <DueDoses chart={chart} title={t('dueNow')} />
+          <DueDoses chart={chart} title={t('dueNow')} maxRowCount={maxRowCount} />
         )}
         <FollowUps chart={chart} />
         {isWhole && <OtherOrders chart={chart} />}

@@ -1,4 +1,4 @@
-import { type DoseSlot, timetable } from '@bedside/clinical/medications';
+import { type DoseSlot, type MedChart, timetable } from '@bedside/clinical/medications';
 import type { Instant, Zone } from '@bedside/clinical/time';
 import type { Chart } from '@bedside/contract/patients';
 import { shallow } from 'zustand/shallow';
@@ -9,7 +9,7 @@ const CACHE_INTERVAL_MS = 10_000;
 const cache = new WeakMap<Chart['orders'], { inputs: unknown[]; slots: DoseSlot[] }>();
 
 /** For lists only: the result can be up to `CACHE_INTERVAL_MS` old. A verdict calls `timetable` itself. */
-export function getCachedTimetable(chart: Chart, now: Instant, zone: Zone): DoseSlot[] {
+export function getCachedTimetable(chart: MedChart, now: Instant, zone: Zone): DoseSlot[] {
   const { patient, orders, records, dosesElsewhere } = chart;
   const inputs = [patient, records, dosesElsewhere, zone, Math.floor(Date.parse(now) / CACHE_INTERVAL_MS)];
   const cached = cache.get(orders);

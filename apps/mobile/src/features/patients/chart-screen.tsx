@@ -1,4 +1,5 @@
 import type { Chart } from '@bedside/contract/patients';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useState } from 'react';
@@ -45,11 +46,9 @@ function ChartActions({ chart }: { chart: Chart }): ReactNode {
   );
 }
 
-function ChartTabs({
-  chart,
-  route: { params },
-  navigation,
-}: ScreenProps<'Chart'> & { chart: Chart }): ReactNode {
+function ChartTabs({ chart }: { chart: Chart }): ReactNode {
+  const { params } = useRoute<ScreenProps<'Chart'>['route']>();
+  const navigation = useNavigation<ScreenProps<'Chart'>['navigation']>();
   const tabs = useFeatures()
     .flatMap((feature) => feature.chartTabs ?? [])
     .filter(({ isFor }) => isFor?.(chart.patient) ?? true);
@@ -58,30 +57,25 @@ function ChartTabs({
   const selectedTab = tabs.find(({ name }) => name === params.tab) ?? defaultTab;
   if (!selectedTab) return null;
   return (
-    <>
+    <AfterFirstFrame isEnabled={params.isOpenedByScan ?? false}>
       <Tabs
         options={tabs.map(({ name, label }) => ({ value: name, label }))}
         value={selectedTab.name}
         onChange={(tab) => navigation.setParams({ tab })}
       />
       <selectedTab.Content chart={chart} />
-    </>
+    </AfterFirstFrame>
   );
 }
 
-export function ChartScreen(props: ScreenProps<'Chart'>): ReactNode {
-  const { patientId, isOpenedByScan = false } = props.route.params;
+// Constant functions, so that a change of tab does not re-render the banner.
+const renderActions = (chart: Chart): ReactNode => <ChartActions chart={chart} />;
+const renderTabs = (chart: Chart): ReactNode => <ChartTabs key={chart.patient.id} chart={chart} />;
+
+export function ChartScreen({ route }: ScreenProps<'Chart'>): ReactNode {
   return (
-    <PatientScreen
-      patientId={patientId}
-      title={t('chart')}
-      actions={(chart) => <ChartActions chart={chart} />}
-    >
-      {(chart) => (
-        <AfterFirstFrame isEnabled={isOpenedByScan}>
-          <ChartTabs key={patientId} {...props} chart={chart} />
-        </AfterFirstFrame>
-      )}
+    <PatientScreen patientId={route.params.patientId} title={t('chart')} actions={renderActions}>
+      {renderTabs}
     </PatientScreen>
   );
 }

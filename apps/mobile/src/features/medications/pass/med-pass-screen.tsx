@@ -1,7 +1,7 @@
 import { type DoseKey, isSameDose } from '@bedside/clinical/medications';
 import type { Chart } from '@bedside/contract/patients';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useArrivingScan } from '../../../scanning/use-arriving-scan';
 import type { ScreenProps } from '../../../shell/routes';
@@ -12,11 +12,10 @@ import { Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { useBedsideScans, warnOfScan } from '../../patients/identification';
 import { PatientScreen } from '../../patients/patient-screen';
-import { DueDoses } from '../due-doses';
 import { t } from '../strings';
 import { useSituation } from '../use-situation';
 import { DoseCard } from './dose-card';
-import { checkBedside, checkLines, isScanned, Pass } from './pass';
+import { checkBedside, getCachedChecks, isScanned, Pass } from './pass';
 import { PassBody } from './pass-body';
 import { PassFooter } from './pass-footer';
 import { useConfirm } from './use-confirm';
@@ -52,8 +51,6 @@ function MedPass({
   const [pass] = useState(() => new Pass());
   const lines = useStore(pass.state, (state) => state.lines);
   const stage = useStore(pass.state, (state) => state.stage);
-  // Only the list of other doses reads this, and a verdict must not wait for that list.
-  const deferredLines = useDeferredValue(lines);
   const { situation, situationNow } = useSituation(chart);
   const { onPack, choice, choose } = usePackScans(pass, patientId, situationNow);
   const confirm = useConfirm(pass, situationNow);
@@ -70,13 +67,13 @@ function MedPass({
     if (stage === 'charted') navigation.popTo('Chart', { patientId, tab: 'meds' });
   }, [stage, navigation, patientId]);
 
-  const checks = checkLines(lines, situation);
+  const checks = getCachedChecks(lines, situation);
   const scanned = checks.filter(({ attempt }) => isScanned(attempt));
   const bedside = checkBedside(situation, band, clock.isVerified);
   const isOpenedByScan = params.scan !== undefined;
   return (
     <>
-      <PassBody pass={pass} chart={chart} hasBand={band !== null}>
+      <PassBody pass={pass} chart={chart} hasBand={band !== null} isOpenedByScan={isOpenedByScan}>
         {checks.length > 0 && (
           <Stack gap={checks.length >= CROWD ? 'xs' : 's'}>
             {checks.map((check) => (
@@ -94,13 +91,6 @@ function MedPass({
         {lines.some(({ claim }) => claim === 'unanswered') && (
           <Notice tone="caution" icon={WifiOff} title={t('unclaimed')} message={t('unclaimedHelp')} />
         )}
-        <AfterFirstFrame isEnabled={isOpenedByScan}>
-          <DueDoses
-            chart={chart}
-            title={t(deferredLines.length > 0 ? 'stillDue' : 'dueNow')}
-            except={deferredLines}
-          />
-        </AfterFirstFrame>
       </PassBody>
       <AfterFirstFrame isEnabled={isOpenedByScan}>
         <PassFooter scanned={scanned} bedside={bedside} onConfirm={confirm} />

@@ -8,6 +8,7 @@ import {
   type Finding,
   type Situation,
 } from '@bedside/clinical/medications';
+import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
 /** One dose on the pass. */
@@ -33,6 +34,15 @@ interface PassState {
   stage: 'scanning' | 'confirming' | 'charted';
 }
 
+/** Returns `lines` with `line` first, in place of any earlier version of it. */
+export function prependLine(lines: Line[], line: Line): Line[] {
+  const others = lines
+    .filter(({ id }) => id !== line.id)
+    .map((other) => ({ ...other, isLeft: true }))
+    .sort((a, b) => Number(a.isRoutine ?? false) - Number(b.isRoutine ?? false));
+  return [{ ...line, isLeft: false }, ...others];
+}
+
 /** The doses gathered at one bedside. Scans can come faster than renders, so this lives outside React. */
 export class Pass {
   readonly state = createStore<PassState>(() => ({ lines: [], stopped: null, stage: 'scanning' }));
@@ -42,11 +52,11 @@ export class Pass {
   }
 
   put(line: Line): void {
-    const others = this.lines
-      .filter(({ id }) => id !== line.id)
-      .map((other) => ({ ...other, isLeft: true }))
-      .sort((a, b) => Number(a.isRoutine ?? false) - Number(b.isRoutine ?? false));
-    this.state.setState({ lines: [{ ...line, isLeft: false }, ...others], stopped: null });
+    this.setLines(prependLine(this.lines, line));
+  }
+
+  setLines(lines: Line[]): void {
+    this.state.setState({ lines, stopped: null });
   }
 
   change(id: Id, changes: Partial<Line>): void {
@@ -88,4 +98,17 @@ export function checkBedside({ chart, now }: Situation, band: Scan | null, isVer
 /** `lines` and the result are in display order, which is the reverse of charting order. */
 export function checkLines(lines: Line[], situation: Situation): CheckedLine[] {
   return checkPass([...lines].reverse(), situation).reverse();
+}
+
+const checksCache = new WeakMap<Line[], { inputs: unknown[]; checks: CheckedLine[] }>();
+
+/** Lets a scan and the render that follows it in the same second share one check. Confirm calls `checkLines`. */
+export function getCachedChecks(lines: Line[], situation: Situation): CheckedLine[] {
+  const { now, ...rest } = situation;
+  const inputs = [Math.floor(Date.parse(now) / 1000), ...Object.values(rest)];
+  const cached = checksCache.get(lines);
+  if (cached && shallow(cached.inputs, inputs)) return cached.checks;
+  const checks = checkLines(lines, situation);
+  checksCache.set(lines, { inputs, checks });
+  return checks;
 }

@@ -32,7 +32,7 @@ import { adviceOn, headlineOf } from '../finding-words';
 import { t } from '../strings';
 import { getCachedTimetable } from '../use-timetable';
 import { nameOf } from '../wording';
-import { checkLines, type Line, type Pass } from './pass';
+import { checkLines, getCachedChecks, type Line, type Pass, prependLine } from './pass';
 import { useNearMiss } from './use-near-miss';
 
 const MOST_NAMED = 3;
@@ -108,9 +108,15 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
       packs: [],
       overrides: {},
     };
-    const line = { ...before, packs: [...before.packs, scan], witnessed: undefined };
-    const otherLines = pass.lines.filter(({ id }) => id !== line.id);
-    const check = checkLines([line, ...otherLines], situation).find(({ attempt }) => attempt === line);
+    const lines = prependLine(pass.lines, {
+      ...before,
+      packs: [...before.packs, scan],
+      witnessed: undefined,
+      scannedVersion: situation.chart.orders.find(({ id }) => id === dose.orderId)?.version,
+      // The usual verdict. Any other changes `lines` before the render, which then checks them again.
+      isRoutine: true,
+    });
+    const check = getCachedChecks(lines, situation).find(({ attempt }) => attempt.id === before.id);
     if (!check) return;
     const finding = stopForLastPack(check);
     if (finding) return refuse(finding, scan, [check.order], situation);
@@ -119,8 +125,9 @@ export function usePackScans(pass: Pass, patientId: string, situationNow: () => 
       checkFreshness(situation.chart, { now: situation.now, isVerified: clock.isVerified }),
     );
     // "Dose charted" from the previous pass would cover the patient's name and seem to be about this dose.
-    if (otherLines.length === 0) toast.dismiss();
-    pass.put({ ...line, scannedVersion: check.order.version, isRoutine: verdict === 'pass' });
+    if (lines.length === 1) toast.dismiss();
+    pass.setLines(lines);
+    pass.change(before.id, { isRoutine: verdict === 'pass' });
     signal(verdict);
   };
 
