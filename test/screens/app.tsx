@@ -16,6 +16,7 @@ import type { ScanListener } from '../../apps/mobile/src/scanning/scan-router';
 import { Vault } from '../../apps/mobile/src/sync/vault';
 import { MemoryDisk, noCipher } from '../stand-ins/memory-disk.ts';
 import { aPatient, NOW, sampleFacility, sampleUnit } from '../support/samples.ts';
+import { waitForFrame } from './device';
 
 export const SERVER_URL = 'https://facility.test';
 
@@ -132,6 +133,11 @@ export async function openApp({
     report = listener;
     return () => undefined;
   };
+  const reportScan = async (scan: Parameters<ScanListener>[0]) => {
+    await act(async () => report(scan));
+    // A screen that the scan opened is complete in its second frame.
+    await waitForFrame();
+  };
   const App = createApp({
     openVault: async () => vault,
     newId: randomUUID,
@@ -145,7 +151,7 @@ export async function openApp({
     disk,
     /** The facts of one kind that have reached the server. */
     sent: (kind: Fact['kind']) => facts.filter((fact) => fact.kind === kind),
-    scan: (code: string) => act(async () => report({ method: 'scanner', code })),
-    typeCode: (code: string) => act(async () => report({ method: 'typed', code, reason: 'Damaged label' })),
+    scan: (code: string) => reportScan({ method: 'scanner', code }),
+    typeCode: (code: string) => reportScan({ method: 'typed', code, reason: 'Damaged label' }),
   };
 }

@@ -33,11 +33,17 @@ export function freezeTimers() {
       'queueMicrotask',
       'setImmediate',
       'clearImmediate',
+      'requestAnimationFrame',
+      'cancelAnimationFrame',
     ],
   });
 }
 
 export const advanceTimers = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** The preset's `requestAnimationFrame` is a timeout of 0 ms, which has a `clock` while timers are frozen. */
+export const waitForFrame = () =>
+  'clock' in setTimeout ? advanceTimers(0) : act(() => new Promise(requestAnimationFrame));
 
 /** `waitFor` would advance the timers. */
 export async function waitWithFrozenTimers(condition: () => boolean) {

@@ -358,3 +358,25 @@ test('"Dose missing" starts a message about the order', async () => {
     await screen.findByDisplayValue('Dose missing: metoprolol tartrate 25 mg tablet, due 10:00.'),
   ).toBeOnTheScreen();
 });
+
+describe('with more doses due than fit in the window', () => {
+  const scheduled = Array.from({ length: 20 }, (_, index) => ordered({ drugName: `Drug ${index}` }));
+  const scrollDown = () =>
+    fireEvent.scroll(screen.getByText('Drug 0'), { nativeEvent: { contentOffset: { y: 10 } } });
+
+  test('the Meds tab mounts the last doses and the other orders at the first scroll', async () => {
+    await atBedside({ orders: [...scheduled, ordered({ drugName: 'Last', schedule: asNeeded() })] }, []);
+    expect(screen.queryByText('Drug 19')).not.toBeOnTheScreen();
+    await scrollDown();
+    expect(screen.getByText('Drug 19')).toBeOnTheScreen();
+    expect(screen.getByText('Last')).toBeOnTheScreen();
+  });
+
+  test('the pass mounts the last doses at the first scroll', async () => {
+    await atBedside({ orders: scheduled }, []);
+    await tap('Start med pass');
+    expect(screen.queryByText('Drug 19')).not.toBeOnTheScreen();
+    await scrollDown();
+    expect(screen.getByText('Drug 19')).toBeOnTheScreen();
+  });
+});
