@@ -153,19 +153,22 @@ test('a toast covers neither the first card of a chart tab nor its main action',
 }) => {
   const patient = await ward.admit();
   const order = await placeOrder(ward, patient);
-  await placeOrder(ward, patient, ofDrug('lisinopril 10 mg tablet', '10 mg'));
   const phone = await openPhone('nurse');
-  await scanAtBedside(phone, patient, packOf(order));
-  await phone.tap('Confirm');
-
-  const card = await phone.button(/^lisinopril/).boundingBox();
+  await scanAtBedside(phone, patient);
+  const card = await phone.button(/^metoprolol/).boundingBox();
   const action = await phone.button('Start med pass').boundingBox();
-  const toast = phone.page.locator('[data-sonner-toast]');
-  await expect(async () => {
-    const { y, height } = await toast.boundingBox();
-    expect(y).toBeGreaterThanOrEqual(card.y + card.height);
-    expect(y + height).toBeLessThanOrEqual(action.y);
-  }).toPass({ intervals: [50], timeout: 20_000 });
+  await phone.scan(packOf(order));
+
+  // Polled inside the page, because a toast lasts only 2.5 seconds.
+  const toastInGap = phone.page.waitForFunction(
+    ({ gapTop, gapBottom }) => {
+      const box = document.querySelector('[data-sonner-toast]')?.getBoundingClientRect();
+      return box && box.top >= gapTop && box.bottom <= gapBottom;
+    },
+    { gapTop: card.y + card.height, gapBottom: action.y },
+  );
+  await phone.tap('Confirm');
+  expect(await (await toastInGap).jsonValue()).toBe(true);
 });
 
 test('the message about a missing dose links back to its order', async ({ ward, openPhone }) => {
