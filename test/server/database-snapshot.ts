@@ -1,4 +1,6 @@
+import { hash } from 'node:crypto';
 import { connectOrExplain } from '@bedside/server/db/database';
+import type pg from 'pg';
 
 const TABLE_COLUMNS = `
   select quote_ident(table_name) as name, string_agg(quote_ident(column_name), ', ') as columns
@@ -13,8 +15,6 @@ interface Table {
 
 /** Foreign keys are checked at the end of a statement, so one statement restores all of `tables`. */
 function buildRestoreSql(tables: Table[]) {
-  const setTriggers = (action: string) =>
-    tables.map(({ name }) => `alter table ${name} ${action} trigger user`);
   // The insert counts the deleted rows only to make PostgreSQL run the delete first.
   const steps = tables.map(
     ({ name, columns }, index) => `
@@ -24,12 +24,18 @@ function buildRestoreSql(tables: Table[]) {
         insert into ${name} (${columns}) overriding system value select ${columns} from snapshot.${name} s
         where s::text not in (select t::text from ${name} t) and (select count(*) from deleted_${index}) >= 0)`,
   );
-  return [
-    'set constraints all immediate',
-    ...setTriggers('disable'),
-    `with ${steps.join()} select`,
-    ...setTriggers('enable'),
-  ].join(';');
+  return `with ${steps.join()} select`;
+}
+
+/** Disabling the append-only triggers for each restore would discard every connection's query plans. */
+async function exemptFromTriggers(client: pg.Client) {
+  const { rows } = await client.query(
+    'select pg_get_triggerdef(oid) as sql from pg_trigger where not tgisinternal',
+  );
+  const condition = "WHEN (current_setting('snapshot.is_exempt', true) is null)";
+  for (const { sql } of rows)
+    await client.query(sql.replace('CREATE', 'CREATE OR REPLACE').replace('EXECUTE', `${condition} EXECUTE`));
+  await client.query('set snapshot.is_exempt = on');
 }
 
 /** Copies every table, so that many destructive requests can share one database. */
@@ -37,6 +43,7 @@ export async function createSnapshot(databaseUrl: string) {
   const client = await connectOrExplain(databaseUrl);
   // JIT compilation of a query over every table takes far longer than running it.
   await client.query('set jit = off; create schema snapshot');
+  await exemptFromTriggers(client);
   const { rows: tables } = await client.query<Table>(TABLE_COLUMNS);
   const runForEveryTable = (toSql: (name: string) => string) =>
     client.query(tables.map(({ name }) => toSql(name)).join(';'));
@@ -56,7 +63,8 @@ export async function createSnapshot(databaseUrl: string) {
     const changedRows = await listChangedRows();
     const changedTables = tables.filter(({ name }) => changedRows.some((row) => row.startsWith(`${name} `)));
     if (changedTables.length === 0) return;
-    await client.query(buildRestoreSql(changedTables));
+    const restoreSql = buildRestoreSql(changedTables);
+    await client.query({ name: hash('sha1', restoreSql), text: restoreSql });
     // A delete can cascade to a table that had not changed.
     await restore();
   };
