@@ -8,7 +8,7 @@ const transformed = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@noble',
   'sonner-native',
   'lucide-react-native',
