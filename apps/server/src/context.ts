@@ -4,6 +4,7 @@ import type { Role } from '@bedside/clinical/staff';
 import type { Instant } from '@bedside/clinical/time';
 import type { Hint } from '@bedside/contract/feed';
 import type { LRUCache } from 'lru-cache';
+import type { LimitFunction } from 'p-limit';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { TokenClaims } from './access/tokens.ts';
@@ -26,6 +27,8 @@ export interface Services {
   hints: HintBus;
   secrets: Secrets;
   verifiedTokens: LRUCache<string, TokenClaims>;
+  /** Queues routine reads, so that under load they delay each other rather than writes and alerts. */
+  limitReads: LimitFunction;
   log: Logger;
   features: readonly ServerFeature[];
   /** The address at which phones reach this server. */

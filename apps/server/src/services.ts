@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import { createTokenCache } from './access/tokens.ts';
 import type { Clock, Services } from './context.ts';
@@ -17,6 +18,9 @@ export interface ServiceDeps {
   log: Logger;
 }
 
+/** Well under the pool's ten connections. */
+const CONCURRENT_READ_COUNT = 4;
+
 export const systemClock: Clock = { now: () => new Date().toISOString() };
 
 /** Connects to the database and brings it up to date. */
@@ -34,6 +38,7 @@ export async function openServices(deps: ServiceDeps, stopping: AbortSignal): Pr
     hints,
     secrets,
     verifiedTokens: createTokenCache(),
+    limitReads: pLimit(CONCURRENT_READ_COUNT),
     features,
     publicUrl,
     sentryDsn,

@@ -35,7 +35,7 @@ export function chartHint(patientId: string): Hint {
 
 /** A change to one record. Phones apply it to their cached chart, which saves reading the whole chart. */
 export interface RecordChange {
-  /** `delivered` means that the hospital has the record. */
+  /** `stored` is only for an unflagged first version of the current stay. `delivered` means that the hospital has it. */
   event: 'stored' | 'delivered';
   patientId: Id;
   recordId: Id;

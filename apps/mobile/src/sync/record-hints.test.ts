@@ -13,17 +13,18 @@ const record = aRecord(
   { delivery: { hop: 'hospital', syncState: 'pending', cause: null } },
 );
 
-async function createPhone(records = []) {
+async function createPhone(records = [], entries = []) {
   const patient = aPatient();
   await keepChart(mutate, { patient, readAt: NOW, records });
   const call = vi.fn(async () => ({ versions: [record] }));
   const mutateSpy = vi.fn(mutate);
+  const queue = { state: { getState: () => ({ entries }) } };
   const toHint = (event) => formatRecordHint({ event, patientId: patient.id, recordId: record.id });
   return {
     call,
     unmountChart: registerChartReader(patient.id),
     receiveHints: (...events) =>
-      applyRecordHints({ cache, mutate: mutateSpy, session: { call } }, events.map(toHint)),
+      applyRecordHints({ cache, mutate: mutateSpy, session: { call }, queue }, events.map(toHint)),
     getChart: () => getCachedChart(cache, patient.id),
     wasChartRevalidated: () =>
       mutateSpy.mock.calls.some((args) => args.length === 1 && args[0] === chartHint(patient.id)),
@@ -47,6 +48,13 @@ test('a record that the chart already has is not added twice', async () => {
   const phone = await createPhone([record]);
   await phone.receiveHints('stored');
   expect(phone.getChart().records).toHaveLength(1);
+});
+
+test('the phone that sent a record does not read it back', async () => {
+  const phone = await createPhone([], [{ fact: record, author: record, receivedAt: NOW, failure: null }]);
+  await phone.receiveHints('stored');
+  expect(phone.getChart().records).toMatchObject([{ id: record.id, body: record.body }]);
+  expect(phone.call).not.toHaveBeenCalled();
 });
 
 test('an unmounted chart gets no record', async () => {

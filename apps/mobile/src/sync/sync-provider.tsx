@@ -23,7 +23,7 @@ async function revalidateAll(cache: Cache, mutate: ScopedMutator, subscribedAt: 
 
 /** Turns the feed's hints, and the network coming and going, into fresh reads. */
 function FeedReader(): null {
-  const { session } = useRuntime();
+  const { session, queue } = useRuntime();
   const { cache, mutate } = useSWRConfig();
   useEffect(() => {
     // Only a request can tell whether the server is really gone, or really back.
@@ -31,7 +31,7 @@ function FeedReader(): null {
     const feed = openFeed(session, {
       onReady: (subscribedAt) => void revalidateAll(cache, mutate, subscribedAt),
       onHints: (hints) => {
-        void applyRecordHints({ cache, mutate, session }, hints);
+        void applyRecordHints({ cache, mutate, session, queue }, hints);
         void mutate((key) => hints.some((hint) => coversKey(hint, key)));
       },
       onLost: probe,
@@ -45,7 +45,7 @@ function FeedReader(): null {
       stopWatching();
       feed.close();
     };
-  }, [session, cache, mutate]);
+  }, [session, queue, cache, mutate]);
   return null;
 }
 

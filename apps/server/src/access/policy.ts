@@ -7,7 +7,7 @@ import { addHours, type Instant } from '@bedside/clinical/time';
 import type { CallerContext } from '../context.ts';
 import { anyOf } from '../db/any-of.ts';
 import { assignedPatientIds, wasAssigned } from '../features/assignments/access.ts';
-import { findPatient } from '../features/patients/queries.ts';
+import { selectPatientUnit } from '../features/patients/queries.ts';
 import type { Audience } from '../feed/audiences.ts';
 import { NotPermitted, Problem } from '../problem.ts';
 import { signedOut } from './authenticate.ts';
@@ -43,7 +43,10 @@ export function requirePolicy({ caller, now }: CallerContext, who: Policy): void
 }
 
 /** Nurses see the patients on their units and those assigned to them. Administrators see none. */
-export async function maySeePatient(ctx: CallerContext, patient: Patient): Promise<boolean> {
+export async function maySeePatient(
+  ctx: CallerContext,
+  patient: Pick<Patient, 'id' | 'unitId'>,
+): Promise<boolean> {
   if (ctx.caller.role === 'admin') return false;
   return ctx.caller.unitIds.includes(patient.unitId) || (await assignedPatientIds(ctx)).includes(patient.id);
 }
@@ -69,10 +72,9 @@ export async function mayChartOn(ctx: CallerContext, patient: Patient, careAt: I
 }
 
 /** A patient who does not exist gets the same answer as one who may not be seen. */
-export async function requirePatient(ctx: CallerContext, patientId: Id): Promise<Patient> {
-  const patient = await findPatient(ctx, ctx.caller.facility.id, patientId);
+export async function requirePatient(ctx: CallerContext, patientId: Id): Promise<void> {
+  const [patient] = await selectPatientUnit(ctx, { facilityId: ctx.caller.facility.id, patientId });
   if (!patient || !(await maySeePatient(ctx, patient))) throw new NotPermitted(patient?.id);
-  return patient;
 }
 
 /** Nurses reach their own units, and administrators all of their facility's. */

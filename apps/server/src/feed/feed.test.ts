@@ -1,7 +1,10 @@
 import { chartHint, FEED_ACCESS_ENDED, formatRecordHint } from '@bedside/contract/feed';
+import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
 import { signOut } from '@bedside/contract/sign-in';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { giveDose, giveOffline } from '../../../../test/support/give-dose.ts';
+import { placeOrder } from '../../../../test/support/place-order.ts';
 import { listenToFeed, test } from '../../../../test/support/server-test.ts';
 import { createServer } from '../server.ts';
 
@@ -30,6 +33,22 @@ test('a new record is hinted by its id, not as the whole chart', async ({ ward }
   await expect
     .poll(() => feed.hints.at(-1))
     .toBe(formatRecordHint({ event: 'stored', patientId: patient.id, recordId }));
+});
+
+test("a flagged record is hinted as the whole chart, because its author's phone lacks the flags", async ({
+  ward,
+}) => {
+  const patient = await ward.admit();
+  const order = await placeOrder(ward, patient);
+  const { send: sendSecondDose } = await giveOffline(ward, 'nurse', patient, order);
+  await giveDose(ward, 'colleague', patient, order);
+  const feed = await feedOf(ward, 'nurse');
+
+  const { id: recordId } = await sendSecondDose();
+
+  await expect.poll(() => feed.hints).toContain(RECORDS_FOR_REVIEW);
+  expect(feed.hints).toContain(chartHint(patient.id));
+  expect(feed.hints).not.toContainEqual(expect.stringContaining(recordId));
 });
 
 test('work that rolls back hints at nothing', async ({ ward }) => {

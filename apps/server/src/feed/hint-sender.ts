@@ -1,6 +1,6 @@
 import { type Hint, parseRecordHint } from '@bedside/contract/feed';
 
-export const RECORD_HINT_INTERVAL_MS = 1000;
+export const RECORD_HINT_INTERVAL_MS = 2000;
 
 /**
  * Sends one socket's hints. Every phone of a unit gets a hint for each of its records, so record hints are limited

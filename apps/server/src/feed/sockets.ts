@@ -24,7 +24,7 @@ const HELLO_TIMEOUT_MS = 10_000;
 /** Shifts, sign-ins and licences also end by the clock, with nobody acting. */
 const RECHECK_MINUTES = 5;
 /**
- * A phone reads everything once it is admitted, and admissions queue for the same database connections as
+ * A phone reads everything once it is admitted, and admissions wait in the same queue as
  * those reads. So after an outage this limit lets phones in only as fast as the node can serve them.
  */
 const CONCURRENT_ADMISSION_COUNT = 8;
@@ -152,8 +152,8 @@ export async function serveFeed(app: FastifyInstance, services: Services): Promi
     const timeout = setTimeout(() => socket.close(FEED_ACCESS_ENDED), HELLO_TIMEOUT_MS).unref();
     socket.once('message', (hello: Buffer) => {
       clearTimeout(timeout);
-      limitAdmissions(() => subscribers.admit(socket, hello.toString())).catch((error: unknown) =>
-        closeFor(socket, error),
+      limitAdmissions(() => services.limitReads(() => subscribers.admit(socket, hello.toString()))).catch(
+        (error: unknown) => closeFor(socket, error),
       );
     });
   });

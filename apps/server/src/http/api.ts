@@ -61,6 +61,7 @@ function createSerializer(schema: z.ZodType): (reply: unknown) => string {
 
 export function serveApi(app: FastifyInstance, services: Services): void {
   for (const route of services.features.flatMap((feature) => feature.routes ?? [])) {
+    const isRoutineRead = route.endpoint.method === 'GET' && !route.isUrgent;
     app.route({
       method: route.endpoint.method,
       url: route.endpoint.path,
@@ -70,7 +71,10 @@ export function serveApi(app: FastifyInstance, services: Services): void {
       validatorCompiler: () => () => true,
       serializerCompiler: ({ schema }) => createSerializer(schema as z.ZodType),
       onRequest: (request) => admit(services, route, request),
-      handler: async (request) => (await answer(services, route, request)) ?? {},
+      handler: async (request) =>
+        (await (isRoutineRead
+          ? services.limitReads(answer, services, route, request)
+          : answer(services, route, request))) ?? {},
     });
   }
 }

@@ -1,3 +1,4 @@
+import { getAlerts } from '@bedside/contract/alerts';
 import { expect } from 'vitest';
 import { test } from '../../../../test/support/server-test.ts';
 import { createLog } from '../log.ts';
@@ -42,4 +43,19 @@ test("the log keeps an error's place and never its words", () => {
   );
   expect(lines.join()).toMatch(/TypeError.*app\.test\.ts/);
   expect(lines.join()).not.toMatch(/Alvarez|at home/);
+});
+
+test('an alert is raised and read while routine reads are queued', async ({ ward }) => {
+  const patient = await ward.admit();
+  const { limitReads } = ward.server.services;
+  const { promise: slowRead, resolve: finishSlowReads } = Promise.withResolvers();
+  for (let index = 0; index < limitReads.concurrency; index++) void limitReads(() => slowRead);
+  const chartRead = ward.as('nurse').chart(patient);
+  await expect.poll(() => limitReads.pendingCount).toBe(1);
+
+  await ward.as('nurse').record(patient, 'help-call', {});
+
+  expect((await ward.as('charge').call(getAlerts, {})).alerts).toHaveLength(1);
+  finishSlowReads();
+  await chartRead;
 });

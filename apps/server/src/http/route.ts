@@ -11,9 +11,10 @@ type Handler<E extends Endpoint, Ctx> = (
   input: z.output<E['input']>,
 ) => Promise<Reply<z.input<E['output']>>>;
 
-export type Route =
-  | { endpoint: Endpoint; policy: Policy; handle: Handler<Endpoint, CallerContext> }
-  | { endpoint: Endpoint; policy: 'public'; handle: Handler<Endpoint, Context> };
+export type Route = { endpoint: Endpoint; isUrgent?: true } & (
+  | { policy: Policy; handle: Handler<Endpoint, CallerContext> }
+  | { policy: 'public'; handle: Handler<Endpoint, Context> }
+);
 
 /**
  * A route outside any transaction: a read, or work that waits on another system. Before any handler
@@ -40,4 +41,9 @@ export function command<E extends Endpoint>(
 
 export function publicQuery<E extends Endpoint>(endpoint: E, handle: Handler<E, Context>): Route {
   return { endpoint, policy: 'public', handle };
+}
+
+/** Exempts a GET route from the queue of routine reads. */
+export function markUrgent(route: Route): Route {
+  return { ...route, isUrgent: true };
 }

@@ -1,7 +1,7 @@
 import { actOnAlert, getAlert, getAlerts, getResolvedAlerts } from '@bedside/contract/alerts';
 import { allow, visibleScope } from '../../access/policy.ts';
 import type { ServerFeature } from '../../feature.ts';
-import { command, query } from '../../http/route.ts';
+import { command, markUrgent, query } from '../../http/route.ts';
 import { NotPermitted } from '../../problem.ts';
 import { deliverPushes } from '../push/deliver.ts';
 import { pushRoutes } from '../push/routes.ts';
@@ -14,16 +14,20 @@ import { followStay } from './stays.ts';
 
 export const alerts: ServerFeature = {
   routes: [
-    query(getAlerts, allow.nurses, async (ctx) => ({
-      alerts: await unresolvedAlerts(ctx, await visibleScope(ctx)),
-    })),
+    markUrgent(
+      query(getAlerts, allow.nurses, async (ctx) => ({
+        alerts: await unresolvedAlerts(ctx, await visibleScope(ctx)),
+      })),
+    ),
     query(getResolvedAlerts, allow.nurses, async (ctx) => ({
       alerts: await recentlyResolvedAlerts(ctx, await visibleScope(ctx)),
     })),
-    query(getAlert, allow.nurses, async (ctx, { alertId }) =>
-      alertsIn(ctx, await visibleScope(ctx))
-        .where('id', '=', alertId)
-        .executeTakeFirstOrThrow(() => new NotPermitted()),
+    markUrgent(
+      query(getAlert, allow.nurses, async (ctx, { alertId }) =>
+        alertsIn(ctx, await visibleScope(ctx))
+          .where('id', '=', alertId)
+          .executeTakeFirstOrThrow(() => new NotPermitted()),
+      ),
     ),
     command(actOnAlert, allow.nurses, act),
     ...pushRoutes,

@@ -19,7 +19,7 @@ export interface AuditEntry {
   at?: Instant;
 }
 
-type NewAuditEvent = Required<Omit<Insertable<Tables['auditEvents']>, 'id'>>;
+export type NewAuditEvent = Required<Omit<Insertable<Tables['auditEvents']>, 'id'>>;
 
 const insertAuditEvent = prepareQuery((db, row: Placeholders<NewAuditEvent>) =>
   db.insertInto('auditEvents').values(row),

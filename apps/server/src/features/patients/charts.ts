@@ -1,7 +1,6 @@
 import { isLicensed } from '@bedside/clinical/facility';
 import type { Patient } from '@bedside/clinical/patients';
 import type { Chart, WorkingSet } from '@bedside/contract/patients';
-import pLimit from 'p-limit';
 import { signedOut } from '../../access/authenticate.ts';
 import { visibleScope } from '../../access/policy.ts';
 import type { CallerContext } from '../../context.ts';
@@ -10,9 +9,6 @@ import { listUnits } from '../facility/queries.ts';
 import { recordsInCharts } from '../records/queries.ts';
 import { listStaff } from '../staff/queries.ts';
 import { listAdmitted } from './queries.ts';
-
-/** Charts are by far the largest reads. This bounds their memory, and keeps writes and alerts from queuing behind them. */
-const limitChartReads = pLimit(4);
 
 /** The same few queries for one patient as for forty. */
 async function readCharts(ctx: CallerContext, patients: Patient[]): Promise<Chart[]> {
@@ -27,15 +23,11 @@ async function readCharts(ctx: CallerContext, patients: Patient[]): Promise<Char
   });
 }
 
+/** Takes a connection of its own, so it must not be called in a transaction. */
 export async function loadCharts(ctx: CallerContext, patients: Patient[]): Promise<Chart[]> {
   if (patients.length === 0) return [];
-  // A transaction that waited here would hold a connection that the running reads may need.
-  const isInTransaction = ctx.db !== ctx.services.db;
-  if (isInTransaction) return readCharts(ctx, patients);
   // A dose replaces its claim in one commit. Without a snapshot, a chart could show neither.
-  return limitChartReads(() =>
-    runTransaction(ctx.services.pool, 'snapshot', (db) => readCharts({ ...ctx, db }, patients)),
-  );
+  return runTransaction(ctx.services.pool, 'snapshot', (db) => readCharts({ ...ctx, db }, patients));
 }
 
 export async function loadChart(ctx: CallerContext, patient: Patient): Promise<Chart> {

@@ -51,6 +51,16 @@ export async function findPatient(ctx: Context, facilityId: Id, patientId: Id): 
   return patient;
 }
 
+export const selectPatientUnit = prepareQuery(
+  (db, { facilityId, patientId }: Placeholders<{ facilityId: Id; patientId: Id }>) =>
+    db
+      .selectFrom('patients')
+      .innerJoin('stays', 'stays.id', 'patients.stayId')
+      .select(['patients.id', 'unitId'])
+      .where('patients.id', '=', patientId)
+      .where('facilityId', '=', facilityId),
+);
+
 const selectPatient = prepareQuery((db, { patientId }: Placeholders<{ patientId: Id }>) =>
   selectPatients({ db }).where('patients.id', '=', patientId),
 );

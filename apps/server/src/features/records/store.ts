@@ -11,12 +11,12 @@ import {
 } from '@bedside/clinical/records';
 import { addHours, type Instant } from '@bedside/clinical/time';
 import { RECORDS_FOR_REVIEW } from '@bedside/contract/records';
-import type { Insertable } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 import type { CallerContext } from '../../context.ts';
 import { type Placeholders, prepareQuery } from '../../db/prepared-query.ts';
 import type { Tables } from '../../db/tables.ts';
 import { hintChart, hintRecord } from '../../feed/audiences.ts';
-import { audit, type AuditEntry } from '../audit/audit.ts';
+import { audit, type AuditEntry, type NewAuditEvent } from '../audit/audit.ts';
 import type { Submission } from './judge.ts';
 
 const FOR_EVER: Instant = '9999-01-01T00:00:00.000Z';
@@ -76,12 +76,33 @@ function auditEntry({ caller }: CallerContext, fact: Fact, patient: Patient | nu
   };
 }
 
-const insertRecord = prepareQuery((db, row: Placeholders<Required<Insertable<Tables['records']>>>) =>
-  db.insertInto('records').values(row),
-);
+type NewRecord = Required<Insertable<Tables['records']>>;
+type AuditColumns = Pick<NewAuditEvent, 'unitId' | 'action' | 'outcome' | 'detail' | 'at'>;
 
-const insertDelivery = prepareQuery((db, row: Placeholders<{ recordId: Id; nextAttemptAt: Instant }>) =>
-  db.insertInto('deliveries').values(row),
+/** One statement rather than three, since the driver's work for a statement exceeds that for its row. */
+const insertRecord = prepareQuery(
+  (db, values: Placeholders<NewRecord & AuditColumns & { goesToHospital: boolean }>) => {
+    const { unitId, action, outcome, detail, at, goesToHospital, ...record } = values;
+    const { id: recordId, facilityId, userId, patientId, receivedAt } = record;
+    const auditEvent = {
+      recordId,
+      facilityId,
+      userId,
+      patientId,
+      receivedAt,
+      unitId,
+      action,
+      outcome,
+      detail,
+      at,
+    };
+    return db
+      .with('newRecord', (query) => query.insertInto('records').values(record))
+      .with('newAuditEvent', (query) => query.insertInto('auditEvents').values(auditEvent))
+      .insertInto('deliveries')
+      .columns(['recordId', 'nextAttemptAt'])
+      .expression(sql`select ${recordId}, ${receivedAt} where ${goesToHospital}`);
+  },
 );
 
 /** Stores the record, its audit entry and its place in the hospital's outbox. */
@@ -109,26 +130,23 @@ export async function storeRecord(
   const entry = auditEntry(ctx, fact, patient);
   const own = rule.audit?.(fact);
   const goesToHospital = Boolean(patient?.externalId && rule.goesToHospital?.(fact));
-  const inserts = Promise.all([
-    insertRecord(ctx, row),
-    audit(ctx, {
-      ...entry,
-      at: fact.correction ? fact.documentedAt : fact.occurredAt,
-      outcome: overrides.length > 0 ? 'override' : 'ok',
-      ...own,
-      detail: { ...entry.detail, ...own?.detail, flags, overrides },
-    }),
-    goesToHospital && insertDelivery(ctx, { recordId: fact.id, nextAttemptAt: receivedAt }),
-  ]);
-  await ctx.db.defer(inserts);
+  const auditColumns: AuditColumns = {
+    unitId: entry.unitId ?? null,
+    action: own?.action ?? entry.action,
+    outcome: own?.outcome ?? (overrides.length > 0 ? 'override' : 'ok'),
+    detail: JSON.stringify({ ...entry.detail, ...own?.detail, flags, overrides }),
+    at: fact.correction ? fact.documentedAt : fact.occurredAt,
+  };
+  await ctx.db.defer(insertRecord(ctx, { ...row, ...auditColumns, goesToHospital }));
 
   const delivery: Delivery = goesToHospital
     ? { hop: 'hospital', syncState: 'pending', cause: null }
     : { hop: 'server', syncState: 'sent', cause: null };
 
   if (patient && row.inChartUntil) {
-    // A correction can bring earlier versions back into the chart, and an earlier stay's record may stay out.
-    const isPlainAddition = row.version === 1 && row.stayId === patient.stayId;
+    // A correction can bring earlier versions back into the chart, an earlier stay's record may stay out of
+    // it, and the author's phone does not have the flags.
+    const isPlainAddition = row.version === 1 && row.stayId === patient.stayId && flags.length === 0;
     if (isPlainAddition) hintRecord(ctx, patient, { event: 'stored', recordId: fact.id });
     else hintChart(ctx, patient);
   }
