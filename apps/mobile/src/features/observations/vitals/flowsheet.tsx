@@ -2,7 +2,7 @@ import { limitsFor, measures } from '@bedside/clinical/observations';
 import { type ChartRecord, currentRecords } from '@bedside/clinical/records';
 import { wallClock } from '@bedside/clinical/time';
 import type { Chart } from '@bedside/contract/patients';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOpen } from '../../../shell/routes';
 import { useHistory } from '../../../sync/use-history';
@@ -17,6 +17,8 @@ import { t } from '../strings';
 import { type Cell, cellsOf, type FlowsheetRow, flowsheetRows } from './flowsheet-cells';
 
 const COLUMNS_PER_PAGE = 12;
+/** The columns in view on a phone. Opening the tab does not wait for the rest. */
+const INITIAL_COLUMN_COUNT = 4;
 const ROW_HEIGHT = 30;
 
 /** Only where another unit is in common use. */
@@ -84,6 +86,7 @@ export function Flowsheet({ chart }: { chart: Chart }): ReactNode {
   const [{ zone }, open] = [useTimes(), useOpen()];
   const { records, loadOlder } = useHistory(chart, ['vitals']);
   const [shownCount, setShownCount] = useState(COLUMNS_PER_PAGE);
+  const renderedCount = useDeferredValue(shownCount, INITIAL_COLUMN_COUNT);
   const sets = currentRecords(records, 'vitals').reverse();
   const columns = sets.slice(0, shownCount).map((record) => ({
     record,
@@ -108,7 +111,7 @@ export function Flowsheet({ chart }: { chart: Chart }): ReactNode {
           ))}
         </View>
         <ScrollView keyboardShouldPersistTaps="handled" horizontal contentContainerStyle={styles.columns}>
-          {columns.map(({ record, cells }) => (
+          {columns.slice(0, renderedCount).map(({ record, cells }) => (
             <Column
               key={record.id}
               record={record}
