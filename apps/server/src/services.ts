@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { createTokenCache } from './access/tokens.ts';
 import type { Clock, Services } from './context.ts';
 import { createPool, Database, migrate } from './db/database.ts';
+import { createPipelinedSource } from './db/pipelining.ts';
 import { features } from './features/index.ts';
 import { HintBus } from './feed/hint-bus.ts';
 import { deriveSecrets } from './secrets.ts';
@@ -27,7 +28,7 @@ export const systemClock: Clock = { now: () => new Date().toISOString() };
 export async function openServices(deps: ServiceDeps, stopping: AbortSignal): Promise<Services> {
   const { databaseUrl, publicUrl, sentryDsn = null, licencePublicKey = null, clock, log } = deps;
   const pool = createPool(databaseUrl, log);
-  const db = new Database(pool);
+  const db = new Database(createPipelinedSource(pool));
   const hints = new HintBus(db, databaseUrl, log);
   await hints.listen();
   await migrate(db);

@@ -11,7 +11,7 @@ import type { Tables } from './tables.ts';
 type Query = (config: pg.QueryConfig | pg.QueryArrayConfig) => Promise<pg.QueryResult>;
 
 /** The pool, or the one connection of a transaction. */
-interface ConnectionSource {
+export interface ConnectionSource {
   query: Query;
   /** Only a transaction has this. */
   defer?: (statement: Promise<unknown>) => void;

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { Database } from './database.ts';
+import { batchWrites } from './pipelining.ts';
 
 const BEGIN_STATEMENTS = {
   write: 'begin',
@@ -12,13 +13,6 @@ const IN_FAILED_SQL_TRANSACTION = '25P02';
 /** Every statement after a failed one fails too, with an error that does not name the cause. */
 function isAfterFailure(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === IN_FAILED_SQL_TRANSACTION;
-}
-
-/** Statements that are issued in the same turn of the event loop leave in one write to the socket. */
-function batchWrites({ connection: { stream } }: pg.PoolClient): void {
-  if (stream.writableCorked > 0) return;
-  stream.cork();
-  setImmediate(() => stream.uncork());
 }
 
 /**
@@ -34,7 +28,7 @@ export async function runTransaction<Result>(
   let isOpen = true;
   let isClientBroken = false;
 
-  const query = (config: pg.QueryConfig): Promise<pg.QueryResult> => {
+  const query = (config: pg.QueryConfig | string): Promise<pg.QueryResult> => {
     // A branch of a rejected Promise.all keeps running, and its statements would commit on their own.
     if (!isOpen) return Promise.reject(new Error('The transaction has already ended'));
     batchWrites(client);
@@ -50,11 +44,11 @@ export async function runTransaction<Result>(
   });
 
   try {
-    const [, result] = await Promise.all([query({ text: BEGIN_STATEMENTS[mode] }), Promise.try(work, db)]);
+    const [, result] = await Promise.all([query(BEGIN_STATEMENTS[mode]), Promise.try(work, db)]);
     // A statement that the driver rejects never reaches PostgreSQL, which would commit the others.
     await new Promise((resolve) => process.nextTick(resolve));
     if (deferredErrors.length > 0) throw deferredErrors[0];
-    const commit = query({ text: 'commit' });
+    const commit = query('commit');
     isOpen = false;
     const [{ command }] = await Promise.all([commit, ...deferredStatements]);
     // PostgreSQL answers ROLLBACK if a statement failed and `work` did not see its error.
