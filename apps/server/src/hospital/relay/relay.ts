@@ -8,6 +8,7 @@ import { hintChart, hintRecord } from '../../feed/audiences.ts';
 import { connect, LEASE_MINUTES } from '../client/connect.ts';
 import { asFailure, type HospitalFailure } from '../client/failure.ts';
 import { addMs, backOffMs, drain } from '../jobs.ts';
+import { createLoadThrottle } from './load-throttle.ts';
 import { type RecordVersion, sendRecord } from './send-record.ts';
 
 const RECORDS_AT_ONCE = 8;
@@ -97,11 +98,12 @@ async function deliver(services: Services, job: Job): Promise<void> {
   }
 }
 
-/** Drains the outbox to the hospital. */
+/** Drains the outbox to the hospital. A busy node serves phones first, and starts five records a second. */
 export function relayRecords(services: Services): Promise<void> {
+  const waitIfBusy = createLoadThrottle();
   return drain(services, {
     atOnce: RECORDS_AT_ONCE,
-    claim: (count) => claimJobs(services, count),
+    claim: async (count) => claimJobs(services, (await waitIfBusy()) ? 1 : count),
     work: (job) => deliver(services, job),
   });
 }
