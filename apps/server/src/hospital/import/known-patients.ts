@@ -1,7 +1,9 @@
 import type { Id } from '@bedside/clinical/fields';
 import type { Allergy, Patient } from '@bedside/clinical/patients';
+import type { Instant } from '@bedside/clinical/time';
 import type { Context } from '../../context.ts';
 import { lockPatient, selectPatients } from '../../features/patients/queries.ts';
+import { hintChart } from '../../feed/audiences.ts';
 
 export function findKnown(ctx: Context, facilityId: Id, externalId: string): Promise<Patient | undefined> {
   return selectPatients(ctx)
@@ -54,4 +56,14 @@ export async function carriedAllergies({ db }: Context, { stayId }: Patient): Pr
     .orderBy('allergy')
     .execute();
   return rows.map(({ allergy }) => allergy);
+}
+
+/** Null blocks the patient's doses until a complete read. */
+export async function setHospitalReadAt(
+  ctx: Context,
+  patient: Patient,
+  hospitalReadAt: Instant | null,
+): Promise<void> {
+  await ctx.db.updateTable('patients').set({ hospitalReadAt }).where('id', '=', patient.id).execute();
+  hintChart(ctx, patient);
 }

@@ -110,6 +110,27 @@ describe.for(['full', 'epic-like', 'oracle-like'])('with a %s hospital', (behavi
     );
   });
 
+  test.for([
+    ['first', 0],
+    ['second', 1],
+  ])(
+    'a new weekly order blocks doses if its %s search for doses given elsewhere fails',
+    async ([, successCount], { ward }) => {
+      const { hospital, chart, order } = await linked(ward, { behaviour });
+      await hospital.sync();
+      await order(createWeeklyOrder(ward.clock.now()));
+      const doseSearch = /^GET MedicationAdministration\?.*patient=/;
+      hospital.fail(doseSearch, faults.status(500));
+      if (successCount > 0) hospital.fail(doseSearch, (proceed) => proceed(), successCount);
+
+      await hospital.sync();
+
+      const { orders, patient } = await chart();
+      expect(orders).toHaveLength(1);
+      expect(patient.hospitalReadAt).toBeNull();
+    },
+  );
+
   test('when page two of three fails, no order is dropped or ended and freshness is not renewed', async ({
     ward,
   }) => {

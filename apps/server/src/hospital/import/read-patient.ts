@@ -4,12 +4,11 @@ import { sql } from 'kysely';
 import { type Context, outsideTransaction, type Services, transact } from '../../context.ts';
 import { loadFacility } from '../../features/facility/queries.ts';
 import { dischargePatient } from '../../features/patients/stays.ts';
-import { hintChart } from '../../feed/audiences.ts';
 import { connect, type Hospital } from '../client/connect.ts';
 import { asFailure, HospitalFailure } from '../client/failure.ts';
 import { drain } from '../jobs.ts';
 import { claimTurns, endTurn, holdTurn, readAtOnce, type Turn, type TurnResult } from './followed.ts';
-import { encounterIdOf, findKnown, lockKnown } from './known-patients.ts';
+import { encounterIdOf, findKnown, lockKnown, setHospitalReadAt } from './known-patients.ts';
 import { formerIdsOf, mergePatient } from './merge.ts';
 import { survivorOf } from './searches.ts';
 import { allergies } from './sections/allergies.ts';
@@ -49,11 +48,7 @@ function readSections(hospital: Hospital, inpatient: Inpatient): Promise<ReadSec
   );
 }
 
-async function saveSection(
-  ctx: Context,
-  patient: Patient,
-  save: SaveSection,
-): Promise<HospitalFailure | void> {
+async function saveSection(ctx: Context, patient: Patient, save: SaveSection): ReturnType<SaveSection> {
   await sql`savepoint section`.execute(ctx.db);
   return save(ctx, patient).catch(async (error: unknown) => {
     await sql`rollback to savepoint section`.execute(ctx.db);
@@ -68,18 +63,16 @@ async function saveSections(
   beganAt: Instant,
 ): Promise<Omit<TurnResult, 'againInMs'>> {
   let [grave, lesser]: (HospitalFailure | undefined)[] = [];
+  let isIncomplete = false;
   for (const { isNeededForDoses, save } of sections) {
-    const failure = typeof save === 'function' ? await saveSection(ctx, patient, save) : save;
-    if (failure && isNeededForDoses) grave ??= failure;
-    else if (failure) lesser ??= failure;
+    const outcome = typeof save === 'function' ? await saveSection(ctx, patient, save) : save;
+    if (outcome === 'incomplete') isIncomplete = true;
+    else if (outcome && isNeededForDoses) grave ??= outcome;
+    else if (outcome) lesser ??= outcome;
   }
   if (grave) return { failure: grave, isOutage: true };
-  await ctx.db
-    .updateTable('patients')
-    .set({ hospitalReadAt: beganAt })
-    .where('id', '=', patient.id)
-    .execute();
-  hintChart(ctx, patient);
+  if (isIncomplete) return { failure: lesser };
+  await setHospitalReadAt(ctx, patient, beganAt);
   return { readAt: beganAt, failure: lesser };
 }
 

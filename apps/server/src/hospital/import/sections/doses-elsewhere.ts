@@ -1,4 +1,5 @@
 import { readAmount } from '@bedside/clinical/amounts';
+import type { Id } from '@bedside/clinical/fields';
 import { getLookBackStart } from '@bedside/clinical/medications';
 import type { Patient } from '@bedside/clinical/patients';
 import type { Instant, Zone } from '@bedside/clinical/time';
@@ -9,15 +10,17 @@ import { anyOf } from '../../../db/any-of.ts';
 import { saveDosesGivenElsewhere, type StatedDose } from '../../../features/medications/doses-elsewhere.ts';
 import { ordersOf } from '../../../features/orders/queries.ts';
 import { can } from '../../client/capabilities.ts';
+import type { Hospital } from '../../client/connect.ts';
+import { asFailure } from '../../client/failure.ts';
 import { ofType } from '../../client/fhir-client.ts';
 import { referencedId } from '../../points-at.ts';
 import { readInstant } from '../../read-instant.ts';
 import { ourRecordIdOf } from '../../relay/identifier.ts';
 import { readAtOnce } from '../followed.ts';
-import { findKnown } from '../known-patients.ts';
+import { findKnown, setHospitalReadAt } from '../known-patients.ts';
 import { searchOfPatient } from '../searches.ts';
 import { namedMedication } from './named-medication.ts';
-import type { Section } from './section.ts';
+import type { Inpatient, Section } from './section.ts';
 
 /** Any other status may mean that some of the drug went in. */
 const NOT_GIVEN = ['not-done', 'entered-in-error'];
@@ -72,49 +75,78 @@ async function loadLookBackStart(ctx: Context, patient: Patient | undefined): Pr
   return getLookBackStart(patient ? await ordersOf(ctx, [patient]) : [], ctx.now);
 }
 
+interface Administration {
+  /** Set where this server or another Bedside server sent it. */
+  recordId: Id | undefined;
+  doses: StatedDose[];
+}
+
+async function searchAdministrations(
+  hospital: Hospital,
+  { facility, person }: Inpatient,
+  searchStart: Instant,
+): Promise<Administration[]> {
+  const found = await searchOfPatient(hospital, 'MedicationAdministration', person.id, {
+    'effective-time': `ge${searchStart}`,
+    _include: 'MedicationAdministration:medication',
+  });
+  return Promise.all(
+    ofType('MedicationAdministration', found)
+      .filter(({ status }) => !NOT_GIVEN.includes(status))
+      .map(async (given) => ({
+        recordId: ourRecordIdOf(given),
+        doses: readDose(
+          given,
+          await namedMedication(hospital, given.medicationReference, found),
+          facility.zone,
+        ),
+      })),
+  );
+}
+
+async function saveAdministrations(
+  ctx: Context,
+  patient: Patient,
+  administrations: Administration[],
+): Promise<void> {
+  // One that we sent from another chart, before a merge or from another facility, was given elsewhere.
+  const charted = await ctx.db
+    .selectFrom('records')
+    .select('id')
+    .where('id', '=', anyOf(administrations.flatMap(({ recordId }) => recordId ?? [])))
+    .where('patientId', '=', patient.id)
+    .execute();
+  const others = administrations.filter(({ recordId }) => !charted.some(({ id }) => id === recordId));
+  await saveDosesGivenElsewhere(
+    ctx,
+    patient,
+    others.flatMap(({ doses }) => doses),
+  );
+}
+
 export const dosesElsewhere: Section = {
   isNeededForDoses: true,
-  read: async (hospital, { facility, person }) => {
+  read: async (hospital, inpatient) => {
     if (!can(hospital.capabilities, 'MedicationAdministration', 'search-type')) return undefined;
+    const { facility, person } = inpatient;
     const beforeRead = outsideTransaction(hospital.services);
     const searchStart = await loadLookBackStart(
       beforeRead,
       await findKnown(beforeRead, facility.id, person.id),
     );
-    const found = await searchOfPatient(hospital, 'MedicationAdministration', person.id, {
-      'effective-time': `ge${searchStart}`,
-      _include: 'MedicationAdministration:medication',
-    });
-    const administrations = await Promise.all(
-      ofType('MedicationAdministration', found)
-        .filter(({ status }) => !NOT_GIVEN.includes(status))
-        .map(async (given) => ({
-          recordId: ourRecordIdOf(given),
-          doses: readDose(
-            given,
-            await namedMedication(hospital, given.medicationReference, found),
-            facility.zone,
-          ),
-        })),
+    const result = await searchAdministrations(hospital, inpatient, searchStart).catch((error: unknown) =>
+      asFailure(error, hospital.services.log),
     );
 
     return async (ctx, patient) => {
-      // One that we sent from another chart, before a merge or from another facility, was given elsewhere.
-      const charted = await ctx.db
-        .selectFrom('records')
-        .select('id')
-        .where('id', '=', anyOf(administrations.flatMap(({ recordId }) => recordId ?? [])))
-        .where('patientId', '=', patient.id)
-        .execute();
-      const others = administrations.filter(({ recordId }) => !charted.some(({ id }) => id === recordId));
-      await saveDosesGivenElsewhere(
-        ctx,
-        patient,
-        others.flatMap(({ doses }) => doses),
-      );
-      // An order that arrived with this read can depend on doses from before `searchStart`.
-      if ((await loadLookBackStart(ctx, patient)) < searchStart)
-        await readAtOnce(ctx, facility.id, [person.id]);
+      // An order that arrived with this read can depend on doses that no read has covered yet.
+      const needsOlderDoses = (await loadLookBackStart(ctx, patient)) < searchStart;
+      if (needsOlderDoses) await setHospitalReadAt(ctx, patient, null);
+      if (!Array.isArray(result)) return result;
+      await saveAdministrations(ctx, patient, result);
+      if (!needsOlderDoses) return undefined;
+      await readAtOnce(ctx, facility.id, [person.id]);
+      return 'incomplete';
     };
   },
 };

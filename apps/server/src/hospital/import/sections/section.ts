@@ -15,8 +15,11 @@ export interface Inpatient {
   bed: Bed;
 }
 
-/** Stores what was read, with the patient locked. It gives a failure where it could store only a part. */
-export type SaveSection = (ctx: Context, patient: Patient) => Promise<HospitalFailure | void>;
+/**
+ * Stores what was read, with the patient locked. It gives a failure where it could store only a part, and
+ * `incomplete` where doses must wait for another read that it has requested.
+ */
+export type SaveSection = (ctx: Context, patient: Patient) => Promise<HospitalFailure | 'incomplete' | void>;
 
 /** One part of a chart that comes from the hospital. Each is read and stored apart from the others. */
 export interface Section {
