@@ -92,6 +92,17 @@ test('an offline sign-out ends the session on the server, after a restart and to
   expect(await phone.vault.get('pending-sign-outs')).toEqual([]);
 });
 
+test('a sign-out for a previous server is not retried once another is set up', async ({ ward }) => {
+  const phone = await signedInPhone(ward);
+  await signOutOffline(phone);
+  phone.session.state.setState({ setup: { serverUrl: 'https://moved.test', facilityCode: 'ALDER' } });
+  const send = vi.spyOn(phone.transport, 'send');
+
+  await phone.session.sendPendingSignOuts();
+
+  expect(send).not.toHaveBeenCalled();
+});
+
 test('an offline sign-out leaves no token on the phone that can read', async ({ ward }) => {
   const phone = await signedInPhone(ward);
   await phone.session.refresh();

@@ -79,8 +79,12 @@ export class Session {
 
   /** Never rejects. A sign-out that could not be sent stays for the next call. */
   sendPendingSignOuts(): Promise<void> {
+    // A failed request to a previous server would mark the current one as offline.
+    const { serverUrl } = this.state.getState().setup;
     this.#sendingSignOuts ??= Promise.all(
-      this.#pendingSignOuts.map((pending) => this.#sendSignOut(pending)),
+      this.#pendingSignOuts
+        .filter((pending) => pending.serverUrl === serverUrl)
+        .map((pending) => this.#sendSignOut(pending)),
     ).then(() => (this.#sendingSignOuts = undefined));
     return this.#sendingSignOuts;
   }
