@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { authenticate, signedOut } from '../access/authenticate.ts';
 import { requirePatient, requirePolicy, requireUnit } from '../access/policy.ts';
 import { type Caller, outsideTransaction, type Services } from '../context.ts';
+import { Problem } from '../problem.ts';
 import type { Route } from './route.ts';
 
 declare module 'fastify' {
@@ -52,6 +53,15 @@ async function answer(services: Services, route: Route, request: FastifyRequest)
   return route.handle(ctx, input);
 }
 
+function answerFromQueue(services: Services, route: Route, request: FastifyRequest): Promise<unknown> {
+  return services.limitReads(() => {
+    // A phone retries after its timeout, so answering abandoned requests would keep an overload going.
+    if (request.socket.destroyed)
+      throw new Problem('too-many-requests', 'The connection closed while the request waited.');
+    return answer(services, route, request);
+  });
+}
+
 const compileSchema = memoizeByReference((schema: z.ZodType) => z.compile(schema));
 
 /** Parsing a reply drops whatever the contract does not name. A schema is compiled on its first use. */
@@ -61,7 +71,8 @@ function createSerializer(schema: z.ZodType): (reply: unknown) => string {
 
 export function serveApi(app: FastifyInstance, services: Services): void {
   for (const route of services.features.flatMap((feature) => feature.routes ?? [])) {
-    const isRoutineRead = route.endpoint.method === 'GET' && !route.isUrgent;
+    const isRoutineRead = route.endpoint.method === 'GET' && !route.bypassesReadQueue;
+    const respond = isRoutineRead ? answerFromQueue : answer;
     app.route({
       method: route.endpoint.method,
       url: route.endpoint.path,
@@ -71,10 +82,7 @@ export function serveApi(app: FastifyInstance, services: Services): void {
       validatorCompiler: () => () => true,
       serializerCompiler: ({ schema }) => createSerializer(schema as z.ZodType),
       onRequest: (request) => admit(services, route, request),
-      handler: async (request) =>
-        (await (isRoutineRead
-          ? services.limitReads(answer, services, route, request)
-          : answer(services, route, request))) ?? {},
+      handler: async (request) => (await respond(services, route, request)) ?? {},
     });
   }
 }

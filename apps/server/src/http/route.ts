@@ -11,7 +11,7 @@ type Handler<E extends Endpoint, Ctx> = (
   input: z.output<E['input']>,
 ) => Promise<Reply<z.input<E['output']>>>;
 
-export type Route = { endpoint: Endpoint; isUrgent?: true } & (
+export type Route = { endpoint: Endpoint; bypassesReadQueue?: true } & (
   | { policy: Policy; handle: Handler<Endpoint, CallerContext> }
   | { policy: 'public'; handle: Handler<Endpoint, Context> }
 );
@@ -43,7 +43,7 @@ export function publicQuery<E extends Endpoint>(endpoint: E, handle: Handler<E, 
   return { endpoint, policy: 'public', handle };
 }
 
-/** Exempts a GET route from the queue of routine reads. */
-export function markUrgent(route: Route): Route {
-  return { ...route, isUrgent: true };
+/** For a GET route that must not wait behind routine reads, or that is slow enough to hold them up. */
+export function bypassReadQueue(route: Route): Route {
+  return { ...route, bypassesReadQueue: true };
 }

@@ -1,7 +1,7 @@
 import { actOnAlert, getAlert, getAlerts, getResolvedAlerts } from '@bedside/contract/alerts';
 import { allow, visibleScope } from '../../access/policy.ts';
 import type { ServerFeature } from '../../feature.ts';
-import { command, markUrgent, query } from '../../http/route.ts';
+import { bypassReadQueue, command, query } from '../../http/route.ts';
 import { NotPermitted } from '../../problem.ts';
 import { deliverPushes } from '../push/deliver.ts';
 import { pushRoutes } from '../push/routes.ts';
@@ -14,7 +14,7 @@ import { followStay } from './stays.ts';
 
 export const alerts: ServerFeature = {
   routes: [
-    markUrgent(
+    bypassReadQueue(
       query(getAlerts, allow.nurses, async (ctx) => ({
         alerts: await unresolvedAlerts(ctx, await visibleScope(ctx)),
       })),
@@ -22,7 +22,7 @@ export const alerts: ServerFeature = {
     query(getResolvedAlerts, allow.nurses, async (ctx) => ({
       alerts: await recentlyResolvedAlerts(ctx, await visibleScope(ctx)),
     })),
-    markUrgent(
+    bypassReadQueue(
       query(getAlert, allow.nurses, async (ctx, { alertId }) =>
         alertsIn(ctx, await visibleScope(ctx))
           .where('id', '=', alertId)
