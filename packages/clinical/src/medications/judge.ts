@@ -4,6 +4,7 @@ import { judgeEntryMethod } from '../identification/index.ts';
 import type { MedOrder } from '../orders/index.ts';
 import type { Patient } from '../patients/index.ts';
 import {
+  type Cause,
   combineJudgements,
   type Fact,
   flagged,
@@ -209,5 +210,22 @@ export function judgeInfusionChange(
     ),
     isUnwitnessed ? refuse({ code: 'no-witness' }) : {},
     judgeOrderChange(versions, (order) => checkRate(order, body.rate, situation).length > 0),
+  );
+}
+
+function isMissingWitness({ code }: Cause): boolean {
+  return code === 'no-witness';
+}
+
+export function isRefusedForWitness({ refusals = [] }: Judgement): boolean {
+  return refusals.some(isMissingWitness);
+}
+
+/** Flags a missing witness instead of refusing it, if `judgementAsRead`, on the phone's formulary, needs none. */
+export function excuseUnseenWitnessRule(judgement: Judgement, judgementAsRead: Judgement): Judgement {
+  if (!isRefusedForWitness(judgement) || isRefusedForWitness(judgementAsRead)) return judgement;
+  return combineJudgements(
+    { ...judgement, refusals: judgement.refusals?.filter((cause) => !isMissingWitness(cause)) },
+    flagged('no-witness', 'The drug had started to need a witness before this reached the server.'),
   );
 }

@@ -1,6 +1,13 @@
 import { productsFor } from '@bedside/clinical/drugs';
-import { attest, type Situation, type Witness, witnessProblem } from '@bedside/clinical/medications';
-import { type Cause, combineJudgements, flagged, type Judgement, refused } from '@bedside/clinical/records';
+import {
+  attest,
+  excuseUnseenWitnessRule,
+  isRefusedForWitness,
+  type Situation,
+  type Witness,
+  witnessProblem,
+} from '@bedside/clinical/medications';
+import { flagged, type Judgement, refused } from '@bedside/clinical/records';
 import type { Instant } from '@bedside/clinical/time';
 import type { CallerContext } from '../../context.ts';
 import { loadFormularyAsOf } from '../formulary/history.ts';
@@ -28,10 +35,6 @@ export async function judgeWitness(
   return isProven ? {} : flagged('witness-unverified', "The witness's badge does not vouch for this dose.");
 }
 
-function isMissingWitness({ code }: Cause): boolean {
-  return code === 'no-witness';
-}
-
 /** Runs `judge`. A missing witness is flagged, not refused, if the formulary at `readAt` did not require one. */
 export async function allowForFormularyChange(
   ctx: CallerContext,
@@ -40,13 +43,9 @@ export async function allowForFormularyChange(
   judge: (situation: Situation) => Judgement,
 ): Promise<Judgement> {
   const judgement = judge(situation);
-  if (readAt === null || !judgement.refusals?.some(isMissingWitness)) return judgement;
+  if (readAt === null || !isRefusedForWitness(judgement)) return judgement;
 
   const formulary = await loadFormularyAsOf(ctx, ctx.caller.facility.id, readAt);
   const chart = { ...situation.chart, products: productsFor(situation.chart.orders, formulary.products) };
-  if (judge({ ...situation, chart, formulary }).refusals?.some(isMissingWitness)) return judgement;
-  return combineJudgements(
-    { ...judgement, refusals: judgement.refusals.filter((cause) => !isMissingWitness(cause)) },
-    flagged('no-witness', 'The drug had started to need a witness before this reached the server.'),
-  );
+  return excuseUnseenWitnessRule(judgement, judge({ ...situation, chart, formulary }));
 }
