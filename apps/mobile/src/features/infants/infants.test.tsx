@@ -88,7 +88,7 @@ test('frozen milk is fed only once its thaw is recorded', async () => {
   expect(await screen.findByText('Right milk for this baby')).toBeOnTheScreen();
 });
 
-test('milk that expires after its scan can still be recorded as fed', async () => {
+async function scanMilkAndLetItExpire() {
   const minutesLeft = 4;
   const milk = someMilk(mother.id, { expressedAt: addMinutes(NOW, minutesLeft - 4 * 60) });
   const app = await atTheCot(milk);
@@ -97,6 +97,11 @@ test('milk that expires after its scan can still be recorded as fed', async () =
 
   const getRealTime = Date.now;
   jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + minutesLeft * 60_000);
+  return { app, milk };
+}
+
+test('milk that expires after its scan can still be recorded as fed', async () => {
+  const { app, milk } = await scanMilkAndLetItExpire();
   await app.scan(labelOf(milk).code);
   await press('Go back', 'Record feeding');
   await waitFor(() =>
@@ -107,14 +112,7 @@ test('milk that expires after its scan can still be recorded as fed', async () =
 });
 
 test('a wrong scan keeps the passed scan of milk that has since expired', async () => {
-  const minutesLeft = 4;
-  const milk = someMilk(mother.id, { expressedAt: addMinutes(NOW, minutesLeft - 4 * 60) });
-  const app = await atTheCot(milk);
-  await app.scan(labelOf(milk).code);
-  await fireEvent.changeText(await screen.findByLabelText('Volume fed'), '20');
-
-  const getRealTime = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + minutesLeft * 60_000);
+  const { app, milk } = await scanMilkAndLetItExpire();
   await app.scan(labelOf(someMilk(aPatient().id)).code);
   await press('Go back');
   expect(screen.getByText('The last scan was not accepted')).toBeOnTheScreen();
